@@ -1,0 +1,33 @@
+import reactNative from '@react-native/eslint-config/flat';
+import { defineConfig } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+export default defineConfig(
+  {
+    ignores: [
+      '**/dist',
+      '**/coverage',
+      'test-results',
+      'app/android',
+      'app/ios',
+    ],
+  },
+  { files: ['app/**/*.{js,ts,tsx,mts}'], extends: [reactNative] },
+  {
+    files: ['**/*.{js,ts}'],
+    ignores: ['app/**'],
+    extends: [typescript.configs.recommended],
+    rules: { curly: 'error', eqeqeq: ['error', 'smart'] },
+  },
+  {
+    files: ['*/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+);
