@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+export const errorCodeSchema = z.enum([
+  'invalid_request',
+  'unknown_device',
+  'not_found',
+  'class_board_limit',
+  'school_board_limit',
+  'duplicate_student',
+  'too_large',
+  'rate_limited',
+  'source_unavailable',
+  'busy',
+  'internal',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+/** Why a school site, or one board on it, cannot be read. */
+export const unavailableReasonSchema = z.enum([
+  'siteDown',
+  'removed',
+  'loginNeeded',
+  'robots',
+  'unsupportedPlatform',
+  'notUnderstood',
+]);
+export type UnavailableReason = z.infer<typeof unavailableReasonSchema>;
+
+export const errorBodySchema = z.object({
+  code: errorCodeSchema,
+  /** In the device's language, fit to show. */
+  message: z.string(),
+  /** With `source_unavailable`, which is a 424: the app takes a 5xx for being offline. */
+  reason: unavailableReasonSchema.optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

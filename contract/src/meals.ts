@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { addDays } from './dates';
+import { LIMITS } from './limits';
+
+export const mealTypeSchema = z.enum(['breakfast', 'lunch', 'dinner']);
+export type MealType = z.infer<typeof mealTypeSchema>;
+
+export const mealSchema = z.object({
+  schoolId: z.string(),
+  date: z.string(),
+  mealType: mealTypeSchema,
+  dishes: z.array(z.string()),
+  /** The allergen numbers of each dish, in the order of `dishes`. */
+  dishAllergens: z.array(z.array(z.int())),
+  allergens: z.array(z.int()),
+  kcal: z.number().nullable(),
+});
+export type Meal = z.infer<typeof mealSchema>;
+
+/** A null `meal` means that the school posted no lunch for the day. */
+export const lunchOfDaySchema = z.object({
+  date: z.string(),
+  meal: mealSchema.nullable(),
+});
+export type LunchOfDay = z.infer<typeof lunchOfDaySchema>;
+
+export const mealQuerySchema = z
+  .object({ from: z.iso.date(), to: z.iso.date() })
+  .refine(
+    ({ from, to }) => from <= to && to < addDays(from, LIMITS.mealRangeDays),
+    {
+      path: ['to'],
+      error: `must be within the ${LIMITS.mealRangeDays} days that start at from`,
+    },
+  );
+export type MealQuery = z.infer<typeof mealQuerySchema>;
+
+export const mealListSchema = z.object({
+  items: z.array(mealSchema),
+  /** When the school's site was read. */
+  fetchedAt: z.string(),
+  /** When to ask again. Already past when the site failed and older meals stand in. */
+  expiresAt: z.string(),
+});
+export type MealList = z.infer<typeof mealListSchema>;
