@@ -1,0 +1,64 @@
+import type { Logger } from 'pino';
+import { Registry } from 'prom-client';
+import type { Clock, Context, Job } from '../context';
+import { openDatabase } from '../db/open';
+import { directoryFeature } from '../directory/feature';
+import { followingFeature } from '../following/feature';
+import type { Api } from '../http/api';
+import { createApi } from '../http/createApi';
+import { mealsFeature } from '../meals/feature';
+import { noticesFeature } from '../notices/feature';
+import { picturesFeature } from '../pictures/feature';
+import { pushFeature } from '../push/feature';
+import { createSchoolSites } from '../sites/schoolSites';
+import type { Settings } from './settings';
+
+const FEATURES = [
+  directoryFeature,
+  followingFeature,
+  noticesFeature,
+  picturesFeature,
+  pushFeature,
+  mealsFeature,
+];
+
+export interface Service {
+  context: Context;
+  api: Api;
+  jobs: Job[];
+  close(): Promise<void>;
+}
+
+/** The whole server, wired together but neither listening nor on timers. */
+export async function createService(
+  settings: Settings,
+  clock: Clock,
+  log: Logger,
+): Promise<Service> {
+  const { close: closeDatabase, ...database } = await openDatabase(
+    settings.DATABASE_URL,
+    log,
+  );
+  const sites = createSchoolSites({ settings, clock });
+  const context: Context = {
+    ...database,
+    clock,
+    log,
+    metrics: new Registry(),
+    settings,
+    sites,
+  };
+  const features = FEATURES.map(createFeature => createFeature(context));
+  const api = await createApi(context, features);
+  return {
+    context,
+    api,
+    jobs: features.flatMap(feature => feature.jobs ?? []),
+    close: async () => {
+      await Promise.all(features.map(feature => feature.stop?.()));
+      await sites.close();
+      await api.close();
+      await closeDatabase();
+    },
+  };
+}

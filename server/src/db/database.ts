@@ -1,0 +1,41 @@
+import type { Kysely } from 'kysely';
+import type { DirectoryTables } from './tables/directory';
+import type { FollowingTables } from './tables/following';
+import type { MealTables } from './tables/meals';
+import type { NoticeTables } from './tables/notices';
+import type { PictureTables } from './tables/pictures';
+import type { PushTables } from './tables/push';
+
+/** On both databases an instant is epoch milliseconds in a bigint, and a flag is 0 or 1. */
+export type Tables = DirectoryTables &
+  NoticeTables &
+  PictureTables &
+  FollowingTables &
+  PushTables &
+  MealTables;
+
+/** The connection, or a transaction on it. */
+export type Db = Kysely<Tables>;
+
+/** `pushesChanged` and `devicesChanged` carry device keys; `directoryChanged` carries none. */
+export type SignalName =
+  'pushesChanged' | 'devicesChanged' | 'directoryChanged';
+
+/** Tells every `serve` process, this one too, of a committed change. */
+export interface Signals {
+  /** Call it after the commit. It never throws. */
+  send(name: SignalName, keys: readonly number[]): void;
+  /** `'all'` comes after a lost connection, when any signal may have been missed. */
+  listen(
+    name: SignalName,
+    listener: (keys: readonly number[] | 'all') => void,
+  ): void;
+}
+
+export interface Database {
+  db: Db;
+  /** Whether `FOR UPDATE` exists. SQLite needs none, as it runs one transaction at a time. */
+  hasRowLocks: boolean;
+  signals: Signals;
+  close(): Promise<void>;
+}

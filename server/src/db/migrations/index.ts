@@ -1,0 +1,17 @@
+import type { Migration } from 'kysely';
+import * as directory from './001-directory';
+import * as notices from './002-notices';
+import * as pictures from './003-pictures';
+import * as following from './004-following';
+import * as push from './005-push';
+import * as meals from './006-meals';
+
+/** A released migration never changes: add another. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-directory': directory,
+  '002-notices': notices,
+  '003-pictures': pictures,
+  '004-following': following,
+  '005-push': push,
+  '006-meals': meals,
+};

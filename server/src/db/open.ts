@@ -1,0 +1,26 @@
+import { Migrator } from 'kysely';
+import type { Logger } from 'pino';
+import { isPostgresUrl } from '../cli/settings';
+import type { Database } from './database';
+import { MIGRATIONS } from './migrations';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+
+/** Connects and brings the schema up to date. */
+export async function openDatabase(
+  url: string,
+  log: Logger,
+): Promise<Database> {
+  const database = isPostgresUrl(url)
+    ? await openPostgres(url, log)
+    : openSqlite(url);
+  const { error } = await new Migrator({
+    db: database.db,
+    provider: { getMigrations: async () => MIGRATIONS },
+  }).migrateToLatest();
+  if (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}

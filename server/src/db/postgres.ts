@@ -1,0 +1,38 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Database, Tables } from './database';
+import { PostgresSignals } from './postgresSignals';
+
+const INT8 = pg.types.builtins.INT8;
+
+export async function openPostgres(
+  connectionString: string,
+  log: Logger,
+): Promise<Database> {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  });
+  // Without listeners a restart of PostgreSQL would end this process. The queries still reject.
+  pool.on('error', error =>
+    log.warn({ err: error }, 'lost a database connection'),
+  );
+  pool.on('connect', client => client.on('error', () => {}));
+
+  const signals = new PostgresSignals(pool, log);
+  await signals.connect();
+  return {
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    hasRowLocks: true,
+    signals,
+    close: async () => {
+      signals.close();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { EventEmitter } from 'node:events';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database, Tables } from './database';
+
+export function openSqlite(path: string): Database {
+  const file = new Sqlite(path);
+  file.pragma('journal_mode = WAL');
+  // A save that the phone was told of must outlive a power cut.
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    maxSize: 1_000_000,
+    sizeCalculation: (_statement, text) => text.length,
+    // A plain BEGIN fails at its first write, without waiting, while an import holds the lock.
+    memoMethod: text =>
+      file.prepare(text === 'begin' ? 'begin immediate' : text),
+  });
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({
+      database: {
+        prepare: text => statements.memo(text),
+        close: () => file.close(),
+      },
+    }),
+  });
+  const events = new EventEmitter();
+  return {
+    db,
+    hasRowLocks: false,
+    signals: {
+      send: (name, keys) => events.emit(name, keys),
+      listen: (name, listener) => events.on(name, listener),
+    },
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,35 @@
+import type { DeviceRegistration, Locale } from '@notice-board/contract';
+import type { Generated } from 'kysely';
+
+export interface FollowingTables {
+  devices: {
+    /** Never used again after an erasure. */
+    key: Generated<number>;
+    idHash: string;
+    platform: DeviceRegistration['platform'];
+    pushToken: string | null;
+    locale: Locale;
+    quietEnabled: number;
+    quietStart: string;
+    quietEnd: string;
+    timeZone: string;
+    createdAt: number;
+    lastSeenAt: number;
+  };
+  students: {
+    deviceKey: number;
+    id: string;
+    label: string;
+    schoolId: string;
+    classId: string | null;
+    createdAt: number;
+  };
+  subscriptions: {
+    id: string;
+    deviceKey: number;
+    studentId: string;
+    boardId: string;
+    pushEnabled: number;
+    followedAt: number;
+  };
+}

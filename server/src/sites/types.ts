@@ -1,0 +1,88 @@
+import type {
+  Attachment,
+  Meal,
+  SchoolClass,
+  SeoulDate,
+  UnavailableReason,
+} from '@notice-board/contract';
+
+/** Every failure to read a school site is one of these. */
+export class SourceError extends Error {
+  constructor(
+    readonly reason: UnavailableReason,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+export interface BoardSource {
+  /** The site's own id for the board, unique within the site. */
+  sourceId: string;
+  listUrl: string;
+}
+
+export interface SchoolBoardSources {
+  schoolNotice: BoardSource | SourceError;
+  homeLetter: BoardSource | SourceError;
+}
+
+export interface SiteClass extends Omit<SchoolClass, 'id'> {
+  /** The site's own id for the class page, unique within the site across years. */
+  sourceId: string;
+  homeUrl: string;
+  /** Its label, or the heading that it stands under, says that it is a kindergarten's. */
+  kindergarten: boolean;
+}
+
+export interface ListedPost {
+  /** The site's serial number for the post: digits, rising with each new post. */
+  sourcePostId: string;
+  title: string;
+  /** In the form of `Notice.postedAt`. */
+  postedAt: string;
+  pinned: boolean;
+  /** It stands in the board's ordinary run of rows here, whether or not it is also pinned. */
+  inSequence: boolean;
+  url: string;
+}
+
+export interface PostList {
+  /** Distinct, in the site's order. Empty only when the page says that the board is. */
+  posts: ListedPost[];
+  /** Stays the same while the page lists the same posts, whatever its view counts do. */
+  fingerprint: string;
+}
+
+export interface SitePost {
+  title: string;
+  author: string;
+  postedAt: string;
+  /** As the teacher pasted it: not yet cleaned. */
+  rawBodyHtml: string;
+  attachments: Attachment[];
+}
+
+export type SiteMeal = Omit<Meal, 'schoolId'>;
+
+/** Reads school sites, whatever their platform. Each method rejects with a `SourceError`. */
+export interface SchoolSites {
+  findSchoolBoards(homepageUrl: string): Promise<SchoolBoardSources>;
+  listClasses(homepageUrl: string): Promise<SiteClass[]>;
+  findClassBoard(classHomeUrl: string): Promise<BoardSource>;
+  /** Pages count from 1. Past the last one a site gives no posts, or repeats earlier ones. */
+  readList(listUrl: string, page: number): Promise<PostList>;
+  /** Page 1, or null, at almost no cost, when it still has the fingerprint. */
+  readListIfChanged(
+    listUrl: string,
+    fingerprint: string | null,
+  ): Promise<PostList | null>;
+  /** The reason is `removed` only when the post's own page confirms its deletion. */
+  readPost(url: string): Promise<SitePost>;
+  /** The seven days from a Sunday. Empty only when the school posted none. */
+  readMeals(homepageUrl: string, sunday: SeoulDate): Promise<SiteMeal[]>;
+  readFile(url: string, maxBytes: number): Promise<Buffer>;
+  /** Ends the requests in flight. */
+  close(): Promise<void>;
+}

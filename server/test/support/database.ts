@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+
+/** An empty database: in the PostgreSQL server at TEST_POSTGRES_URL when that is set, else a SQLite file. */
+export async function createTestDatabase(
+  postgresUrl = process.env.TEST_POSTGRES_URL,
+) {
+  if (!postgresUrl) {
+    const folder = await mkdtemp(join(tmpdir(), 'notice-board-'));
+    return {
+      url: join(folder, 'test.sqlite'),
+      drop: () => rm(folder, { recursive: true, force: true }),
+    };
+  }
+  const administer = async statement => {
+    const client = new pg.Client(postgresUrl);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  };
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  return {
+    url: new URL(`/${name}`, postgresUrl).href,
+    drop: () => administer(`drop database ${name} with (force)`),
+  };
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@notice-board/contract';
+import { startProvince } from '@notice-board/stand-in';
+import { pino } from 'pino';
+import { importProvince } from '../../src/cli/importProvince';
+import { createService } from '../../src/cli/service';
+import { readSettings } from '../../src/cli/settings';
+import { createTestClock } from './clock';
+import { createTestDatabase } from './database';
+
+/** A registered phone that calls the API over HTTP. `getUrl` is asked on each call. */
+export async function registerPhone(getUrl, registration = {}) {
+  const id = randomUUID();
+  const call = async (method, path, body?) => {
+    const response = await fetch(getUrl() + path, {
+      method,
+      headers: {
+        'x-device-id': id,
+        connection: 'close',
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+    });
+    const text = await response.text();
+    return { status: response.status, body: text ? JSON.parse(text) : null };
+  };
+  await call('POST', '/devices', {
+    id,
+    platform: 'android',
+    pushToken: 'token',
+    ...registration,
+  });
+
+  const classId = async (schoolId, className) => {
+    const { body } = await call('GET', `/schools/${schoolId}/classes`);
+    return body.items.find(item => item.name === className).id;
+  };
+  const addStudent = async (label, schoolId, className?) =>
+    call('POST', '/students', {
+      id: randomUUID(),
+      label,
+      schoolId,
+      classId: className && (await classId(schoolId, className)),
+    });
+  /** The due pushes, acknowledged. */
+  const takePushes = async () => {
+    const { body } = await call('POST', '/push/sync', { ack: [], wait: 0 });
+    await call('POST', '/push/sync', {
+      ack: body.items.map(push => push.id),
+      wait: 0,
+    });
+    return body.items;
+  };
+  return { id, call, classId, addStudent, takePushes };
+}
+
+/** The real server over HTTP, with the stand-in province imported, a clock moved by hand and no timers. */
+export async function startTestServer({
+  now = undefined,
+  environment = {},
+} = {}) {
+  const clock = createTestClock(now);
+  const database = await createTestDatabase();
+  const province = await startProvince({ clock });
+  const settings = readSettings({
+    DATABASE_URL: database.url,
+    ALLOW_PRIVATE_SOURCES: '1',
+    SOURCE_REQUESTS_PER_SECOND: '1000000',
+    ...environment,
+  });
+  const log = pino({ level: process.env.LOG_LEVEL ?? 'silent' });
+  let service = await createService(settings, clock, log);
+  await importProvince(service.context, province);
+  const url = await service.api.listen({ host: '127.0.0.1', port: 0 });
+  const runJob = name => service.jobs.find(job => job.name === name).run();
+
+  return {
+    url,
+    clock,
+    province,
+    get context() {
+      return service.context;
+    },
+    runJob,
+    /** Lets one poll interval pass, then polls what is due. */
+    poll: () => {
+      clock.advance(settings.POLL_INTERVAL_SECONDS * SECOND);
+      return runJob('poll');
+    },
+    newPhone: (registration?) => registerPhone(() => url, registration),
+    restart: async () => {
+      await service.close();
+      service = await createService(settings, clock, log);
+      await service.api.listen({
+        host: '127.0.0.1',
+        port: Number(new URL(url).port),
+      });
+    },
+    close: async () => {
+      await service.close();
+      await province.close();
+      await database.drop();
+    },
+  };
+}
