@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSpoken } from '../../hooks/useSpoken';
+import { AppText } from './AppText';
+
+interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A form field's label above it, and its error or hint below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelledProps): ReactElement {
+  useSpoken(error);
+  return (
+    <View style={styles.field}>
+      <AppText variant="label" color="neutral">
+        {label}
+      </AppText>
+      {children}
+      {error && (
+        <AppText role="alert" variant="meta" color="danger">
+          {error}
+        </AppText>
+      )}
+      {hint && !error && (
+        <AppText variant="meta" color="secondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 8 } });

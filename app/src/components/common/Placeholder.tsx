@@ -1,0 +1,59 @@
+import { useEffect, type ReactElement } from 'react';
+import { View, type DimensionValue, type ViewProps } from 'react-native';
+import Animated, {
+  cancelAnimation,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { CORNERS } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
+import { useTranslation } from '../../i18n';
+
+const PULSE_MS = 800;
+
+/** Stands in for content that is loading: holds `Bone`s in the content's shape, and pulses. */
+export function Placeholder({ style, ...rest }: ViewProps): ReactElement {
+  const { t } = useTranslation();
+  const isStill = useReducedMotion();
+  const opacity = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.value }));
+
+  useEffect(() => {
+    if (!isStill) {
+      opacity.set(
+        withRepeat(withTiming(0.55, { duration: PULSE_MS }), -1, true),
+      );
+    }
+    return () => cancelAnimation(opacity);
+  }, [isStill, opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      {...rest}
+      style={[style, pulse]}
+    />
+  );
+}
+
+interface BoneProps {
+  width?: DimensionValue;
+  height?: number;
+  radius?: number;
+}
+
+export function Bone({
+  width = '100%',
+  height = 14,
+  radius = CORNERS.small,
+}: BoneProps): ReactElement {
+  const backgroundColor = usePalette().placeholder;
+  return (
+    <View style={{ width, height, borderRadius: radius, backgroundColor }} />
+  );
+}

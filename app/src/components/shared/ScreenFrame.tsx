@@ -1,0 +1,99 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, SHADOWS, SPACE } from '../../constants/theme';
+import { themedStyles, useScheme } from '../../hooks/usePalette';
+import { useTranslation } from '../../i18n';
+import { AppText } from '../common/AppText';
+import { DiscButton } from '../common/DiscButton';
+
+interface ScreenFrameProps {
+  title: string;
+  /** `root` has no way back. `accent` runs into an indigo hero below it. */
+  variant?: 'plain' | 'root' | 'accent';
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The page, its header, and the top and side insets. The bottom inset is the content's. */
+export function ScreenFrame({
+  title,
+  variant = 'plain',
+  actions,
+  children,
+}: ScreenFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { top, left, right } = useSafeAreaInsets();
+  const sides = { paddingLeft: left, paddingRight: right };
+  const isRoot = variant === 'root';
+  const onAccent = variant === 'accent';
+  const isHeaderDark = (useScheme() === 'dark') !== onAccent;
+
+  return (
+    <View style={styles.page}>
+      {isFocused && (
+        <StatusBar barStyle={isHeaderDark ? 'light-content' : 'dark-content'} />
+      )}
+      <View
+        role="banner"
+        style={[
+          onAccent ? styles.accentHeader : styles.header,
+          sides,
+          { paddingTop: top },
+        ]}
+      >
+        <View style={styles.bar}>
+          {!isRoot && (
+            <DiscButton
+              icon="chevron-back"
+              variant={onAccent ? 'onAccent' : 'disc'}
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <AppText
+            role="heading"
+            variant={isRoot ? 'card' : 'heading'}
+            color={onAccent ? 'onAccent' : 'accent'}
+            centered={!isRoot}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      </View>
+      <View role="main" style={[styles.content, sides]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  header: {
+    zIndex: 1,
+    backgroundColor: palette.card,
+    boxShadow: SHADOWS.header,
+  },
+  accentHeader: { backgroundColor: palette.accent },
+  bar: {
+    ...COLUMN,
+    minHeight: 56,
+    paddingHorizontal: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  title: { flex: 1, marginHorizontal: 6 },
+  actions: { minWidth: SPACE.target, flexDirection: 'row' },
+  content: { flex: 1 },
+}));

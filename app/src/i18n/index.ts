@@ -1,0 +1,54 @@
+import { localeSchema, type Locale } from '@notice-board/contract';
+import { mapValues } from 'es-toolkit';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { findBestLanguageTag } from 'react-native-localize';
+import { body } from './strings/body';
+import { common } from './strings/common';
+import { home } from './strings/home';
+import { meals } from './strings/meals';
+import { notices } from './strings/notices';
+import { push } from './strings/push';
+import { settings } from './strings/settings';
+import { student } from './strings/student';
+
+export { useTranslation } from 'react-i18next';
+
+const areas = { body, common, home, meals, notices, push, settings, student };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {
+      translation: { [Area in keyof typeof areas]: (typeof areas)[Area]['ko'] };
+    };
+  }
+}
+
+function phoneLocale(): Locale {
+  return findBestLanguageTag(localeSchema.options)?.languageTag ?? 'ko';
+}
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: phoneLocale(),
+  fallbackLng: 'ko',
+  initAsync: false,
+  resources: {
+    ko: { translation: mapValues(areas, area => area.ko) },
+    en: { translation: mapValues(areas, area => area.en) },
+  },
+  // Strings go to Text, never to HTML.
+  interpolation: { escapeValue: false },
+});
+
+export function currentLocale(): Locale {
+  return i18n.language === 'en' ? 'en' : 'ko';
+}
+
+/** Android keeps the app's JavaScript running when the phone's language changes. */
+export function followPhoneLanguage(): void {
+  if (phoneLocale() !== currentLocale()) {
+    i18n.changeLanguage(phoneLocale());
+  }
+}
