@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">학교 알림장</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">School Notice Board</string>
+</resources>
