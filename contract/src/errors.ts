@@ -6,6 +6,7 @@ export const errorCodeSchema = z.enum([
   'not_found',
   'class_board_limit',
   'school_board_limit',
+  'student_limit',
   'duplicate_student',
   'too_large',
   'rate_limited',

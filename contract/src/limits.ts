@@ -2,6 +2,7 @@
 export const LIMITS = {
   classBoards: 10,
   schoolBoards: 10,
+  students: 50,
   labelLength: 20,
   pushBodyLength: 60,
   shareTextLength: 1000,

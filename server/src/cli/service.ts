@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
+import { clusterFeature } from '../cluster/feature';
 import type { Clock, Context, Job } from '../context';
 import { openDatabase } from '../db/open';
 import { directoryFeature } from '../directory/feature';
@@ -12,8 +13,9 @@ import { picturesFeature } from '../pictures/feature';
 import { pushFeature } from '../push/feature';
 import { createSchoolSites } from '../sites/schoolSites';
 import type { Settings } from './settings';
+import { startTimers } from './timers';
 
-const FEATURES = [
+const FEATURES = [clusterFeature,
   directoryFeature,
   followingFeature,
   noticesFeature,
@@ -26,6 +28,7 @@ export interface Service {
   context: Context;
   api: Api;
   jobs: Job[];
+  startJobs(): void;
   close(): Promise<void>;
 }
 
@@ -50,13 +53,18 @@ export async function createService(
   };
   const features = FEATURES.map(createFeature => createFeature(context));
   const api = await createApi(context, features);
+  const jobs = features.flatMap(feature => feature.jobs ?? []);
+  let stopJobs: (() => Promise<void>) | undefined;
   return {
     context,
     api,
-    jobs: features.flatMap(feature => feature.jobs ?? []),
+    jobs,
+    startJobs: () => {
+      stopJobs = startTimers(jobs, log);
+    },
     close: async () => {
-      await Promise.all(features.map(feature => feature.stop?.()));
-      await sites.close();
+      // Together, since a pass that waits on a site ends only when its request does.
+      await Promise.allSettled([stopJobs?.(), ...features.map(feature => feature.stop?.()), sites.close()]);
       await api.close();
       await closeDatabase();
     },

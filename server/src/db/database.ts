@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import type { ClusterTables } from './tables/cluster';
 import type { DirectoryTables } from './tables/directory';
 import type { FollowingTables } from './tables/following';
 import type { MealTables } from './tables/meals';
@@ -12,14 +13,14 @@ export type Tables = DirectoryTables &
   PictureTables &
   FollowingTables &
   PushTables &
-  MealTables;
+  MealTables & ClusterTables;
 
 /** The connection, or a transaction on it. */
 export type Db = Kysely<Tables>;
 
-/** `pushesChanged` and `devicesChanged` carry device keys; `directoryChanged` carries none. */
+/** Each carries the keys of the devices that it concerns. */
 export type SignalName =
-  'pushesChanged' | 'devicesChanged' | 'directoryChanged';
+  'pushesChanged' | 'devicesChanged' ;
 
 /** Tells every `serve` process, this one too, of a committed change. */
 export interface Signals {

@@ -2,6 +2,7 @@ import type { Locale } from '@notice-board/contract';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
+  FastifyRequest,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
@@ -18,10 +19,20 @@ export type Api = FastifyInstance<
 
 export interface KnownDevice {
   key: number;
+  idHash: string;
   locale: Locale;
 }
 
+/** Each lets a request in, or rejects with an `ApiError`. */
+export interface Admission {
+  device(request: FastifyRequest): Promise<void>;
+  registration(request: FastifyRequest, id: string): Promise<void>;
+}
+
 declare module 'fastify' {
+  interface FastifyInstance {
+    admit: Admission;
+  }
   interface FastifyRequest {
     /** Set on device routes only. */
     device: KnownDevice;

@@ -5,12 +5,12 @@ import { pino } from 'pino';
 import { importProvince } from '../../src/cli/importProvince';
 import { createService } from '../../src/cli/service';
 import { readSettings } from '../../src/cli/settings';
+import { serveWebApp } from '../../src/cli/webApp';
 import { createTestClock } from './clock';
 import { createTestDatabase } from './database';
 
-/** A registered phone that calls the API over HTTP. `getUrl` is asked on each call. */
-export async function registerPhone(getUrl, registration = {}) {
-  const id = randomUUID();
+/** A phone that calls the API over HTTP. `getUrl` is asked on each call. */
+export function phoneWithId(getUrl, id) {
   const call = async (method, path, body?) => {
     const response = await fetch(getUrl() + path, {
       method,
@@ -24,12 +24,6 @@ export async function registerPhone(getUrl, registration = {}) {
     const text = await response.text();
     return { status: response.status, body: text ? JSON.parse(text) : null };
   };
-  await call('POST', '/devices', {
-    id,
-    platform: 'android',
-    pushToken: 'token',
-    ...registration,
-  });
 
   const classId = async (schoolId, className) => {
     const { body } = await call('GET', `/schools/${schoolId}/classes`);
@@ -54,10 +48,18 @@ export async function registerPhone(getUrl, registration = {}) {
   return { id, call, classId, addStudent, takePushes };
 }
 
-/** The real server over HTTP, with the stand-in province imported, a clock moved by hand and no timers. */
+export async function registerPhone(getUrl, registration = {}) {
+  const phone = phoneWithId(getUrl, randomUUID());
+  await phone.call('POST', '/devices', { id: phone.id, platform: 'android', pushToken: 'token', ...registration });
+  return phone;
+}
+
+/** The real server over HTTP, with the stand-in province imported and a clock moved by hand. */
 export async function startTestServer({
   now = undefined,
   environment = {},
+  webAppFolder = undefined,
+  timers = false,
 } = {}) {
   const clock = createTestClock(now);
   const database = await createTestDatabase();
@@ -69,9 +71,19 @@ export async function startTestServer({
     ...environment,
   });
   const log = pino({ level: process.env.LOG_LEVEL ?? 'silent' });
-  let service = await createService(settings, clock, log);
+  let service;
+  const start = async port => {
+    service = await createService(settings, clock, log);
+    if (webAppFolder) {
+      serveWebApp(service.api, webAppFolder);
+    }
+    if (timers) {
+      service.startJobs();
+    }
+    return service.api.listen({ host: '127.0.0.1', port });
+  };
+  const url = await start(0);
   await importProvince(service.context, province);
-  const url = await service.api.listen({ host: '127.0.0.1', port: 0 });
   const runJob = name => service.jobs.find(job => job.name === name).run();
 
   return {
@@ -90,11 +102,7 @@ export async function startTestServer({
     newPhone: (registration?) => registerPhone(() => url, registration),
     restart: async () => {
       await service.close();
-      service = await createService(settings, clock, log);
-      await service.api.listen({
-        host: '127.0.0.1',
-        port: Number(new URL(url).port),
-      });
+      await start(Number(new URL(url).port));
     },
     close: async () => {
       await service.close();

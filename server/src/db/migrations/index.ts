@@ -5,6 +5,7 @@ import * as pictures from './003-pictures';
 import * as following from './004-following';
 import * as push from './005-push';
 import * as meals from './006-meals';
+import * as cluster from './007-cluster';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '004-following': following,
   '005-push': push,
   '006-meals': meals,
+'007-cluster': cluster,
 };

@@ -1,0 +1,58 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import manifest from '../../../package.json' with { type: 'json' };
+import { createLog } from './log';
+import { readSettings, type Settings } from './settings';
+
+const settings = (): Settings => readSettings(process.env);
+
+// Each command loads only its own code.
+program.name('notice-board').description(manifest.description).version(manifest.version);
+
+program
+  .command('demo')
+  .description('run the server, a made-up province and the app on this machine')
+  .action(async () => (await import('./demo')).demo());
+
+program
+  .command('serve')
+  .description('run the API, the poller and push')
+  .action(async () => (await import('./serve')).serve(settings(), createLog(settings())));
+
+program
+  .command('import-schools <file>')
+  .description('load one province from the official school or kindergarten CSV')
+  .requiredOption('--region <code>', 'the education office, such as P10')
+  .action(async (file: string, { region }: { region: string }) => {
+    const { importSchools } = await import('./importSchools');
+    console.log(await importSchools(file, region, settings(), createLog(settings())));
+  });
+
+program
+  .command('check-site <url>')
+  .description('read one live school site and report what was found')
+  .option('--save <dir>', 'keep the pages for a bug report')
+  .action(async (url: string, options: { save?: string }) => {
+    const { checkSite } = await import('./checkSite');
+    process.exitCode = (await checkSite(url, options, settings())) ? 0 : 1;
+  });
+
+program
+  .command('read-page <file>')
+  .description('print as JSON what a saved list or post page holds')
+  .requiredOption('--url <url>', 'the address that the page was saved from')
+  .action(async (file: string, { url }: { url: string }) => {
+    const { readPage } = await import('./readPage');
+    console.log(JSON.stringify(await readPage(file, url), null, 2));
+  });
+
+program
+  .command('backup <file>')
+  .description('write a consistent copy of the SQLite database, even while it runs')
+  .action(async (file: string) => {
+    (await import('./backup')).backUp(settings().DATABASE_URL, file);
+    console.log(`Backed up to ${file}.`);
+  });
+
+// A refused connection to several addresses has a code but no message.
+program.parseAsync().catch((error: NodeJS.ErrnoException) => program.error(`error: ${error.message || error.code}`));

@@ -1,0 +1,3 @@
+export interface ClusterTables {
+  processes: { id: string; seenAt: number };
+}

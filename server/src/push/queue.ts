@@ -1,0 +1,81 @@
+import { setImmediate } from 'node:timers/promises';
+import { DAY } from '@notice-board/contract';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+
+export const PUSH_LIFETIME = 7 * DAY;
+const DEVICES_PER_PURGE_STEP = 1000;
+
+export type PushKey = [deviceKey: number, noticeId: string];
+
+/**
+ * Queues the notices, given oldest first, once for each device that follows the board.
+ * After the commit, send `pushesChanged` with the device keys that this gives.
+ */
+export async function queuePushes(
+  trx: Db,
+  { clock }: Context,
+  boardId: string,
+  noticeIds: readonly string[],
+): Promise<number[]> {
+  if (noticeIds.length === 0) {
+    return [];
+  }
+  const queuedAt = clock.now();
+  const followers = trx
+    .selectFrom('subscriptions')
+    .select('deviceKey')
+    .where('boardId', '=', boardId)
+    .groupBy('deviceKey');
+  for (const [position, noticeId] of noticeIds.entries()) {
+    await trx
+      .insertInto('pushes')
+      .columns(['deviceKey', 'noticeId', 'queuedAt', 'position'])
+      .expression(
+        followers.select(({ cast, val }) => [
+          val(noticeId).as('noticeId'),
+          cast(val(queuedAt), 'bigint').as('queuedAt'),
+          cast(val(position), 'integer').as('position'),
+        ]),
+      )
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+  return (await followers.execute()).map(row => row.deviceKey);
+}
+
+/** The keys travel as one JSON value, so any number of them is one short statement. */
+export async function forgetPushes(
+  db: Db,
+  { hasRowLocks: isPostgres }: Context,
+  keys: readonly PushKey[],
+): Promise<number> {
+  if (keys.length === 0) {
+    return 0;
+  }
+  const elements = sql.raw(isPostgres ? 'jsonb_array_elements' : 'json_each');
+  const { numAffectedRows } = await sql`
+    delete from pushes where ("deviceKey", "noticeId") in (
+      select cast(value ->> 0 as integer), value ->> 1
+      from ${elements}(${JSON.stringify(keys)})
+    )`.execute(db);
+  return Number(numAffectedRows);
+}
+
+/** Walks the queue in short steps, which spares each push an index by age. */
+export async function purgeExpiredPushes({ db, clock }: Context): Promise<void> {
+  const { lastKey } = await db
+    .selectFrom('pushes')
+    .select(({ fn }) => fn.max<number | null>('deviceKey').as('lastKey'))
+    .executeTakeFirstOrThrow();
+  for (let from = 0; from < (lastKey ?? 0); from += DEVICES_PER_PURGE_STEP) {
+    await db
+      .deleteFrom('pushes')
+      .where('deviceKey', '>', from)
+      .where('deviceKey', '<=', from + DEVICES_PER_PURGE_STEP)
+      .where('queuedAt', '<=', clock.now() - PUSH_LIFETIME)
+      .execute();
+    await setImmediate();
+  }
+}
