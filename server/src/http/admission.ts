@@ -16,7 +16,9 @@ function rateLimit(
   return async request => {
     const usage = await count(request);
     if (!usage.isAllowed && usage.isExceeded) {
-      throw new ApiError('rate_limited', `${options.max} ${unit}`, { retryAfterSeconds: usage.ttlInSeconds });
+      throw new ApiError('rate_limited', `${options.max} ${unit}`, {
+        retryAfterSeconds: usage.ttlInSeconds,
+      });
     }
   };
 }

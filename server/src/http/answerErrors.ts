@@ -2,7 +2,12 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { Locale } from '@notice-board/contract';
 import { pick } from 'es-toolkit';
-import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import type { Logger } from 'pino';
 import { SourceError } from '../sites/types';
 import { ApiError } from './errors';
@@ -14,12 +19,17 @@ function asApiError(error: FastifyError): ApiError {
     return error;
   }
   if (error instanceof SourceError) {
-    return new ApiError('source_unavailable', undefined, { reason: error.reason });
+    return new ApiError('source_unavailable', undefined, {
+      reason: error.reason,
+    });
   }
   if (error.validation) {
     const causes = error.validation
       .slice(0, CAUSES_NAMED)
-      .map(({ instancePath, message }) => `${instancePath.slice(1) || error.validationContext}: ${message}`);
+      .map(
+        ({ instancePath, message }) =>
+          `${instancePath.slice(1) || error.validationContext}: ${message}`,
+      );
     return new ApiError('invalid_request', causes.join('; '));
   }
   const status = error.statusCode ?? 500;
@@ -31,20 +41,34 @@ function asApiError(error: FastifyError): ApiError {
 }
 
 function localeOf({ device, headers }: FastifyRequest): Locale {
-  return device?.locale ?? (headers['accept-language']?.startsWith('en') ? 'en' : 'ko');
+  return (
+    device?.locale ??
+    (headers['accept-language']?.startsWith('en') ? 'en' : 'ko')
+  );
 }
 
-export function answerError(log: Logger, error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function answerError(
+  log: Logger,
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const refusal = asApiError(error);
   if (refusal.code === 'internal') {
     // A database error's other fields can quote a row, with a child's label in it.
     const cause = pick(error, ['code', 'message', 'stack']);
-    log.error({ cause, method: request.method, route: request.routeOptions.url }, 'a request failed');
+    log.error(
+      { cause, method: request.method, route: request.routeOptions.url },
+      'a request failed',
+    );
   }
   if (refusal.particulars.retryAfterSeconds) {
     reply.header('retry-after', refusal.particulars.retryAfterSeconds);
   }
-  reply.status(refusal.status).type('application/json').send(refusal.toBody(localeOf(request)));
+  reply
+    .status(refusal.status)
+    .type('application/json')
+    .send(refusal.toBody(localeOf(request)));
 }
 
 /** For what Node refuses before there is a request to reply to. */

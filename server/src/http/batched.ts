@@ -15,7 +15,8 @@ export function batched<Input, Output>(
     {
       cache: false,
       maxBatchSize,
-      batchScheduleFn: dispatch => turn.acquire().then(() => setImmediate(dispatch)),
+      batchScheduleFn: dispatch =>
+        turn.acquire().then(() => setImmediate(dispatch)),
     },
   );
   return input => loader.load(input);

@@ -17,7 +17,10 @@ const SHUTDOWN_GRACE = 10 * SECOND;
 const IDLE_SWEEP_MS = 20;
 
 /** Not yet `ready()`, so the caller can add to it. */
-export async function createApi(context: Context, features: Feature[]): Promise<Api> {
+export async function createApi(
+  context: Context,
+  features: Feature[],
+): Promise<Api> {
   const onError = answerError.bind(null, context.log);
   const api: Api = Fastify({
     bodyLimit: BODY_LIMIT,

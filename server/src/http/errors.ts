@@ -6,9 +6,20 @@ import {
   type UnavailableReason,
 } from '@notice-board/contract';
 
-const CATALOGUE: Record<ErrorCode, Record<Locale, string> & { status: number }> = {
-  invalid_request: { status: 400, ko: '요청이 올바르지 않아요.', en: 'The request is not valid.' },
-  unknown_device: { status: 401, ko: '등록되지 않은 기기예요.', en: 'This device is not registered.' },
+const CATALOGUE: Record<
+  ErrorCode,
+  Record<Locale, string> & { status: number }
+> = {
+  invalid_request: {
+    status: 400,
+    ko: '요청이 올바르지 않아요.',
+    en: 'The request is not valid.',
+  },
+  unknown_device: {
+    status: 401,
+    ko: '등록되지 않은 기기예요.',
+    en: 'This device is not registered.',
+  },
   not_found: { status: 404, ko: '찾을 수 없어요.', en: 'Not found.' },
   class_board_limit: {
     status: 409,
@@ -25,12 +36,36 @@ const CATALOGUE: Record<ErrorCode, Record<Locale, string> & { status: number }> 
     ko: `학생은 최대 ${LIMITS.students}명까지 등록할 수 있어요.`,
     en: `Up to ${LIMITS.students} students.`,
   },
-  duplicate_student: { status: 409, ko: '이미 등록한 학생이에요.', en: 'This student is already added.' },
-  too_large: { status: 413, ko: '요청이 너무 커요.', en: 'The request is too large.' },
-  source_unavailable: { status: 424, ko: '학교 홈페이지를 읽을 수 없어요.', en: 'The school’s site cannot be read.' },
-  rate_limited: { status: 429, ko: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.', en: 'Too many requests. Try again shortly.' },
-  internal: { status: 500, ko: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.', en: 'Something went wrong on the server. Try again shortly.' },
-  busy: { status: 503, ko: '지금은 서버를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.', en: 'The server is not available right now. Try again shortly.' },
+  duplicate_student: {
+    status: 409,
+    ko: '이미 등록한 학생이에요.',
+    en: 'This student is already added.',
+  },
+  too_large: {
+    status: 413,
+    ko: '요청이 너무 커요.',
+    en: 'The request is too large.',
+  },
+  source_unavailable: {
+    status: 424,
+    ko: '학교 홈페이지를 읽을 수 없어요.',
+    en: 'The school’s site cannot be read.',
+  },
+  rate_limited: {
+    status: 429,
+    ko: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
+    en: 'Too many requests. Try again shortly.',
+  },
+  internal: {
+    status: 500,
+    ko: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+    en: 'Something went wrong on the server. Try again shortly.',
+  },
+  busy: {
+    status: 503,
+    ko: '지금은 서버를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.',
+    en: 'The server is not available right now. Try again shortly.',
+  },
 };
 
 interface Particulars {

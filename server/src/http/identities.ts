@@ -19,11 +19,19 @@ export function hashDeviceId(id: string): string {
 
 /** Says which device an id belongs to, from memory for devices that called lately. */
 export class Identities {
-  private readonly keys = new LRUCache<string, number>({ max: REMEMBERED_DEVICES });
-  private readonly devices = new LRUCache<number, KnownDevice & { readAt: number }>({ max: REMEMBERED_DEVICES });
+  private readonly keys = new LRUCache<string, number>({
+    max: REMEMBERED_DEVICES,
+  });
+  private readonly devices = new LRUCache<
+    number,
+    KnownDevice & { readAt: number }
+  >({ max: REMEMBERED_DEVICES });
   private changeCount = 0;
 
-  private readonly load = batched(DEVICES_PER_QUERY, (idHashes: readonly string[]) => this.read(idHashes));
+  private readonly load = batched(
+    DEVICES_PER_QUERY,
+    (idHashes: readonly string[]) => this.read(idHashes),
+  );
 
   constructor(private readonly context: Context) {
     context.signals.listen('devicesChanged', keys => {
@@ -40,10 +48,14 @@ export class Identities {
     const idHash = hashDeviceId(id);
     const key = this.keys.get(idHash);
     const device = key === undefined ? undefined : this.devices.get(key);
-    return device && this.context.clock.now() - device.readAt < REMEMBER_FOR ? device : this.load(idHash);
+    return device && this.context.clock.now() - device.readAt < REMEMBER_FOR
+      ? device
+      : this.load(idHash);
   }
 
-  private async read(idHashes: readonly string[]): Promise<(KnownDevice | undefined)[]> {
+  private async read(
+    idHashes: readonly string[],
+  ): Promise<(KnownDevice | undefined)[]> {
     const readAt = this.context.clock.now();
     const changesBefore = this.changeCount;
     const rows = await this.context.db
@@ -61,9 +73,14 @@ export class Identities {
         this.devices.set(key, device);
       }
     }
-    const behind = rows.filter(row => readAt + REMEMBER_FOR - row.lastSeenAt > LAST_SEEN_PRECISION);
+    const behind = rows.filter(
+      row => readAt + REMEMBER_FOR - row.lastSeenAt > LAST_SEEN_PRECISION,
+    );
     if (behind.length > 0) {
-      await this.markSeen(behind.map(row => row.key), readAt);
+      await this.markSeen(
+        behind.map(row => row.key),
+        readAt,
+      );
     }
     return idHashes.map(idHash => found.get(idHash));
   }
@@ -76,6 +93,8 @@ export class Identities {
       .where('key', 'in', keys)
       .execute()
       // Parents can still read while the disk is full.
-      .catch(error => log.warn({ code: error.code }, 'could not mark devices as seen'));
+      .catch(error =>
+        log.warn({ code: error.code }, 'could not mark devices as seen'),
+      );
   }
 }

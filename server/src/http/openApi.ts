@@ -11,10 +11,13 @@ export async function serveOpenApi(api: Api): Promise<void> {
       openapi: '3.1.0',
       info: { title: 'School Notice Board', version: '1' },
       components: {
-        securitySchemes: { device: { type: 'apiKey', in: 'header', name: DEVICE_ID_HEADER } },
+        securitySchemes: {
+          device: { type: 'apiKey', in: 'header', name: DEVICE_ID_HEADER },
+        },
       },
     },
-    transform: route => jsonSchemaTransform({ ...route, schema: withErrorAnswer(route.schema) }),
+    transform: route =>
+      jsonSchemaTransform({ ...route, schema: withErrorAnswer(route.schema) }),
   });
   api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
 }
@@ -26,5 +29,8 @@ export function describeAsDeviceRoutes(scope: Api): void {
 }
 
 function withErrorAnswer(schema: FastifySchema = {}): FastifySchema {
-  return { ...schema, response: { ...(schema.response as object), default: errorBodySchema } };
+  return {
+    ...schema,
+    response: { ...(schema.response as object), default: errorBodySchema },
+  };
 }

@@ -64,7 +64,10 @@ export async function forgetPushes(
 }
 
 /** Walks the queue in short steps, which spares each push an index by age. */
-export async function purgeExpiredPushes({ db, clock }: Context): Promise<void> {
+export async function purgeExpiredPushes({
+  db,
+  clock,
+}: Context): Promise<void> {
   const { lastKey } = await db
     .selectFrom('pushes')
     .select(({ fn }) => fn.max<number | null>('deviceKey').as('lastKey'))

@@ -19,6 +19,8 @@ export interface FollowingTables {
   students: {
     deviceKey: number;
     id: string;
+    /** Rises in the order that the device added its students. */
+    position: number;
     label: string;
     schoolId: string;
     classId: string | null;
