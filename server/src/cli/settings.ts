@@ -24,6 +24,7 @@ const settingsSchema = z.object({
     .default('notice-board.sqlite'),
   POLL_INTERVAL_SECONDS: z.coerce.number().min(1).default(600),
   SOURCE_REQUESTS_PER_SECOND: z.coerce.number().positive().default(20),
+  SOURCE_TIMEOUT_SECONDS: z.coerce.number().positive().max(600).default(15),
   ALLOW_PRIVATE_SOURCES: z.stringbool().default(false),
   ROBOTS_EXEMPT_HOSTS: commaList,
   TRUSTED_PROXIES: commaList.default(['loopback']),

@@ -8,12 +8,16 @@ import type {
 
 /** Every failure to read a school site is one of these. */
 export class SourceError extends Error {
+  /** The instant that the site's Retry-After named. No request reaches it before then. */
+  readonly retryAt?: number;
+
   constructor(
     readonly reason: UnavailableReason,
     message: string,
-    options?: ErrorOptions,
+    options?: ErrorOptions & { retryAt?: number },
   ) {
     super(message, options);
+    this.retryAt = options?.retryAt;
   }
 }
 
@@ -66,8 +70,14 @@ export interface SitePost {
 
 export type SiteMeal = Omit<Meal, 'schoolId'>;
 
+export interface PageRequest {
+  url: string;
+  /** Makes it a POST of these fields. */
+  form?: Record<string, string>;
+}
+
 /** Reads school sites, whatever their platform. Each method rejects with a `SourceError`. */
-export interface SchoolSites {
+export interface SiteReader {
   findSchoolBoards(homepageUrl: string): Promise<SchoolBoardSources>;
   listClasses(homepageUrl: string): Promise<SiteClass[]>;
   findClassBoard(classHomeUrl: string): Promise<BoardSource>;
@@ -83,6 +93,16 @@ export interface SchoolSites {
   /** The seven days from a Sunday. Empty only when the school posted none. */
   readMeals(homepageUrl: string, sunday: SeoulDate): Promise<SiteMeal[]>;
   readFile(url: string, maxBytes: number): Promise<Buffer>;
+}
+
+/** Its own methods are for a parent who waits: their requests go first. */
+export interface SchoolSites extends SiteReader {
+  /** The same methods for polling and other work that nobody waits on. */
+  background: SiteReader;
+  /** The key that the request rate is counted by. Hosts with one address share it. Never rejects. */
+  serverOf(url: string): Promise<string>;
+  /** Keeps this process to its share of each server's request rate. */
+  shareRateAmong(processCount: number): void;
   /** Ends the requests in flight. */
   close(): Promise<void>;
 }
