@@ -9,5 +9,10 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  use: { ...phoneOptions, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...phoneOptions,
+    launchOptions,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

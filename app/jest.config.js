@@ -3,7 +3,10 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   moduleNameMapper: {
     // The entry that Metro uses, which behaves differently under React 19.

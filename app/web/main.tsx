@@ -1,7 +1,8 @@
 /// <reference lib="dom" />
-import i18next from 'i18next';
+
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
+import { currentLocale } from '../src/i18n';
 
-document.documentElement.lang = i18next.language;
+document.documentElement.lang = currentLocale();
 createRoot(document.getElementById('root')!).render(<App />);

@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 const onPath = ['chromium', 'chromium-browser', 'google-chrome']
-  .flatMap(name => (process.env.PATH ?? '').split(delimiter).map(folder => join(folder, name)))
+  .flatMap(name =>
+    (process.env.PATH ?? '').split(delimiter).map(folder => join(folder, name)),
+  )
   .find(existsSync);
 
 /** With no path, Playwright uses its own download. */

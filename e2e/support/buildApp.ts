@@ -6,7 +6,11 @@ import { build } from 'vite';
 /** Builds the app for the browser once per run, and gives the clean-up. */
 export default async function buildApp() {
   const outDir = await mkdtemp(join(tmpdir(), 'notice-board-web-'));
-  await build({ configFile: join(import.meta.dirname, '../../app/vite.config.mts'), logLevel: 'error', build: { outDir } });
+  await build({
+    configFile: join(import.meta.dirname, '../../app/vite.config.mts'),
+    logLevel: 'error',
+    build: { outDir },
+  });
   process.env.WEB_APP_FOLDER = outDir;
   return () => rm(outDir, { recursive: true });
 }

@@ -7,7 +7,10 @@ export const test = base.extend({
   /** The real server and the stand-in province, with the app served beside the API. */
   // eslint-disable-next-line no-empty-pattern
   server: async ({}, use) => {
-    const server = await startTestServer({ webAppFolder: process.env.WEB_APP_FOLDER, timers: true });
+    const server = await startTestServer({
+      webAppFolder: process.env.WEB_APP_FOLDER,
+      timers: true,
+    });
     await use(server);
     await server.close();
   },
@@ -21,22 +24,33 @@ export const test = base.extend({
       window.openedLinks = [];
       window.open = url => void window.openedLinks.push(String(url));
     });
-    const registration = page.waitForResponse(response => response.url().endsWith('/devices'));
+    const registration = page.waitForResponse(response =>
+      response.url().endsWith('/devices'),
+    );
     await page.goto(server.url);
-    const phone = phoneWithId(() => server.url, (await registration).request().postDataJSON().id);
+    const phone = phoneWithId(
+      () => server.url,
+      (await registration).request().postDataJSON().id,
+    );
 
     await use({
       /** Calls the API as this browser's device. */
       phone,
       /** Saves a student without the form, waits for its first posts, and opens the app again. */
       addStudent: async (label, school, className?) => {
-        const { status, body: student } = await phone.addStudent(label, school.id, className);
+        const { status, body: student } = await phone.addStudent(
+          label,
+          school.id,
+          className,
+        );
         expect(status).toBeLessThan(300);
         await expect
           .poll(async () => {
             await server.runJob('poll');
             const { body } = await phone.call('GET', '/students');
-            return body.items.flatMap(item => item.subscriptions.map(board => board.status));
+            return body.items.flatMap(item =>
+              item.subscriptions.map(board => board.status),
+            );
           })
           .not.toContain('pending');
         await page.reload();

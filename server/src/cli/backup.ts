@@ -5,10 +5,14 @@ import { isPostgresUrl } from './settings';
 
 export function backUp(databaseUrl: string, file: string): void {
   if (isPostgresUrl(databaseUrl)) {
-    throw new Error('backup copies a SQLite database. For PostgreSQL use pg_dump.');
+    throw new Error(
+      'backup copies a SQLite database. For PostgreSQL use pg_dump.',
+    );
   }
   if (!existsSync(databaseUrl)) {
-    throw new Error(`There is no database at ${databaseUrl}. Set DATABASE_URL as for serve.`);
+    throw new Error(
+      `There is no database at ${databaseUrl}. Set DATABASE_URL as for serve.`,
+    );
   }
   if (existsSync(file)) {
     throw new Error(`${file} exists already. Name a new file.`);

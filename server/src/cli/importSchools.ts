@@ -2,39 +2,79 @@ import { readFile, stat } from 'node:fs/promises';
 import { groupBy } from 'es-toolkit';
 import type { Logger } from 'pino';
 import { openDatabase } from '../db/open';
-import { importDirectory, type ImportReport } from '../directory/importDirectory';
+import {
+  importDirectory,
+  type ImportReport,
+} from '../directory/importDirectory';
 import type { Settings } from './settings';
 
 const MOST_MEGABYTES = 100;
 const NAMES_SHOWN = 10;
 
 function counted(heading: string, rows: { name: string }[]): string[] {
-  const names = rows.slice(0, NAMES_SHOWN).map(row => row.name).join(', ');
-  return rows.length > 0 ? [`${heading}: ${rows.length} (${names}${rows.length > NAMES_SHOWN ? ', …' : ''})`] : [];
+  const names = rows
+    .slice(0, NAMES_SHOWN)
+    .map(row => row.name)
+    .join(', ');
+  return rows.length > 0
+    ? [
+        `${heading}: ${rows.length} (${names}${rows.length > NAMES_SHOWN ? ', …' : ''})`,
+      ]
+    : [];
 }
 
-function describe({ kind, regionCode, entries, added, changed, removed, kept, skipped }: ImportReport): string {
+function describe({
+  kind,
+  regionCode,
+  entries,
+  added,
+  changed,
+  removed,
+  kept,
+  skipped,
+}: ImportReport): string {
   const unchanged = entries.length - added.length - changed.length;
   return [
     `Imported ${entries.length} ${kind} for ${regionCode}: ${added.length} added, ${changed.length} changed, ${unchanged} unchanged.`,
     ...counted('Changed', changed),
     ...counted('No longer in the file, removed from search', removed),
     ...counted('No longer in the file but followed, so still polled', kept),
-    ...Object.entries(groupBy(skipped, row => row.reason)).flatMap(([reason, rows]) => counted(`Skipped, ${reason}`, rows)),
-    ...counted('Imported with no usable phone', entries.filter(entry => !entry.phone)),
-    ...counted('Imported with no usable homepage', entries.filter(entry => !entry.homepageUrl)),
+    ...Object.entries(groupBy(skipped, row => row.reason)).flatMap(
+      ([reason, rows]) => counted(`Skipped, ${reason}`, rows),
+    ),
+    ...counted(
+      'Imported with no usable phone',
+      entries.filter(entry => !entry.phone),
+    ),
+    ...counted(
+      'Imported with no usable homepage',
+      entries.filter(entry => !entry.homepageUrl),
+    ),
     ...counted(
       'Attached to a school that was not found (import the school file first)',
-      entries.filter(entry => entry.name.endsWith('병설유치원') && !entry.hostSchoolId),
+      entries.filter(
+        entry => entry.name.endsWith('병설유치원') && !entry.hostSchoolId,
+      ),
     ),
   ].join('\n');
 }
 
-export async function importSchools(file: string, regionCode: string, settings: Settings, log: Logger): Promise<string> {
+export async function importSchools(
+  file: string,
+  regionCode: string,
+  settings: Settings,
+  log: Logger,
+): Promise<string> {
   if ((await stat(file)).size > MOST_MEGABYTES * 1e6) {
-    throw new Error(`${file} is over ${MOST_MEGABYTES} MB. The national file is about 4 MB.`);
+    throw new Error(
+      `${file} is over ${MOST_MEGABYTES} MB. The national file is about 4 MB.`,
+    );
   }
   const bytes = await readFile(file);
   const database = await openDatabase(settings.DATABASE_URL, log);
-  return describe(await importDirectory(database.db, bytes, regionCode).finally(database.close));
+  return describe(
+    await importDirectory(database.db, bytes, regionCode).finally(
+      database.close,
+    ),
+  );
 }

@@ -7,7 +7,10 @@ import { readSettings, type Settings } from './settings';
 const settings = (): Settings => readSettings(process.env);
 
 // Each command loads only its own code.
-program.name('notice-board').description(manifest.description).version(manifest.version);
+program
+  .name('notice-board')
+  .description(manifest.description)
+  .version(manifest.version);
 
 program
   .command('demo')
@@ -17,7 +20,9 @@ program
 program
   .command('serve')
   .description('run the API, the poller and push')
-  .action(async () => (await import('./serve')).serve(settings(), createLog(settings())));
+  .action(async () =>
+    (await import('./serve')).serve(settings(), createLog(settings())),
+  );
 
 program
   .command('import-schools <file>')
@@ -25,7 +30,9 @@ program
   .requiredOption('--region <code>', 'the education office, such as P10')
   .action(async (file: string, { region }: { region: string }) => {
     const { importSchools } = await import('./importSchools');
-    console.log(await importSchools(file, region, settings(), createLog(settings())));
+    console.log(
+      await importSchools(file, region, settings(), createLog(settings())),
+    );
   });
 
 program
@@ -48,11 +55,17 @@ program
 
 program
   .command('backup <file>')
-  .description('write a consistent copy of the SQLite database, even while it runs')
+  .description(
+    'write a consistent copy of the SQLite database, even while it runs',
+  )
   .action(async (file: string) => {
     (await import('./backup')).backUp(settings().DATABASE_URL, file);
     console.log(`Backed up to ${file}.`);
   });
 
 // A refused connection to several addresses has a code but no message.
-program.parseAsync().catch((error: NodeJS.ErrnoException) => program.error(`error: ${error.message || error.code}`));
+program
+  .parseAsync()
+  .catch((error: NodeJS.ErrnoException) =>
+    program.error(`error: ${error.message || error.code}`),
+  );

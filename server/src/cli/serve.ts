@@ -8,18 +8,28 @@ import type { Settings } from './settings';
 const SHUTDOWN_DEADLINE = 20 * SECOND;
 
 /** Listens and runs the jobs until a signal says to stop. Gives the API's address. */
-export async function runUntilStopped(service: Service, afterClose?: () => Promise<void>): Promise<string> {
+export async function runUntilStopped(
+  service: Service,
+  afterClose?: () => Promise<void>,
+): Promise<string> {
   const { settings, log } = service.context;
   const metricsServer = await listenForMetrics(service.context);
   // Every waiting phone comes back at once after a restart.
-  const url = await service.api.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
-  service.startJobs();
-  closeWithGrace({ delay: SHUTDOWN_DEADLINE, logger: log }, async ({ signal, err }) => {
-    log[err ? 'error' : 'info']({ signal, err }, 'stopping');
-    await metricsServer?.close();
-    await service.close();
-    await afterClose?.();
+  const url = await service.api.listen({
+    host: settings.HOST,
+    port: settings.PORT,
+    backlog: 4096,
   });
+  service.startJobs();
+  closeWithGrace(
+    { delay: SHUTDOWN_DEADLINE, logger: log },
+    async ({ signal, err }) => {
+      log[err ? 'error' : 'info']({ signal, err }, 'stopping');
+      await metricsServer?.close();
+      await service.close();
+      await afterClose?.();
+    },
+  );
   return url;
 }
 

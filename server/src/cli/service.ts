@@ -15,7 +15,8 @@ import { createSchoolSites } from '../sites/schoolSites';
 import type { Settings } from './settings';
 import { startTimers } from './timers';
 
-const FEATURES = [clusterFeature,
+const FEATURES = [
+  clusterFeature,
   directoryFeature,
   followingFeature,
   noticesFeature,
@@ -64,7 +65,11 @@ export async function createService(
     },
     close: async () => {
       // Together, since a pass that waits on a site ends only when its request does.
-      await Promise.allSettled([stopJobs?.(), ...features.map(feature => feature.stop?.()), sites.close()]);
+      await Promise.allSettled([
+        stopJobs?.(),
+        ...features.map(feature => feature.stop?.()),
+        sites.close(),
+      ]);
       await api.close();
       await closeDatabase();
     },

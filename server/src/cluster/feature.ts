@@ -9,8 +9,15 @@ export function clusterFeature({ db, clock, sites }: Context): Feature {
   const id = randomUUID();
   const beat = async (): Promise<void> => {
     const seenAt = clock.now();
-    await db.insertInto('processes').values({ id, seenAt }).onConflict(conflict => conflict.column('id').doUpdateSet({ seenAt })).execute();
-    await db.deleteFrom('processes').where('seenAt', '<', seenAt - 3 * HEARTBEAT).execute();
+    await db
+      .insertInto('processes')
+      .values({ id, seenAt })
+      .onConflict(conflict => conflict.column('id').doUpdateSet({ seenAt }))
+      .execute();
+    await db
+      .deleteFrom('processes')
+      .where('seenAt', '<', seenAt - 3 * HEARTBEAT)
+      .execute();
     const live = await db.selectFrom('processes').select('id').execute();
     sites.shareRateAmong(Math.max(live.length, 1));
   };

@@ -13,14 +13,14 @@ export type Tables = DirectoryTables &
   PictureTables &
   FollowingTables &
   PushTables &
-  MealTables & ClusterTables;
+  MealTables &
+  ClusterTables;
 
 /** The connection, or a transaction on it. */
 export type Db = Kysely<Tables>;
 
 /** Each carries the keys of the devices that it concerns. */
-export type SignalName =
-  'pushesChanged' | 'devicesChanged' ;
+export type SignalName = 'pushesChanged' | 'devicesChanged';
 
 /** Tells every `serve` process, this one too, of a committed change. */
 export interface Signals {

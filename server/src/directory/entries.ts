@@ -26,7 +26,12 @@ const PUBLIC_KINDERGARTENS = ['공립(병설)', '공립(단설)', '국립'];
 
 const withoutSpaces = (text: string): string => text.replaceAll(' ', '');
 
-function entryOf(row: SheetRow, region: Region, id: string, type: SchoolType): Entry {
+function entryOf(
+  row: SheetRow,
+  region: Region,
+  id: string,
+  type: SchoolType,
+): Entry {
   return {
     id,
     name: row.name,
@@ -50,49 +55,82 @@ function schoolOf(row: SheetRow, region: Region): RowResult {
     return 'no school code';
   }
   // A spreadsheet may have formatted the code as a number.
-  const id = row.code.replace(/[.,]0{1,2}$/, '').replace(/[,.' ](?=\d{3})/g, '').toUpperCase();
+  const id = row.code
+    .replace(/[.,]0{1,2}$/, '')
+    .replace(/[,.' ](?=\d{3})/g, '')
+    .toUpperCase();
   if (!idSchema.safeParse(id).success) {
-    throw new Error(`Line ${row.line} has "${row.code}" as its school code. Save that column as text.`);
+    throw new Error(
+      `Line ${row.line} has "${row.code}" as its school code. Save that column as text.`,
+    );
   }
   return entryOf(row, region, id, type);
 }
 
 function hostOf(row: SheetRow, schools: Entry[]): Entry | undefined {
   const hostName = /^(.+)병설유치원$/.exec(withoutSpaces(row.name))?.[1];
-  const namesakes = schools.filter(({ name }) => hostName && [hostName, `${hostName}장`].includes(withoutSpaces(name)));
-  const neighbours = namesakes.filter(({ district }) => district === districtOf(row.address));
+  const namesakes = schools.filter(
+    ({ name }) =>
+      hostName && [hostName, `${hostName}장`].includes(withoutSpaces(name)),
+  );
+  const neighbours = namesakes.filter(
+    ({ district }) => district === districtOf(row.address),
+  );
   const housemates = namesakes.filter(({ address }) => address === row.address);
-  return [namesakes, neighbours, housemates].find(found => found.length === 1)?.[0];
+  return [namesakes, neighbours, housemates].find(
+    found => found.length === 1,
+  )?.[0];
 }
 
-function kindergartenOf(row: SheetRow, region: Region, schools: Entry[]): RowResult {
+function kindergartenOf(
+  row: SheetRow,
+  region: Region,
+  schools: Entry[],
+): RowResult {
   if (!PUBLIC_KINDERGARTENS.includes(withoutSpaces(row.kind))) {
     return `not a public kindergarten (${row.kind})`;
   }
   // The file has no ids. This one outlives a move within the district.
-  const identity = withoutSpaces([region.code, districtOf(row.address), row.name].join('/'));
+  const identity = withoutSpaces(
+    [region.code, districtOf(row.address), row.name].join('/'),
+  );
   const id = `K${createHash('sha256').update(identity).digest('hex').slice(0, 12)}`;
   const entry = entryOf(row, region, id, 'kindergarten');
   const host = hostOf(row, schools);
-  return host ? { ...entry, hostSchoolId: host.id, homepageUrl: host.homepageUrl || entry.homepageUrl } : entry;
+  return host
+    ? {
+        ...entry,
+        hostSchoolId: host.id,
+        homepageUrl: host.homepageUrl || entry.homepageUrl,
+      }
+    : entry;
 }
 
 /** One province's entries in a sheet. `schools` are the stored ones, which attached kindergartens belong to. */
-export function entriesOf(sheet: Sheet, region: Region, schools: Entry[]): { entries: Entry[]; skipped: SkippedRow[] } {
+export function entriesOf(
+  sheet: Sheet,
+  region: Region,
+  schools: Entry[],
+): { entries: Entry[]; skipped: SkippedRow[] } {
   const isSchools = sheet.kind === 'schools';
   const entries = new Map<string, Entry>();
   const skipped: SkippedRow[] = [];
   for (const row of sheet.rows) {
-    const regionCode = isSchools ? row.office.toUpperCase() : regionCodeOf(row.office, row.address);
+    const regionCode = isSchools
+      ? row.office.toUpperCase()
+      : regionCodeOf(row.office, row.address);
     if (regionCode && regionCode !== region.code) {
       continue;
     }
-    const skip = (reason: string): number => skipped.push({ name: row.name, reason });
+    const skip = (reason: string): number =>
+      skipped.push({ name: row.name, reason });
     if (!regionCode || !row.name) {
       skip(regionCode ? 'no name' : 'no known education office');
       continue;
     }
-    const result = isSchools ? schoolOf(row, region) : kindergartenOf(row, region, schools);
+    const result = isSchools
+      ? schoolOf(row, region)
+      : kindergartenOf(row, region, schools);
     if (typeof result === 'string') {
       skip(result);
     } else if (entries.has(result.id)) {

@@ -1,4 +1,8 @@
-import { listOf, schoolQuerySchema, schoolSchema } from '@notice-board/contract';
+import {
+  listOf,
+  schoolQuerySchema,
+  schoolSchema,
+} from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context, Feature } from '../context';
 import { indexSchool, searchSchools, type IndexedSchool } from './search';
@@ -9,7 +13,11 @@ export function directoryFeature({ db }: Context): Feature {
     max: 1,
     ignoreFetchAbort: true,
     fetchMethod: async () => {
-      const schools = await db.selectFrom('schools').select(schoolSchema.keyof().options).where('listed', '=', 1).execute();
+      const schools = await db
+        .selectFrom('schools')
+        .select(schoolSchema.keyof().options)
+        .where('listed', '=', 1)
+        .execute();
       return schools.map(indexSchool);
     },
   });
@@ -18,10 +26,21 @@ export function directoryFeature({ db }: Context): Feature {
     deviceRoutes: api => {
       api.get(
         '/schools',
-        { schema: { summary: 'Search the school directory', querystring: schoolQuerySchema, response: { 200: listOf(schoolSchema) } } },
+        {
+          schema: {
+            summary: 'Search the school directory',
+            querystring: schoolQuerySchema,
+            response: { 200: listOf(schoolSchema) },
+          },
+        },
         async ({ query }) => {
-          const { revision } = await db.selectFrom('directory').select('revision').executeTakeFirstOrThrow();
-          return { items: searchSchools(await indexes.forceFetch(revision), query) };
+          const { revision } = await db
+            .selectFrom('directory')
+            .select('revision')
+            .executeTakeFirstOrThrow();
+          return {
+            items: searchSchools(await indexes.forceFetch(revision), query),
+          };
         },
       );
     },

@@ -19,47 +19,95 @@ export interface ImportReport {
 const ROWS_PER_INSERT = 500;
 
 /** Makes one province's schools, or its kindergartens, match the file. All or nothing. */
-export async function importDirectory(db: Db, file: Buffer, regionCode: string): Promise<ImportReport> {
+export async function importDirectory(
+  db: Db,
+  file: Buffer,
+  regionCode: string,
+): Promise<ImportReport> {
   const region = regionOf(regionCode);
   const sheet = readSheet(file);
   return db.transaction().execute(async trx => {
     // First, as its row lock also makes two imports take turns.
-    await trx.updateTable('directory').set(eb => ({ revision: eb('revision', '+', 1) })).execute();
+    await trx
+      .updateTable('directory')
+      .set(eb => ({ revision: eb('revision', '+', 1) }))
+      .execute();
     const stored = await trx.selectFrom('schools').selectAll().execute();
     const [kindergartens, schools] = partition(
       stored.filter(entry => entry.regionCode === region.code),
       entry => entry.type === 'kindergarten',
     );
-    const { entries, skipped } = entriesOf(sheet, region, schools.filter(school => school.listed));
+    const { entries, skipped } = entriesOf(
+      sheet,
+      region,
+      schools.filter(school => school.listed),
+    );
     if (entries.length === 0) {
-      throw new Error(`The file holds no ${sheet.kind} of ${region.code} among its ${sheet.rows.length} rows.`);
+      throw new Error(
+        `The file holds no ${sheet.kind} of ${region.code} among its ${sheet.rows.length} rows.`,
+      );
     }
 
     const storedById = new Map(stored.map(entry => [entry.id, entry]));
-    const [known, added] = partition(entries, entry => storedById.has(entry.id));
-    const changed = known.filter(entry => !isEqual(entry, { ...storedById.get(entry.id) }));
+    const [known, added] = partition(entries, entry =>
+      storedById.has(entry.id),
+    );
+    const changed = known.filter(
+      entry => !isEqual(entry, { ...storedById.get(entry.id) }),
+    );
     for (const rows of chunk(added, ROWS_PER_INSERT)) {
       await trx.insertInto('schools').values(rows).execute();
     }
     for (const entry of changed) {
-      await trx.updateTable('schools').set(entry).where('id', '=', entry.id).execute();
+      await trx
+        .updateTable('schools')
+        .set(entry)
+        .where('id', '=', entry.id)
+        .execute();
       if (entry.homepageUrl) {
- await trx.updateTable('schools').set({ homepageUrl: entry.homepageUrl }).where('hostSchoolId', '=', entry.id).execute();
-}
+        await trx
+          .updateTable('schools')
+          .set({ homepageUrl: entry.homepageUrl })
+          .where('hostSchoolId', '=', entry.id)
+          .execute();
+      }
     }
 
     const ids = new Set(entries.map(entry => entry.id));
-    const vanished = { schools, kindergartens }[sheet.kind].filter(entry => !ids.has(entry.id));
-    return { kind: sheet.kind, regionCode: region.code, entries, added, changed, skipped, ...(await retire(trx, vanished)) };
+    const vanished = { schools, kindergartens }[sheet.kind].filter(
+      entry => !ids.has(entry.id),
+    );
+    return {
+      kind: sheet.kind,
+      regionCode: region.code,
+      entries,
+      added,
+      changed,
+      skipped,
+      ...(await retire(trx, vanished)),
+    };
   });
 }
 
-async function retire(trx: Db, vanished: Entry[]): Promise<Pick<ImportReport, 'kept' | 'removed'>> {
-  const followed = await trx.selectFrom('students').select('schoolId').distinct().execute();
+async function retire(
+  trx: Db,
+  vanished: Entry[],
+): Promise<Pick<ImportReport, 'kept' | 'removed'>> {
+  const followed = await trx
+    .selectFrom('students')
+    .select('schoolId')
+    .distinct()
+    .execute();
   const followedIds = new Set(followed.map(row => row.schoolId));
   for (const { id } of vanished) {
-    await trx.updateTable('schools').set({ listed: 0 }).where('id', '=', id).execute();
+    await trx
+      .updateTable('schools')
+      .set({ listed: 0 })
+      .where('id', '=', id)
+      .execute();
   }
-  const [kept, unfollowed] = partition(vanished, entry => followedIds.has(entry.id));
+  const [kept, unfollowed] = partition(vanished, entry =>
+    followedIds.has(entry.id),
+  );
   return { kept, removed: unfollowed.filter(entry => entry.listed) };
 }

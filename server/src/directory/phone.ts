@@ -4,20 +4,36 @@ const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
 /** The first number in a directory cell, in national form, or '' when it holds none that can be dialled. */
 export function normalizePhone(cell: string, areaCode: string): string {
-  const groups = cell.replace(/^\D*82[-) ]+/, '').split(/[,/~?]/)[0]?.match(/\d+/g) ?? [];
+  const groups =
+    cell
+      .replace(/^\D*82[-) ]+/, '')
+      .split(/[,/~?]/)[0]
+      ?.match(/\d+/g) ?? [];
   // Groups after the first whole number are extensions or further numbers.
   for (let count = 1; count <= groups.length; count += 1) {
-    const digits = withAreaCode(groups.slice(0, count).join(''), areaCode, count < groups.length);
+    const digits = withAreaCode(
+      groups.slice(0, count).join(''),
+      areaCode,
+      count < groups.length,
+    );
     const number = parsePhoneNumberFromString(digits, 'KR');
     const national = number?.isValid() ? number.formatNational() : '';
-    if (national && digitsOf(national) === digits && /-\d{3,4}-\d{4}$|^1\d{3}-\d{4}$/.test(national)) {
+    if (
+      national &&
+      digitsOf(national) === digits &&
+      /-\d{3,4}-\d{4}$|^1\d{3}-\d{4}$/.test(national)
+    ) {
       return national;
     }
   }
   return '';
 }
 
-function withAreaCode(digits: string, areaCode: string, moreFollows: boolean): string {
+function withAreaCode(
+  digits: string,
+  areaCode: string,
+  moreFollows: boolean,
+): string {
   if (digits.startsWith('0') || /^1[568]\d{6}$/.test(digits)) {
     return digits;
   }
@@ -25,5 +41,7 @@ function withAreaCode(digits: string, areaCode: string, moreFollows: boolean): s
     return moreFollows ? '' : areaCode + digits;
   }
   // A spreadsheet drops the leading zero. Outside Seoul, eight digits may as well lack their area code.
-  return digits.length === 8 && !`0${digits}`.startsWith(areaCode) ? '' : `0${digits}`;
+  return digits.length === 8 && !`0${digits}`.startsWith(areaCode)
+    ? ''
+    : `0${digits}`;
 }

@@ -29,7 +29,9 @@ export function regionOf(typedCode: string): Region {
   const code = typedCode.trim().toUpperCase();
   const region = REGIONS[code];
   if (!region) {
-    throw new Error(`"${typedCode}" is not an education office's code. Use one of ${Object.keys(REGIONS).join(', ')}.`);
+    throw new Error(
+      `"${typedCode}" is not an education office's code. Use one of ${Object.keys(REGIONS).join(', ')}.`,
+    );
   }
   return { code, areaCode: region[0], namePattern: region[1] };
 }
@@ -44,10 +46,15 @@ export function districtOf(address: string): string {
 }
 
 /** The kindergarten file names its office but gives no code. */
-export function regionCodeOf(officeName: string, address: string): string | undefined {
+export function regionCodeOf(
+  officeName: string,
+  address: string,
+): string | undefined {
   // Gwangju and Jeonnam share one office name but keep two codes. Only Gwangju has boroughs.
   if (/광주/.test(officeName) && /전(라)?남/.test(officeName)) {
     return districtOf(address).endsWith('구') ? 'F10' : 'Q10';
   }
-  return Object.keys(REGIONS).find(code => regionOf(code).namePattern.test(officeName));
+  return Object.keys(REGIONS).find(code =>
+    regionOf(code).namePattern.test(officeName),
+  );
 }

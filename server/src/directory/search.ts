@@ -6,7 +6,10 @@ const MOST_RESULTS = 50;
 
 const SHORT_FORMS: [RegExp, string][] = [
   [/(초)등학교|(중)학교|(고)등학교/g, '$1$2$3'],
-  [/(여)자|(?:(공|상|농)업|(외)국어|(과)학|(예)술|(체)육)(?=[중고])/g, '$1$2$3$4$5$6'],
+  [
+    /(여)자|(?:(공|상|농)업|(외)국어|(과)학|(예)술|(체)육)(?=[중고])/g,
+    '$1$2$3$4$5$6',
+  ],
   [/병설/g, ''],
 ];
 
@@ -18,16 +21,24 @@ export interface IndexedSchool {
 
 /** Lower-case letters and digits. A keyboard joins ㄱ and ㅅ into ㄳ, so those are parted again. */
 function charactersOf(text: string): string[] {
-  return text.toLowerCase().replace(/[ㄱ-ㅎ]/g, disassemble).match(/[\p{L}\p{N}]/gu) ?? [];
+  return (
+    text
+      .toLowerCase()
+      .replace(/[ㄱ-ㅎ]/g, disassemble)
+      .match(/[\p{L}\p{N}]/gu) ?? []
+  );
 }
 
 function spell(text: string): string {
-  return charactersOf(text).map(character => `|${disassemble(character)}`).join('');
+  return charactersOf(text)
+    .map(character => `|${disassemble(character)}`)
+    .join('');
 }
 
 export function indexSchool(school: School): IndexedSchool {
   const names = SHORT_FORMS.reduce(
-    (known, [long, short]) => uniq([...known, ...known.map(name => name.replace(long, short))]),
+    (known, [long, short]) =>
+      uniq([...known, ...known.map(name => name.replace(long, short))]),
     [school.name],
   );
   return { school, spellings: names.map(spell) };
@@ -40,13 +51,18 @@ function patternOf(text: string, between = ''): RegExp {
     if (/[ㄱ-ㅎ]/.test(character)) {
       return `\\|${letters}[^|]*(?![^|])`;
     }
-    return index < all.length - 1 ? `\\|${letters}(?=\\|)` : `\\|${[...letters].join('\\|?')}`;
+    return index < all.length - 1
+      ? `\\|${letters}(?=\\|)`
+      : `\\|${[...letters].join('\\|?')}`;
   });
   return new RegExp(parts.join(between));
 }
 
 /** Best match first: the whole name, its start, its inside, then words found in the name or the address. */
-export function searchSchools(index: IndexedSchool[], { q, type }: SchoolQuery): School[] {
+export function searchSchools(
+  index: IndexedSchool[],
+  { q, type }: SchoolQuery,
+): School[] {
   const typed = spell(q);
   if (!typed) {
     return [];
@@ -59,22 +75,38 @@ export function searchSchools(index: IndexedSchool[], { q, type }: SchoolQuery):
     spelling => `${spelling}|`.includes(`${typed}|`),
     spelling => spelling.search(pattern) === 0,
     spelling => pattern.test(spelling),
-    (spelling, { district }) => words.every(({ word, inName }) => district.includes(word) || inName.test(spelling)),
+    (spelling, { district }) =>
+      words.every(
+        ({ word, inName }) => district.includes(word) || inName.test(spelling),
+      ),
   ];
 
-  const candidates = index.filter(({ school }) => !type || school.type === type);
-  const ranked = candidates.map(({ school, spellings }) => ({
-    school,
-    tier: tiers.findIndex(matches => spellings.some(spelling => matches(spelling, school))),
-  })).filter(({ tier }) => tier >= 0);
+  const candidates = index.filter(
+    ({ school }) => !type || school.type === type,
+  );
+  const ranked = candidates
+    .map(({ school, spellings }) => ({
+      school,
+      tier: tiers.findIndex(matches =>
+        spellings.some(spelling => matches(spelling, school)),
+      ),
+    }))
+    .filter(({ tier }) => tier >= 0);
   const found = ranked.length > 0 ? ranked : abbreviatedAs(q, candidates);
-  return sortBy(found, ['tier', ({ school }) => school.name.length, ({ school }) => school.name + school.district])
+  return sortBy(found, [
+    'tier',
+    ({ school }) => school.name.length,
+    ({ school }) => school.name + school.district,
+  ])
     .slice(0, MOST_RESULTS)
     .map(({ school }) => school);
 }
 
 /** Short forms that no rule gives, such as 전북사대부고, keep some of the name's syllables in order. */
-function abbreviatedAs(query: string, candidates: IndexedSchool[]): { school: School; tier: number }[] {
+function abbreviatedAs(
+  query: string,
+  candidates: IndexedSchool[],
+): { school: School; tier: number }[] {
   const scattered = patternOf(query, '.*?');
   return candidates
     .filter(({ spellings }) => spellings[0]?.search(scattered) === 0)

@@ -24,7 +24,10 @@ const COLUMNS = {
 };
 
 export type SheetKind = keyof typeof COLUMNS;
-export type SheetRow = Record<keyof typeof COLUMNS.kindergartens, string> & { code?: string; line: number };
+export type SheetRow = Record<keyof typeof COLUMNS.kindergartens, string> & {
+  code?: string;
+  line: number;
+};
 
 export interface Sheet {
   kind: SheetKind;
@@ -34,7 +37,12 @@ export interface Sheet {
 const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_LINES_ABOVE_HEADER = 100;
 
-const tidy = (cell: string): string => cell.normalize('NFKC').replace(/\p{Cf}/gu, '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+const tidy = (cell: string): string =>
+  cell
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 
 interface Header {
   kind: SheetKind;
@@ -44,9 +52,13 @@ interface Header {
 }
 
 function findHeader(lines: string[]): Header {
-  for (const [index, line] of lines.slice(0, MOST_LINES_ABOVE_HEADER).entries()) {
+  for (const [index, line] of lines
+    .slice(0, MOST_LINES_ABOVE_HEADER)
+    .entries()) {
     for (const delimiter of DELIMITERS) {
-      const headings = line.split(delimiter).map(cell => tidy(cell).replace(/[" ]/g, ''));
+      const headings = line
+        .split(delimiter)
+        .map(cell => tidy(cell).replace(/[" ]/g, ''));
       const kind = (['schools', 'kindergartens'] as const).find(candidate =>
         COLUMNS[candidate].name.some(heading => headings.includes(heading)),
       );
@@ -55,14 +67,24 @@ function findHeader(lines: string[]): Header {
       }
     }
   }
-  throw new Error('No header row with 학교명 or 유치원명 was found. Give the official file as CSV, not as an Excel workbook.');
+  throw new Error(
+    'No header row with 학교명 or 유치원명 was found. Give the official file as CSV, not as an Excel workbook.',
+  );
 }
 
-function findColumns({ kind, headings, line }: Header): [field: string, position: number][] {
+function findColumns({
+  kind,
+  headings,
+  line,
+}: Header): [field: string, position: number][] {
   return Object.entries(COLUMNS[kind]).map(([field, names]) => {
-    const [position, ...others] = headings.flatMap((heading, index) => (names.includes(heading) ? [index] : []));
+    const [position, ...others] = headings.flatMap((heading, index) =>
+      names.includes(heading) ? [index] : [],
+    );
     if (position === undefined || others.length > 0) {
-      throw new Error(`The header on line ${line} has ${others.length > 0 ? 'more than one' : 'no'} column ${names[0]}.`);
+      throw new Error(
+        `The header on line ${line} has ${others.length > 0 ? 'more than one' : 'no'} column ${names[0]}.`,
+      );
     }
     return [field, position];
   });
@@ -70,7 +92,9 @@ function findColumns({ kind, headings, line }: Header): [field: string, position
 
 /** Reads either official file, as downloaded or as a spreadsheet saved it again. */
 export function readSheet(bytes: Buffer): Sheet {
-  const lines = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf-8').split(/\r\n|\r|\n/);
+  const lines = iconv
+    .decode(bytes, chardet.detect(bytes) ?? 'utf-8')
+    .split(/\r\n|\r|\n/);
   const header = findHeader(lines);
   const columns = findColumns(header);
   const leastCells = Math.max(...columns.map(([, position]) => position)) + 1;
@@ -87,10 +111,18 @@ export function readSheet(bytes: Buffer): Sheet {
       if (cells.filter(Boolean).length <= 2) {
         return null;
       }
-      if (cells.length < leastCells || cells.slice(header.headings.length).some(Boolean)) {
-        throw new Error(`Line ${line} has ${cells.length} cells under a header of ${header.headings.length}. Is the file cut short, or a cell's quotes missing?`);
+      if (
+        cells.length < leastCells ||
+        cells.slice(header.headings.length).some(Boolean)
+      ) {
+        throw new Error(
+          `Line ${line} has ${cells.length} cells under a header of ${header.headings.length}. Is the file cut short, or a cell's quotes missing?`,
+        );
       }
-      const fields = columns.map(([field, position]) => [field, tidy(cells[position] ?? '')]);
+      const fields = columns.map(([field, position]) => [
+        field,
+        tidy(cells[position] ?? ''),
+      ]);
       rows.push({ ...Object.fromEntries(fields), line });
       return null;
     },

@@ -50,7 +50,12 @@ export function phoneWithId(getUrl, id) {
 
 export async function registerPhone(getUrl, registration = {}) {
   const phone = phoneWithId(getUrl, randomUUID());
-  await phone.call('POST', '/devices', { id: phone.id, platform: 'android', pushToken: 'token', ...registration });
+  await phone.call('POST', '/devices', {
+    id: phone.id,
+    platform: 'android',
+    pushToken: 'token',
+    ...registration,
+  });
   return phone;
 }
 

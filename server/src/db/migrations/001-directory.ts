@@ -14,6 +14,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('hostSchoolId', 'text')
     .addColumn('listed', 'integer', column => column.notNull())
     .execute();
-  await db.schema.createTable('directory').addColumn('revision', 'integer', column => column.notNull()).execute();
+  await db.schema
+    .createTable('directory')
+    .addColumn('revision', 'integer', column => column.notNull())
+    .execute();
   await sql`insert into directory (revision) values (0)`.execute(db);
 }

@@ -15,5 +15,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '004-following': following,
   '005-push': push,
   '006-meals': meals,
-'007-cluster': cluster,
+  '007-cluster': cluster,
 };

@@ -1,0 +1,19 @@
+import { rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import manifest from '../package.json' with { type: 'json' };
+
+const outdir = 'dist/server/cli';
+
+await rm(outdir, { recursive: true, force: true });
+// The workspaces are not published, so they go into the bundle. Libraries stay outside it.
+await build({
+  entryPoints: ['server/src/cli/main.ts'],
+  outdir,
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  external: Object.keys(manifest.dependencies),
+  logLevel: 'warning',
+});
