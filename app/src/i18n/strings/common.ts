@@ -22,6 +22,9 @@ export const common = defineStrings({
     loadFailed: '불러오지 못했어요',
     checkConnection: '인터넷 연결을 확인하고 다시 시도해 주세요.',
     unavailable: '읽을 수 없음',
+    crashTitle: '화면을 표시하지 못했어요',
+    crashMessage: '등록한 학생과 설정은 그대로 있어요.',
+    backToHome: '홈으로',
     boardKind: BOARD_KIND_NAMES.ko,
     reason: {
       siteDown: '학교 홈페이지가 응답하지 않아요.',
@@ -53,6 +56,9 @@ export const common = defineStrings({
     loadFailed: 'Could not load',
     checkConnection: 'Check your connection and try again.',
     unavailable: 'Unavailable',
+    crashTitle: 'This screen could not be shown',
+    crashMessage: 'Your students and settings are safe.',
+    backToHome: 'Back to Home',
     boardKind: BOARD_KIND_NAMES.en,
     reason: {
       siteDown: 'The school’s website is not answering.',

@@ -1,3 +1,52 @@
 import { defineStrings } from '../defineStrings';
 
-export const home = defineStrings({ ko: {}, en: {} });
+export const home = defineStrings({
+  ko: {
+    unreadHeadline_one: '안 읽은 소식이\n{{count}}개 있어요',
+    unreadHeadline_other: '안 읽은 소식이\n{{count}}개 있어요',
+    allReadHeadline: '새 소식을\n모두 확인했어요',
+    plainHeadline: '우리 아이\n학교 소식',
+    emptyTitle: '학생을 추가하고 소식을 받아 보세요',
+    emptyMessage:
+      '학교와 반만 고르면 알림장과 가정통신문이 올라올 때마다 알려 드려요. 가입은 필요 없어요.',
+    addStudent: '학생 추가',
+    addNeedsConnection: '학생 추가는 연결된 뒤에 할 수 있어요.',
+    editStudent: '{{name}} 정보 수정',
+    openNotices: '소식 목록을 엽니다',
+    firstRead: '학교 홈페이지에서 글을 가져오고 있어요',
+    noNotices: '아직 올라온 글이 없어요',
+    retriedLater: '잠시 후 자동으로 다시 확인해요.',
+    lunch: '오늘 점심',
+    lunchOf: '{{name}} 오늘 점심: {{summary}}',
+    newYearTitle: '새 학년이 시작됐어요',
+    newYearMessage: '새 반을 고르면 알림장을 이어서 받을 수 있어요.',
+    newYearGrade: '{{grade}}학년 반 고르기',
+    newYearClass: '새 반 고르기',
+    newSchoolMessage: '새 학교를 고르면 소식을 이어서 받을 수 있어요.',
+    newSchool: '중학교 고르기',
+  },
+  en: {
+    unreadHeadline_one: '{{count}} notice\nto read',
+    unreadHeadline_other: '{{count}} notices\nto read',
+    allReadHeadline: 'You’re all\ncaught up',
+    plainHeadline: 'News from\nschool',
+    emptyTitle: 'Add a student to see notices',
+    emptyMessage:
+      'Pick a school and class, and hear about each notice as it is posted. No sign-up needed.',
+    addStudent: 'Add student',
+    addNeedsConnection: 'Adding a student needs a connection.',
+    editStudent: 'Edit {{name}}',
+    openNotices: 'Opens the notices',
+    firstRead: 'Fetching posts from the school’s website',
+    noNotices: 'Nothing posted yet',
+    retriedLater: 'We will try again soon.',
+    lunch: 'Today’s lunch',
+    lunchOf: 'Today’s lunch for {{name}}: {{summary}}',
+    newYearTitle: 'A new school year has begun',
+    newYearMessage: 'Pick the new class to keep getting notices.',
+    newYearGrade: 'Pick a grade {{grade}} class',
+    newYearClass: 'Pick the new class',
+    newSchoolMessage: 'Pick the new school to keep getting notices.',
+    newSchool: 'Pick a middle school',
+  },
+});

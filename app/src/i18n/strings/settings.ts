@@ -1,3 +1,62 @@
 import { defineStrings } from '../defineStrings';
 
-export const settings = defineStrings({ ko: {}, en: {} });
+export const settings = defineStrings({
+  ko: {
+    title: '설정',
+    classBoards: '학급 알림장 {{used}}/{{most}}',
+    schoolBoards: '학교 게시판 {{used}}/{{most}}',
+    students: '학생별 알림',
+    noStudents: '학생을 추가하면 게시판마다 알림을 켜고 끌 수 있어요.',
+    boardPush: '{{name}} · {{board}} 알림',
+    pushFailed: '알림 설정을 바꾸지 못했어요',
+    pushNeedsConnection: '게시판 알림은 연결된 뒤에 바꿀 수 있어요.',
+    quietSection: '알림 받는 시간',
+    quietHours: '방해 금지 시간',
+    quietHint: '이 시간에 온 알림은 모아 두었다가 끝날 때 보내 드려요.',
+    quietStart: '시작',
+    quietEnd: '종료',
+    quietEmpty: '시작과 종료가 같아서 알림을 모아 두지 않아요.',
+    quietUnsynced: '휴대폰에 저장했어요. 연결되면 적용돼요.',
+    delivery: '알림이 오는 방식',
+    data: '저장된 데이터',
+    clearCache: '캐시 지우기',
+    clearCacheHint:
+      '저장된 글과 급식만 지워요. 학생, 읽음 표시, 설정은 남아요.',
+    cacheCleared: '캐시를 지웠어요',
+    erase: '내 데이터 삭제',
+    eraseHint: '서버와 이 휴대폰에서 모든 정보를 지워요.',
+    eraseTitle: '데이터를 모두 삭제할까요?',
+    eraseMessage:
+      '학생, 읽음 표시, 설정이 모두 지워지고 알림이 멈춰요. 되돌릴 수 없어요.',
+    erased: '데이터를 삭제했어요',
+  },
+  en: {
+    title: 'Settings',
+    classBoards: '{{used}}/{{most}} class boards',
+    schoolBoards: '{{used}}/{{most}} school boards',
+    students: 'Students and push',
+    noStudents: 'Add a student to switch push on or off for each board.',
+    boardPush: 'Push for {{name}} · {{board}}',
+    pushFailed: 'Could not change push',
+    pushNeedsConnection: 'Switching a board’s push needs a connection.',
+    quietSection: 'When alerts arrive',
+    quietHours: 'Quiet hours',
+    quietHint: 'Alerts are held, then sent when quiet hours end.',
+    quietStart: 'Start',
+    quietEnd: 'End',
+    quietEmpty: 'Start and end are the same, so no alert is held.',
+    quietUnsynced: 'Saved on this phone. It applies once you are back online.',
+    delivery: 'How alerts arrive',
+    data: 'Stored data',
+    clearCache: 'Clear cache',
+    clearCacheHint:
+      'Removes saved notices and meals. Students, read marks and settings stay.',
+    cacheCleared: 'Cache cleared',
+    erase: 'Delete my data',
+    eraseHint: 'Erases everything from the server and this phone.',
+    eraseTitle: 'Delete all your data?',
+    eraseMessage:
+      'Students, read marks and settings are erased, and alerts stop. This cannot be undone.',
+    erased: 'Your data was deleted',
+  },
+});

@@ -1,0 +1,40 @@
+import { cutToLength } from '@notice-board/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNERS, type Tone } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useLargeText';
+import { usePalette } from '../../hooks/usePalette';
+import { AppText } from './AppText';
+
+const TONES: readonly Tone[] = ['accent', 'success', 'warning', 'info'];
+
+interface AvatarProps {
+  name: string;
+  /** The child's place in the family, so that siblings differ in colour. */
+  place: number;
+}
+
+export function Avatar({ name, place }: AvatarProps): ReactElement | null {
+  const palette = usePalette();
+  const tone = TONES[place % TONES.length] ?? 'accent';
+  if (useLargeText()) {
+    return null;
+  }
+  return (
+    <View aria-hidden style={[styles.disc, { backgroundColor: palette[tone] }]}>
+      <AppText variant="card" color="onAccent" maxFontSizeMultiplier={1.2}>
+        {cutToLength(name, 1)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: 44,
+    height: 44,
+    borderRadius: CORNERS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
