@@ -51,7 +51,7 @@ function describe({
       entries.filter(entry => !entry.homepageUrl),
     ),
     ...counted(
-      'Attached to a school that was not found (import the school file first)',
+      'Attached to a school that is not in the directory',
       entries.filter(
         entry => entry.name.endsWith('병설유치원') && !entry.hostSchoolId,
       ),

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { idSchema, type SchoolType } from '@notice-board/contract';
 import type { Tables } from '../db/database';
 import { normalizeHomepage } from './homepage';
+import { joinHost, withoutSpaces } from './hosts';
 import { normalizePhone } from './phone';
 import { districtOf, regionCodeOf, type Region } from './regions';
 import type { Sheet, SheetRow } from './sheet';
@@ -23,8 +24,6 @@ const SCHOOL_TYPES = new Map<string, SchoolType>([
   ['특수학교', 'special'],
 ]);
 const PUBLIC_KINDERGARTENS = ['공립(병설)', '공립(단설)', '국립'];
-
-const withoutSpaces = (text: string): string => text.replaceAll(' ', '');
 
 function entryOf(
   row: SheetRow,
@@ -67,21 +66,6 @@ function schoolOf(row: SheetRow, region: Region): RowResult {
   return entryOf(row, region, id, type);
 }
 
-function hostOf(row: SheetRow, schools: Entry[]): Entry | undefined {
-  const hostName = /^(.+)병설유치원$/.exec(withoutSpaces(row.name))?.[1];
-  const namesakes = schools.filter(
-    ({ name }) =>
-      hostName && [hostName, `${hostName}장`].includes(withoutSpaces(name)),
-  );
-  const neighbours = namesakes.filter(
-    ({ district }) => district === districtOf(row.address),
-  );
-  const housemates = namesakes.filter(({ address }) => address === row.address);
-  return [namesakes, neighbours, housemates].find(
-    found => found.length === 1,
-  )?.[0];
-}
-
 function kindergartenOf(
   row: SheetRow,
   region: Region,
@@ -95,15 +79,7 @@ function kindergartenOf(
     [region.code, districtOf(row.address), row.name].join('/'),
   );
   const id = `K${createHash('sha256').update(identity).digest('hex').slice(0, 12)}`;
-  const entry = entryOf(row, region, id, 'kindergarten');
-  const host = hostOf(row, schools);
-  return host
-    ? {
-        ...entry,
-        hostSchoolId: host.id,
-        homepageUrl: host.homepageUrl || entry.homepageUrl,
-      }
-    : entry;
+  return joinHost(entryOf(row, region, id, 'kindergarten'), schools);
 }
 
 /** One province's entries in a sheet. `schools` are the stored ones, which attached kindergartens belong to. */

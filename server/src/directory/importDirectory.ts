@@ -1,6 +1,7 @@
 import { chunk, isEqual, partition } from 'es-toolkit';
 import type { Db } from '../db/database';
 import { entriesOf, type Entry, type SkippedRow } from './entries';
+import { joinHost } from './hosts';
 import { regionOf } from './regions';
 import { readSheet, type SheetKind } from './sheet';
 
@@ -58,19 +59,16 @@ export async function importDirectory(
     for (const rows of chunk(added, ROWS_PER_INSERT)) {
       await trx.insertInto('schools').values(rows).execute();
     }
-    for (const entry of changed) {
+    const attached =
+      sheet.kind === 'schools'
+        ? kindergartens.map(kindergarten => joinHost(kindergarten, entries))
+        : [];
+    for (const entry of [...changed, ...attached]) {
       await trx
         .updateTable('schools')
         .set(entry)
         .where('id', '=', entry.id)
         .execute();
-      if (entry.homepageUrl) {
-        await trx
-          .updateTable('schools')
-          .set({ homepageUrl: entry.homepageUrl })
-          .where('hostSchoolId', '=', entry.id)
-          .execute();
-      }
     }
 
     const ids = new Set(entries.map(entry => entry.id));

@@ -1,5 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
+// No exchange starts with 0 or 1, so 000-0000 and 111-1111 are fillers. 1588-0000 is a nationwide number.
+const DIALLABLE = /-[2-9]\d{2,3}-\d{4}$|^1\d{3}-\d{4}$/;
+
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
 /** The first number in a directory cell, in national form, or '' when it holds none that can be dialled. */
@@ -18,11 +21,7 @@ export function normalizePhone(cell: string, areaCode: string): string {
     );
     const number = parsePhoneNumberFromString(digits, 'KR');
     const national = number?.isValid() ? number.formatNational() : '';
-    if (
-      national &&
-      digitsOf(national) === digits &&
-      /-\d{3,4}-\d{4}$|^1\d{3}-\d{4}$/.test(national)
-    ) {
+    if (digitsOf(national) === digits && DIALLABLE.test(national)) {
       return national;
     }
   }

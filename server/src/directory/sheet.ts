@@ -35,6 +35,7 @@ export interface Sheet {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const ENCODING_SAMPLE_BYTES = 32_000;
 const MOST_LINES_ABOVE_HEADER = 100;
 
 const tidy = (cell: string): string =>
@@ -93,7 +94,10 @@ function findColumns({
 /** Reads either official file, as downloaded or as a spreadsheet saved it again. */
 export function readSheet(bytes: Buffer): Sheet {
   const lines = iconv
-    .decode(bytes, chardet.detect(bytes) ?? 'utf-8')
+    .decode(
+      bytes,
+      chardet.detect(bytes.subarray(0, ENCODING_SAMPLE_BYTES)) ?? 'utf-8',
+    )
     .split(/\r\n|\r|\n/);
   const header = findHeader(lines);
   const columns = findColumns(header);
