@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import type { Locale } from '@notice-board/contract';
+import { SECOND, type Locale } from '@notice-board/contract';
 import { pick } from 'es-toolkit';
 import type {
   ConnectionError,
@@ -8,9 +8,11 @@ import type {
   FastifyReply,
   FastifyRequest,
 } from 'fastify';
-import type { Logger } from 'pino';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../context';
 import { SourceError } from '../sites/types';
 import { ApiError } from './errors';
+import { createRefusalCounter } from './metrics';
 
 const CAUSES_NAMED = 3;
 
@@ -47,28 +49,24 @@ function localeOf({ device, headers }: FastifyRequest): Locale {
   );
 }
 
-export function answerError(
-  log: Logger,
-  error: FastifyError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const refusal = asApiError(error);
-  if (refusal.code === 'internal') {
-    // A database error's other fields can quote a row, with a child's label in it.
-    const cause = pick(error, ['code', 'message', 'stack']);
-    log.error(
-      { cause, method: request.method, route: request.routeOptions.url },
-      'a request failed',
-    );
-  }
-  if (refusal.particulars.retryAfterSeconds) {
-    reply.header('retry-after', refusal.particulars.retryAfterSeconds);
-  }
-  reply
-    .status(refusal.status)
-    .type('application/json')
-    .send(refusal.toBody(localeOf(request)));
+export function createErrorHandler({ log, metrics }: Context): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
+  const refusals = createRefusalCounter(metrics);
+  // While the database is away, every phone in the province meets the same fault.
+  const justLogged = new LRUCache<string, true>({ max: 100, ttl: SECOND });
+  return (error, request, reply) => {
+    const refusal = asApiError(error);
+    refusals.inc({ code: refusal.code });
+    if (refusal.code === 'internal' && !justLogged.has(error.message)) {
+      justLogged.set(error.message, true);
+      // A database error's other fields can quote a row, with a child's label in it.
+      const cause = pick(error, ['code', 'message', 'stack']);
+      log.error({ cause, method: request.method, route: request.routeOptions.url }, 'a request failed');
+    }
+    if (refusal.particulars.retryAfterSeconds) {
+      reply.header('retry-after', refusal.particulars.retryAfterSeconds);
+    }
+    reply.status(refusal.status).type('application/json').send(refusal.toBody(localeOf(request)));
+  };
 }
 
 /** For what Node refuses before there is a request to reply to. */

@@ -19,7 +19,6 @@ export type Api = FastifyInstance<
 
 export interface KnownDevice {
   key: number;
-  idHash: string;
   locale: Locale;
 }
 
@@ -32,6 +31,10 @@ export interface Admission {
 declare module 'fastify' {
   interface FastifyInstance {
     admit: Admission;
+  }
+  interface FastifyContextConfig {
+    /** The route holds its requests, so their duration says nothing. */
+    untimed?: boolean;
   }
   interface FastifyRequest {
     /** Set on device routes only. */

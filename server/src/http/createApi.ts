@@ -4,10 +4,11 @@ import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context, Feature } from '../context';
 import { createAdmission } from './admission';
-import { answerBrokenHttp, answerError } from './answerErrors';
+import { answerBrokenHttp, createErrorHandler } from './answerErrors';
 import type { Api } from './api';
 import { ApiError } from './errors';
 import { speakJson } from './json';
+import { timeRoutes } from './metrics';
 import { describeAsDeviceRoutes, serveOpenApi } from './openApi';
 
 // The largest valid body, a full batch of acknowledgements, is 52 KB.
@@ -21,7 +22,7 @@ export async function createApi(
   context: Context,
   features: Feature[],
 ): Promise<Api> {
-  const onError = answerError.bind(null, context.log);
+  const onError = createErrorHandler(context);
   const api: Api = Fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: TIME_TO_SEND_REQUEST,
@@ -36,6 +37,7 @@ export async function createApi(
   });
   speakJson(api);
   drainOnClose(api);
+  timeRoutes(api, context.metrics);
   await serveOpenApi(api);
   await api.register(rateLimit, { global: false });
   api.decorateRequest('device');

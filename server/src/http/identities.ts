@@ -65,7 +65,7 @@ export class Identities {
       .execute();
     const found = new Map<string, KnownDevice>();
     for (const { key, idHash, locale } of rows) {
-      const device = { key, idHash, locale, readAt };
+      const device = { key, locale, readAt };
       found.set(idHash, device);
       // A row that was read while a change came in may already be out of date.
       if (this.changeCount === changesBefore) {

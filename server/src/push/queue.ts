@@ -7,7 +7,10 @@ import type { Db } from '../db/database';
 export const PUSH_LIFETIME = 7 * DAY;
 const DEVICES_PER_PURGE_STEP = 1000;
 
-export type PushKey = [deviceKey: number, noticeId: string];
+export interface DevicePushes {
+ deviceKey: number;
+ noticeIds: readonly string[];
+}
 
 /**
  * Queues the notices, given oldest first, once for each device that follows the board.
@@ -46,14 +49,8 @@ export async function queuePushes(
 }
 
 /** The keys travel as one JSON value, so any number of them is one short statement. */
-export async function forgetPushes(
-  db: Db,
-  { hasRowLocks: isPostgres }: Context,
-  keys: readonly PushKey[],
-): Promise<number> {
-  if (keys.length === 0) {
-    return 0;
-  }
+export async function forgetPushes({ db, hasRowLocks: isPostgres }: Context, pushes: readonly DevicePushes[]): Promise<number> {
+  const keys = pushes.flatMap(({ deviceKey, noticeIds }) => noticeIds.map(noticeId => [deviceKey, noticeId]));
   const elements = sql.raw(isPostgres ? 'jsonb_array_elements' : 'json_each');
   const { numAffectedRows } = await sql`
     delete from pushes where ("deviceKey", "noticeId") in (
@@ -61,6 +58,23 @@ export async function forgetPushes(
       from ${elements}(${JSON.stringify(keys)})
     )`.execute(db);
   return Number(numAffectedRows);
+}
+
+/** So that following a board again does not bring back what was held when the device left it. */
+export async function forgetUnfollowedPushes(trx: Db, deviceKey: number): Promise<void> {
+  await trx
+    .deleteFrom('pushes')
+    .where('deviceKey', '=', deviceKey)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(
+        selectFrom('notices')
+          .innerJoin('subscriptions', 'subscriptions.boardId', 'notices.boardId')
+          .select('notices.id')
+          .whereRef('notices.id', '=', 'pushes.noticeId')
+          .where('subscriptions.deviceKey', '=', deviceKey),
+      )),
+    )
+    .execute();
 }
 
 /** Walks the queue in short steps, which spares each push an index by age. */

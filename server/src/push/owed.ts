@@ -1,0 +1,54 @@
+import type { BoardKind, Locale } from '@notice-board/contract';
+import { memoize, range } from 'es-toolkit';
+import type { CompiledQuery } from 'kysely';
+import type { Db } from '../db/database';
+import { QUIET_COLUMNS, type QuietColumns } from './quietHours';
+
+/** A queued push as it stands now, once for each of the device's students on its board. */
+export interface OwedRow extends QuietColumns {
+  deviceKey: number;
+  locale: Locale;
+  noticeId: string;
+  queuedAt: number;
+  title: string;
+  kind: BoardKind;
+  /** Both null when no student follows the board with push on. */
+  studentId: string | null;
+  label: string | null;
+}
+
+function compileQuery(db: Db, deviceCount: number): CompiledQuery<OwedRow> {
+  return db
+    .selectFrom('pushes')
+    .innerJoin('devices', 'devices.key', 'pushes.deviceKey')
+    .innerJoin('notices', 'notices.id', 'pushes.noticeId')
+    .innerJoin('boards', 'boards.id', 'notices.boardId')
+    .leftJoin('subscriptions', join =>
+      join
+        .onRef('subscriptions.deviceKey', '=', 'pushes.deviceKey')
+        .onRef('subscriptions.boardId', '=', 'notices.boardId')
+        .on(eb => eb('subscriptions.pushEnabled', '=', eb.lit(1))),
+    )
+    .leftJoin('students', join =>
+      join.onRef('students.deviceKey', '=', 'subscriptions.deviceKey').onRef('students.id', '=', 'subscriptions.studentId'),
+    )
+    .select(['pushes.deviceKey', 'devices.locale', 'pushes.noticeId', 'pushes.queuedAt', 'notices.title', 'boards.kind', 'subscriptions.studentId', 'students.label', ...QUIET_COLUMNS])
+    .where('pushes.deviceKey', 'in', range(deviceCount))
+    .where(eb => eb('notices.withdrawn', '=', eb.lit(0)))
+    .orderBy('pushes.deviceKey')
+    .orderBy('pushes.queuedAt')
+    .orderBy('pushes.position')
+    .orderBy('students.position')
+    .compile();
+}
+
+/** Gives each device's rows, oldest push first. The query costs more to build than to run, so it is built once. */
+export function owedRowsReader(db: Db): (deviceKeys: readonly number[]) => Promise<OwedRow[][]> {
+  const queryFor = memoize((deviceCount: number) => compileQuery(db, deviceCount));
+  return async deviceKeys => {
+    const { rows } = await db.executeQuery<OwedRow>({ ...queryFor(deviceKeys.length), parameters: deviceKeys });
+    const byDevice = new Map(deviceKeys.map(key => [key, [] as OwedRow[]]));
+    rows.forEach(row => byDevice.get(row.deviceKey)?.push(row));
+    return deviceKeys.map(key => byDevice.get(key) ?? []);
+  };
+}
