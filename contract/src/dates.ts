@@ -32,6 +32,10 @@ export function weekStart(date: SeoulDate): SeoulDate {
   return dayjs.utc(date).day(0).format(DATE_FORMAT);
 }
 
+export function weekFrom(sunday: SeoulDate): SeoulDate[] {
+  return Array.from({ length: 7 }, (_, day) => addDays(sunday, day));
+}
+
 /** The school year starts on 1 March. */
 export function schoolYearAt(instant: number): number {
   return dayjs

@@ -5,6 +5,7 @@ import type {
   SeoulDate,
   UnavailableReason,
 } from '@notice-board/contract';
+import type { AnyNode } from 'domhandler';
 
 /** Every failure to read a school site is one of these. */
 export class SourceError extends Error {
@@ -19,6 +20,14 @@ export class SourceError extends Error {
     super(message, options);
     this.retryAt = options?.retryAt;
   }
+}
+
+/** For a `catch` that expects a site's failure. Our own faults pass through. */
+export function asSourceError(error: unknown): SourceError {
+  if (error instanceof SourceError) {
+    return error;
+  }
+  throw error;
 }
 
 export interface BoardSource {
@@ -36,8 +45,8 @@ export interface SiteClass extends Omit<SchoolClass, 'id'> {
   /** The site's own id for the class page, unique within the site across years. */
   sourceId: string;
   homeUrl: string;
-  /** Its label, or the heading that it stands under, says that it is a kindergarten's. */
-  kindergarten: boolean;
+  /** Null when neither its label nor its heading tells, as with a lone 새싹반. */
+  kindergarten: boolean | null;
 }
 
 export interface ListedPost {
@@ -47,16 +56,16 @@ export interface ListedPost {
   /** In the form of `Notice.postedAt`. */
   postedAt: string;
   pinned: boolean;
-  /** It stands in the board's ordinary run of rows here, whether or not it is also pinned. */
-  inSequence: boolean;
   url: string;
 }
 
-export interface PostList {
+export interface FirstPage {
   /** Distinct, in the site's order. Empty only when the page says that the board is. */
   posts: ListedPost[];
   /** Stays the same while the page lists the same posts, whatever its view counts do. */
   fingerprint: string;
+  /** Pages count from 1. Past the last one a site gives no posts, or repeats earlier ones. */
+  readPage(pageNo: number): Promise<ListedPost[]>;
 }
 
 export interface SitePost {
@@ -64,7 +73,7 @@ export interface SitePost {
   author: string;
   postedAt: string;
   /** As the teacher pasted it: not yet cleaned. */
-  rawBodyHtml: string;
+  body: AnyNode[];
   attachments: Attachment[];
 }
 
@@ -76,18 +85,23 @@ export interface PageRequest {
   form?: Record<string, string>;
 }
 
+export interface Answer {
+  /** After redirects. */
+  url: string;
+  bytes: Buffer;
+  contentType?: string;
+}
+
+export type Fetch = (request: PageRequest, maxBytes?: number) => Promise<Answer>;
+
 /** Reads school sites, whatever their platform. Each method rejects with a `SourceError`. */
 export interface SiteReader {
   findSchoolBoards(homepageUrl: string): Promise<SchoolBoardSources>;
   listClasses(homepageUrl: string): Promise<SiteClass[]>;
   findClassBoard(classHomeUrl: string): Promise<BoardSource>;
-  /** Pages count from 1. Past the last one a site gives no posts, or repeats earlier ones. */
-  readList(listUrl: string, page: number): Promise<PostList>;
-  /** Page 1, or null, at almost no cost, when it still has the fingerprint. */
-  readListIfChanged(
-    listUrl: string,
-    fingerprint: string | null,
-  ): Promise<PostList | null>;
+  readList(listUrl: string): Promise<FirstPage>;
+  /** Null, at almost no cost, when the page still has the fingerprint. */
+  readListIfChanged(listUrl: string, fingerprint: string | null): Promise<FirstPage | null>;
   /** The reason is `removed` only when the post's own page confirms its deletion. */
   readPost(url: string): Promise<SitePost>;
   /** The seven days from a Sunday. Empty only when the school posted none. */
@@ -100,7 +114,9 @@ export interface SchoolSites extends SiteReader {
   /** The same methods for polling and other work that nobody waits on. */
   background: SiteReader;
   /** The key that the request rate is counted by. Hosts with one address share it. Never rejects. */
-  serverOf(url: string): Promise<string>;
+  serverOf(host: string): Promise<string>;
+  /** The hosts whose server already has seconds of requests waiting for their turn. */
+  busyHosts(): string[];
   /** Keeps this process to its share of each server's request rate. */
   shareRateAmong(processCount: number): void;
   /** Ends the requests in flight. */

@@ -1,0 +1,79 @@
+import { DAY, SECOND, type UnavailableReason } from '@notice-board/contract';
+import type { Context } from '../../context';
+import { webUrl } from '../../html/urls';
+import { SourceError, type Answer, type PageRequest } from '../types';
+import { createAddresses, type Addresses } from './addresses';
+import { Downloader, type Download } from './download';
+import { Pacer, type Urgency } from './pacer';
+import { createRobotsCheck } from './robots';
+
+export const MOST_PAGE_BYTES = 20 * 1024 * 1024;
+const MOST_REDIRECTS = 6;
+const REDIRECTS = [301, 302, 303, 307, 308];
+const REASON_BY_STATUS: Record<number, UnavailableReason> = { 401: 'loginNeeded', 403: 'loginNeeded', 404: 'removed', 410: 'removed' };
+
+/** The only way out to school sites. */
+export class SiteClient {
+  readonly pacer: Pacer;
+  readonly addresses: Addresses;
+  private readonly downloader: Downloader;
+  private readonly checkRobots: (url: URL) => Promise<void>;
+  private readonly retryAtByOrigin = new Map<string, number>();
+
+  constructor(private readonly context: Pick<Context, 'settings' | 'clock'>) {
+    const { settings } = context;
+    this.pacer = new Pacer(settings.SOURCE_REQUESTS_PER_SECOND);
+    this.addresses = createAddresses(settings.ALLOW_PRIVATE_SOURCES);
+    this.downloader = new Downloader(this.addresses.lookup, settings.SOURCE_TIMEOUT_SECONDS);
+    this.checkRobots = createRobotsCheck(context, url => this.follow({ url }, 'parentWaiting', MOST_PAGE_BYTES));
+  }
+
+  async fetch(urgency: Urgency, request: PageRequest, maxBytes = MOST_PAGE_BYTES): Promise<Answer> {
+    const { url, status, headers, bytes } = await this.follow(request, urgency, maxBytes, this.checkRobots);
+    if (status !== 200) {
+      throw new SourceError(REASON_BY_STATUS[status] ?? 'siteDown', `${url} answered ${status}.`);
+    }
+    return { url, bytes, contentType: headers['content-type']?.toString() };
+  }
+
+  async close(): Promise<void> {
+    await this.downloader.close();
+    this.pacer.releaseAll();
+  }
+
+  private async follow(request: PageRequest, urgency: Urgency, maxBytes: number, permit?: (url: URL) => Promise<void>): Promise<Download & { url: string }> {
+    let url = webUrl(request.url);
+    let { form } = request;
+    for (let hop = 0; url && hop <= MOST_REDIRECTS; hop++) {
+      const server = await this.addresses.serverOf(url.hostname);
+      await permit?.(url);
+      await this.pacer.turn(server, url.hostname, urgency);
+      this.refuseBeforeRetryAfter(url);
+      const answer = await this.downloader.download(url, form, maxBytes);
+      this.noteRetryAfter(url, answer);
+      if (!REDIRECTS.includes(answer.status) || !answer.headers.location) {
+        return { ...answer, url: url.href };
+      }
+      url = webUrl(answer.headers.location.toString(), url);
+      form = answer.status >= 307 ? form : undefined;
+    }
+    throw new SourceError('notUnderstood', `"${request.url}" does not lead to a web page.`);
+  }
+
+  private noteRetryAfter(url: URL, { status, headers }: Download): void {
+    const header = headers['retry-after']?.toString();
+    if (header && status >= 400) {
+      const now = this.context.clock.now();
+      const named = /^\d+$/.test(header) ? now + Number(header) * SECOND : Date.parse(header);
+      this.retryAtByOrigin.set(url.origin, Math.min(named, now + DAY));
+      this.refuseBeforeRetryAfter(url);
+    }
+  }
+
+  private refuseBeforeRetryAfter(url: URL): void {
+    const retryAt = this.retryAtByOrigin.get(url.origin);
+    if (retryAt && retryAt > this.context.clock.now()) {
+      throw new SourceError('siteDown', `${url.host} asked us to wait until ${new Date(retryAt).toISOString()}.`, { retryAt });
+    }
+  }
+}

@@ -1,0 +1,87 @@
+import type { Element } from 'domhandler';
+import { elementsIn, enclosing, isWithin, rowsOf, textOf } from '../../html/dom';
+import type { Platform } from '../platform';
+import { SourceError, type ListedPost } from '../types';
+import { findDate } from './dates';
+import { DATE_LABEL, SURROUNDINGS, TITLE_LABEL } from './labels';
+import { rowsAround, type Row } from './listRows';
+import type { Page } from './page';
+import { cutShortError, refusalIn, statedRefusal, whyMissing } from './refusal';
+
+const SAYS_EMPTY = /(게시물|게시글|글|자료|데이터|내용|알림장|결과|정보|목록)[이가] (없습니다|없어요)|(등록|조회)된 \S+ 존재하지 않/;
+
+interface BoardTable {
+  table: Element;
+  rows: Element[][];
+  dateColumn: number;
+}
+
+/** The tables that have a board's headings. */
+function boardTablesOf({ root }: Page): BoardTable[] {
+  return elementsIn(root, 'table').flatMap(table => {
+    const [heading = [], ...rows] = rowsOf(table);
+    const labels = heading.map(cell => textOf(cell, ({ name }) => name === 'table'));
+    const dateColumn = labels.findIndex(label => DATE_LABEL.test(label));
+    return labels.some(label => TITLE_LABEL.test(label)) && (dateColumn >= 0 || labels.includes('번호')) ? [{ table, rows, dateColumn }] : [];
+  });
+}
+
+export function saysEmpty(page: Page): boolean {
+  return SAYS_EMPTY.test(textOf(page.root, ({ name }) => name === 'a' || SURROUNDINGS.includes(name)));
+}
+
+function isEmptyBoard(page: Page, tables: BoardTable[]): boolean {
+  if (page.cutShort.length > 0) {
+    return false;
+  }
+  const inTables = textOf(tables.flatMap(({ rows }) => rows.flat()));
+  if (inTables) {
+    return SAYS_EMPTY.test(inTables) && !findDate(inTables) && refusalIn(inTables)?.reason !== 'loginNeeded';
+  }
+  return (tables.length > 0 || saysEmpty(page)) && !statedRefusal(page);
+}
+
+/** A pinned post may stand in the list twice. */
+function distinctPosts(rows: Row[]): ListedPost[] {
+  const firstNumbered = rows.findIndex(row => row.numbered);
+  const posts = new Map<string, ListedPost>();
+  rows.forEach(({ sourcePostId, title, postedAt = '', url, markedAsPinned }, index) => {
+    const pinned = markedAsPinned || index < firstNumbered;
+    const earlier = posts.get(sourcePostId);
+    posts.set(sourcePostId, {
+      sourcePostId,
+      title: earlier && earlier.title.length > title.length ? earlier.title : title,
+      postedAt,
+      pinned: pinned || Boolean(earlier?.pinned),
+      url,
+    });
+  });
+  return [...posts.values()];
+}
+
+/** The posts on a board's list page. A page that is not understood throws, and is never an empty board. */
+export function readListPage(page: Page, platform: Platform, now: number): ListedPost[] {
+  const tables = boardTablesOf(page);
+  const links = platform.postLinks(page).filter(({ element }) => !enclosing(element, ...SURROUNDINGS));
+  const tabled = links.filter(({ element }) => tables.some(({ table }) => isWithin(element, table)));
+  const tablesHaveRows = tables.some(({ rows }) => rows.length > 0);
+  const dateCells = new Set(tables.flatMap(({ rows, dateColumn }) => rows.flatMap(cells => cells[dateColumn] ?? [])));
+  const rows = rowsAround(tablesHaveRows ? tabled : links, { platform, now, dateCells });
+  const dated = rows.filter(row => row.postedAt && row.title);
+  if (dated.length === 0) {
+    if (isEmptyBoard(page, tables)) {
+      return [];
+    }
+    throw whyMissing(page, 'list of posts');
+  }
+  const lists = new Set(dated.map(({ top }) => enclosing(top, 'table', 'ul', 'ol') ?? top.parent));
+  if (page.cutShort.some(node => lists.has(node as Element) || (!tablesHaveRows && tables.length > 0))) {
+    throw cutShortError(page);
+  }
+  const parents = new Set(dated.map(({ top }) => top.parent));
+  const undated = rows.find(row => !row.postedAt && !row.markedAsPinned && parents.has(row.top.parent));
+  if (undated) {
+    throw new SourceError('notUnderstood', `Post ${undated.sourcePostId} has no date at ${page.url}.`);
+  }
+  return distinctPosts(dated);
+}
