@@ -24,8 +24,10 @@ export const lunchOfDaySchema = z.object({
 });
 export type LunchOfDay = z.infer<typeof lunchOfDaySchema>;
 
+const mealDateSchema = z.iso.date().startsWith('20', 'must be in this century');
+
 export const mealQuerySchema = z
-  .object({ from: z.iso.date(), to: z.iso.date() })
+  .object({ from: mealDateSchema, to: mealDateSchema })
   .refine(
     ({ from, to }) => from <= to && to < addDays(from, LIMITS.mealRangeDays),
     {
@@ -43,3 +45,9 @@ export const mealListSchema = z.object({
   expiresAt: z.string(),
 });
 export type MealList = z.infer<typeof mealListSchema>;
+
+export function lunchOn(date: string, meals: readonly Meal[]): Meal | null {
+  return (
+    meals.find(meal => meal.date === date && meal.mealType === 'lunch') ?? null
+  );
+}

@@ -29,7 +29,7 @@ export class Identities {
   private changeCount = 0;
 
   private readonly load = batched(
-    DEVICES_PER_QUERY,
+    { maxBatchSize: DEVICES_PER_QUERY },
     (idHashes: readonly string[]) => this.read(idHashes),
   );
 

@@ -1,7 +1,7 @@
 import type { BoardKind, Locale } from '@notice-board/contract';
-import { memoize, range } from 'es-toolkit';
-import type { CompiledQuery } from 'kysely';
+import type { Compilable } from 'kysely';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import { QUIET_COLUMNS, type QuietColumns } from './quietHours';
 
 /** A queued push as it stands now, once for each of the device's students on its board. */
@@ -17,7 +17,7 @@ export interface OwedRow extends QuietColumns {
   label: string | null;
 }
 
-function compileQuery(db: Db, deviceCount: number): CompiledQuery<OwedRow> {
+function owedQuery(db: Db, deviceKeys: number[]): Compilable<OwedRow> {
   return db
     .selectFrom('pushes')
     .innerJoin('devices', 'devices.key', 'pushes.deviceKey')
@@ -30,23 +30,38 @@ function compileQuery(db: Db, deviceCount: number): CompiledQuery<OwedRow> {
         .on(eb => eb('subscriptions.pushEnabled', '=', eb.lit(1))),
     )
     .leftJoin('students', join =>
-      join.onRef('students.deviceKey', '=', 'subscriptions.deviceKey').onRef('students.id', '=', 'subscriptions.studentId'),
+      join
+        .onRef('students.deviceKey', '=', 'subscriptions.deviceKey')
+        .onRef('students.id', '=', 'subscriptions.studentId'),
     )
-    .select(['pushes.deviceKey', 'devices.locale', 'pushes.noticeId', 'pushes.queuedAt', 'notices.title', 'boards.kind', 'subscriptions.studentId', 'students.label', ...QUIET_COLUMNS])
-    .where('pushes.deviceKey', 'in', range(deviceCount))
+    .select([
+      'pushes.deviceKey',
+      'devices.locale',
+      'pushes.noticeId',
+      'pushes.queuedAt',
+      'notices.title',
+      'boards.kind',
+      'subscriptions.studentId',
+      'students.label',
+      ...QUIET_COLUMNS,
+    ])
+    .where('pushes.deviceKey', 'in', deviceKeys)
     .where(eb => eb('notices.withdrawn', '=', eb.lit(0)))
     .orderBy('pushes.deviceKey')
     .orderBy('pushes.queuedAt')
     .orderBy('pushes.position')
-    .orderBy('students.position')
-    .compile();
+    .orderBy('students.position');
 }
 
-/** Gives each device's rows, oldest push first. The query costs more to build than to run, so it is built once. */
-export function owedRowsReader(db: Db): (deviceKeys: readonly number[]) => Promise<OwedRow[][]> {
-  const queryFor = memoize((deviceCount: number) => compileQuery(db, deviceCount));
+/** Gives each device's rows, oldest push first. */
+export function owedRowsReader(
+  db: Db,
+): (deviceKeys: readonly number[]) => Promise<OwedRow[][]> {
+  const read = prepared(db, (deviceKeys: number[]) =>
+    owedQuery(db, deviceKeys),
+  );
   return async deviceKeys => {
-    const { rows } = await db.executeQuery<OwedRow>({ ...queryFor(deviceKeys.length), parameters: deviceKeys });
+    const rows = await read(deviceKeys);
     const byDevice = new Map(deviceKeys.map(key => [key, [] as OwedRow[]]));
     rows.forEach(row => byDevice.get(row.deviceKey)?.push(row));
     return deviceKeys.map(key => byDevice.get(key) ?? []);

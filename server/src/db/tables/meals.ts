@@ -1,1 +1,12 @@
-export interface MealTables {}
+export interface MealWeekRow {
+  schoolId: string;
+  sunday: string;
+  /** JSON. */
+  meals: string;
+  fetchedAt: number;
+  expiresAt: number;
+}
+
+export interface MealTables {
+  mealWeeks: MealWeekRow;
+}

@@ -1,25 +1,76 @@
 import type {
   BoardKind,
   BoardSummary,
+  SchoolClass,
   UnavailableReason,
 } from '@notice-board/contract';
 
+export interface ClassRow extends SchoolClass {
+  schoolId: string;
+  homeUrl: string;
+}
+
+export interface BoardRow {
+  /** Changes with the site's own id for the board. Notices and subscriptions follow by cascade. */
+  id: string;
+  /** What the board is to a parent, such as a school's home letters. It never changes. */
+  slot: string;
+  schoolId: string;
+  kind: BoardKind;
+  classId: string | null;
+  /** Null until the board is found on the site. */
+  listUrl: string | null;
+  host: string;
+  lookedUpAt: number;
+  status: BoardSummary['status'];
+  reason: UnavailableReason | null;
+  failures: number;
+  revision: number;
+  fingerprint: string | null;
+  /** Its polls fall at this offset into each interval, which spreads the boards evenly. */
+  phase: number;
+  /** Null while nobody follows it. During a poll, the end of the lease. */
+  nextPollAt: number | null;
+  /** Null until the first successful read since it gained its first follower. */
+  lastPolledAt: number | null;
+  unfollowedAt: number | null;
+  /** When a pull to refresh last had it polled early. */
+  hurriedAt: number;
+  /** The sort key down to which no post is missing. Empty when the site has no older ones. */
+  frontier: string;
+}
+
+export interface NoticeRow {
+  id: string;
+  boardId: string;
+  sourcePostId: string;
+  /** Its `sourcePostId` while that is valid, and null once the site has renumbered its posts. */
+  listedAs: string | null;
+  /** The date, then the site's own sequence. */
+  sortKey: string;
+  postedAt: string;
+  title: string;
+  pinned: number;
+  edited: number;
+  withdrawn: number;
+  bodyPending: number;
+  storedAt: number;
+  /** When its own page is next read. */
+  checkAt: number | null;
+  sourceUrl: string;
+  /** The title on its own page, which tells an edit from a list that shortens titles. */
+  pageTitle: string;
+  author: string;
+  /** Makes the addresses of its pictures unguessable. */
+  pictureSalt: string;
+  /** JSON. */
+  attachments: string;
+  bodyText: string;
+  bodyHtml: string;
+}
+
 export interface NoticeTables {
-  boards: {
-    id: string;
-    schoolId: string;
-    kind: BoardKind;
-    classId: string | null;
-    status: BoardSummary['status'];
-    reason: UnavailableReason | null;
-    revision: number;
-  };
-  notices: {
-    id: string;
-    boardId: string;
-    sourcePostId: string;
-    title: string;
-    postedAt: string;
-    withdrawn: number;
-  };
+  classes: ClassRow;
+  boards: BoardRow;
+  notices: NoticeRow;
 }

@@ -1,0 +1,47 @@
+import { readFile, stat } from 'node:fs/promises';
+import { pick } from 'es-toolkit';
+import { webUrl } from '../html/urls';
+import { cleanBody } from '../notices/body/cleanBody';
+import { shortHash } from '../shortHash';
+import { MOST_PAGE_BYTES } from '../sites/http/client';
+import { readListPage } from '../sites/pages/list';
+import { parsePage } from '../sites/pages/page';
+import { readPostPage } from '../sites/pages/post';
+import { platformAt, UNSUPPORTED_PLATFORM } from '../sites/platforms';
+
+/** What a saved list or post page holds. Its address tells which of the two it is. */
+export async function readPage(file: string, address: string): Promise<object> {
+  const url = webUrl(address);
+  if (!url) {
+    throw new Error(
+      `--url must be the page's http or https address, not "${address}".`,
+    );
+  }
+  if (UNSUPPORTED_PLATFORM.test(url.pathname)) {
+    throw new Error(`${url} is on a site platform that is not supported.`);
+  }
+  if ((await stat(file)).size > MOST_PAGE_BYTES) {
+    throw new Error(`${file} is over ${MOST_PAGE_BYTES / 2 ** 20} MB.`);
+  }
+  const page = parsePage({ url: url.href, bytes: await readFile(file) });
+  const platform = platformAt(url.href);
+  if (!platform.isPost(url)) {
+    return {
+      posts: readListPage(page, platform, Date.now()).map(post =>
+        pick(post, ['sourcePostId', 'title', 'postedAt', 'pinned']),
+      ),
+    };
+  }
+  const { body, attachments, ...heading } = readPostPage(
+    page,
+    platform,
+    Date.now(),
+  );
+  const pictureAddress = (source: string): string =>
+    /^data:/i.test(source) ? `/pictures/${shortHash(source)}` : source;
+  return {
+    ...heading,
+    ...cleanBody(body, { postUrl: url.href, pictureAddress }),
+    attachments,
+  };
+}

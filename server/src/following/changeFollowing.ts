@@ -1,0 +1,55 @@
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import type { BoardRow } from '../db/tables/notices';
+import { ApiError } from '../http/errors';
+import type { BoardSlot } from '../notices/boards/lookUp';
+import {
+  createBoards,
+  lockBoards,
+  matchFollowers,
+} from '../notices/boards/rows';
+import { forgetUnfollowedPushes } from '../push/queue';
+
+interface Scope {
+  deviceKey: number;
+  /** All of the device's students when missing. */
+  studentId?: string;
+  joining?: BoardSlot[];
+}
+
+/**
+ * Runs a change to what a device follows. One device's changes take turns, and afterwards the
+ * boards that it touched are polled only if someone follows them.
+ */
+export function changeFollowing(
+  context: Context,
+  { deviceKey, studentId, joining = [] }: Scope,
+  change: (trx: Db, boards: BoardRow[]) => Promise<unknown>,
+): Promise<void> {
+  return context.db.transaction().execute(async trx => {
+    await trx
+      .selectFrom('devices')
+      .select('key')
+      .where('key', '=', deviceKey)
+      .$if(context.hasRowLocks, query => query.forUpdate())
+      .executeTakeFirstOrThrow(() => new ApiError('unknown_device'));
+    const followed = await trx
+      .selectFrom('subscriptions')
+      .innerJoin('boards', 'boards.id', 'subscriptions.boardId')
+      .select('slot')
+      .where('deviceKey', '=', deviceKey)
+      .$if(studentId !== undefined, query =>
+        query.where('studentId', '=', studentId ?? ''),
+      )
+      .execute();
+    if (joining.length > 0) {
+      await createBoards(trx, context, joining);
+    }
+    const slots = [...followed, ...joining].map(board => board.slot);
+    await change(trx, await lockBoards(trx, context, slots));
+    for (const board of await lockBoards(trx, context, slots)) {
+      await matchFollowers(trx, context, board);
+    }
+    await forgetUnfollowedPushes(trx, deviceKey);
+  });
+}

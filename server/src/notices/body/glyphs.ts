@@ -1,0 +1,29 @@
+const run = (from: number, glyphs: string): [number, string][] =>
+  [...glyphs].map((glyph, index) => [from + index, glyph]);
+
+/** Wingdings, Symbol and Hancom put these in the private use area, where a phone's fonts show only boxes. */
+const PRIVATE_GLYPHS = new Map([
+  ...run(0xf0df, '←→↑↓'),
+  ...run(0xf0e7, '←→↑↓'),
+  ...run(0xf0ef, '⇦⇨'),
+  ...run(0xf0fb, '✗✓☒☑'),
+  ...run(0xf06c, '●○■□'),
+  ...run(0xf075, '◆❖'),
+  ...run(0xf028, '☎'),
+  ...run(0xf046, '☞'),
+  ...run(0xf0ab, '★'),
+  ...run(0xf0d8, '➢'),
+  ...run(0xf081, '①②③④⑤⑥⑦⑧⑨⑩'),
+  ...run(0xf02b1, '①②③④⑤⑥⑦⑧⑨'),
+  ...run(0xf0854, '『』'),
+]);
+
+export function withCommonGlyphs(text: string): string {
+  return text
+    .replace(
+      /\p{Co}/gu,
+      glyph => PRIVATE_GLYPHS.get(glyph.codePointAt(0) ?? 0) ?? '•',
+    )
+    .replace(/(?!\s)\p{Cc}|[\u200b\ufeff]/gu, '')
+    .normalize('NFC');
+}

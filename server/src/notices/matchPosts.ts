@@ -1,0 +1,96 @@
+import { postedDate } from '@notice-board/contract';
+import type { Db } from '../db/database';
+import type { NoticeRow } from '../db/tables/notices';
+import type { ListedPost } from '../sites/types';
+import { fullTitle } from './content';
+
+const COLUMNS = [
+  'id',
+  'sourcePostId',
+  'listedAs',
+  'sortKey',
+  'postedAt',
+  'title',
+  'pinned',
+  'withdrawn',
+  'storedAt',
+  'sourceUrl',
+] as const;
+export type KnownNotice = Pick<NoticeRow, (typeof COLUMNS)[number]>;
+
+export function sortKeyOf({ postedAt, sourcePostId }: ListedPost): string {
+  return postedDate(postedAt) + sourcePostId.padStart(20, '0');
+}
+
+export function lastInSequence(posts: ListedPost[]): ListedPost | undefined {
+  return posts.findLast(post => !post.pinned);
+}
+
+/** The stored notices that the listed posts could be, or that should stand among them. */
+export function noticesNear(
+  db: Db,
+  boardId: string,
+  posts: ListedPost[],
+): Promise<KnownNotice[]> {
+  const from = postedDate(lastInSequence(posts)?.postedAt ?? '');
+  // SQL has no empty list.
+  const ids = ['', ...posts.map(post => post.sourcePostId)];
+  return db
+    .selectFrom('notices')
+    .select(COLUMNS)
+    .where('boardId', '=', boardId)
+    .where(eb =>
+      eb.or([
+        eb('sortKey', '>=', from),
+        eb('pinned', '=', 1),
+        eb('listedAs', 'is', null),
+        eb('listedAs', 'in', ids),
+      ]),
+    )
+    .orderBy('sortKey')
+    .execute();
+}
+
+export interface Matching {
+  known: Map<ListedPost, KnownNotice>;
+  /** Oldest first. */
+  fresh: ListedPost[];
+  /** The site lists our notices again, and none under its old id. */
+  renumbered: boolean;
+}
+
+/** A post is known by its id, or by its title and date once the site has given out new ids. */
+export function matchPosts(
+  posts: ListedPost[],
+  notices: KnownNotice[],
+): Matching {
+  const byId = new Map(notices.map(notice => [notice.listedAs, notice]));
+  const idsHold = posts.some(
+    post => !post.pinned && byId.has(post.sourcePostId),
+  );
+  const listedIds = new Set(posts.map(post => post.sourcePostId));
+  const orphans = new Set(
+    notices.filter(
+      ({ listedAs }) =>
+        listedAs === null || (!idsHold && !listedIds.has(listedAs)),
+    ),
+  );
+  const matching: Matching = { known: new Map(), fresh: [], renumbered: false };
+  for (const post of posts.toSorted((a, b) =>
+    sortKeyOf(a).localeCompare(sortKeyOf(b)),
+  )) {
+    const isTwin = (notice: KnownNotice): boolean =>
+      postedDate(notice.postedAt) === postedDate(post.postedAt) &&
+      notice.title === fullTitle(post.title, notice.title);
+    const notice = byId.get(post.sourcePostId) ?? [...orphans].find(isTwin);
+    if (notice) {
+      matching.known.set(post, notice);
+      matching.renumbered ||=
+        notice.listedAs !== null && orphans.has(notice) && !post.pinned;
+      orphans.delete(notice);
+    } else {
+      matching.fresh.push(post);
+    }
+  }
+  return matching;
+}

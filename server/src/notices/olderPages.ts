@@ -1,0 +1,72 @@
+import { LIMITS } from '@notice-board/contract';
+import type { Context } from '../context';
+import type { BoardRow } from '../db/tables/notices';
+import { SourceError } from '../sites/types';
+import { changeBoard, updateBoard } from './boards/rows';
+import { sortKeyOf } from './matchPosts';
+import { PageWalk } from './pageWalk';
+import { readUnstored, storePosts } from './storePosts';
+
+const MOST_PAGES = 30;
+
+/** Stores, without alerts, the next posts below those that we hold. Gives the board's new frontier. */
+export async function storeOlderPosts(
+  context: Context,
+  board: BoardRow,
+): Promise<string> {
+  const { db, sites } = context;
+  const first = await sites.readList(board.listUrl ?? '');
+  const { held } = await db
+    .selectFrom('notices')
+    .select(({ fn }) => fn.countAll<number>().as('held'))
+    .where('boardId', '=', board.id)
+    .where('sortKey', '>=', board.frontier)
+    .where('withdrawn', '=', 0)
+    .executeTakeFirstOrThrow();
+
+  // Posts come and go, so the page that our oldest stands on is a guess. Step back until one overlaps.
+  let pageNo =
+    Math.max(
+      1,
+      Math.ceil(
+        held / Math.max(1, first.posts.filter(post => !post.pinned).length),
+      ),
+    ) + 1;
+  let walk: PageWalk;
+  do {
+    walk = new PageWalk(first);
+    await walk.read(--pageNo);
+  } while (
+    pageNo > 1 &&
+    !walk.posts.some(post => !post.pinned && sortKeyOf(post) >= board.frontier)
+  );
+
+  // A post above the frontier, or a pinned one, may be news, which only a poll may store.
+  const older = (): typeof walk.posts =>
+    walk.posts
+      .slice(
+        walk.posts.findLastIndex(post => sortKeyOf(post) >= board.frontier) + 1,
+      )
+      .filter(post => !post.pinned);
+  for (
+    const lastPage = pageNo + MOST_PAGES;
+    !walk.ended && older().length < LIMITS.noticePageSize && pageNo < lastPage;
+  ) {
+    await walk.read(++pageNo);
+  }
+  if (walk.frontier >= board.frontier) {
+    throw new SourceError(
+      'notUnderstood',
+      'The board’s older pages lead nowhere.',
+    );
+  }
+  const reading = await readUnstored(context, sites, board.id, older());
+  await changeBoard(context, board, async (trx, locked) => {
+    await storePosts(trx, context, locked, reading);
+    await updateBoard(trx, locked, {
+      frontier:
+        locked.frontier === board.frontier ? walk.frontier : locked.frontier,
+    });
+  });
+  return walk.frontier;
+}

@@ -1,0 +1,160 @@
+import { postedDate } from '@notice-board/contract';
+import { chunk } from 'es-toolkit';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import type { BoardRow, NoticeRow } from '../db/tables/notices';
+import { storePictures } from '../pictures/store';
+import { shortHash } from '../shortHash';
+import type { ListedPost, SiteReader } from '../sites/types';
+import { forgetPostIds } from './boards/rows';
+import { fullTitle, NO_BODY, readContents, type Content } from './content';
+import {
+  matchPosts,
+  noticesNear,
+  sortKeyOf,
+  type KnownNotice,
+} from './matchPosts';
+import { nextCheck } from './polling/schedule';
+
+const ROWS_PER_INSERT = 50;
+
+export interface Reading {
+  posts: ListedPost[];
+  /** Of the posts that were not stored yet. */
+  contents: Map<string, Content>;
+}
+
+export interface Stored {
+  /** Oldest first. */
+  added: NoticeRow[];
+  /** The notices near the listed posts that the list no longer has. */
+  unlisted: KnownNotice[];
+  /** Some stored notices have lost their ids, and no listed post confirmed one. */
+  idsChanged: boolean;
+  changed: boolean;
+}
+
+/** The slow part of storing posts, which is done before the transaction. */
+export async function readUnstored(
+  { db, log }: Context,
+  reader: SiteReader,
+  boardId: string,
+  posts: ListedPost[],
+): Promise<Reading> {
+  const { fresh } = matchPosts(posts, await noticesNear(db, boardId, posts));
+  return { posts, contents: await readContents(reader, log, fresh.reverse()) };
+}
+
+function rowOf(
+  context: Context,
+  boardId: string,
+  post: ListedPost,
+  content: Content | undefined,
+): NoticeRow {
+  const { sourcePostId, title, postedAt, url } = post;
+  const storedAt = context.clock.now();
+  const columns = content?.columns ?? {
+    ...NO_BODY,
+    postedAt,
+    pageTitle: '',
+    author: '',
+    pictureSalt: '',
+    bodyPending: 1,
+  };
+  return {
+    ...columns,
+    id: shortHash(boardId, sourcePostId, postedDate(postedAt), title),
+    boardId,
+    sourcePostId,
+    listedAs: sourcePostId,
+    sortKey: sortKeyOf(post),
+    sourceUrl: url,
+    title: fullTitle(title, columns.pageTitle),
+    pinned: Number(post.pinned),
+    edited: 0,
+    withdrawn: 0,
+    storedAt,
+    checkAt: content ? nextCheck(context, { ...columns, storedAt }) : storedAt,
+  };
+}
+
+/** What the list says anew of a stored notice. Its own page is then read for the rest. */
+function changesTo(
+  notice: KnownNotice,
+  post: ListedPost,
+  now: number,
+): Partial<NoticeRow> {
+  const { sourcePostId, url } = post;
+  const title = fullTitle(post.title, notice.title);
+  return {
+    ...(post.pinned && !notice.pinned && { pinned: 1 }),
+    ...(url !== notice.sourceUrl && { sourceUrl: url }),
+    ...(sourcePostId !== notice.listedAs && {
+      sourcePostId,
+      listedAs: sourcePostId,
+      sortKey: sortKeyOf(post),
+      checkAt: now,
+    }),
+    ...(title !== notice.title && { title, checkAt: now }),
+    ...(notice.withdrawn === 1 && {
+      withdrawn: 0,
+      bodyPending: 1,
+      checkAt: now,
+    }),
+  };
+}
+
+/** Brings a locked board's notices in line with the listed posts. */
+export async function storePosts(
+  trx: Db,
+  context: Context,
+  board: BoardRow,
+  { posts, contents }: Reading,
+): Promise<Stored> {
+  const near = await noticesNear(trx, board.id, posts);
+  const { known, fresh, renumbered } = matchPosts(posts, near);
+  if (renumbered) {
+    await forgetPostIds(trx, board.id);
+    near.forEach(notice =>
+      Object.assign(notice, { listedAs: null, pinned: 0 }),
+    );
+  }
+  let changed = fresh.length > 0;
+  for (const [post, notice] of known) {
+    const changes = changesTo(notice, post, context.clock.now());
+    if (Object.keys(changes).length > 0) {
+      await trx
+        .updateTable('notices')
+        .set(changes)
+        .where('id', '=', notice.id)
+        .execute();
+      changed = true;
+    }
+  }
+  const rows = fresh.map(post =>
+    rowOf(context, board.id, post, contents.get(post.sourcePostId)),
+  );
+  const added: NoticeRow[] = [];
+  for (const part of chunk(rows, ROWS_PER_INSERT)) {
+    const inserted = await trx
+      .insertInto('notices')
+      .values(part)
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .execute();
+    added.push(...part.filter(row => inserted.some(({ id }) => id === row.id)));
+  }
+  for (const { id, sourcePostId } of added) {
+    await storePictures(trx, id, contents.get(sourcePostId)?.pictures);
+  }
+  const listed = new Set(known.values());
+  return {
+    added,
+    unlisted: near.filter(
+      notice => notice.listedAs !== null && !listed.has(notice),
+    ),
+    idsChanged:
+      near.length > 0 && near.every(notice => notice.listedAs === null),
+    changed,
+  };
+}
