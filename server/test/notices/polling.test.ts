@@ -1,0 +1,311 @@
+import { DAY, HOUR, MINUTE } from '@notice-board/contract';
+import { describe, expect, test } from 'vitest';
+import { followedClass, postMany, titlesOf } from '../support/scene';
+
+describe.each(['elementary', 'nttElementary'])('on the site of %s', at => {
+  test('following a board with 200 old posts alerts nobody, nor does following it again after its purge', async () => {
+    const { server, phone, student, school, pollForAlerts, notices } =
+      await followedClass({ at, prepare: ({ board }) => postMany(board, 200) });
+    expect(await pollForAlerts()).toEqual([]);
+    const [before] = await notices();
+
+    await phone.call('DELETE', `/students/${student.id}`);
+    const storedAfter = async days => {
+      server.clock.advance(days * DAY);
+      await server.runJob('purge-notices');
+      return (
+        await server.context.db.selectFrom('notices').select('id').execute()
+      ).length;
+    };
+    expect(await storedAfter(29)).toBe(205);
+    expect(await storedAfter(1)).toBe(0);
+
+    await phone.addStudent('민준', school.id, '3학년 2반');
+    expect(await pollForAlerts()).toEqual([]);
+    expect((await notices())[0].id).toBe(before.id);
+  });
+
+  test('the first post on an empty board alerts once', async () => {
+    const { board, pollForAlerts, subscription } = await followedClass({
+      at,
+      prepare: scene => (scene.board.posts = []),
+    });
+    expect(await subscription()).toMatchObject({
+      status: 'ok',
+      newestNotice: null,
+    });
+    board.post({ title: '첫 알림장' });
+    expect(await pollForAlerts()).toEqual(['첫 알림장']);
+    expect(await pollForAlerts()).toEqual([]);
+  });
+
+  test('25 posts between two polls, under 3 pinned rows, alert 25 times in order', async () => {
+    const { board, pollForAlerts, notices } = await followedClass({
+      at,
+      prepare: scene => postMany(scene.board, 3, { pinned: true }, '고정'),
+    });
+    const posts = postMany(board, 25);
+    expect(await pollForAlerts()).toEqual(titlesOf(posts));
+    expect(titlesOf(await notices())).toEqual(titlesOf(board.posts));
+  });
+
+  test('posts behind a page that failed are still found', async () => {
+    const { board, pollForAlerts } = await followedClass({ at });
+    const posts = titlesOf(postMany(board, 25));
+    Object.assign(board, { fault: 'error', faultFromPage: 2 });
+    expect(await pollForAlerts()).toEqual(posts.slice(15));
+    board.fault = undefined;
+    expect(await pollForAlerts()).toEqual(posts.slice(0, 15));
+  });
+
+  test('a post added while the parent scrolls 45 posts of one date causes no gap and no repeat', async () => {
+    const { board, phone, subscription, pollForAlerts } = await followedClass({
+      at,
+      prepare: scene => postMany(scene.board, 45),
+    });
+    const expected = titlesOf(board.posts);
+    const { boardId } = await subscription();
+    const seen = [];
+    for (let cursor = ''; cursor !== undefined;) {
+      const { body } = await phone.call(
+        'GET',
+        `/boards/${boardId}/notices?cursor=${cursor}`,
+      );
+      seen.push(titlesOf(body.items));
+      cursor = body.nextCursor;
+      board.post({ title: `사이 ${seen.length}` });
+    }
+    expect(seen.map(page => page.length)).toEqual([20, 20, 10]);
+    expect(seen.flat()).toEqual(expected);
+    expect(await pollForAlerts()).toEqual(['사이 1', '사이 2', '사이 3']);
+  });
+
+  test('older pages have no gap after the school deleted many newer posts', async () => {
+    const { board, notices } = await followedClass({
+      at,
+      prepare: scene => postMany(scene.board, 60),
+    });
+    const expected = titlesOf(board.posts);
+    board.posts.slice(1, 16).forEach(post => board.remove(post));
+    expect(titlesOf(await notices())).toEqual(expected);
+  });
+
+  test.each([
+    ['blank', 'notUnderstood'],
+    ['redesigned', 'notUnderstood'],
+    ['login', 'loginNeeded'],
+    ['maintenance', 'siteDown'],
+    ['error', 'siteDown'],
+    ['gone', 'removed'],
+    ['endless', 'notUnderstood'],
+  ])(
+    'a %s page makes the board unavailable (%s), keeps its notices, and recovers quietly',
+    async (fault, reason) => {
+      const { board, pollForAlerts, subscription, notices } =
+        await followedClass({ at });
+      board.fault = fault;
+      expect(await pollForAlerts()).toEqual([]);
+      expect(await subscription()).toMatchObject({
+        status: 'unavailable',
+        reason,
+      });
+      expect(await notices()).toHaveLength(5);
+      board.fault = undefined;
+      expect(await pollForAlerts()).toEqual([]);
+      expect(await subscription()).toMatchObject({
+        status: 'ok',
+        reason: null,
+      });
+    },
+  );
+
+  test('renumbered posts neither alert nor double, and a new one among them alerts', async () => {
+    const { board, pollForAlerts, notices } = await followedClass({
+      at,
+      prepare: scene => postMany(scene.board, 30, { title: '알림장' }),
+    });
+    const before = await notices();
+    board.renumber();
+    board.post({ title: '새 소식' });
+    expect(await pollForAlerts()).toEqual(['새 소식']);
+    expect((await notices()).slice(1).map(notice => notice.id)).toEqual(
+      before.map(notice => notice.id),
+    );
+  });
+
+  test('an old post that gets pinned does not alert', async () => {
+    const { board, pollForAlerts, notices } = await followedClass({
+      at,
+      prepare: scene => postMany(scene.board, 40),
+    });
+    board.posts[30].pinned = true;
+    expect(await pollForAlerts()).toEqual([]);
+    expect(titlesOf((await notices()).filter(notice => notice.pinned))).toEqual(
+      [board.posts[30].title],
+    );
+    board.posts[30].pinned = false;
+    await pollForAlerts();
+    expect((await notices()).filter(notice => notice.pinned)).toEqual([]);
+  });
+
+  test('a new pinned post alerts once', async () => {
+    const { board, pollForAlerts } = await followedClass({ at });
+    board.post({ title: '긴급 휴업', pinned: true });
+    expect(await pollForAlerts()).toEqual(['긴급 휴업']);
+  });
+
+  test('a second post with the same title and date alerts too', async () => {
+    const { board, pollForAlerts } = await followedClass({ at });
+    board.post({ title: '알림장' });
+    expect(await pollForAlerts()).toEqual(['알림장']);
+    board.post({ title: '알림장' });
+    expect(await pollForAlerts()).toEqual(['알림장']);
+  });
+
+  test('when the board gets a new id its followers move, with their switches and no flood', async () => {
+    const { server, school, board, pollForAlerts, subscription, notices } =
+      await followedClass({ at });
+    const muted = await server.newPhone();
+    const { body } = await muted.addStudent('서연', school.id, '3학년 2반');
+    await muted.call('PATCH', `/subscriptions/${body.subscriptions[0].id}`, {
+      pushEnabled: false,
+    });
+    const before = await subscription();
+    board.changeId();
+    board.renumber();
+    board.post({ title: '옮긴 뒤 첫 글' });
+
+    expect(await pollForAlerts()).toEqual(['옮긴 뒤 첫 글']);
+    const after = await subscription();
+    expect(after).toMatchObject({ id: before.id, status: 'ok' });
+    expect(after.boardId).not.toBe(before.boardId);
+    expect(await notices()).toHaveLength(6);
+    expect(
+      (await muted.call('GET', '/students')).body.items[0].subscriptions,
+    ).toMatchObject([{ boardId: after.boardId, pushEnabled: false }]);
+  });
+
+  test.each(['login', 'error'])(
+    'a post whose page fails (%s) still alerts, and gets its body later',
+    async fault => {
+      const { server, board, pollForAlerts, notices } = await followedClass({
+        at,
+      });
+      const posts = postMany(board, 10, { body: '<p>본문</p>' });
+      posts[9].fault = fault;
+      expect(await pollForAlerts()).toHaveLength(10);
+      const [tenth, ...others] = (await notices()).slice(0, 10);
+      expect(tenth).toMatchObject({
+        title: '소식 10',
+        bodyPending: true,
+        sourceUrl: expect.stringContaining(String(posts[9].id)),
+      });
+      expect(others.map(notice => notice.bodyText)).toEqual(
+        Array(9).fill('본문'),
+      );
+
+      posts[9].fault = undefined;
+      await server.runJob('recheck');
+      expect((await notices())[0]).toMatchObject({
+        bodyText: '본문',
+        bodyPending: false,
+        edited: false,
+      });
+      expect(await pollForAlerts()).toEqual([]);
+    },
+  );
+});
+
+test('a backdated post alerts unless it is over 14 days older than the last good poll', async () => {
+  const { board, pollForAlerts, notices } = await followedClass({
+    prepare: scene => postMany(scene.board, 30),
+  });
+  board.post({ title: '15일 전', date: '2026-04-28' });
+  board.post({ title: '14일 전', date: '2026-04-29' });
+  expect(await pollForAlerts()).toEqual(['14일 전']);
+  expect(await notices()).toHaveLength(37);
+});
+
+test('a post made during a month of outage alerts once the site is back', async () => {
+  const { server, school, board, pollForAlerts } = await followedClass();
+  school.fault = 'error';
+  board.post({ title: '장애 중의 글' });
+  await pollForAlerts();
+  server.clock.advance(30 * DAY);
+  school.fault = undefined;
+  expect(await pollForAlerts()).toEqual(['장애 중의 글']);
+});
+
+test('a failing board is retried at gaps that grow to an hour', async () => {
+  const { server, board } = await followedClass();
+  board.fault = 'error';
+  const tries = [];
+  server.province.onRequest = ({ url }) =>
+    url.endsWith(`/${board.id}`) && tries.push(server.clock.now());
+  for (let poll = 0; poll < 21; poll++) {
+    await server.poll();
+  }
+  expect(
+    tries.slice(1).map((time, index) => (time - tries[index]) / MINUTE),
+  ).toEqual([10, 20, 40, 60, 60]);
+});
+
+test('a site that never finishes its answer delays no other board', async () => {
+  const { server, phone, school, board, subscription } = await followedClass({
+    environment: { SOURCE_TIMEOUT_SECONDS: '600' },
+  });
+  await phone.addStudent('서연', school.id, '1학년 1반');
+  await server.runJob('poll');
+  board.fault = 'hang';
+  for (const title of ['첫 글', '둘째 글']) {
+    school.board('1학년 1반').post({ title });
+    void server.poll();
+    const { body } = await phone.call('POST', '/push/sync', { wait: 50 });
+    expect(body.items).toMatchObject([{ body: title }]);
+    await phone.takePushes();
+  }
+  expect((await subscription()).status).toBe('ok');
+});
+
+test('pull to refresh polls at once, and at most once in two minutes', async () => {
+  const { server, phone, board, subscription } = await followedClass();
+  const newestAfterPull = async title => {
+    board.post({ title });
+    await phone.call('POST', '/boards/refresh');
+    return (await subscription()).newestNotice.title;
+  };
+  expect(await newestAfterPull('하나')).toBe('하나');
+  server.clock.advance(MINUTE);
+  expect(await newestAfterPull('둘')).toBe('하나');
+  server.clock.advance(MINUTE);
+  expect(await newestAfterPull('셋')).toBe('셋');
+});
+
+test('health fails when polling stalls, and names the most overdue board', async () => {
+  const { server, phone, subscription } = await followedClass();
+  expect(await phone.call('GET', '/health')).toMatchObject({
+    status: 200,
+    body: { oldestOverdueBoard: null },
+  });
+  server.clock.advance(HOUR);
+  expect(await phone.call('GET', '/health')).toMatchObject({
+    status: 503,
+    body: {
+      status: 'stalled',
+      oldestOverdueBoard: { id: (await subscription()).boardId },
+    },
+  });
+  await server.runJob('poll');
+  expect((await phone.call('GET', '/health')).status).toBe(200);
+});
+
+test('health says when the followed boards cannot fit the interval', async () => {
+  const { server, phone } = await followedClass();
+  server.context.settings.SOURCE_REQUESTS_PER_SECOND = 0.001;
+  await server.runJob('check-capacity');
+  expect((await phone.call('GET', '/health')).body.warnings).toEqual([
+    expect.stringContaining(
+      '1 followed boards on 127.0.0.1 cannot be polled every 600 s',
+    ),
+  ]);
+});
