@@ -60,6 +60,6 @@ export function directoryFiles(all: School[]): Buffer[] {
     }
   }
   return [schools, kindergartens].map(rows =>
-    iconv.encode(stringify(rows), 'cp949'),
+    Buffer.from(iconv.encode(stringify(rows), 'cp949')),
   );
 }

@@ -19,7 +19,8 @@ function* paragraphsForever(): Generator<Buffer> {
 export const FAULTS = {
   error: response => response.writeHead(500).end(),
   gone: response => response.writeHead(404).end(),
-  slowDown: response => response.writeHead(429, { 'retry-after': 3600 }).end(),
+  slowDown: response =>
+    response.writeHead(429, { 'retry-after': '3600' }).end(),
   hang: response => response.writeHead(200, HTML).write('<html>'),
   endless: response =>
     Readable.from(paragraphsForever()).pipe(response.writeHead(200, HTML)),

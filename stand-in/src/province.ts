@@ -31,7 +31,7 @@ interface Options {
 function send(
   response: ServerResponse,
   type: string,
-  body: string | Buffer,
+  body: string | Uint8Array,
 ): void {
   response.writeHead(200, { 'content-type': type }).end(body);
 }

@@ -1,4 +1,5 @@
 import { postedDate } from '@notice-board/contract';
+import { partition, sortBy } from 'es-toolkit';
 import type { Db } from '../db/database';
 import type { NoticeRow } from '../db/tables/notices';
 import type { ListedPost } from '../sites/types';
@@ -20,6 +21,14 @@ export type KnownNotice = Pick<NoticeRow, (typeof COLUMNS)[number]>;
 
 export function sortKeyOf({ postedAt, sourcePostId }: ListedPost): string {
   return postedDate(postedAt) + sourcePostId.padStart(20, '0');
+}
+
+const dateIn = (sortKey: string): string => postedDate(sortKey);
+
+/** The post lies below those that we hold by its date and by its serial number, so it was there all along. */
+export function isBelowFrontier(sortKey: string, frontier: string): boolean {
+  const serialIn = (key: string): string => key.slice(dateIn(key).length);
+  return sortKey < frontier && serialIn(sortKey) < serialIn(frontier);
 }
 
 export function lastInSequence(posts: ListedPost[]): ListedPost | undefined {
@@ -63,6 +72,7 @@ export interface Matching {
 export function matchPosts(
   posts: ListedPost[],
   notices: KnownNotice[],
+  frontier: string,
 ): Matching {
   const byId = new Map(notices.map(notice => [notice.listedAs, notice]));
   const idsHold = posts.some(
@@ -76,9 +86,12 @@ export function matchPosts(
     ),
   );
   const matching: Matching = { known: new Map(), fresh: [], renumbered: false };
-  for (const post of posts.toSorted((a, b) =>
-    sortKeyOf(a).localeCompare(sortKeyOf(b)),
-  )) {
+  // Namesakes pair up oldest first, but of the frontier's day we hold only the newest.
+  const [ofPartDay, ofWholeDays] = partition(
+    sortBy(posts, [sortKeyOf]),
+    post => postedDate(post.postedAt) === dateIn(frontier),
+  );
+  for (const post of [...ofPartDay.reverse(), ...ofWholeDays]) {
     const isTwin = (notice: KnownNotice): boolean =>
       postedDate(notice.postedAt) === postedDate(post.postedAt) &&
       notice.title === fullTitle(post.title, notice.title);
@@ -92,5 +105,5 @@ export function matchPosts(
       matching.fresh.push(post);
     }
   }
-  return matching;
+  return { ...matching, fresh: sortBy(matching.fresh, [sortKeyOf]) };
 }

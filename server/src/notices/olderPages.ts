@@ -60,7 +60,7 @@ export async function storeOlderPosts(
       'The board’s older pages lead nowhere.',
     );
   }
-  const reading = await readUnstored(context, sites, board.id, older());
+  const reading = await readUnstored(context, sites, board, older());
   await changeBoard(context, board, async (trx, locked) => {
     await storePosts(trx, context, locked, reading);
     await updateBoard(trx, locked, {

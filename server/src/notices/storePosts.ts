@@ -29,8 +29,8 @@ export interface Stored {
   added: NoticeRow[];
   /** The notices near the listed posts that the list no longer has. */
   unlisted: KnownNotice[];
-  /** Some stored notices have lost their ids, and no listed post confirmed one. */
-  idsChanged: boolean;
+  /** Set when all stored notices had lost their ids: the sort key of the newest that was recognised. */
+  recognisedUpTo?: string;
   changed: boolean;
 }
 
@@ -38,10 +38,14 @@ export interface Stored {
 export async function readUnstored(
   { db, log }: Context,
   reader: SiteReader,
-  boardId: string,
+  board: BoardRow,
   posts: ListedPost[],
 ): Promise<Reading> {
-  const { fresh } = matchPosts(posts, await noticesNear(db, boardId, posts));
+  const { fresh } = matchPosts(
+    posts,
+    await noticesNear(db, board.id, posts),
+    board.frontier,
+  );
   return { posts, contents: await readContents(reader, log, fresh.reverse()) };
 }
 
@@ -112,7 +116,7 @@ export async function storePosts(
   { posts, contents }: Reading,
 ): Promise<Stored> {
   const near = await noticesNear(trx, board.id, posts);
-  const { known, fresh, renumbered } = matchPosts(posts, near);
+  const { known, fresh, renumbered } = matchPosts(posts, near, board.frontier);
   if (renumbered) {
     await forgetPostIds(trx, board.id);
     near.forEach(notice =>
@@ -153,8 +157,10 @@ export async function storePosts(
     unlisted: near.filter(
       notice => notice.listedAs !== null && !listed.has(notice),
     ),
-    idsChanged:
-      near.length > 0 && near.every(notice => notice.listedAs === null),
+    recognisedUpTo:
+      near.length > 0 && near.every(notice => notice.listedAs === null)
+        ? ['', ...[...known.keys()].map(sortKeyOf)].sort().at(-1)
+        : undefined,
     changed,
   };
 }

@@ -1,7 +1,7 @@
-import { DAY, postedDate, seoulDate } from '@notice-board/contract';
+import { DAY, seoulDate } from '@notice-board/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import type { BoardRow } from '../../db/tables/notices';
+import type { BoardRow, NoticeRow } from '../../db/tables/notices';
 import { findSchool } from '../../directory/findSchool';
 import { batched } from '../../http/batched';
 import { queuePushes } from '../../push/queue';
@@ -14,7 +14,7 @@ import {
 } from '../../sites/types';
 import type { BoardFinder } from '../boards/lookUp';
 import { changeBoard, placeBoard, updateBoard } from '../boards/rows';
-import { lastInSequence, sortKeyOf } from '../matchPosts';
+import { isBelowFrontier, lastInSequence, sortKeyOf } from '../matchPosts';
 import { readUnstored, storePosts, type Stored } from '../storePosts';
 import { readNewPages } from './readNewPages';
 import { markFailed, markPolled } from './outcomes';
@@ -27,19 +27,19 @@ export type PollOutcome = 'unchanged' | 'changed' | 'failed';
 
 /** The added notices that parents are alerted to. */
 function newsAmong(
-  { added, idsChanged }: Stored,
-  { lastPolledAt }: BoardRow,
+  { added, recognisedUpTo }: Stored,
+  { lastPolledAt, frontier }: BoardRow,
 ): string[] {
   if (lastPolledAt === null) {
     return [];
   }
-  // When ids no longer tell what is new, only the date can.
-  const from = idsChanged
-    ? seoulDate(lastPolledAt)
-    : oldestNewsDate(lastPolledAt);
-  return added
-    .filter(notice => postedDate(notice.postedAt) >= from)
-    .map(notice => notice.id);
+  const isNews = ({ sortKey }: NoticeRow): boolean =>
+    recognisedUpTo === undefined
+      ? sortKey >= oldestNewsDate(lastPolledAt) &&
+        !isBelowFrontier(sortKey, frontier)
+      : // When ids no longer tell what is new, only the date and the order can.
+        sortKey >= seoulDate(lastPolledAt) && sortKey > recognisedUpTo;
+  return added.filter(isNews).map(notice => notice.id);
 }
 
 /** Unpins what is no longer pinned, and has the page of a post that left its place read. Tells whether a notice changed. */
@@ -155,7 +155,7 @@ export class BoardPoller {
       claimed,
       first,
     );
-    const reading = await readUnstored(context, reader, claimed.id, posts);
+    const reading = await readUnstored(context, reader, claimed, posts);
     const alerted = await changeBoard(context, claimed, async (trx, board) => {
       const stored = await storePosts(trx, context, board, reading);
       const unpinned = await noteAbsences(
