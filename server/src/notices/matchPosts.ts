@@ -60,6 +60,12 @@ export function noticesNear(
     .execute();
 }
 
+export interface Listing {
+  posts: ListedPost[];
+  /** It starts at page 1, so it should hold some of the stored notices. */
+  fromTop: boolean;
+}
+
 export interface Matching {
   known: Map<ListedPost, KnownNotice>;
   /** Oldest first. */
@@ -70,14 +76,13 @@ export interface Matching {
 
 /** A post is known by its id, or by its title and date once the site has given out new ids. */
 export function matchPosts(
-  posts: ListedPost[],
+  { posts, fromTop }: Listing,
   notices: KnownNotice[],
   frontier: string,
 ): Matching {
   const byId = new Map(notices.map(notice => [notice.listedAs, notice]));
-  const idsHold = posts.some(
-    post => !post.pinned && byId.has(post.sourcePostId),
-  );
+  const idsHold =
+    !fromTop || posts.some(post => !post.pinned && byId.has(post.sourcePostId));
   const listedIds = new Set(posts.map(post => post.sourcePostId));
   const orphans = new Set(
     notices.filter(
@@ -95,7 +100,9 @@ export function matchPosts(
     const isTwin = (notice: KnownNotice): boolean =>
       postedDate(notice.postedAt) === postedDate(post.postedAt) &&
       notice.title === fullTitle(post.title, notice.title);
-    const notice = byId.get(post.sourcePostId) ?? [...orphans].find(isTwin);
+    const notice =
+      byId.get(post.sourcePostId) ??
+      [...orphans].filter(isTwin).at(ofPartDay.includes(post) ? -1 : 0);
     if (notice) {
       matching.known.set(post, notice);
       matching.renumbered ||=

@@ -60,7 +60,10 @@ export async function storeOlderPosts(
       'The board’s older pages lead nowhere.',
     );
   }
-  const reading = await readUnstored(context, sites, board, older());
+  const reading = await readUnstored(context, sites, board, {
+    posts: older(),
+    fromTop: false,
+  });
   await changeBoard(context, board, async (trx, locked) => {
     await storePosts(trx, context, locked, reading);
     await updateBoard(trx, locked, {

@@ -13,13 +13,13 @@ import {
   noticesNear,
   sortKeyOf,
   type KnownNotice,
+  type Listing,
 } from './matchPosts';
 import { nextCheck } from './polling/schedule';
 
 const ROWS_PER_INSERT = 50;
 
-export interface Reading {
-  posts: ListedPost[];
+export interface Reading extends Listing {
   /** Of the posts that were not stored yet. */
   contents: Map<string, Content>;
 }
@@ -39,14 +39,17 @@ export async function readUnstored(
   { db, log }: Context,
   reader: SiteReader,
   board: BoardRow,
-  posts: ListedPost[],
+  listing: Listing,
 ): Promise<Reading> {
   const { fresh } = matchPosts(
-    posts,
-    await noticesNear(db, board.id, posts),
+    listing,
+    await noticesNear(db, board.id, listing.posts),
     board.frontier,
   );
-  return { posts, contents: await readContents(reader, log, fresh.reverse()) };
+  return {
+    ...listing,
+    contents: await readContents(reader, log, fresh.reverse()),
+  };
 }
 
 function rowOf(
@@ -113,10 +116,15 @@ export async function storePosts(
   trx: Db,
   context: Context,
   board: BoardRow,
-  { posts, contents }: Reading,
+  reading: Reading,
 ): Promise<Stored> {
+  const { posts, contents } = reading;
   const near = await noticesNear(trx, board.id, posts);
-  const { known, fresh, renumbered } = matchPosts(posts, near, board.frontier);
+  const { known, fresh, renumbered } = matchPosts(
+    reading,
+    near,
+    board.frontier,
+  );
   if (renumbered) {
     await forgetPostIds(trx, board.id);
     near.forEach(notice =>

@@ -155,7 +155,10 @@ export class BoardPoller {
       claimed,
       first,
     );
-    const reading = await readUnstored(context, reader, claimed, posts);
+    const reading = await readUnstored(context, reader, claimed, {
+      posts,
+      fromTop: true,
+    });
     const alerted = await changeBoard(context, claimed, async (trx, board) => {
       const stored = await storePosts(trx, context, board, reading);
       const unpinned = await noteAbsences(
