@@ -25,6 +25,7 @@ export const common = defineStrings({
     crashTitle: '화면을 표시하지 못했어요',
     crashMessage: '등록한 학생과 설정은 그대로 있어요.',
     backToHome: '홈으로',
+    storageFailed: '휴대폰에 저장하지 못했어요. 저장 공간을 확인해 주세요.',
     boardKind: BOARD_KIND_NAMES.ko,
     reason: {
       siteDown: '학교 홈페이지가 응답하지 않아요.',
@@ -59,6 +60,7 @@ export const common = defineStrings({
     crashTitle: 'This screen could not be shown',
     crashMessage: 'Your students and settings are safe.',
     backToHome: 'Back to Home',
+    storageFailed: 'Could not save on this phone. Check its free space.',
     boardKind: BOARD_KIND_NAMES.en,
     reason: {
       siteDown: 'The school’s website is not answering.',

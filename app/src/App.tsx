@@ -1,0 +1,68 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { BodyEngine } from './components/body/BodyEngine';
+import { CrashNotice } from './components/shared/CrashNotice';
+import { ToastHost } from './components/shared/ToastHost';
+import { useKeepFresh } from './hooks/useKeepFresh';
+import { themedStyles } from './hooks/usePalette';
+import { usePushAlerts } from './hooks/usePushAlerts';
+import { AppStack } from './navigation/AppStack';
+import type { PushGateway } from './services/push/gateway';
+import { phoneGateway } from './services/push/phoneGateway';
+import { loadStore, store } from './store';
+
+interface AppProps {
+  gateway: PushGateway;
+}
+
+function Upkeep({ gateway }: AppProps): null {
+  useKeepFresh();
+  usePushAlerts(gateway);
+  return null;
+}
+
+function LoadedApp({ gateway }: AppProps): ReactElement {
+  const [isLoaded, setLoaded] = useState(false);
+  const [isNavigable, setNavigable] = useState(false);
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => {
+    loadStore().then(() => setLoaded(true), showBoundary);
+  }, [showBoundary]);
+
+  return (
+    <>
+      {isLoaded && <AppStack onReady={() => setNavigable(true)} />}
+      {isNavigable && <Upkeep gateway={gateway} />}
+      <ToastHost />
+    </>
+  );
+}
+
+export function App({
+  gateway = phoneGateway,
+}: Partial<AppProps>): ReactElement {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Provider store={store}>
+          <BodyEngine>
+            <ErrorBoundary FallbackComponent={CrashNotice}>
+              <LoadedApp gateway={gateway} />
+            </ErrorBoundary>
+          </BodyEngine>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  root: { flex: 1, backgroundColor: palette.page },
+}));

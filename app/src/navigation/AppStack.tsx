@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { usePalette } from '../hooks/usePalette';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MealsScreen } from '../screens/meals/MealsScreen';
+import { NoticeDetailScreen } from '../screens/noticeDetail/NoticeDetailScreen';
+import { NoticeListScreen } from '../screens/noticeList/NoticeListScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StudentFormScreen } from '../screens/student/StudentFormScreen';
+import type { AppRoutes } from '../types/navigation';
+import { navigationRef } from './navigationRef';
+
+const Stack = createNativeStackNavigator<AppRoutes>();
+
+export function AppStack({ onReady }: { onReady: () => void }): ReactElement {
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: usePalette().page },
+  };
+  const animation = useReducedMotion() ? 'none' : 'fade_from_bottom';
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="StudentForm" component={StudentFormScreen} />
+        <Stack.Screen name="NoticeList" component={NoticeListScreen} />
+        <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
+        <Stack.Screen name="Meals" component={MealsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,36 @@
+import { Linking, Platform } from 'react-native';
+import { isTablet } from 'react-native-device-info';
+import { postToast } from '../components/shared/toasts';
+import { i18n } from '../i18n';
+
+function complain(title: string): void {
+  postToast({ tone: 'warning', title });
+}
+
+async function open(url: string, complaint: string): Promise<void> {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    complain(complaint);
+  }
+}
+
+/** Hands an attachment, the original post or a link in a body to the system. */
+export function openLink(url: string): Promise<void> {
+  return open(url, i18n.t('notices.cannotOpen'));
+}
+
+/** A tel: link fills in the dialer, and the parent starts the call. */
+export async function openDialer(phone: string): Promise<void> {
+  const complaint = i18n.t('notices.cannotCall');
+  return isTablet()
+    ? complain(complaint)
+    : open(`tel:${phone.replace(/\D/g, '')}`, complaint);
+}
+
+export function openSmsComposer(text: string): Promise<void> {
+  return open(
+    `sms:${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`,
+    i18n.t('notices.cannotSms'),
+  );
+}

@@ -1,0 +1,22 @@
+import type { Push } from '@notice-board/contract';
+
+/** What a notification carries. It comes back from the system, so it is checked before use. */
+export type NotificationData = Record<string, unknown> | undefined;
+
+/** The system's notifications. Only `notifier.ts` knows the library behind it. */
+export interface Notifier {
+  isAllowed(options: { prompt: boolean }): Promise<boolean>;
+  show(push: Push, options: { aloud: boolean }): Promise<void>;
+  /** Android groups a student's notifications only under a summary. */
+  showGroup(id: string, newest: Push): Promise<void>;
+  /** Oldest first. */
+  listShown(): Promise<{ id: string; data: NotificationData }[]>;
+  remove(ids: string[]): Promise<void>;
+  watchTaps(onTap: (data: NotificationData) => Promise<void>): void;
+  launchingTap(): Promise<NotificationData>;
+  defineService(run: () => Promise<void>): void;
+  startService(): Promise<void>;
+  stopService(): Promise<void>;
+  isBatteryOptimised(): Promise<boolean>;
+  openBatterySettings(): Promise<void>;
+}

@@ -1,0 +1,108 @@
+import { SECOND, type List, type Push } from '@notice-board/contract';
+import { AppState, Platform } from 'react-native';
+import { store } from '../../store';
+import { backend, IN_BACKGROUND } from '../../store/backend';
+import { callBackend } from '../../store/callBackend';
+import { SLOW_CALL } from '../http';
+import { onNetworkChange, stopAll } from '../lifecycle';
+import { keptStorage } from '../storage';
+import { Handlers, type PushGateway } from './gateway';
+import { IdLedger } from './idLedger';
+import { Listener } from './listener';
+import { notifier } from './notifier';
+import { SyncRoutine } from './syncRoutine';
+import { onTap } from './taps';
+import { addToTray } from './tray';
+
+// With no vendor there is no address to send to: the token only says that this phone syncs.
+const TOKEN = 'sync';
+const MOST_PREFETCHED = 60;
+
+const messages = new Handlers();
+let prefetching: Promise<unknown> = Promise.resolve();
+
+/** So that a tap opens the notice at once, offline too. */
+async function prefetch(pushes: Push[]): Promise<void> {
+  const { students, notice } = backend.endpoints;
+  await Promise.all(
+    pushes
+      .slice(-MOST_PREFETCHED)
+      .map(push =>
+        store.dispatch(notice.initiate(push.data.noticeId, IN_BACKGROUND)),
+      ),
+  );
+  // A fetch that began before the push may not know of its notice.
+  await store.dispatch(
+    backend.util.getRunningQueryThunk('students', undefined),
+  );
+  await store.dispatch(students.initiate(undefined, IN_BACKGROUND));
+}
+
+const routine = new SyncRoutine({
+  shown: new IdLedger(keptStorage, 'v1/shownPushes'),
+  isWanted: push => !store.getState().readMarks[push.data.noticeId],
+  async sync(request, signal) {
+    const { data, error } = await callBackend<List<Push>>(
+      {
+        url: '/push/sync',
+        method: 'POST',
+        data: request,
+        timeout: request.wait * SECOND + SLOW_CALL,
+        signal,
+      },
+      store,
+    );
+    return error ? Promise.reject(error) : data.items;
+  },
+  async show(pushes) {
+    // Without permission the open app still shows its own alert.
+    if (await notifier.isAllowed({ prompt: false })) {
+      await addToTray(pushes, { aloud: AppState.currentState !== 'active' });
+    }
+    pushes.forEach(messages.fire);
+    prefetching = Promise.all([prefetching, prefetch(pushes)]).then(
+      () => undefined,
+    );
+  },
+});
+
+export const listener = new Listener(routine);
+
+/** Gives the way to stop. */
+export function keepListening(): () => void {
+  const reconnect = (): void => listener.reconnect();
+  reconnect();
+  return stopAll(listener.hold(), onNetworkChange(reconnect));
+}
+
+/** For a runner that has only moments. */
+export async function syncOnce(signal: AbortSignal): Promise<void> {
+  await routine.run(0, signal);
+  await prefetching;
+}
+
+/** A hidden browser tab goes on listening, as nothing else would. */
+function listenWhileOpen(): () => void {
+  let release: (() => void) | undefined;
+  const follow = (state: string | null | undefined): void => {
+    if (state !== 'background' || Platform.OS === 'web') {
+      release ??= keepListening();
+    } else {
+      release?.();
+      release = undefined;
+    }
+  };
+  follow(AppState.currentState);
+  const changes = AppState.addEventListener('change', follow);
+  return () => {
+    changes.remove();
+    release?.();
+  };
+}
+
+export const phoneGateway: PushGateway = {
+  register: async (options = { prompt: true }) =>
+    (await notifier.isAllowed(options)) ? TOKEN : null,
+  onOpen: onTap,
+  onMessage: handler => stopAll(messages.subscribe(handler), listenWhileOpen()),
+};

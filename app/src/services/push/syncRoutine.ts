@@ -1,0 +1,47 @@
+import type { Push, PushSync } from '@notice-board/contract';
+import { Mutex } from 'es-toolkit';
+import type { IdLedger } from './idLedger';
+
+export interface SyncPorts {
+  /** Rejects when no answer comes. */
+  sync(request: PushSync, signal: AbortSignal): Promise<Push[]>;
+  /** Gets the pushes oldest first. */
+  show(pushes: Push[]): Promise<void>;
+  isWanted(push: Push): boolean;
+  shown: IdLedger;
+}
+
+/** Syncs, shows and acknowledges. The open app, the foreground service and background fetch all run this. */
+export class SyncRoutine {
+  private readonly turn = new Mutex();
+  private toAcknowledge: string[] = [];
+
+  constructor(private readonly ports: SyncPorts) {}
+
+  /** Runs until the server has nothing more to give. Runs take turns. */
+  async run(wait: number, signal: AbortSignal): Promise<void> {
+    await this.turn.acquire();
+    try {
+      do {
+        const pushes = await this.ports.sync(
+          { ack: this.toAcknowledge, wait },
+          signal,
+        );
+        await this.showOnce(pushes);
+        this.toAcknowledge = pushes.map(push => push.id);
+      } while (this.toAcknowledge.length > 0);
+    } finally {
+      this.turn.release();
+    }
+  }
+
+  /** Shown before it is recorded: after a kill between the two, the tray replaces it by its id. */
+  private async showOnce(pushes: Push[]): Promise<void> {
+    const { shown, isWanted, show } = this.ports;
+    const fresh = (await shown.unknownAmong(pushes)).filter(isWanted);
+    if (fresh.length > 0) {
+      await show(fresh);
+      await shown.add(fresh);
+    }
+  }
+}

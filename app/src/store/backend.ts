@@ -1,0 +1,183 @@
+import {
+  addDays,
+  LIMITS,
+  type List,
+  type MealList,
+  type NewStudent,
+  type Notice,
+  type School,
+  type SchoolClass,
+  type SchoolQuery,
+  type Student,
+  type Subscription,
+} from '@notice-board/contract';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { Call, Failure, Outcome } from '../services/http';
+import { cache, mealKey } from './cache';
+import { callBackend } from './callBackend';
+import { restoreStudents } from './catchUp';
+import { family } from './family';
+import { stateOf, type StoreAccess } from './state';
+
+/** Makes a call, and puts its answer where the phone keeps it. */
+async function callAndKeep<Data>(
+  call: Call,
+  access: StoreAccess,
+  keep: (data: Data) => UnknownAction,
+): Promise<Outcome<null>> {
+  const { data, error } = await callBackend<Data>(call, access);
+  if (error) {
+    return { error };
+  }
+  access.dispatch(keep(data));
+  return { data: null };
+}
+
+function pageCall(
+  boardId: string,
+  params?: { cursor?: string; q?: string },
+): Call {
+  return {
+    url: `/boards/${boardId}/notices`,
+    params: { limit: LIMITS.noticePageSize, ...params },
+  };
+}
+
+export const backend = createApi({
+  reducerPath: 'backend',
+  baseQuery: callBackend as BaseQueryFn<Call, unknown, Failure>,
+  tagTypes: ['Students'],
+  refetchOnMountOrArgChange: true,
+  endpoints: build => ({
+    students: build.query<null, void>({
+      providesTags: ['Students'],
+      queryFn: async (_none, access) => {
+        const fetchStudents = (): Promise<Outcome<null>> =>
+          callAndKeep<List<Student>>(
+            { url: '/students' },
+            access,
+            ({ items }) =>
+              family.actions.fetched({ students: items, at: Date.now() }),
+          );
+        const outcome = await fetchStudents();
+        return !outcome.error && (await restoreStudents(access))
+          ? fetchStudents()
+          : outcome;
+      },
+    }),
+    saveStudent: build.mutation<null, NewStudent>({
+      invalidatesTags: ['Students'],
+      queryFn: (data, access) => {
+        const { students, unrestoredIds } = stateOf(access).family;
+        const isOnServer =
+          students.some(({ id }) => id === data.id) &&
+          !unrestoredIds.includes(data.id);
+        return callAndKeep(
+          isOnServer
+            ? { url: `/students/${data.id}`, method: 'PUT', data }
+            : { url: '/students', method: 'POST', data },
+          access,
+          family.actions.saved,
+        );
+      },
+    }),
+    deleteStudent: build.mutation<null, string>({
+      invalidatesTags: ['Students'],
+      queryFn: async (id, access) => {
+        const { error } = await callBackend(
+          { url: `/students/${id}`, method: 'DELETE' },
+          access,
+        );
+        if (error && error.code !== 'not_found') {
+          return { error };
+        }
+        access.dispatch(family.actions.deleted(id));
+        return { data: null };
+      },
+    }),
+    switchPush: build.mutation<null, Pick<Subscription, 'id' | 'pushEnabled'>>({
+      queryFn: ({ id, ...data }, access) =>
+        callAndKeep(
+          { url: `/subscriptions/${id}`, method: 'PATCH', data },
+          access,
+          family.actions.pushSwitched,
+        ),
+    }),
+    pollBoards: build.mutation<unknown, void>({
+      query: () => ({ url: '/boards/refresh', method: 'POST', data: {} }),
+    }),
+
+    schools: build.query<List<School>, SchoolQuery>({
+      query: params => ({ url: '/schools', params }),
+    }),
+    classes: build.query<List<SchoolClass>, string>({
+      query: schoolId => ({ url: `/schools/${schoolId}/classes` }),
+    }),
+    meals: build.query<null, { schoolId: string; sunday: string }>({
+      queryFn: ({ schoolId, sunday }, access) =>
+        callAndKeep<MealList>(
+          {
+            url: `/schools/${schoolId}/meals`,
+            params: { from: sunday, to: addDays(sunday, 6) },
+          },
+          access,
+          week =>
+            cache.actions.mealsFetched({
+              key: mealKey(schoolId, sunday),
+              week,
+            }),
+        ),
+    }),
+
+    firstPage: build.query<null, Pick<Subscription, 'boardId' | 'revision'>>({
+      queryFn: (board, access) =>
+        callAndKeep<List<Notice>>(pageCall(board.boardId), access, page =>
+          cache.actions.firstPageFetched({ ...board, page }),
+        ),
+    }),
+    laterPage: build.query<null, { boardId: string; cursor: string }>({
+      queryFn: ({ boardId, cursor }, access) =>
+        callAndKeep<List<Notice>>(pageCall(boardId, { cursor }), access, page =>
+          cache.actions.laterPageFetched({ boardId, cursor, page }),
+        ),
+    }),
+    notice: build.query<null, string>({
+      queryFn: (id, access) =>
+        callAndKeep<Notice>(
+          { url: `/notices/${encodeURIComponent(id)}` },
+          access,
+          notice => cache.actions.noticesFetched([notice]),
+        ),
+    }),
+    noticeSearch: build.infiniteQuery<
+      List<string>,
+      { boardId: string; q: string },
+      string
+    >({
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: page => page.nextCursor,
+      },
+      queryFn: async (
+        { queryArg: { boardId, q }, pageParam: cursor },
+        access,
+      ) => {
+        const { data, error } = await callBackend<List<Notice>>(
+          pageCall(boardId, { q, cursor }),
+          access,
+        );
+        if (error) {
+          return { error };
+        }
+        access.dispatch(cache.actions.noticesFetched(data.items));
+        return {
+          data: { ...data, items: data.items.map(notice => notice.id) },
+        };
+      },
+    }),
+  }),
+});
+
+/** For a fetch that no screen watches. */
+export const IN_BACKGROUND = { subscribe: false, forceRefetch: true };

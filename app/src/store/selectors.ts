@@ -1,0 +1,28 @@
+import type { Student, Subscription } from '@notice-board/contract';
+import { uniq } from 'es-toolkit';
+import type { State } from './state';
+
+export const selectStudents = (state: State): Student[] =>
+  state.family.students;
+
+export const selectIsOffline = (state: State): boolean =>
+  state.connection.offline;
+
+export function selectStudent(
+  state: State,
+  id: string | undefined,
+): Student | undefined {
+  return state.family.students.find(student => student.id === id);
+}
+
+/** Newest first within each board. A board that siblings share counts once. */
+export function selectUnreadIds(
+  state: State,
+  subscriptions: readonly Subscription[],
+): string[] {
+  return uniq(
+    subscriptions.flatMap(({ recentNoticeIds }) =>
+      recentNoticeIds.filter(id => !state.readMarks[id]),
+    ),
+  );
+}
