@@ -14,9 +14,11 @@ body {
   overflow: hidden;
 }
 
-/* A phone's width on a desktop screen. */
 #root {
   display: flex;
-  max-width: 480px;
-  margin: auto;
+}
+
+/* As on a phone, where a scroll bar takes no width from the content. */
+* {
+  scrollbar-width: none;
 }

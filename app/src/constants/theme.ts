@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
 
 const light = {
@@ -7,6 +7,7 @@ const light = {
   field: '#F8FAFC',
   fieldBorder: '#E2E8F0',
   hairline: '#F1F5F9',
+  rule: '#CBD5E1',
   disc: '#F3F4F6',
   placeholder: '#E5E7EB',
   text: '#111827',
@@ -17,7 +18,7 @@ const light = {
   heroAccent: '#4338CA',
   scrim: '#00000080',
   viewer: '#000000',
-  onViewer: '#FFFFFF',
+
   switchOn: '#16A34A',
   switchOff: '#8B95A5',
   switchThumb: '#FFFFFF',
@@ -45,6 +46,7 @@ const dark: Palette = {
   field: '#162033',
   fieldBorder: '#3B4A61',
   hairline: '#334155',
+  rule: '#52627A',
   disc: '#334155',
   placeholder: '#334155',
   text: '#F8FAFC',
@@ -121,6 +123,11 @@ export const TYPE = {
   badge: typeStep(12, 16, '700'),
 };
 export type TypeVariant = keyof typeof TYPE;
+
+// Browsers otherwise break Korean lines in the middle of a word.
+export const WHOLE_WORDS = Platform.select({
+  web: { wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle,
+});
 
 export const CORNERS = {
   small: 8,

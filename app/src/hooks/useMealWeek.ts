@@ -8,6 +8,7 @@ import { mealKey } from '../store/cache';
 export interface MealWeek {
   week: MealList | undefined;
   failure: Failure | undefined;
+  isFetching: boolean;
   retry: () => void;
 }
 
@@ -33,6 +34,7 @@ export function useMealWeek(
 
   return {
     week,
+    isFetching,
     failure: isDue && !isFetching ? failureOf(error) : undefined,
     retry: () => fetchWeek({ schoolId, sunday }),
   };

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { postToast } from '../components/shared/toasts';
 import { navigationRef } from '../navigation/navigationRef';
-import { onResume } from '../services/lifecycle';
+import { nowAndOnResume } from '../services/lifecycle';
 import {
   matchService,
   selectWantsService,
@@ -59,12 +59,6 @@ async function checkPermission(gateway: PushGateway): Promise<void> {
   if (pushToken !== before) {
     store.dispatch(settings.actions.changed({ pushToken }));
   }
-}
-
-function nowAndOnResume(task: () => Promise<void>): () => void {
-  const run = (): unknown => task().catch(noop);
-  run();
-  return onResume(run);
 }
 
 /** Call it once navigation is ready. */

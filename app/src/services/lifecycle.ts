@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { noop } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { BACKEND_URL } from './backendUrl';
 
@@ -28,6 +29,13 @@ export function onResume(handler: () => void): () => void {
     state => state === 'active' && handler(),
   );
   return () => changes.remove();
+}
+
+/** A run that fails is simply made again at the next resume. */
+export function nowAndOnResume(task: () => Promise<void>): () => void {
+  const run = (): unknown => task().catch(noop);
+  run();
+  return onResume(run);
 }
 
 export function stopAll(...stops: (() => void)[]): () => void {

@@ -43,6 +43,16 @@ async function introduceDevice(access: StoreAccess): Promise<Outcome<unknown>> {
   return register(access);
 }
 
+let isErasing = false;
+
+/** While the device is being erased, a call that finds it unknown must not bring it back. */
+export async function withoutRegistering<Result>(
+  erase: () => Promise<Result>,
+): Promise<Result> {
+  isErasing = true;
+  return erase().finally(() => (isErasing = false));
+}
+
 /** Every call goes through here. It registers a device that the server does not know, and notes being offline. */
 export async function callBackend<Data>(
   call: Call,
@@ -51,7 +61,7 @@ export async function callBackend<Data>(
   let outcome = stateOf(access).settings.sentRegistration
     ? await send<Data>(call)
     : undefined;
-  if (!outcome || outcome.error?.code === 'unknown_device') {
+  if (!outcome || (outcome.error?.code === 'unknown_device' && !isErasing)) {
     introduction ??= introduceDevice(access).finally(
       () => (introduction = undefined),
     );

@@ -1,29 +1,30 @@
 import type { ReactElement } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
+import { useAppSelector } from '../../store';
+import { selectIsOffline } from '../../store/selectors';
 import { formatUpdatedAt } from '../../utils/formatDate';
 import { Callout } from '../common/Callout';
 
-interface OfflineBannerProps {
-  /** Null when nothing has ever been fetched. */
-  lastUpdated: number | null;
-}
-
-export function OfflineBanner({
-  lastUpdated,
-}: OfflineBannerProps): ReactElement {
+/** Shows only while the app is offline. */
+export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const lastRefresh = useAppSelector(state => state.family.lastRefresh);
   // Redraws at midnight, when the time gains its date.
   useToday();
+  if (!isOffline) {
+    return null;
+  }
   const words =
-    lastUpdated === null
+    lastRefresh === null
       ? {
           title: t('common.offlineTitle'),
           message: t('common.checkConnection'),
         }
       : {
           title: t('common.lastUpdated', {
-            time: formatUpdatedAt(lastUpdated, Date.now()),
+            time: formatUpdatedAt(lastRefresh, Date.now()),
           }),
           message: t('common.offlineMessage'),
         };

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SHADOWS, SPACE } from '../../constants/theme';
 import { themedStyles, useScheme } from '../../hooks/usePalette';
@@ -13,6 +13,8 @@ interface ScreenFrameProps {
   /** `root` has no way back. `accent` runs into an indigo hero below it. */
   variant?: 'plain' | 'root' | 'accent';
   actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -21,20 +23,21 @@ export function ScreenFrame({
   title,
   variant = 'plain',
   actions,
+  footer,
   children,
 }: ScreenFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   const isRoot = variant === 'root';
   const onAccent = variant === 'accent';
   const isHeaderDark = (useScheme() === 'dark') !== onAccent;
 
   return (
-    <View style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {isFocused && (
         <StatusBar barStyle={isHeaderDark ? 'light-content' : 'dark-content'} />
       )}
@@ -74,7 +77,15 @@ export function ScreenFrame({
       <View role="main" style={[styles.content, sides]}>
         {children}
       </View>
-    </View>
+      {footer && (
+        <View
+          role="contentinfo"
+          style={[styles.footer, sides, { paddingBottom: bottom }]}
+        >
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
@@ -96,4 +107,15 @@ const useStyles = themedStyles(palette => ({
   title: { flex: 1, marginHorizontal: 6 },
   actions: { minWidth: SPACE.target, flexDirection: 'row' },
   content: { flex: 1 },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  footerContent: {
+    ...COLUMN,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: 10,
+    gap: 10,
+  },
 }));

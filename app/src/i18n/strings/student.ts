@@ -36,8 +36,6 @@ export const student = defineStrings({
     otherClasses: '그 외',
     pickGradeFirst: '학년을 먼저 골라 주세요.',
     classesFailed: '반 목록을 읽지 못했어요',
-    noClasses: '학급 홈페이지가 없어요',
-    noClassesTip: '학교가 학급 홈페이지를 열면 여기에서 고를 수 있어요.',
     lastYearsClasses: '아직 지난 학년도의 반이에요',
     lastYearsClassesTip: '학교가 새 학급 홈페이지를 열면 다시 골라 주세요.',
     schoolBoards: '공지사항과 가정통신문을 받아요',
@@ -89,8 +87,6 @@ export const student = defineStrings({
     otherClasses: 'Other',
     pickGradeFirst: 'Pick the grade first.',
     classesFailed: 'Could not read the classes',
-    noClasses: 'No class pages',
-    noClassesTip: 'Classes appear here once the school opens their pages.',
     lastYearsClasses: 'These are still last year’s classes',
     lastYearsClassesTip:
       'Pick again once the school opens its new class pages.',

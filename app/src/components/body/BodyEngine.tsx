@@ -1,0 +1,93 @@
+import { memoize } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  RenderHTMLConfigProvider,
+  TRenderEngineProvider,
+  type RenderHTMLConfig,
+  type TRenderEngineConfig,
+} from 'react-native-render-html';
+import {
+  PALETTES,
+  TYPE,
+  WHOLE_WORDS,
+  type Scheme,
+} from '../../constants/theme';
+import { useScheme } from '../../hooks/usePalette';
+import { openLink } from '../../services/links';
+import { QUOTE_INDENT } from './availableWidth';
+import { BodyBlocks } from './BodyBlocks';
+import { BodyPicture } from './BodyPicture';
+import { BodyTable } from './BodyTable';
+import { legible, recolour } from './colours';
+
+function engineConfig(scheme: Scheme): TRenderEngineConfig {
+  const palette = PALETTES[scheme];
+  const restyle = memoize((style: string) => recolour(style, scheme));
+  const link = legible(palette.accent, scheme);
+  const list = { marginVertical: 0, paddingLeft: 1.5 * TYPE.reading.fontSize };
+  return {
+    // React 19 ignores the library's defaultProps, without which bold, headings and colour are lost.
+    enableUserAgentStyles: true,
+    enableCSSInlineProcessing: true,
+    emSize: TYPE.reading.fontSize,
+    baseStyle: { ...TYPE.reading, color: palette.text },
+    tagsStyles: {
+      p: { marginVertical: 0 },
+      h3: { ...TYPE.card, marginVertical: 0 },
+      ul: list,
+      ol: list,
+      a: { color: link, textDecorationColor: link },
+      hr: { marginVertical: 0, backgroundColor: palette.rule },
+      blockquote: {
+        marginVertical: 0,
+        marginHorizontal: 0,
+        paddingLeft: QUOTE_INDENT - 3,
+        borderLeftWidth: 3,
+        borderLeftColor: palette.rule,
+      },
+      table: TYPE.body,
+      th: {
+        fontWeight: '700',
+        textAlign: 'center',
+        backgroundColor: palette.disc,
+      },
+    },
+    domVisitors: {
+      onElement({ attribs }) {
+        if (attribs.style) {
+          attribs.style = restyle(attribs.style);
+        }
+      },
+    },
+  };
+}
+
+const ENGINE_CONFIGS = {
+  light: engineConfig('light'),
+  dark: engineConfig('dark'),
+};
+
+const RENDERING: RenderHTMLConfig = {
+  renderers: { body: BodyBlocks, table: BodyTable, img: BodyPicture },
+  renderersProps: { a: { onPress: (_event, href) => openLink(href) } },
+  defaultTextProps: {
+    selectable: true,
+    lineBreakStrategyIOS: 'hangul-word',
+    style: WHOLE_WORDS,
+  },
+};
+
+/** The renderer is slow to set up, so the whole app shares one. */
+export function BodyEngine({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <TRenderEngineProvider {...ENGINE_CONFIGS[useScheme()]}>
+      <RenderHTMLConfigProvider {...RENDERING}>
+        {children}
+      </RenderHTMLConfigProvider>
+    </TRenderEngineProvider>
+  );
+}

@@ -1,0 +1,80 @@
+import { sum } from 'es-toolkit';
+import type { TNode } from 'react-native-render-html';
+import {
+  columnsFor,
+  placeCells,
+  type Position,
+  type WidthNeed,
+} from './tableGrid';
+
+export const CELL_PADDING = 6;
+const CELL_FRAME = 2 * CELL_PADDING + 2;
+// In em. A longer word may break, and a wordy cell grows towards a square up to this width.
+const LONGEST_WHOLE_WORD = 7;
+const WIDEST_PROSE = 15;
+const LIST_INDENT = 2;
+const PICTURE: WidthNeed = { least: 8, most: 20 };
+
+export type TableCell = Position & WidthNeed & { tnode: TNode };
+
+/** Hangul and other wide characters take one em. */
+const widthOf = (text: string): number =>
+  text.length - 0.4 * text.replace(/[^ -~]/g, '').length;
+
+const largest = (values: number[]): number =>
+  values.reduce((a, b) => Math.max(a, b), 0);
+
+function textOf(tnode: TNode): string {
+  if (tnode.type === 'text') {
+    return tnode.tagName === 'br' ? '\n' : tnode.data;
+  }
+  return tnode.children.map(textOf).join('');
+}
+
+function needOf(tnode: TNode, em: number): WidthNeed {
+  if (tnode.tagName === 'table') {
+    const cells = cellsOf(tnode, em);
+    return {
+      least: sum(columnsFor(cells, 'least')) + 1,
+      most: sum(columnsFor(cells, 'most')) + 1,
+    };
+  }
+  if (tnode.tagName === 'img') {
+    return { least: PICTURE.least * em, most: PICTURE.most * em };
+  }
+  if (tnode.type === 'block') {
+    const needs = tnode.children.map(child => needOf(child, em));
+    const indent = tnode.tagName === 'li' ? LIST_INDENT * em : 0;
+    return {
+      least: indent + largest(needs.map(need => need.least)),
+      most: indent + largest(needs.map(need => need.most)),
+    };
+  }
+  const text = textOf(tnode);
+  const line = largest(text.split('\n').map(widthOf));
+  const word = Math.min(
+    largest(text.split(/\s/).map(widthOf)),
+    LONGEST_WHOLE_WORD,
+  );
+  const prose = Math.min(1.3 * Math.sqrt(widthOf(text)), WIDEST_PROSE, line);
+  return { least: Math.max(word, prose) * em, most: line * em };
+}
+
+/** A table's cells with their places, and their widths as estimated from their text. `em` is the font size. */
+export function cellsOf(table: TNode, em: number): TableCell[] {
+  return placeCells(
+    table.children.map(row =>
+      row.children.map(tnode => {
+        const { least, most } = needOf(tnode, em);
+        const { colspan, rowspan } = tnode.attributes;
+        return {
+          tnode,
+          colspan: Number(colspan ?? 1),
+          rowspan: Number(rowspan ?? 1),
+          least: Math.ceil(least) + CELL_FRAME,
+          most: Math.ceil(most) + CELL_FRAME,
+        };
+      }),
+    ),
+  );
+}

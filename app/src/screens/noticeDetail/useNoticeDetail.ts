@@ -1,0 +1,69 @@
+import type { Notice, Student, Subscription } from '@notice-board/contract';
+import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
+import { failureOf, type Failure } from '../../services/http';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { backend } from '../../store/backend';
+import { readMarks } from '../../store/readMarks';
+import {
+  selectStudent,
+  selectStudents,
+  selectUnreadIds,
+} from '../../store/selectors';
+import type { AppRoutes } from '../../types/navigation';
+
+interface NoticeDetailState {
+  notice: Notice | undefined;
+  student: Student | undefined;
+  board: Subscription | undefined;
+  /** The student's other unread notices, those of this board first. */
+  unreadIds: string[];
+  failure: Failure | undefined;
+  retry: () => void;
+}
+
+/** Shows the cached notice at once, fetches it again for edits, and marks it read. */
+export function useNoticeDetail({
+  noticeId,
+  studentId,
+}: AppRoutes['NoticeDetail']): NoticeDetailState {
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector(state => state.cache.notices[noticeId]);
+  const isItsBoard = (subscription: Subscription): boolean =>
+    subscription.boardId === notice?.boardId;
+  // Twins share one alert, and the one that it names may have been deleted since.
+  const student = useAppSelector(
+    state =>
+      selectStudent(state, studentId) ??
+      selectStudents(state).find(other => other.subscriptions.some(isItsBoard)),
+  );
+  const boards = student?.subscriptions ?? [];
+  const unreadIds = useAppSelector(
+    state =>
+      selectUnreadIds(state, [...boards.filter(isItsBoard), ...boards]).filter(
+        id => id !== noticeId,
+      ),
+    shallowEqual,
+  );
+  const { failure, refetch } = backend.useNoticeQuery(noticeId, {
+    selectFromResult: ({ error, isFetching }) => ({
+      failure: isFetching ? undefined : error,
+    }),
+  });
+
+  const isShown = notice !== undefined;
+  useEffect(() => {
+    if (isShown) {
+      dispatch(readMarks.actions.marked([noticeId]));
+    }
+  }, [dispatch, isShown, noticeId]);
+
+  return {
+    notice,
+    student,
+    board: boards.find(isItsBoard),
+    unreadIds,
+    failure: failureOf(failure),
+    retry: refetch,
+  };
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { AppButton } from '../../components/common/AppButton';
+import { Callout } from '../../components/common/Callout';
+import { useTranslation } from '../../i18n';
+import { failureOf } from '../../services/http';
+import { explain } from '../../utils/describe';
+import type { StudentFormState } from './useStudentForm';
+
+/** Stays in sight, so that a failed save is seen wherever the form is scrolled to. */
+export function SaveBar({
+  run,
+  busy,
+  error,
+}: StudentFormState['saving']): ReactElement {
+  const { t } = useTranslation();
+  const cause = explain(error);
+  const words = failureOf(error)?.code?.endsWith('_limit')
+    ? { title: cause ?? '', message: t('student.limitTip') }
+    : { title: t('student.saveFailed'), message: cause };
+  return (
+    <>
+      {cause !== undefined && (
+        <Callout tone="danger" icon="alert-circle" {...words} />
+      )}
+      <AppButton label={t('student.save')} busy={busy} onPress={run} />
+    </>
+  );
+}

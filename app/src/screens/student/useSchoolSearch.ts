@@ -1,0 +1,36 @@
+import {
+  schoolQuerySchema,
+  type School,
+  type SchoolType,
+} from '@notice-board/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useDebounced } from '../../hooks/useDebounced';
+import { failureOf, type Failure } from '../../services/http';
+import { backend } from '../../store/backend';
+
+interface SchoolSearchState {
+  isTooShort: boolean;
+  /** Undefined until the first answer. */
+  schools: School[] | undefined;
+  failure: Failure | undefined;
+  retry: () => void;
+}
+
+/** Only the newest query's answer is ever shown. With no match of the chosen type, other types are offered. */
+export function useSchoolSearch(
+  text: string,
+  type: SchoolType,
+): SchoolSearchState {
+  const q = schoolQuerySchema.shape.q.safeParse(useDebounced(text)).data;
+  const ofType = backend.useSchoolsQuery(q ? { q, type } : skipToken);
+  const isWidened = ofType.currentData?.items.length === 0;
+  const ofAnyType = backend.useSchoolsQuery(q && isWidened ? { q } : skipToken);
+  const { data, error, isFetching, refetch } = isWidened ? ofAnyType : ofType;
+  return {
+    isTooShort: !q,
+    // Earlier matches stay while a syllable is being composed. An earlier "none" does not.
+    schools: isFetching && !data?.items.length ? undefined : data?.items,
+    failure: isFetching ? undefined : failureOf(error),
+    retry: refetch,
+  };
+}
