@@ -1,7 +1,7 @@
 import { mealListSchema, noticeSchema } from '@notice-board/contract';
 import { mapValues, omitBy } from 'es-toolkit';
 import type { z } from 'zod';
-import { cacheStorage, keptStorage, parseStored } from '../services/storage';
+import { cacheStorage, keptStorage } from '../services/storage';
 import { StorageMirror, type Entry } from '../services/storageMirror';
 import { firstPageSchema } from './cache';
 import { familySchema } from './family';

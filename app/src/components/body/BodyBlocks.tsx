@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TNodeChildrenRenderer, type TNode } from 'react-native-render-html';
 
 export function BodyBlocks({ tnode }: { tnode: TNode }): ReactElement {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import type { TNode } from 'react-native-render-html';
 import { CORNERS, SPACE } from '../../constants/theme';
 import { useTranslation } from '../../i18n';

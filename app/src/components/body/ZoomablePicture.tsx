@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,

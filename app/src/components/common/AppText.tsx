@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
-  Platform,
-  StyleSheet,
-  Text,
-  type TextProps,
-  type TextStyle,
-} from 'react-native';
-import { TYPE, type ColorName, type TypeVariant } from '../../constants/theme';
+  TYPE,
+  WHOLE_WORDS,
+  type ColorName,
+  type TypeVariant,
+} from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 
 export interface AppTextProps extends TextProps {
@@ -38,14 +37,8 @@ export function AppText({
   );
 }
 
-// Browsers otherwise break Korean lines in the middle of a word.
-const WHOLE_WORDS = {
-  wordBreak: 'keep-all',
-  overflowWrap: 'anywhere',
-} as TextStyle;
-
 const styles = StyleSheet.create({
   ...TYPE,
-  base: { flexShrink: 1, ...Platform.select({ web: WHOLE_WORDS }) },
+  base: { flexShrink: 1, ...WHOLE_WORDS },
   centered: { textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface InlineProps extends ViewProps {
   gap?: number;

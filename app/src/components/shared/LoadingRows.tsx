@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { CORNERS, SPACE } from '../../constants/theme';
 import { Bone, Placeholder } from '../common/Placeholder';
 

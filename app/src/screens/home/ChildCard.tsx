@@ -1,6 +1,7 @@
 import type { Student } from '@notice-board/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Press } from '../../components/animations/Press';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';

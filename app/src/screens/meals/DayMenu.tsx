@@ -1,6 +1,6 @@
 import type { Meal, SeoulDate } from '@notice-board/contract';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Inline } from '../../components/common/Inline';
 import { Pill } from '../../components/common/Pill';

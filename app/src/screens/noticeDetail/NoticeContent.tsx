@@ -1,5 +1,6 @@
 import type { Notice } from '@notice-board/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,

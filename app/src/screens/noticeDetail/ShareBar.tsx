@@ -1,5 +1,6 @@
 import type { Notice, School } from '@notice-board/contract';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Press } from '../../components/animations/Press';
 import { AppText } from '../../components/common/AppText';
 import { Glyph, type GlyphName } from '../../components/common/Glyph';

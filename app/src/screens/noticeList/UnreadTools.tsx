@@ -1,5 +1,6 @@
 import type { Subscription } from '@notice-board/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Press } from '../../components/animations/Press';
 import { AppText } from '../../components/common/AppText';
 import { Glyph } from '../../components/common/Glyph';

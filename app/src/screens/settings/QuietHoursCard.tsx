@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/common/Callout';
 import { Inline } from '../../components/common/Inline';
 import { SwitchRow } from '../../components/common/SwitchRow';

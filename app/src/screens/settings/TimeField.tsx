@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Labelled } from '../../components/common/Labelled';
 import { PickerBox } from '../../components/common/PickerBox';
 import { Sheet } from '../../components/modals/Sheet';

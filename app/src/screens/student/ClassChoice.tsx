@@ -1,7 +1,7 @@
 import type { SchoolClass } from '@notice-board/contract';
 import { uniq } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Callout } from '../../components/common/Callout';
 import { Chips } from '../../components/common/Chips';
 import { Labelled } from '../../components/common/Labelled';
