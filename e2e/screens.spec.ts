@@ -1,0 +1,101 @@
+import { common } from '../app/src/i18n/strings/common';
+import { home } from '../app/src/i18n/strings/home';
+import { meals } from '../app/src/i18n/strings/meals';
+import { notices } from '../app/src/i18n/strings/notices';
+import { settings } from '../app/src/i18n/strings/settings';
+import { student } from '../app/src/i18n/strings/student';
+import { expect, test } from './support/fixtures';
+import { expectSoundScreen } from './support/inspect';
+import { button, childCard, cutNetwork, noticeRows } from './support/steps';
+
+const SMALL = { width: 320, height: 640 };
+const SET_UPS = {
+  light: { locale: 'ko', colorScheme: 'light', deviceScaleFactor: 2 },
+  dark: { locale: 'ko', colorScheme: 'dark', deviceScaleFactor: 2 },
+  small: { locale: 'en', viewport: SMALL },
+  'large-text': { locale: 'en', viewport: SMALL },
+};
+
+for (const [setUp, options] of Object.entries(SET_UPS)) {
+  test.describe(setUp, () => {
+    test.use({ ...options, contextOptions: { reducedMotion: 'reduce' } });
+
+    test('every screen fits, has large targets, and passes axe', async ({
+      page,
+      app,
+      server,
+    }) => {
+      const { locale } = options;
+      const check = name => expectSoundScreen(page, `${name}-${setUp}`);
+      const tap = name => button(page, name).click();
+      const back = () => tap(common[locale].back);
+      const { middle, special } = server.province.schools;
+      if (setUp === 'large-text') {
+        const session = await page.context().newCDPSession(page);
+        await session.send('Page.setFontSizes', {
+          fontSizes: { standard: 32 },
+        });
+        await page.reload();
+      }
+      await expect(button(page, home[locale].addStudent)).toBeVisible();
+      await check('empty');
+
+      await tap(home[locale].addStudent);
+      await tap(student[locale].save);
+      await check('form');
+      await tap(new RegExp(`^${student[locale].school}:`));
+      await page.getByRole('dialog').getByRole('textbox').fill('초등');
+      await expect(button(page, /^누리초등학교/)).toBeVisible();
+      await check('search');
+      await tap(/^가람초등학교/);
+      await page.getByRole('radio', { name: '3학년' }).click();
+      await check('classes');
+
+      const board = await app.addChild();
+      middle.board('공지사항').posts[1].pinned = true;
+      special.board('중학교 1학년 1반').fault = 'login';
+      await app.addStudent('서연', middle);
+      await app.addStudent(
+        '이름이아주길어서한줄에다들어가지않는막내',
+        special,
+        '중학교 1학년 1반',
+      );
+      await expect(page.getByText(/김치|깍두기|돈가스/).nth(2)).toBeVisible();
+      await check('home');
+
+      await childCard(page, '서연').click();
+      await expect(noticeRows(page).first()).toBeVisible();
+      await check('list');
+      await noticeRows(page).first().click();
+      await check('timetable');
+      await tap(notices[locale].kakao);
+      await check('dialog');
+      await tap(common[locale].cancel);
+      await back();
+      await back();
+
+      await childCard(page, '민준').click();
+      await noticeRows(page).first().click();
+      await check('notice');
+      await back();
+      await tap(meals[locale].title);
+      await check('meals');
+      await back();
+      await back();
+      await tap(settings[locale].title);
+      await check('settings');
+      await button(page, settings[locale].erase).scrollIntoViewIfNeeded();
+      await check('settings-end');
+      await back();
+
+      board.post({ title: '내일은 실내화 가져가는 날' });
+      await server.poll();
+      await expect(page.getByRole('alert')).toBeVisible();
+      await check('alert');
+      await cutNetwork(page);
+      await page.reload();
+      await expect(button(page, home[locale].addStudent)).toBeDisabled();
+      await check('offline');
+    });
+  });
+}
