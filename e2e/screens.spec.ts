@@ -1,13 +1,31 @@
-import { common } from '../app/src/i18n/strings/common';
-import { home } from '../app/src/i18n/strings/home';
-import { meals } from '../app/src/i18n/strings/meals';
-import { notices } from '../app/src/i18n/strings/notices';
-import { settings } from '../app/src/i18n/strings/settings';
-import { student } from '../app/src/i18n/strings/student';
 import { expect, test } from './support/fixtures';
 import { expectSoundScreen } from './support/inspect';
 import { button, childCard, cutNetwork, noticeRows } from './support/steps';
 
+const LABELS = {
+  ko: {
+    back: '뒤로',
+    cancel: '취소',
+    addStudent: '학생 추가',
+    save: '저장',
+    school: '학교',
+    kakao: '카카오톡으로 보내기',
+    meals: '급식',
+    settings: '설정',
+    erase: '내 데이터 삭제',
+  },
+  en: {
+    back: 'Back',
+    cancel: 'Cancel',
+    addStudent: 'Add student',
+    save: 'Save',
+    school: 'School',
+    kakao: 'Send via KakaoTalk',
+    meals: 'Meals',
+    settings: 'Settings',
+    erase: 'Delete my data',
+  },
+};
 const SMALL = { width: 320, height: 640 };
 const SET_UPS = {
   light: { locale: 'ko', colorScheme: 'light', deviceScaleFactor: 2 },
@@ -25,10 +43,10 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       app,
       server,
     }) => {
-      const { locale } = options;
+      const labels = LABELS[options.locale];
       const check = name => expectSoundScreen(page, `${name}-${setUp}`);
       const tap = name => button(page, name).click();
-      const back = () => tap(common[locale].back);
+      const back = () => tap(labels.back);
       const { middle, special } = server.province.schools;
       if (setUp === 'large-text') {
         const session = await page.context().newCDPSession(page);
@@ -37,13 +55,13 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
         });
         await page.reload();
       }
-      await expect(button(page, home[locale].addStudent)).toBeVisible();
+      await expect(button(page, labels.addStudent)).toBeVisible();
       await check('empty');
 
-      await tap(home[locale].addStudent);
-      await tap(student[locale].save);
+      await tap(labels.addStudent);
+      await tap(labels.save);
       await check('form');
-      await tap(new RegExp(`^${student[locale].school}:`));
+      await tap(new RegExp(`^${labels.school}:`));
       await page.getByRole('dialog').getByRole('textbox').fill('초등');
       await expect(button(page, /^누리초등학교/)).toBeVisible();
       await check('search');
@@ -68,9 +86,9 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       await check('list');
       await noticeRows(page).first().click();
       await check('timetable');
-      await tap(notices[locale].kakao);
+      await tap(labels.kakao);
       await check('dialog');
-      await tap(common[locale].cancel);
+      await tap(labels.cancel);
       await back();
       await back();
 
@@ -78,13 +96,13 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       await noticeRows(page).first().click();
       await check('notice');
       await back();
-      await tap(meals[locale].title);
+      await tap(labels.meals);
       await check('meals');
       await back();
       await back();
-      await tap(settings[locale].title);
+      await tap(labels.settings);
       await check('settings');
-      await button(page, settings[locale].erase).scrollIntoViewIfNeeded();
+      await button(page, labels.erase).scrollIntoViewIfNeeded();
       await check('settings-end');
       await back();
 
@@ -94,7 +112,7 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       await check('alert');
       await cutNetwork(page);
       await page.reload();
-      await expect(button(page, home[locale].addStudent)).toBeDisabled();
+      await expect(button(page, labels.addStudent)).toBeDisabled();
       await check('offline');
     });
   });

@@ -28,7 +28,10 @@ export function PickerBox({
 }: PickerBoxProps): ReactElement {
   const shown = value ?? placeholder;
   return (
-    <Press aria-label={`${label}: ${shown}`} onPress={() => onPress()}>
+    <Press
+      aria-label={`${label}: ${shown} ${detail ?? ''}`.trim()}
+      onPress={() => onPress()}
+    >
       <FieldWell icon={icon} invalid={invalid}>
         <View style={styles.words}>
           <AppText variant="reading" color={value ? 'text' : 'secondary'}>

@@ -30,9 +30,7 @@ export function Segments<Value extends string>({
           role="tab"
           aria-selected={value === selected}
           aria-label={
-            unread > 0
-              ? `${label}, ${t('common.unreadCount', { count: unread })}`
-              : label
+            unread > 0 ? `${label} ${unread} ${t('notices.unread')}` : label
           }
           onPress={() => onSelect(value)}
           style={[

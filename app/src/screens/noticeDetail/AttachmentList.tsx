@@ -27,7 +27,7 @@ export function AttachmentList({
         <Press
           key={url}
           role="link"
-          aria-label={name}
+
           onPress={() => openLink(url)}
         >
           <Inline gap={SPACE.gap} style={styles.file}>
