@@ -19,7 +19,9 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 /** Runs in a page: the visible letters, and for each cell with text, those above it and those to its left. */
 function describeBody(root) {
   const letters = element =>
-    element.innerText.normalize('NFC').replace(/[^\p{L}\p{Nd}]/gu, '');
+    element.innerText
+      .normalize('NFC')
+      .replace(/Swipe to see the whole table|[^\p{L}\p{Nd}]/gu, '');
   const tableOf = cell => cell.closest('table, [role=table]');
   const cells = [...root.querySelectorAll('td, th, [role=cell]')]
     .filter(letters)
@@ -60,6 +62,16 @@ for (const file of hasSharedData
     );
     const original = await context.newPage();
     await original.setContent(body);
+    // The app draws a list's numbers as text.
+    await original
+      .locator('ol > li')
+      .evaluateAll(items =>
+        items.forEach(item =>
+          item.prepend(
+            item.parentNode.start + [...item.parentNode.children].indexOf(item),
+          ),
+        ),
+      );
     const { letters, columns, rows } = await original
       .locator('body')
       .evaluate(describeBody);

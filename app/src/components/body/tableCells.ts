@@ -2,6 +2,7 @@ import { sum } from 'es-toolkit';
 import type { TNode } from 'react-native-render-html';
 import {
   columnsFor,
+  eachNeed,
   placeCells,
   type Position,
   type WidthNeed,
@@ -13,7 +14,7 @@ const CELL_FRAME = 2 * CELL_PADDING + 2;
 const LONGEST_WHOLE_WORD = 7;
 const WIDEST_PROSE = 15;
 const LIST_INDENT = 2;
-const PICTURE: WidthNeed = { least: 8, most: 20 };
+const PICTURE: WidthNeed = { tight: 5, easy: 8, whole: 20 };
 
 export type TableCell = Position & WidthNeed & { tnode: TNode };
 
@@ -34,21 +35,17 @@ function textOf(tnode: TNode): string {
 function needOf(tnode: TNode, em: number): WidthNeed {
   if (tnode.tagName === 'table') {
     const cells = cellsOf(tnode, em);
-    return {
-      least: sum(columnsFor(cells, 'least')) + 1,
-      most: sum(columnsFor(cells, 'most')) + 1,
-    };
+    return eachNeed(need => sum(columnsFor(cells, need)) + 1);
   }
   if (tnode.tagName === 'img') {
-    return { least: PICTURE.least * em, most: PICTURE.most * em };
+    return eachNeed(need => PICTURE[need] * em);
   }
   if (tnode.type === 'block') {
-    const needs = tnode.children.map(child => needOf(child, em));
+    const children = tnode.children.map(child => needOf(child, em));
     const indent = tnode.tagName === 'li' ? LIST_INDENT * em : 0;
-    return {
-      least: indent + largest(needs.map(need => need.least)),
-      most: indent + largest(needs.map(need => need.most)),
-    };
+    return eachNeed(
+      need => indent + largest(children.map(child => child[need])),
+    );
   }
   const text = textOf(tnode);
   const line = largest(text.split('\n').map(widthOf));
@@ -57,7 +54,11 @@ function needOf(tnode: TNode, em: number): WidthNeed {
     LONGEST_WHOLE_WORD,
   );
   const prose = Math.min(1.3 * Math.sqrt(widthOf(text)), WIDEST_PROSE, line);
-  return { least: Math.max(word, prose) * em, most: line * em };
+  return {
+    tight: Math.max(word, prose * 0.6) * em,
+    easy: Math.max(word, prose) * em,
+    whole: line * em,
+  };
 }
 
 /** A table's cells with their places, and their widths as estimated from their text. `em` is the font size. */
@@ -65,14 +66,13 @@ export function cellsOf(table: TNode, em: number): TableCell[] {
   return placeCells(
     table.children.map(row =>
       row.children.map(tnode => {
-        const { least, most } = needOf(tnode, em);
+        const content = needOf(tnode, em);
         const { colspan, rowspan } = tnode.attributes;
         return {
           tnode,
           colspan: Number(colspan ?? 1),
           rowspan: Number(rowspan ?? 1),
-          least: Math.ceil(least) + CELL_FRAME,
-          most: Math.ceil(most) + CELL_FRAME,
+          ...eachNeed(need => Math.ceil(content[need]) + CELL_FRAME),
         };
       }),
     ),

@@ -10,10 +10,17 @@ export interface Position extends Span {
   column: number;
 }
 
-/** The least width at which content still reads well, and the width at which none of it wraps. */
+/** The widths at which content can just be read, reads well, and does not wrap at all. */
 export interface WidthNeed {
-  least: number;
-  most: number;
+  tight: number;
+  easy: number;
+  whole: number;
+}
+
+export function eachNeed<Value>(
+  read: (need: keyof WidthNeed) => Value,
+): Record<keyof WidthNeed, Value> {
+  return { tight: read('tight'), easy: read('easy'), whole: read('whole') };
 }
 
 /** Gives each cell its place, as a browser does: past those that span down from above. */
@@ -88,28 +95,29 @@ export function columnsFor(
   );
 }
 
-/** Fills the available width if the table reads well within it, and else runs wider. */
+/** Fills the available width if the table can be read within it, and else runs wider. */
 export function columnWidths(
   cells: (Position & WidthNeed)[],
   available: number,
 ): number[] {
-  const least = columnsFor(cells, 'least');
-  const spare = available - sum(least);
-  if (least.length === 1) {
+  const { tight, easy, whole } = eachNeed(need => columnsFor(cells, need));
+  if (tight.length === 1) {
     return [available];
   }
-  if (spare < 0) {
-    return least;
+  const grow = (from: number[], towards: number[]): number[] => {
+    const claims = from.map((width, index) =>
+      Math.max(0, (towards[index] ?? 0) - width),
+    );
+    return from.map(
+      (width, index) =>
+        width + ((available - sum(from)) * (claims[index] ?? 0)) / sum(claims),
+    );
+  };
+  if (sum(whole) <= available) {
+    return whole.map(width => (width * available) / sum(whole));
   }
-  const most = columnsFor(cells, 'most');
-  const claims =
-    sum(most) > available
-      ? most.map((width, index) => Math.max(0, width - (least[index] ?? 0)))
-      : most;
-  const base = sum(most) > available ? least : most;
-  return base.map(
-    (width, index) =>
-      width +
-      ((available - sum(base)) * (claims[index] ?? 0)) / (sum(claims) || 1),
-  );
+  if (sum(easy) <= available) {
+    return grow(easy, whole);
+  }
+  return sum(tight) <= available ? grow(tight, easy) : easy;
 }

@@ -63,7 +63,7 @@ export function ScreenFrame({
             variant={isRoot ? 'card' : 'heading'}
             color={onAccent ? 'onAccent' : 'accent'}
             centered={!isRoot}
-            numberOfLines={1}
+            numberOfLines={2}
             adjustsFontSizeToFit
             minimumFontScale={0.75}
             maxFontSizeMultiplier={1.5}

@@ -41,7 +41,7 @@ export const home = defineStrings({
     noNotices: 'Nothing posted yet',
     retriedLater: 'We will try again soon.',
     lunch: 'Today’s lunch',
-    lunchOf: 'Today’s lunch for {{name}}: {{summary}}',
+    lunchOf: '{{name}}, today’s lunch: {{summary}}',
     newYearTitle: 'A new school year has begun',
     newYearMessage: 'Pick the new class to keep getting notices.',
     newYearGrade: 'Pick a grade {{grade}} class',

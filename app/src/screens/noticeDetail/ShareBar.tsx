@@ -59,7 +59,7 @@ export function ShareBar({
   }
 
   return (
-    <Inline gap={0}>
+    <Inline gap={SPACE.gap}>
       <Action
         icon="call"
         label={t('notices.call')}

@@ -59,6 +59,6 @@ export function QuietHoursCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1 },
+  half: { flex: 1, minWidth: 130 },
   stacked: { width: '100%' },
 });

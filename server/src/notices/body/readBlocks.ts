@@ -76,8 +76,13 @@ function pourTable(table: Element, flow: Flow, place: Place): void {
       .filter(cell => styleOf(cell).display !== 'none')
       .map(cell => readCell(cell, rows.length - index)),
   );
-  if (read.some(cells => cells.some(cell => cell.blocks.length > 0))) {
-    flow.addBlock({ type: 'table', rows: read });
+  const [first, second] = read.flat().filter(cell => cell.blocks.length > 0);
+  if (first) {
+    // Empty cells around a single one are only its ornament.
+    flow.addBlock({
+      type: 'table',
+      rows: second ? read : [[{ ...first, colspan: 1, rowspan: 1 }]],
+    });
   }
 }
 

@@ -1,5 +1,15 @@
 import { isTag, type AnyNode, type Element } from 'domhandler';
-import { ancestorsOf, BLOCK_TAGS, elementsIn, enclosing, hasClass, isWithin, piecesOf, siblingsAfter, type Piece } from '../../html/dom';
+import {
+  ancestorsOf,
+  BLOCK_TAGS,
+  elementsIn,
+  enclosing,
+  hasClass,
+  isWithin,
+  piecesOf,
+  siblingsAfter,
+  type Piece,
+} from '../../html/dom';
 import type { Platform } from '../platform';
 import type { SitePost } from '../types';
 import { attachmentsOf } from './attachments';
@@ -12,52 +22,119 @@ import { cutShortError, whyMissing } from './refusal';
 /** The title stands just before the facts, or just after them under its own label. */
 function titleIndexOf(pieces: Piece[], { first, last }: PostFacts): number {
   const next = pieces[last + 1];
-  const tableOf = (piece: Piece | undefined): Element | undefined => piece && enclosing(piece.node, 'table');
-  return next && TITLE_LABEL.test(next.text) && enclosing(next.node, 'th', 'dt') && tableOf(next) === tableOf(pieces[last])
+  const tableOf = (piece: Piece | undefined): Element | undefined =>
+    piece && enclosing(piece.node, 'table');
+  return next &&
+    TITLE_LABEL.test(next.text) &&
+    enclosing(next.node, 'th', 'dt') &&
+    tableOf(next) === tableOf(pieces[last])
     ? last + 2
-    : pieces.slice(0, first).findLastIndex(({ text, node }) => !isBadge(text) && !enclosing(node, 'button', 'caption'));
+    : pieces
+        .slice(0, first)
+        .findLastIndex(
+          ({ text, node }) =>
+            !isBadge(text) && !enclosing(node, 'button', 'caption'),
+        );
 }
 
 /** The whole line that the piece is part of. */
 function titleAround({ node, text }: Piece, facts: AnyNode): string {
-  const apart = ancestorsOf(node).filter(ancestor => !isWithin(facts, ancestor));
+  const apart = ancestorsOf(node).filter(
+    ancestor => !isWithin(facts, ancestor),
+  );
   const line = apart.find(({ name }) => BLOCK_TAGS.has(name)) ?? apart.at(-1);
   return (line ? textWithoutBadges(line) : text).replace(/^제목( ?: ?| )/, '');
 }
 
-/** A stray end tag in a pasted body closes its box early, and leaves the rest beside it. */
+/** A stray tag in a pasted body closes its box early, and leaves the rest beside it. */
 function contentOf(box: Element): AnyNode[] {
-  return [...box.children, ...siblingsAfter(box, node => isTag(node) && !['p', 'table', 'span', 'br', 'img'].includes(node.name) && (node.name !== 'div' || 'class' in node.attribs || 'id' in node.attribs))];
+  return [
+    ...box.children,
+    ...siblingsAfter(
+      box,
+      node =>
+        isTag(node) &&
+        !['p', 'table', 'td', 'span', 'br', 'img'].includes(node.name) &&
+        (node.name !== 'div' ||
+          'class' in node.attribs ||
+          'id' in node.attribs),
+    ),
+  ];
 }
 
-export function readPostPage(page: Page, platform: Platform, now: number): SitePost {
+export function readPostPage(
+  page: Page,
+  platform: Platform,
+  now: number,
+): SitePost {
   const pieces = piecesOf(page.root);
   const facts = findPostFacts(pieces, now);
   const titleIndex = facts ? titleIndexOf(pieces, facts) : -1;
   const headingEnd = Math.max(titleIndex, facts?.last ?? -1);
-  const [titlePiece, firstFact, lastOfHeading] = [pieces[titleIndex], pieces[facts?.first ?? -1], pieces[headingEnd]];
+  const [titlePiece, firstFact, lastOfHeading] = [
+    pieces[titleIndex],
+    pieces[facts?.first ?? -1],
+    pieces[headingEnd],
+  ];
   // A title that is a link is a row of the list, where some sites send the visitors of a deleted post.
-  if (!facts || !titlePiece || !firstFact || !lastOfHeading || !platform.isPost(page.url) || enclosing(titlePiece.node, 'a')?.attribs['data-id']) {
+  if (
+    !facts ||
+    !titlePiece ||
+    !firstFact ||
+    !lastOfHeading ||
+    !platform.isPost(page.url) ||
+    enclosing(titlePiece.node, 'a')?.attribs['data-id']
+  ) {
     throw whyMissing(page, 'post');
   }
 
   const elements = elementsIn(page.root);
-  const fromTitleOn = new Set(elements.slice(Math.max(elements.indexOf(titlePiece.node.parent as Element), 0)));
-  const fileLinks = linksOf(page).filter(({ url, element }) => url && platform.isFile(url) && fromTitleOn.has(element) && (!enclosing(element, ...SURROUNDINGS) || enclosing(element, 'article')));
-  const titleBox = elements.find(element => hasClass(element, platform.hints.title) && elementsIn(element, 'a').length === 0);
-  const bodyBox = elements.find(element => hasClass(element, platform.hints.body));
-  const body = bodyBox ? contentOf(bodyBox) : bodyAfter(lastOfHeading.node, titlePiece.node, pieces.slice(headingEnd + 1), new Set(fileLinks.map(link => link.element)));
+  const fromTitleOn = new Set(
+    elements.slice(
+      Math.max(elements.indexOf(titlePiece.node.parent as Element), 0),
+    ),
+  );
+  const fileLinks = linksOf(page).filter(
+    ({ url, element }) =>
+      url &&
+      platform.isFile(url) &&
+      fromTitleOn.has(element) &&
+      (!enclosing(element, ...SURROUNDINGS) || enclosing(element, 'article')),
+  );
+  const titleBox = elements.find(
+    element =>
+      hasClass(element, platform.hints.title) &&
+      elementsIn(element, 'a').length === 0,
+  );
+  const bodyBox = elements.find(element =>
+    hasClass(element, platform.hints.body),
+  );
+  const body = bodyBox
+    ? contentOf(bodyBox)
+    : bodyAfter(
+        lastOfHeading.node,
+        titlePiece.node,
+        pieces.slice(headingEnd + 1),
+        new Set(fileLinks.map(link => link.element)),
+      );
 
   const bodyEnd = bodyBox ?? body.at(-1);
-  const postBox = bodyEnd && ancestorsOf(bodyEnd).find(ancestor => isWithin(titlePiece.node, ancestor));
+  const postBox =
+    bodyEnd &&
+    ancestorsOf(bodyEnd).find(ancestor => isWithin(titlePiece.node, ancestor));
   if (postBox ? page.cutShort.includes(postBox) : page.cutShort.length > 0) {
     throw cutShortError(page);
   }
   return {
-    title: titleBox ? textWithoutBadges(titleBox) : titleAround(titlePiece, firstFact.node),
+    title: titleBox
+      ? textWithoutBadges(titleBox)
+      : titleAround(titlePiece, firstFact.node),
     author: facts.author,
     postedAt: facts.postedAt,
     body,
-    attachments: attachmentsOf(fileLinks, platform.filesInScripts?.(page) ?? []),
+    attachments: attachmentsOf(
+      fileLinks,
+      platform.filesInScripts?.(page) ?? [],
+    ),
   };
 }
