@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { TNode } from 'react-native-render-html';
-import { CORNERS, SPACE } from '../../constants/theme';
+import { CORNERS, INKS, SPACE } from '../../constants/theme';
 import { useTranslation } from '../../i18n';
 import { BACKEND_URL } from '../../services/backendUrl';
 import { Press } from '../animations/Press';
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  picture: { borderRadius: CORNERS.small },
+  // A transparent picture was drawn for a white page.
+  picture: { borderRadius: CORNERS.small, backgroundColor: INKS.paper },
 });

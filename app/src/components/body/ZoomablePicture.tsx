@@ -13,6 +13,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
+import { INKS } from '../../constants/theme';
+
 const MOST_ZOOM = 6;
 const TAP_ZOOM = 2.5;
 
@@ -101,7 +103,7 @@ export function ZoomablePicture({
             accessible
             aria-label={name}
             resizeMethod="scale"
-            style={{ width, height }}
+            style={[styles.picture, { width, height }]}
           />
         </Animated.View>
       </View>
@@ -110,6 +112,7 @@ export function ZoomablePicture({
 }
 
 const styles = StyleSheet.create({
+  picture: { backgroundColor: INKS.paper },
   stage: {
     flex: 1,
     alignItems: 'center',

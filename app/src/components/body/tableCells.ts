@@ -18,9 +18,17 @@ const PICTURE: WidthNeed = { tight: 5, easy: 8, whole: 20 };
 
 export type TableCell = Position & WidthNeed & { tnode: TNode };
 
-/** Hangul and other wide characters take one em. */
-const widthOf = (text: string): number =>
-  text.length - 0.4 * text.replace(/[^ -~]/g, '').length;
+/** In em, and on the generous side: a price that breaks across two lines reads as another number. */
+function widthOf(text: string): number {
+  const count = (characters: RegExp): number =>
+    text.length - text.replace(characters, '').length;
+  return (
+    text.length -
+    0.3 * count(/[\dA-Z]/g) -
+    0.4 * count(/[a-z]/g) -
+    0.58 * count(/[ .,:()/-]/g)
+  );
+}
 
 const largest = (values: number[]): number =>
   values.reduce((a, b) => Math.max(a, b), 0);

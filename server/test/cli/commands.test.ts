@@ -1,0 +1,131 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startProvince } from '@notice-board/stand-in';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { startTimers } from '../../src/cli/timers';
+import { deploy, eventually } from '../support/deployment';
+import { runCommand } from '../support/process';
+
+function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'notice-board-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  return folder;
+}
+
+async function provinceForTest() {
+  const province = await startProvince({ clock: Date });
+  onTestFinished(() => province.close());
+  return province;
+}
+
+test('wrong settings stop the start, each by name', async () => {
+  const { code, stderr } = await runCommand(['serve'], {
+    PORT: 'eighty',
+    POLL_INTERVAL_SECONDS: '0',
+    DATABASE_URL: 'mysql://db',
+  });
+  expect(code).toBe(1);
+  expect(stderr).toMatch(/PORT[^]*DATABASE_URL[^]*POLL_INTERVAL_SECONDS/);
+});
+
+test('import-schools reports what it did', async () => {
+  const folder = scratchFolder();
+  const file = join(folder, 'schools.csv');
+  writeFileSync(file, (await provinceForTest()).directoryFiles()[0]);
+  const { stdout } = await runCommand(
+    ['import-schools', file, '--region', 'P10'],
+    { DATABASE_URL: join(folder, 'db.sqlite') },
+  );
+  expect(stdout).toContain('Imported 6 schools for P10: 6 added');
+  expect(stdout).toContain('no usable phone: 1 (한울학교)');
+});
+
+test('check-site reports each step, and read-page reads the pages that it saved', async () => {
+  const { homepageUrl } = (await provinceForTest()).schools.nttElementary;
+  const folder = scratchFolder();
+  const { code, stdout } = await runCommand(
+    ['check-site', homepageUrl, '--save', folder],
+    { ALLOW_PRIVATE_SOURCES: '1' },
+  );
+  expect(code).toBe(0);
+  expect(stdout).toMatch(
+    /Platform: ntt[^]*Classes: 12[^]*현장체험학습[^]*Meals this week: 5/,
+  );
+
+  const saved = readFileSync(join(folder, 'pages.tsv'), 'utf8')
+    .trim()
+    .split('\n')
+    .map(line => line.split('\t'));
+  const readLast = async part => {
+    const [file, url] = saved.findLast(([, address]) => address.includes(part));
+    return JSON.parse(
+      (await runCommand(['read-page', join(folder, file), '--url', url]))
+        .stdout,
+    );
+  };
+  expect((await readLast('selectNttList')).posts).toHaveLength(5);
+  expect(await readLast('selectNttInfo')).toMatchObject({
+    author: '김**',
+    bodyText: expect.stringContaining('도시락'),
+    attachments: [{ name: '현장체험학습 안내장.txt' }],
+  });
+});
+
+test('check-site names the step that failed', async () => {
+  const { middle } = (await provinceForTest()).schools;
+  middle.board('가정통신문').fault = 'login';
+  const { code, stdout } = await runCommand(
+    ['check-site', middle.homepageUrl],
+    { ALLOW_PRIVATE_SOURCES: '1' },
+  );
+  expect(code).toBe(1);
+  expect(stdout).toMatch(/Home letters.*\n {2}Posts: FAILED \(loginNeeded\)/);
+});
+
+test('serve answers its waiting phones when it stops, keeps metrics off the public port, and logs no label or id', async () => {
+  const { serve, phone } = await deploy();
+  expect((await phone.call('GET', '/metrics')).status).toBe(404);
+  const waiting = phone.call('POST', '/push/sync', { wait: 55 });
+  await eventually(() => serve.metric('push_held_requests')).toBe(1);
+  expect(await serve.stop()).toBe(0);
+  expect(await waiting).toEqual({ status: 200, body: { items: [] } });
+  expect(JSON.stringify(serve.logs)).not.toMatch(
+    new RegExp(`민준|${phone.id}`),
+  );
+});
+
+test.skipIf(process.env.TEST_POSTGRES_URL)(
+  'a backup of a running server restores its students and pending pushes',
+  async () => {
+    const { serve, start, database, boards, subscriptions, collectAlerts } =
+      await deploy();
+    boards[0].post({ title: '백업 전의 글' });
+    await eventually(subscriptions).toMatchObject([
+      { newestNotice: { title: '백업 전의 글' } },
+    ]);
+    const before = await subscriptions();
+    const copy = join(scratchFolder(), 'copy.sqlite');
+    const backUp = () =>
+      runCommand(['backup', copy], { DATABASE_URL: database.url });
+    expect((await backUp()).code).toBe(0);
+    expect((await backUp()).stderr).toContain('exists already');
+
+    await serve.stop();
+    await start({ DATABASE_URL: copy });
+    expect(await subscriptions()).toEqual(before);
+    expect(await collectAlerts()).toEqual(['백업 전의 글']);
+  },
+);
+
+test('a pass that throws does not stop the next', async () => {
+  vi.useFakeTimers();
+  onTestFinished(vi.useRealTimers);
+  const run = vi.fn().mockRejectedValue(new Error('broken'));
+  const stop = startTimers([{ name: 'poll', everyMs: 1000, run }], {
+    error: vi.fn(),
+  });
+  await vi.advanceTimersByTimeAsync(2000);
+  await stop();
+  expect(run).toHaveBeenCalledTimes(3);
+});
