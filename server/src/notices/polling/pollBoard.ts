@@ -23,6 +23,9 @@ import { oldestNewsDate } from './schedule';
 // Nearly every poll finds nothing new, and these share their commits.
 const UNCHANGED = { maxBatchSize: 500, restMs: 20 };
 
+// So a board may have moved this long before we learn of it.
+const LOOK_UP_GAP = DAY;
+
 export type PollOutcome = 'unchanged' | 'changed' | 'failed';
 
 /** The added notices that parents are alerted to. */
@@ -38,7 +41,8 @@ function newsAmong(
       ? sortKey >= oldestNewsDate(lastPolledAt) &&
         !isBelowFrontier(sortKey, frontier)
       : // When ids no longer tell what is new, only the date and the order can.
-        sortKey >= seoulDate(lastPolledAt) && sortKey > recognisedUpTo;
+        sortKey >= seoulDate(lastPolledAt - LOOK_UP_GAP) &&
+        sortKey > recognisedUpTo;
   return added.filter(isNews).map(notice => notice.id);
 }
 
@@ -94,7 +98,7 @@ export class BoardPoller {
   async poll(claimed: BoardRow): Promise<PollOutcome> {
     const isLookUpDue =
       claimed.listUrl === null ||
-      this.context.clock.now() - claimed.lookedUpAt >= DAY;
+      this.context.clock.now() - claimed.lookedUpAt >= LOOK_UP_GAP;
     let board = claimed;
     let outcome =
       board.listUrl === null

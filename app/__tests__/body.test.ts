@@ -1,0 +1,79 @@
+import { colord } from 'colord';
+import fc from 'fast-check';
+import { legible, tint } from '../src/components/body/colours';
+import {
+  bandsOf,
+  columnWidths,
+  extent,
+  placeCells,
+} from '../src/components/body/tableGrid';
+
+const colour = fc
+  .tuple(fc.nat(255), fc.nat(255), fc.nat(255))
+  .map(([r, g, b]) => colord({ r, g, b }).toHex());
+
+test.each(['light', 'dark'])(
+  'in %s, any teacher’s colour reads on any teacher’s background, and red stays red',
+  scheme => {
+    fc.assert(
+      fc.property(colour, colour, (text, background) => {
+        expect(
+          colord(legible(text, scheme)).contrast(tint(background, scheme)),
+        ).toBeGreaterThanOrEqual(4.5);
+      }),
+      { seed: 10, numRuns: 300 },
+    );
+    expect(colord(legible('#ff0000', scheme)).toHsl()).toMatchObject({
+      h: 0,
+      s: 100,
+    });
+  },
+);
+
+test('cells are placed past those that span down, in bands that no cell crosses', () => {
+  const cell = (rowspan = 1, colspan = 1) => ({ rowspan, colspan });
+  const bands = bandsOf(
+    placeCells([[cell(1, 3)], [cell(), cell(2), cell()], [cell(), cell()]]),
+  );
+  expect(
+    bands.map(band => band.map(({ row, column }) => `${row}${column}`)),
+  ).toEqual([['00'], ['00', '01', '02', '10', '12']]);
+});
+
+test('columns fill the width, and give each cell at least the width that it can be read at', () => {
+  const span = fc.integer({ min: 1, max: 3 });
+  const cell = fc
+    .tuple(
+      span,
+      span,
+      fc.integer({ min: 14, max: 90 }),
+      fc.nat(90),
+      fc.nat(400),
+    )
+    .map(([colspan, rowspan, tight, more, rest]) => ({
+      colspan,
+      rowspan,
+      tight,
+      easy: tight + more,
+      whole: tight + more + rest,
+    }));
+  fc.assert(
+    fc.property(
+      fc.array(fc.array(cell, { minLength: 2, maxLength: 5 }), {
+        minLength: 1,
+      }),
+      fc.integer({ min: 200, max: 600 }),
+      (rows, available) => {
+        const cells = placeCells(rows);
+        const widths = columnWidths(cells, available);
+        expect(extent(widths, 0, widths.length)).toBeGreaterThan(
+          available - 0.01,
+        );
+        cells.forEach(({ column, colspan, tight }) =>
+          expect(extent(widths, column, colspan)).toBeGreaterThan(tight - 0.01),
+        );
+      },
+    ),
+    { seed: 11 },
+  );
+});

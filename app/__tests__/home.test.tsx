@@ -1,0 +1,104 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking, RefreshControl } from 'react-native';
+import { createLocalGateway } from '../src/services/push/localGateway';
+import { cacheStorage, keptStorage } from '../src/services/storage';
+import { readStoredState } from '../src/store/persistence';
+import { formatUpdatedAt } from '../src/utils/formatDate';
+import { openApp, PUSH, tap } from './support/openApp';
+
+const pull = () =>
+  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+test.each(['timeout', 500])(
+  'after a %s Home shows its cache and disables Add, until a pull succeeds',
+  async fault => {
+    const { api } = await openApp();
+    api.faults.all = fault;
+    await pull();
+    expect(screen.getByText(/^Last updated \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByText('내일 준비물')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Add student')).toBeDisabled();
+    api.faults = {};
+    await pull();
+    expect(screen.getByLabelText('Add student')).toBeEnabled();
+  },
+);
+
+test('a 409 is a message, and not being offline', async () => {
+  await openApp({ faults: { 'PUT /students/s1': 409 } });
+  await tap('Edit 민준');
+  await tap('Save');
+  expect(
+    await screen.findByText('Up to 10 class notice boards.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/Last updated/)).toBeNull();
+});
+
+test('permission is not asked for before the first student', async () => {
+  const gateway = { ...createLocalGateway(), register: jest.fn() };
+  await openApp({
+    gateway,
+    students: [],
+    until: 'Add a student to see notices',
+  });
+  await pull();
+  expect(gateway.register).not.toHaveBeenCalled();
+});
+
+test('refused permission shows the banner with its link, and is checked again on resume', async () => {
+  const { api, gateway } = await openApp({ gateway: createLocalGateway(null) });
+  fireEvent.press(await screen.findByText('Open system settings'));
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  gateway.token = 'granted';
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('active'),
+    ),
+  );
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+  await waitFor(() =>
+    expect(
+      api.calls.findLast(({ call }) => call === 'POST /devices').body.pushToken,
+    ).toBe('granted'),
+  );
+});
+
+test('a message shows as a toast that opens its notice, and Back leads to Home', async () => {
+  const { gateway } = await openApp();
+  act(() => gateway.fireMessage(PUSH));
+  fireEvent.press(screen.getByText('새 글'));
+  await screen.findByText('Open original');
+  await tap('Back');
+  expect(await screen.findByText(/caught up/)).toBeOnTheScreen();
+});
+
+test('a corrupt cache costs neither the device id, the students nor the read marks', async () => {
+  const { api, gateway } = await openApp();
+  await act(async () => gateway.fireOpen(PUSH));
+  expect((await readStoredState()).cache.notices).toHaveProperty('n1');
+  await cacheStorage.setMany({
+    'v1/notice/n1': '{"id":',
+    'v1/meals/e1/2026-05-10': '[]',
+  });
+  const kept = {
+    family: { students: [{ label: '민준' }] },
+    readMarks: { n1: expect.any(Number) },
+  };
+
+  const damaged = await readStoredState();
+  expect(damaged).toMatchObject(kept);
+  expect([damaged.cache.notices, damaged.cache.boards]).toEqual([{}, {}]);
+  jest
+    .spyOn(cacheStorage, 'getAllKeys')
+    .mockRejectedValueOnce(new Error('not a database'));
+  expect(await readStoredState()).toMatchObject(kept);
+  expect(await keptStorage.getItem('v1/deviceId')).toBe(api.calls[0].deviceId);
+});
+
+test('“Last updated” gains its date after midnight', () => {
+  const evening = new Date(2026, 4, 13, 23, 5).getTime();
+  expect(
+    [0, 3_600_000].map(later => formatUpdatedAt(evening, evening + later)),
+  ).toEqual(['23:05', 'May 13 23:05']);
+});

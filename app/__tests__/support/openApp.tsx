@@ -1,0 +1,46 @@
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { createLocalGateway } from '../../src/services/push/localGateway';
+import { loadStore, stateReplaced, store } from '../../src/store';
+import { backend } from '../../src/store/backend';
+import { installStandInApi } from './standInApi';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+export const PUSH = {
+  title: '민준 · Class notice',
+  body: '새 글',
+  data: { noticeId: 'n1', studentId: 's1' },
+};
+
+// RTK Query's timers would keep Jest running.
+afterAll(() => {
+  store.dispatch(backend.util.resetApiState());
+});
+
+export async function freshInstall() {
+  jest.clearAllMocks();
+  await loadStore();
+  store.dispatch(stateReplaced({}));
+  store.dispatch(backend.util.resetApiState());
+  return installStandInApi();
+}
+
+export async function openApp({
+  gateway = createLocalGateway(),
+  until = 'No meal posted.',
+  ...pages
+} = {}) {
+  const api = Object.assign(await freshInstall(), pages);
+  render(<App gateway={gateway} />);
+  await screen.findByText(until);
+  return { api, gateway };
+}
+
+export const tap = async name =>
+  fireEvent.press(await screen.findByLabelText(name));

@@ -1,0 +1,166 @@
+import { expect, test } from './support/fixtures';
+import {
+  button,
+  childCard,
+  cutNetwork,
+  fillClassStudent,
+  openNewestNotice,
+  pickSchool,
+  restoreNetwork,
+  visibleText,
+} from './support/steps';
+
+const quietEnd = async server =>
+  (
+    await server.context.db
+      .selectFrom('devices')
+      .select('quietEnd')
+      .executeTakeFirst()
+  )?.quietEnd;
+
+test('a save whose answer is lost keeps the form, and saving again adds no second student', async ({
+  page,
+  app,
+}) => {
+  await fillClassStudent(page, '민준', '3학년 2반');
+  await page.route(
+    '**/students',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Could not save');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(childCard(page, '민준')).toBeVisible();
+  expect(await app.students()).toHaveLength(1);
+});
+
+test('search drops a stale reply, and says when no school is found or its classes cannot be read', async ({
+  page,
+  app,
+  server,
+}) => {
+  await button(page, 'Add student').click();
+  await button(page, /^School:/).click();
+  const field = page.getByRole('textbox', { name: 'School name' });
+  const held = new Promise(resolve =>
+    page.route('**/schools?*', resolve, { times: 1 }),
+  );
+  await field.fill('가람');
+  const slow = await held;
+  await field.fill('없는학교');
+  await expect(page.getByText('No school found.')).toBeVisible();
+  await Promise.all([
+    page.waitForResponse(slow.request().url()),
+    slow.continue(),
+  ]);
+  await expect(page.getByText('No school found.')).toBeVisible();
+
+  server.province.schools.special.fault = 'login';
+  await button(page, 'Close').click();
+  await pickSchool(page, 'Special', 'ㅎㅇ', '한울학교');
+  await expect(page.getByRole('dialog')).toContainText('only after a login');
+  expect(await app.students()).toEqual([]);
+});
+
+test('in a new school year the card suggests the next grade and keeps the child', async ({
+  page,
+  app,
+  server,
+}) => {
+  await app.addChild();
+  const [{ id }] = await app.students();
+  server.province.schools.elementary.openSchoolYear(2027);
+  server.clock.set('2027-03-02T09:00:00+09:00');
+  await page.clock.setSystemTime(server.clock.now());
+  await page.reload();
+  await button(page, 'Pick a grade 4 class').click();
+  await page.getByRole('radio', { name: '4학년 1반' }).click();
+  await button(page, 'Save').click();
+  await expect(childCard(page, '민준')).toContainText('4학년 1반');
+  expect(await app.students()).toMatchObject([{ id, schoolYear: 2027 }]);
+});
+
+test('a device that the server forgot restores its students, switches and quiet hours', async ({
+  page,
+  app,
+  server,
+}) => {
+  await app.addChild();
+  await button(page, 'Settings').click();
+  await page.getByRole('switch', { name: 'Push for 민준' }).click();
+  await page.getByLabel('End').fill('06:30');
+  await expect.poll(() => quietEnd(server)).toBe('06:30');
+  await app.phone.call('DELETE', '/devices/me');
+  await expect
+    .poll(app.students)
+    .toMatchObject([
+      { label: '민준', subscriptions: [{ pushEnabled: false }] },
+    ]);
+  await expect.poll(() => quietEnd(server)).toBe('06:30');
+});
+
+test('quiet hours that were set offline are sent once back online', async ({
+  page,
+  app,
+  server,
+}) => {
+  await app.addChild();
+  await cutNetwork(page);
+  await button(page, 'Settings').click();
+  await page.getByLabel('End').fill('08:15');
+  await expect(
+    page.getByText('It applies once you are back online.'),
+  ).toBeVisible();
+  await restoreNetwork(page);
+  await page.reload();
+  await expect.poll(() => quietEnd(server)).toBe('08:15');
+});
+
+test('Clear cache keeps students and read marks, and Delete my data keeps nothing', async ({
+  page,
+  app,
+}) => {
+  await app.addChild();
+  await openNewestNotice(page);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await expect(page.getByText('1/10 class boards')).toBeVisible();
+  await button(page, 'Clear cache').click();
+  await expect.poll(app.cachedText).toBe('');
+  await page.reload();
+  await expect(childCard(page, '민준')).toContainText('2 unread');
+
+  await button(page, 'Settings').click();
+  await button(page, 'Delete my data').click();
+  await button(page, 'Delete').click();
+  await expect(visibleText(page, 'Add a student to see notices')).toBeVisible();
+  expect((await app.phone.call('GET', '/students')).status).toBe(401);
+  await expect.poll(app.cachedText).toBe('');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
+    new RegExp(`민준|${app.phone.id}`),
+  );
+});
+
+test('today moves on at midnight, and a week that fails says so', async ({
+  page,
+  app,
+  server,
+}) => {
+  await app.addChild();
+  await button(page, 'Meals').click();
+  await expect(page.getByRole('group', { name: 'Wed, May 13' })).toContainText(
+    'Today',
+  );
+  await page.clock.fastForward('09:01:00');
+  await expect(page.getByRole('group', { name: 'Thu, May 14' })).toContainText(
+    'Today',
+  );
+  server.province.schools.elementary.fault = 'error';
+  await button(page, 'Next week').click();
+  await expect(visibleText(page, 'Could not load meals')).toBeVisible();
+  await expect(visibleText(page, 'No meal posted.')).toHaveCount(0);
+});

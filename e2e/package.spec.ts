@@ -1,0 +1,76 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { expect, test } from '@playwright/test';
+import { button, childCard, fillClassStudent } from './support/steps';
+
+const CHECKOUT = join(import.meta.dirname, '..');
+// Without the settings that the surrounding `npm run` passes down.
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(
+    ([name]) => !/^npm_(config_local_prefix|package|lifecycle)/.test(name),
+  ),
+);
+const npm = (cwd, ...words) => execFileSync('npm', words, { cwd, env });
+
+const SOURCES = {
+  'npm pack': folder => {
+    npm(CHECKOUT, 'pack', '--loglevel=error', '--pack-destination', folder);
+    return join(folder, readdirSync(folder)[0]);
+  },
+  'a git URL': () => `git+${pathToFileURL(CHECKOUT)}`,
+};
+
+for (const [name, makeSource] of Object.entries(SOURCES)) {
+  test(`installed from ${name}, the demo alerts a parent to a teacher’s post`, async ({
+    page,
+    context,
+  }) => {
+    const folder = mkdtempSync(join(tmpdir(), 'notice-board-install-'));
+    npm(
+      folder,
+      'install',
+      '--prefix',
+      '.',
+      '--no-audit',
+      '--loglevel=error',
+      makeSource(folder),
+    );
+    const demo = spawn(
+      join(folder, 'node_modules/.bin/notice-board'),
+      ['demo'],
+      {
+        cwd: folder,
+        env: { ...env, PORT: '0' },
+        stdio: ['ignore', 'pipe', 'inherit'],
+      },
+    );
+    try {
+      let output = '';
+      demo.stdout.on('data', chunk => (output += chunk));
+      await expect.poll(() => output).toContain('/teacher');
+      const [appUrl, teacherUrl] = output.match(/http:\S+/g);
+
+      await page.goto(appUrl);
+      await button(page, 'Settings').click();
+      await page.getByRole('switch', { name: 'Quiet hours' }).click();
+      await button(page, 'Back').click();
+      await fillClassStudent(page, '민준', '3학년 2반');
+      await button(page, 'Save').click();
+      await expect(childCard(page, '민준')).toContainText('unread');
+
+      const teacher = await context.newPage();
+      await teacher.goto(teacherUrl);
+      await teacher.getByLabel('Title').fill('내일 준비물');
+      await teacher.getByLabel('Body').fill('색종이');
+      await teacher.getByRole('button').click();
+      await button(page.getByRole('alert'), /내일 준비물/).click();
+      await expect(page.getByRole('article')).toHaveText('색종이');
+    } finally {
+      demo.kill();
+      rmSync(folder, { recursive: true });
+    }
+  });
+}

@@ -1,0 +1,153 @@
+import { expect, test } from './support/fixtures';
+import { expectSoundScreen } from './support/inspect';
+import {
+  button,
+  childCard,
+  cutNetwork,
+  noticeRows,
+  openNewestNotice,
+  visibleText,
+} from './support/steps';
+
+const numbered = count =>
+  Array.from({ length: count }, (_, index) => ({ title: `소식 ${index + 1}` }));
+
+async function scrollTo(page, row) {
+  await expect(async () => {
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 500);
+    await expect(row).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+test('the list scrolls past what the server had stored, and keeps its place when a notice arrives', async ({
+  page,
+  app,
+  server,
+}) => {
+  const board = await app.addChild(...numbered(70));
+  await childCard(page, '민준').click();
+  const row = button(page, /소식 15,/);
+  await scrollTo(page, row);
+  board.post({ title: '새 소식' });
+  await server.poll();
+  await app.untilCached('"title":"새 소식"');
+  await row.click();
+  await button(page, 'Back').click();
+  await expect(row).toBeInViewport();
+  await expect(row).not.toHaveAccessibleName(/Unread/);
+  expect(await noticeRows(page).count()).toBeLessThan(60);
+});
+
+test('the unread filter, the way to the next unread, and mark all read', async ({
+  page,
+  app,
+}) => {
+  await app.addChild();
+  await childCard(page, '민준').click();
+  await page.getByRole('checkbox', { name: 'Unread only' }).click();
+  await expect(noticeRows(page)).toHaveCount(3);
+  await button(page, /현장체험학습/).click();
+  await button(page, 'Next unread (2)').click();
+  await expect(
+    page.getByRole('heading', { name: '받아쓰기와 수학 숙제' }),
+  ).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(noticeRows(page)).toHaveCount(1);
+  await button(page, 'Mark all read').click();
+  await expect(page.getByText('No unread notices')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('caught up')).toBeVisible();
+});
+
+test('search finds a word inside a longer one, and offline looks through the cache', async ({
+  page,
+  app,
+}) => {
+  await app.addChild();
+  await childCard(page, '민준').click();
+  await page.getByRole('textbox').fill('준비물');
+  await expect(noticeRows(page)).toHaveCount(3);
+  await cutNetwork(page);
+  await page.getByRole('textbox').fill('<7급>');
+  await expect(noticeRows(page)).toHaveText([/받아쓰기와 수학 숙제/]);
+});
+
+test('edited, withdrawn and unreadable notices say so, and a withdrawn body leaves the cache', async ({
+  page,
+  app,
+  server,
+}) => {
+  const board = await app.addChild(
+    { title: '잠긴 글', fault: 'login' },
+    { title: '고칠 글' },
+    { title: '지울 글', body: '지워질 명단' },
+  );
+  await app.untilCached('지워질 명단');
+  board.posts[1].body = '고친 본문';
+  board.remove(board.posts[0]);
+  await server.poll();
+  await server.poll();
+  await server.runJob('recheck');
+  await button(page, 'Refresh').click();
+  await expect.poll(app.cachedText).not.toContain('지워질 명단');
+
+  await childCard(page, '민준').click();
+  for (const [row, note] of [
+    [/지울 글.*Withdrawn/, 'withdrew'],
+    [/고칠 글.*Edited/, 'was edited'],
+    [/잠긴 글/, 'could not be read yet'],
+  ]) {
+    await button(page, row).click();
+    await expect(page.getByRole('status')).toContainText(note);
+    await page.getByRole('link', { name: 'Open original' }).click();
+    await button(page, 'Back').click();
+  }
+  expect(app.openedLinks().at(-1)).toMatch(
+    new RegExp(`/${board.posts[1].id}$`),
+  );
+});
+
+test('a picture fits the page, and opens full screen with pinch zoom', async ({
+  page,
+  app,
+}) => {
+  await app.addChild({
+    title: '사진',
+    body: '<img src="/files/a.png" alt="협동화" width="1518">',
+  });
+  await openNewestNotice(page);
+  await button(page, 'Enlarge: 협동화').click();
+  const picture = page.getByRole('dialog').getByRole('img');
+  await expectSoundScreen(page, 'picture');
+  const session = await page.context().newCDPSession(page);
+  for (const spread of [20, 40, 60, 90, 130]) {
+    const touchPoints = [-1, 1].map((side, id) => ({
+      id,
+      x: 195 + side * spread,
+      y: 420,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: spread === 20 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await expect
+    .poll(async () => (await picture.boundingBox()).width)
+    .toBeGreaterThan(600);
+});
+
+test('a pushed notice opens offline', async ({ page, app, server }) => {
+  const board = await app.addChild();
+  board.post({
+    title: '휴업 안내',
+    body: '<p style="line-height:normal;font-size:0;width:1518px;color:#000">내일은 <b>쉽니다</b></p>',
+  });
+  await server.poll();
+  await app.untilCached('쉽니다');
+  await cutNetwork(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await button(page.getByRole('alert'), /휴업 안내/).click();
+  await expect(visibleText(page, '쉽니다')).toHaveCSS('font-weight', '700');
+  await expectSoundScreen(page, 'pushed-offline');
+});
