@@ -6,6 +6,7 @@ export default defineConfig({
   globalSetup: './e2e/support/buildApp.ts',
   fullyParallel: true,
   projects: [
+    { name: 'bench', testDir: 'bench', timeout: 1_800_000 },
     { name: 'app', testIgnore: 'package.spec.ts' },
     {
       name: 'package',

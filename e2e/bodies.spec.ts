@@ -1,7 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { typedBody } from '@notice-board/stand-in';
 import {
   hasSharedData,
+  realBodies,
   sharedDataPath,
 } from '../server/test/support/sharedData';
 import { expect, test } from './support/fixtures';
@@ -46,20 +47,12 @@ function describeBody(root) {
   };
 }
 
-for (const file of hasSharedData
-  ? readdirSync(sharedDataPath('bodies')).filter(name => name.endsWith('.html'))
-  : []) {
+for (const { file, body } of realBodies()) {
   test(`${file} keeps its words and its cells’ places, as Chromium lays out the original`, async ({
     page,
     app,
     context,
   }) => {
-    const pasted = readFileSync(sharedDataPath('bodies', file), 'utf8');
-    // Their pictures are on real hosts, which the server must not be sent to.
-    const body = pasted.replace(
-      /\b(src|srcset)=(["'])(?!data:).*?\2/gi,
-      '$1="/files/picture.png"',
-    );
     const original = await context.newPage();
     await original.setContent(body);
     // The app draws a list's numbers as text.

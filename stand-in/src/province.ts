@@ -10,7 +10,7 @@ import { text } from 'node:stream/consumers';
 import { seoulDate } from '@notice-board/contract';
 import { mapValues, once as memoized } from 'es-toolkit';
 import iconv from 'iconv-lite';
-import type { Calendar } from './board';
+import type { Board, Calendar } from './board';
 import { directoryFiles, REGION_CODE } from './directory';
 import { FAULTS } from './faults';
 import { drawPicture } from './samples/picture';
@@ -21,6 +21,7 @@ import { wholePage } from './sites/pages';
 import { usm } from './sites/usm';
 import { postAsTeacher, TEACHER_PATH, teacherPage } from './teacherPage';
 
+const PLATFORMS = { usm, ntt };
 const picture = memoized(drawPicture);
 
 interface Options {
@@ -76,6 +77,17 @@ export class Province {
     return fillSchool(school, seoulDate(this.calendar.now()), postsPerBoard);
   }
 
+  listUrlOf(school: School, board: Board): string {
+    return (
+      this.url +
+      PLATFORMS[school.platform].listAddress({
+        school,
+        board,
+        ...school.boardWithId(board.id),
+      })
+    );
+  }
+
   directoryFiles(): Buffer[] {
     return directoryFiles([...this.bySite.values()]);
   }
@@ -122,7 +134,7 @@ export class Province {
     form: URLSearchParams,
     response: ServerResponse,
   ): unknown {
-    const platform = { usm, ntt }[school.platform];
+    const platform = PLATFORMS[school.platform];
     const content = school.fault
       ? { fault: school.fault }
       : platform.answer(school, url, form);

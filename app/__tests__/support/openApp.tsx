@@ -1,4 +1,5 @@
 import {
+  act,
   configure,
   fireEvent,
   render,
@@ -42,5 +43,7 @@ export async function openApp({
   return { api, gateway };
 }
 
-export const tap = async name =>
-  fireEvent.press(await screen.findByLabelText(name));
+export const tap = async name => {
+  const target = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(target));
+};

@@ -43,7 +43,7 @@ i18n.use(initReactI18next).init({
 });
 
 export function currentLocale(): Locale {
-  return i18n.language === 'en' ? 'en' : 'ko';
+  return i18n.resolvedLanguage === 'en' ? 'en' : 'ko';
 }
 
 /** Android keeps the app's JavaScript running when the phone's language changes. */

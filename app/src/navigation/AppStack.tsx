@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '../hooks/usePalette';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -13,6 +14,9 @@ import type { AppRoutes } from '../types/navigation';
 import { navigationRef } from './navigationRef';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
+
+// In a browser a covered screen would otherwise lose its layout, and a list its place.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 export function AppStack({ onReady }: { onReady: () => void }): ReactElement {
   const theme = {
@@ -27,7 +31,13 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation,
+          presentation: PRESENTATION,
+        }}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="StudentForm" component={StudentFormScreen} />
         <Stack.Screen name="NoticeList" component={NoticeListScreen} />

@@ -1,10 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { elementsIn } from '../../src/html/dom';
 import { parseHtml } from '../../src/html/parse';
 import { cleanBody } from '../../src/notices/body/cleanBody';
-import { hasSharedData, sharedDataPath } from '../support/sharedData';
+import { hasSharedData, realBodies } from '../support/sharedData';
 
 const clean = html =>
   cleanBody(parseHtml(html).root.children, {
@@ -116,9 +115,7 @@ test('any soup of tags keeps each word once, and nothing that runs', () => {
 test.skipIf(!hasSharedData)(
   'the real bodies shrink to a fifth of their bytes and half their elements',
   () => {
-    const pasted = readdirSync(sharedDataPath('bodies'))
-      .filter(name => name.endsWith('.html'))
-      .map(name => readFileSync(sharedDataPath('bodies', name), 'utf8'));
+    const pasted = realBodies().map(({ body }) => body);
     const share = measure =>
       pasted.reduce((sum, html) => sum + measure(clean(html).bodyHtml), 0) /
       pasted.reduce((sum, html) => sum + measure(html), 0);

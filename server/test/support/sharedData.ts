@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const FOLDER = join(import.meta.dirname, '../../../../shared/data');
@@ -7,3 +7,17 @@ const FOLDER = join(import.meta.dirname, '../../../../shared/data');
 export const hasSharedData = existsSync(FOLDER);
 
 export const sharedDataPath = (...parts) => join(FOLDER, ...parts);
+
+/** The real notice bodies. Their pictures are on real hosts, so each is swapped for the stand-in's. */
+export function realBodies() {
+  const files = hasSharedData ? readdirSync(sharedDataPath('bodies')) : [];
+  return files
+    .filter(file => file.endsWith('.html'))
+    .map(file => ({
+      file,
+      body: readFileSync(sharedDataPath('bodies', file), 'utf8').replace(
+        /\b(src|srcset)=(["'])(?!data:).*?\2/gi,
+        '$1="/files/picture.png"',
+      ),
+    }));
+}

@@ -1,6 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StatusBar,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SHADOWS, SPACE } from '../../constants/theme';
 import { themedStyles, useScheme } from '../../hooks/usePalette';
@@ -17,6 +23,9 @@ interface ScreenFrameProps {
   footer?: ReactNode;
   children: ReactNode;
 }
+
+// Keeps a browser's keyboard focus out of a covered screen.
+const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 /** The page, its header, and the top and side insets. The bottom inset is the content's. */
 export function ScreenFrame({
@@ -37,7 +46,10 @@ export function ScreenFrame({
   const isHeaderDark = (useScheme() === 'dark') !== onAccent;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, !isFocused && COVERED]}
+    >
       {isFocused && (
         <StatusBar barStyle={isHeaderDark ? 'light-content' : 'dark-content'} />
       )}
