@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 /** The work's result, or undefined once the time is up. The work itself goes on. */
 export function within<Result>(
   milliseconds: number,
@@ -20,4 +22,12 @@ export function sharedRuns<Result>(): (
     running.set(key, shared);
     return shared;
   };
+}
+
+let lastTurn = Promise.resolve();
+
+/** For work that blocks for milliseconds: calls that are waiting get two turns of the event loop before each piece. */
+export function afterWaitingCalls(): Promise<void> {
+  lastTurn = lastTurn.then(() => setImmediate()).then(() => setImmediate());
+  return lastTurn;
 }

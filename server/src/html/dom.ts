@@ -1,26 +1,57 @@
-import { hasChildren, isTag, isText, type AnyNode, type Element, type Text } from 'domhandler';
+import {
+  hasChildren,
+  isTag,
+  isText,
+  type AnyNode,
+  type Element,
+  type Text,
+} from 'domhandler';
 
-export const UNSEEN_TAGS = new Set(['script', 'style', 'title', 'template', 'noscript', 'select', 'xml', 'svg']);
+export const UNSEEN_TAGS = new Set([
+  'script',
+  'style',
+  'title',
+  'template',
+  'noscript',
+  'select',
+  'xml',
+  'svg',
+]);
 
 export const BLOCK_TAGS = new Set(
-  'address article aside blockquote body caption center dd details div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr legend li main nav ol p pre section summary table tbody td textarea tfoot th thead tr ul'.split(' '),
+  'address article aside blockquote body caption center dd details div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr legend li main nav ol p pre section summary table tbody td textarea tfoot th thead tr ul'.split(
+    ' ',
+  ),
 );
 
 /** One line, composed, without the control characters that a database or a notification refuses. */
 export function tidy(text: string): string {
-  return text.replace(/[\u200b\ufeff]/g, '').replace(/[\s\p{Cc}]+/gu, ' ').trim().normalize('NFC');
+  return text
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
-export function isNamed(node: AnyNode | null | undefined, ...names: string[]): boolean {
+export function isNamed(
+  node: AnyNode | null | undefined,
+  ...names: string[]
+): boolean {
   return node != null && isTag(node) && names.includes(node.name);
 }
 
 export function hasClass(element: Element, names: readonly string[]): boolean {
-  return element.attribs.class?.split(/\s+/).some(name => names.includes(name)) ?? false;
+  return (
+    element.attribs.class?.split(/\s+/).some(name => names.includes(name)) ??
+    false
+  );
 }
 
 /** Visits the nodes and all below them in page order. Returning false skips a node's children. */
-export function walk(nodes: AnyNode | readonly AnyNode[], visit: (node: AnyNode) => boolean | void): void {
+export function walk(
+  nodes: AnyNode | readonly AnyNode[],
+  visit: (node: AnyNode) => boolean | void,
+): void {
   for (const node of 'type' in nodes ? [nodes] : nodes) {
     if (visit(node) !== false && hasChildren(node)) {
       walk(node.children, visit);
@@ -29,7 +60,10 @@ export function walk(nodes: AnyNode | readonly AnyNode[], visit: (node: AnyNode)
 }
 
 /** The elements with one of the names, or all of them, the given nodes included. */
-export function elementsIn(nodes: AnyNode | readonly AnyNode[], ...names: string[]): Element[] {
+export function elementsIn(
+  nodes: AnyNode | readonly AnyNode[],
+  ...names: string[]
+): Element[] {
   const found: Element[] = [];
   walk(nodes, node => {
     if (isTag(node) && (names.length === 0 || names.includes(node.name))) {
@@ -42,22 +76,35 @@ export function elementsIn(nodes: AnyNode | readonly AnyNode[], ...names: string
 /** Nearest first. */
 export function ancestorsOf(node: AnyNode): Element[] {
   const ancestors: Element[] = [];
-  for (let parent = node.parent; parent && isTag(parent); parent = parent.parent) {
+  for (
+    let parent = node.parent;
+    parent && isTag(parent);
+    parent = parent.parent
+  ) {
     ancestors.push(parent);
   }
   return ancestors;
 }
 
-export function enclosing(node: AnyNode, ...names: string[]): Element | undefined {
+export function enclosing(
+  node: AnyNode,
+  ...names: string[]
+): Element | undefined {
   return ancestorsOf(node).find(ancestor => names.includes(ancestor.name));
 }
 
 export function isWithin(node: AnyNode, container: AnyNode): boolean {
-  return node === container || (node.parent !== null && isWithin(node.parent, container));
+  return (
+    node === container ||
+    (node.parent !== null && isWithin(node.parent, container))
+  );
 }
 
 /** The siblings after a node, up to the first that `ends` the run. */
-export function siblingsAfter(node: AnyNode, ends?: (sibling: AnyNode) => boolean): AnyNode[] {
+export function siblingsAfter(
+  node: AnyNode,
+  ends?: (sibling: AnyNode) => boolean,
+): AnyNode[] {
   const siblings: AnyNode[] = [];
   for (let next = node.next; next && !ends?.(next); next = next.next) {
     siblings.push(next);
@@ -74,7 +121,7 @@ export interface Piece {
 export function piecesOf(nodes: AnyNode | readonly AnyNode[]): Piece[] {
   const pieces: Piece[] = [];
   walk(nodes, node => {
-    const text = isText(node) && tidy(node.data);
+    const text = isText(node) && node.data.trim() && tidy(node.data);
     if (text) {
       pieces.push({ text, node });
     }
@@ -84,21 +131,38 @@ export function piecesOf(nodes: AnyNode | readonly AnyNode[]): Piece[] {
 }
 
 /** The visible text, split where a browser starts a new line. */
-export function linesOf(nodes: AnyNode | readonly AnyNode[], omit?: (element: Element) => boolean): string[] {
+export function linesOf(
+  nodes: AnyNode | readonly AnyNode[],
+  omit?: (element: Element) => boolean,
+): string[] {
   const spell = (node: AnyNode): string => {
     if (isText(node)) {
       return node.data.replaceAll('\n', ' ');
     }
-    if (!hasChildren(node) || (isTag(node) && (UNSEEN_TAGS.has(node.name) || omit?.(node)))) {
+    if (
+      !hasChildren(node) ||
+      (isTag(node) && (UNSEEN_TAGS.has(node.name) || omit?.(node)))
+    ) {
       return '';
     }
     const inside = node.children.map(spell).join('');
-    return isTag(node) && (node.name === 'br' || BLOCK_TAGS.has(node.name)) ? `\n${inside}\n` : inside;
+    return isTag(node) && (node.name === 'br' || BLOCK_TAGS.has(node.name))
+      ? `\n${inside}\n`
+      : inside;
   };
-  return [nodes].flat().map(spell).join('').split('\n').map(tidy).filter(Boolean);
+  return [nodes]
+    .flat()
+    .map(spell)
+    .join('')
+    .split('\n')
+    .map(tidy)
+    .filter(Boolean);
 }
 
-export function textOf(nodes: AnyNode | readonly AnyNode[], omit?: (element: Element) => boolean): string {
+export function textOf(
+  nodes: AnyNode | readonly AnyNode[],
+  omit?: (element: Element) => boolean,
+): string {
   return linesOf(nodes, omit).join(' ');
 }
 

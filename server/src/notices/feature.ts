@@ -27,8 +27,8 @@ export function noticesFeature(context: Context): Feature {
   );
   const polls = new DueWork<BoardRow>(context, stopping.signal, {
     claim: (count, exceptHosts) => claimBoards(context, count, exceptHosts),
-    work: async board =>
-      metrics.polls.inc({ outcome: await poller.poll(board) }),
+    work: async (board, onIdle) =>
+      metrics.polls.inc({ outcome: await poller.poll(board, onIdle) }),
   });
   const rechecks = new DueWork(context, stopping.signal, {
     claim: (count, exceptHosts) => claimNotices(context, count, exceptHosts),

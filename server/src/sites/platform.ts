@@ -26,11 +26,15 @@ export interface Platform {
   /** Matches, in a page's bytes, each place where a post's id may stand. */
   postIdPattern: RegExp;
   pageRequest(firstPage: Page, pageNo: number): PageRequest;
-  isFile(url: URL): boolean;
+  fileAddress: RegExp;
   filesInScripts?(post: Page): Attachment[];
   /** Class names in the known skins. They settle doubts, and nothing depends on them. */
   hints: { title: string[]; body: string[]; pinnedRow: string[] };
-  readMeals(home: SiteHome, week: SeoulDate[], open: OpenPage): Promise<SiteMeal[]>;
+  readMeals(
+    home: SiteHome,
+    week: SeoulDate[],
+    open: OpenPage,
+  ): Promise<SiteMeal[]>;
 }
 
 export interface SiteHome {

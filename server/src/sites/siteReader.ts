@@ -1,6 +1,7 @@
 import { weekFrom } from '@notice-board/contract';
 import type { Clock } from '../context';
 import { textOf } from '../html/dom';
+import { afterWaitingCalls } from '../waiting';
 import { findClassBoard, listClasses } from './discovery/classes';
 import { openHome } from './discovery/home';
 import { findSchoolBoards } from './discovery/schoolBoards';
@@ -11,21 +12,38 @@ import { readPostPage } from './pages/post';
 import { whyMissing } from './pages/refusal';
 import type { OpenPage } from './platform';
 import { platformAt } from './platforms';
-import { asSourceError, type Answer, type Fetch, type FirstPage, type SiteReader } from './types';
+import {
+  asSourceError,
+  type Answer,
+  type Fetch,
+  type FirstPage,
+  type SiteReader,
+} from './types';
 
 function offersPage(list: Page, pageNo: number): boolean {
-  return linksOf(list).some(({ element }) => textOf(element) === String(pageNo));
+  return linksOf(list).some(
+    ({ element }) => textOf(element) === String(pageNo),
+  );
 }
 
 /** Joins fetching to the pure parsers. */
 export function createSiteReader(fetch: Fetch, clock: Clock): SiteReader {
-  const open: OpenPage = async request => parsePage(await fetch(request));
+  const parse = (answer: Answer): Promise<Page> =>
+    afterWaitingCalls().then(() => parsePage(answer));
+  const open: OpenPage = request => fetch(request).then(parse);
 
-  function firstPageOf(listUrl: string, answer: Answer): FirstPage {
+  async function firstPageOf(
+    listUrl: string,
+    answer: Answer,
+  ): Promise<FirstPage> {
     const platform = platformAt(listUrl);
-    const first = parsePage(answer);
+    const first = await parse(answer);
     // A removed board often leads to the home page, whose boxes of newest posts are not the board.
-    if (answer.url !== listUrl && /\/((main|index)\.do|login[^/]*)?$/i.test(first.url.pathname) && !platform.boardAt(first.url)) {
+    if (
+      answer.url !== listUrl &&
+      /\/((main|index)\.do|login[^/]*)?$/i.test(first.url.pathname) &&
+      !platform.boardAt(first.url)
+    ) {
       throw whyMissing(first, 'list of posts');
     }
     const posts = readListPage(first, platform, clock.now());
@@ -43,7 +61,12 @@ export function createSiteReader(fetch: Fetch, clock: Clock): SiteReader {
           return readListPage(latest, platform, clock.now());
         } catch (error) {
           // Some sites answer with an error past their last page.
-          if (['removed', 'notUnderstood'].includes(asSourceError(error).reason) && !offersPage(previous, pageNo)) {
+          if (
+            ['removed', 'notUnderstood'].includes(
+              asSourceError(error).reason,
+            ) &&
+            !offersPage(previous, pageNo)
+          ) {
             return [];
           }
           throw error;
@@ -53,15 +76,22 @@ export function createSiteReader(fetch: Fetch, clock: Clock): SiteReader {
   }
 
   return {
-    findSchoolBoards: async homepageUrl => findSchoolBoards(await openHome(homepageUrl, open), open),
-    listClasses: async homepageUrl => listClasses(await openHome(homepageUrl, open), open, clock.now()),
-    findClassBoard: async url => findClassBoard(await open({ url }), platformAt(url)),
+    findSchoolBoards: async homepageUrl =>
+      findSchoolBoards(await openHome(homepageUrl, open), open),
+    listClasses: async homepageUrl =>
+      listClasses(await openHome(homepageUrl, open), open, clock.now()),
+    findClassBoard: async url =>
+      findClassBoard(await open({ url }), platformAt(url)),
     readList: async url => firstPageOf(url, await fetch({ url })),
     async readListIfChanged(url, fingerprint) {
       const answer = await fetch({ url });
-      return fingerprint && hasFingerprint(answer.bytes, platformAt(url), fingerprint) ? null : firstPageOf(url, answer);
+      return fingerprint &&
+        hasFingerprint(answer.bytes, platformAt(url), fingerprint)
+        ? null
+        : firstPageOf(url, answer);
     },
-    readPost: async url => readPostPage(await open({ url }), platformAt(url), clock.now()),
+    readPost: async url =>
+      readPostPage(await open({ url }), platformAt(url), clock.now()),
     async readMeals(homepageUrl, sunday) {
       const home = await openHome(homepageUrl, open);
       return home.platform.readMeals(home, weekFrom(sunday), open);

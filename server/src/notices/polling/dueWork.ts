@@ -1,22 +1,24 @@
-import { setImmediate } from 'node:timers/promises';
-import { clamp, Mutex } from 'es-toolkit';
+import { clamp, Mutex, noop, Semaphore } from 'es-toolkit';
 import type { Context } from '../../context';
-import { within } from '../../waiting';
+import { afterWaitingCalls, within } from '../../waiting';
 
-// After this long, the slow sites of one batch no longer hold up the next.
-const WAIT_FOR_BATCH_MS = 250;
+// Few at a time keeps the API quick. Work that waits on a slow site soon gives up its place.
+const PLACES = 6;
+const PLACE_HELD_MS = 30;
 const MOST_IN_FLIGHT = 2000;
 
 interface Source<Item> {
   /** Leases due items, leaving out those on the hosts. */
   claim(count: number, exceptHosts: string[]): Promise<Item[]>;
-  work(item: Item): Promise<unknown>;
+  /** Calls `onIdle` when all that is left is to wait for a commit. */
+  work(item: Item, onIdle: () => void): Promise<unknown>;
 }
 
 /** Works off what is due, a batch at a time, no faster than the school servers' turns come up. */
 export class DueWork<Item extends { id: string }> {
   private readonly inFlight = new Map<string, Promise<unknown>>();
   private readonly claiming = new Mutex();
+  private readonly places = new Semaphore(PLACES);
   private nextRound?: Promise<void>;
 
   constructor(
@@ -36,11 +38,11 @@ export class DueWork<Item extends { id: string }> {
   }
 
   /** Joins the work on the item if it is under way. */
-  start(item: Item): Promise<unknown> {
+  start(item: Item, onIdle: () => void = noop): Promise<unknown> {
     const work =
       this.inFlight.get(item.id) ??
       this.source
-        .work(item)
+        .work(item, onIdle)
         .catch(error =>
           this.context.log.error({ err: error, id: item.id }, 'polling failed'),
         )
@@ -56,14 +58,17 @@ export class DueWork<Item extends { id: string }> {
     );
     while (!this.stopping.aborted && this.inFlight.size < MOST_IN_FLIGHT) {
       const batch = await this.source.claim(batchSize, sites.busyHosts());
-      const started = batch
-        .filter(item => !this.inFlight.has(item.id))
-        .map(item => this.start(item));
+      for (const item of batch.filter(({ id }) => !this.inFlight.has(id))) {
+        await this.places.acquire();
+        await afterWaitingCalls();
+        const idle = new Promise<void>(
+          onIdle => void this.start(item, onIdle).then(() => onIdle()),
+        );
+        void within(PLACE_HELD_MS, idle).then(() => this.places.release());
+      }
       if (batch.length < batchSize) {
         return;
       }
-      await within(WAIT_FOR_BATCH_MS, Promise.all(started));
-      await setImmediate();
     }
   }
 }

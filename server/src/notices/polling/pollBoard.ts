@@ -21,7 +21,7 @@ import { markFailed, markPolled } from './outcomes';
 import { oldestNewsDate } from './schedule';
 
 // Nearly every poll finds nothing new, and these share their commits.
-const UNCHANGED = { maxBatchSize: 500, restMs: 20 };
+const UNCHANGED = { maxBatchSize: 200, restMs: 40 };
 
 // So a board may have moved this long before we learn of it.
 const LOOK_UP_GAP = DAY;
@@ -95,7 +95,7 @@ export class BoardPoller {
     private readonly stopping: AbortSignal,
   ) {}
 
-  async poll(claimed: BoardRow): Promise<PollOutcome> {
+  async poll(claimed: BoardRow, onIdle: () => void): Promise<PollOutcome> {
     const isLookUpDue =
       claimed.listUrl === null ||
       this.context.clock.now() - claimed.lookedUpAt >= LOOK_UP_GAP;
@@ -127,6 +127,10 @@ export class BoardPoller {
             : await this.read(board, found.listUrl).catch(asSourceError);
       }
     }
+    if (outcome === 'unchanged') {
+      onIdle();
+      await this.markUnchanged(board.id);
+    }
     if (!(outcome instanceof SourceError)) {
       return outcome ?? 'unchanged';
     }
@@ -141,10 +145,11 @@ export class BoardPoller {
     const { sites } = this.context;
     const reader = board.status === 'pending' ? sites : sites.background;
     const first = await reader.readListIfChanged(listUrl, board.fingerprint);
-    await (first
-      ? this.store(board, reader, first)
-      : this.markUnchanged(board.id));
-    return first ? 'changed' : 'unchanged';
+    if (!first) {
+      return 'unchanged';
+    }
+    await this.store(board, reader, first);
+    return 'changed';
   }
 
   /** The notices, their pushes and the board's progress are one transaction. */

@@ -1,11 +1,23 @@
 import { isTag, type AnyNode, type Element } from 'domhandler';
-import { ancestorsOf, elementsIn, enclosing, hasClass, isNamed, isWithin, piecesOf, siblingsAfter, textOf, type Piece } from '../../html/dom';
+import {
+  ancestorsOf,
+  elementsIn,
+  enclosing,
+  hasClass,
+  isNamed,
+  isWithin,
+  piecesOf,
+  siblingsAfter,
+  textOf,
+  type Piece,
+} from '../../html/dom';
 import type { Platform, PostLink } from '../platform';
 import { findDate, readDate } from './dates';
 import { DATE_LABEL, DATE_LABELS, FACT_LABELS, onlyLabel } from './labels';
 import { isBadge, textWithoutBadges } from './page';
 
-const PIN_LABEL = /^\[?((통합|전체|상단)? ?(공지|고정)(사항|글)?|필독|notice)\]?$/i;
+const PIN_LABEL =
+  /^\[?((통합|전체|상단)? ?(공지|고정)(사항|글)?|필독|notice)\]?$/i;
 const ROW_NUMBER = /^[\d,]+$/;
 const COLUMN_LABEL = onlyLabel(`${FACT_LABELS}|번호|제목`);
 const LEADING_DATE_LABEL = new RegExp(`^(${DATE_LABELS}) ?:? ?`);
@@ -29,22 +41,45 @@ interface Surroundings {
   dateCells: Set<Element>;
 }
 
-function dateAmong(pieces: Piece[], { now, dateCells }: Surroundings): string | undefined {
+function dateAmong(
+  pieces: Piece[],
+  { now, dateCells }: Surroundings,
+): string | undefined {
   const named = pieces.filter(
-    ({ node, text }, index) => LEADING_DATE_LABEL.test(text) || DATE_LABEL.test(pieces[index - 1]?.text ?? '') || dateCells.has(enclosing(node, 'td') as Element),
+    ({ node, text }, index) =>
+      LEADING_DATE_LABEL.test(text) ||
+      DATE_LABEL.test(pieces[index - 1]?.text ?? '') ||
+      dateCells.has(enclosing(node, 'td') as Element),
   );
-  const alone = ({ text }: Piece): string | undefined => readDate(text.replace(LEADING_DATE_LABEL, ''), now);
+  const alone = ({ text }: Piece): string | undefined =>
+    readDate(text.replace(LEADING_DATE_LABEL, ''), now);
   const short = pieces.filter(({ text }) => text.length <= LONGEST_FACT_LINE);
-  const withYear = short.filter(({ text }) => findDate(text));
+
   // A bare `3-2` comes last, as it may be the author's class.
-  return [...named.map(alone), ...withYear.map(alone), ...withYear.map(({ text }) => findDate(text)).reverse(), ...short.map(alone).reverse()].find(Boolean);
+  return (
+    named.map(alone).find(Boolean) ??
+    short
+      .filter(({ text }) => findDate(text))
+      .map(alone)
+      .find(Boolean) ??
+    short.map(({ text }) => findDate(text)).findLast(Boolean) ??
+    short.map(alone).findLast(Boolean)
+  );
 }
 
 /** Ever wider runs of nodes around the link that hold no other post. */
-function* extentsOf(link: PostLink, postsBelow: Map<AnyNode, Set<string>>): Generator<[AnyNode, ...AnyNode[]]> {
+function* extentsOf(
+  link: PostLink,
+  postsBelow: Map<AnyNode, Set<string>>,
+): Generator<[AnyNode, ...AnyNode[]]> {
   let top = link.element;
   for (const ancestor of ancestorsOf(top)) {
-    if (top.name === 'tr' || isNamed(ancestor, 'body', 'main', 'nav') || postsBelow.get(ancestor)?.size !== 1 || elementsIn(ancestor, 'a').length > MOST_LINKS_IN_ROW) {
+    if (
+      top.name === 'tr' ||
+      isNamed(ancestor, 'body', 'main', 'nav') ||
+      postsBelow.get(ancestor)?.size !== 1 ||
+      elementsIn(ancestor, 'a').length > MOST_LINKS_IN_ROW
+    ) {
       break;
     }
     top = ancestor;
@@ -55,41 +90,86 @@ function* extentsOf(link: PostLink, postsBelow: Map<AnyNode, Set<string>>): Gene
   }
 }
 
-function describe(link: PostLink, top: AnyNode, title: string, facts: Piece[], around: Surroundings): Row {
+function describe(
+  link: PostLink,
+  top: AnyNode,
+  title: string,
+  facts: Piece[],
+  around: Surroundings,
+): Row {
   const [first] = piecesOf(top).filter(({ text }) => !COLUMN_LABEL.test(text));
-  const numbered = facts.some(({ node, text }) => node === first?.node && ROW_NUMBER.test(text));
-  const marks = [...facts.map(({ text }) => text), ...elementsIn(top, 'img').map(image => image.attribs.alt ?? '')];
+  const numbered = facts.some(
+    ({ node, text }) => node === first?.node && ROW_NUMBER.test(text),
+  );
+  const marks = [
+    ...facts.map(({ text }) => text),
+    ...elementsIn(top, 'img').map(image => image.attribs.alt ?? ''),
+  ];
   const isHinted = isTag(top) && hasClass(top, around.platform.hints.pinnedRow);
-  return { ...link, top, title, postedAt: dateAmong(facts, around), numbered, markedAsPinned: isHinted || (!numbered && marks.some(mark => PIN_LABEL.test(mark))) };
+  return {
+    ...link,
+    top,
+    title,
+    postedAt: dateAmong(facts, around),
+    numbered,
+    markedAsPinned:
+      isHinted || (!numbered && marks.some(mark => PIN_LABEL.test(mark))),
+  };
 }
 
 /** A card, where the link wraps the whole row. */
 function rowInside(link: PostLink, around: Surroundings): Row {
   const pieces = piecesOf(link.element);
-  const title = pieces.find(({ text }) => !isBadge(text) && ![ROW_NUMBER, PIN_LABEL, COLUMN_LABEL].some(form => form.test(text)));
-  return describe(link, link.element, title?.text ?? '', pieces.filter(piece => piece !== title), around);
+  const title = pieces.find(
+    ({ text }) =>
+      !isBadge(text) &&
+      ![ROW_NUMBER, PIN_LABEL, COLUMN_LABEL].some(form => form.test(text)),
+  );
+  return describe(
+    link,
+    link.element,
+    title?.text ?? '',
+    pieces.filter(piece => piece !== title),
+    around,
+  );
 }
 
 /** Finds each link's row from the link outwards: the least that also holds a date. */
 export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
-  const titled = links.filter(({ element }) => !/^(첨부 ?파일|다운로드|미리 ?보기|더 ?보기|)$/.test(textOf(element)));
+  const titled = links.filter(
+    ({ element }) =>
+      !/^(첨부 ?파일|다운로드|미리 ?보기|더 ?보기|)$/.test(textOf(element)),
+  );
   const postsBelow = new Map<AnyNode, Set<string>>();
   for (const { element, sourcePostId } of titled) {
     for (const node of [element, ...ancestorsOf(element)]) {
-      postsBelow.set(node, (postsBelow.get(node) ?? new Set<string>()).add(sourcePostId));
+      postsBelow.set(
+        node,
+        (postsBelow.get(node) ?? new Set<string>()).add(sourcePostId),
+      );
     }
   }
-  const wrappers = new Set(titled.flatMap(({ element }) => ancestorsOf(element)));
-  return titled.filter(({ element }) => !wrappers.has(element)).map(link => {
-    const card = rowInside(link, around);
-    const title = textWithoutBadges(link.element);
-    let row = card;
-    for (const nodes of extentsOf(link, postsBelow)) {
-      row = describe(link, nodes[0], title, piecesOf(nodes).filter(({ node }) => !isWithin(node, link.element)), around);
-      if (row.postedAt || (card.postedAt && !enclosing(link.element, 'tr'))) {
-        break;
+  const wrappers = new Set(
+    titled.flatMap(({ element }) => ancestorsOf(element)),
+  );
+  return titled
+    .filter(({ element }) => !wrappers.has(element))
+    .map(link => {
+      const card = rowInside(link, around);
+      const title = textWithoutBadges(link.element);
+      let row = card;
+      for (const nodes of extentsOf(link, postsBelow)) {
+        row = describe(
+          link,
+          nodes[0],
+          title,
+          piecesOf(nodes).filter(({ node }) => !isWithin(node, link.element)),
+          around,
+        );
+        if (row.postedAt || (card.postedAt && !enclosing(link.element, 'tr'))) {
+          break;
+        }
       }
-    }
-    return !row.postedAt && card.postedAt ? card : row;
-  });
+      return !row.postedAt && card.postedAt ? card : row;
+    });
 }

@@ -94,10 +94,10 @@ export function readPostPage(
       Math.max(elements.indexOf(titlePiece.node.parent as Element), 0),
     ),
   );
-  const fileLinks = linksOf(page).filter(
+  const fileLinks = linksOf(page, platform.fileAddress).filter(
     ({ url, element }) =>
       url &&
-      platform.isFile(url) &&
+      platform.fileAddress.test(url.pathname) &&
       fromTitleOn.has(element) &&
       (!enclosing(element, ...SURROUNDINGS) || enclosing(element, 'article')),
   );
