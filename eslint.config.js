@@ -12,10 +12,14 @@ export default defineConfig(
       'app/ios',
     ],
   },
-  { files: ['app/**/*.{js,ts,tsx,mts}'], extends: [reactNative] },
   {
-    files: ['**/*.{js,ts}'],
-    ignores: ['app/**'],
+    files: ['app/**/*.{js,ts,tsx}'],
+    extends: [reactNative],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
+  },
+  {
+    files: ['**/*.{js,ts,mts}'],
+    ignores: ['app/**/*.{js,ts}'],
     extends: [typescript.configs.recommended],
     rules: { curly: 'error', eqeqeq: ['error', 'smart'] },
   },

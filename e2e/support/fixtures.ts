@@ -30,7 +30,6 @@ async function watchOpenedLinks(page) {
 
 export const test = base.extend({
   /** The real server and the stand-in province, with the app served beside the API. */
-  // eslint-disable-next-line no-empty-pattern
   server: async ({}, use) => {
     const server = await startTestServer({
       webAppFolder: process.env.WEB_APP_FOLDER,

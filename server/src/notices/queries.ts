@@ -4,6 +4,7 @@ import {
   type Notice,
   type NoticeQuery,
 } from '@notice-board/contract';
+import { pick } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
@@ -12,12 +13,9 @@ import { ApiError } from '../http/errors';
 const COLUMNS = noticeSchema.keyof().options;
 const CURSOR = /^([\d-]+)\.([\w-]+)$/;
 
-function toNotice({
-  sortKey: _sortKey,
-  ...row
-}: Pick<NoticeRow, keyof Notice> & { sortKey?: string }): Notice {
+function toNotice(row: Pick<NoticeRow, keyof Notice>): Notice {
   return {
-    ...row,
+    ...pick(row, COLUMNS),
     attachments: JSON.parse(row.attachments),
     bodyPending: row.bodyPending === 1,
     pinned: row.pinned === 1,

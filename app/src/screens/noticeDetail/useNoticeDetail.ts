@@ -1,6 +1,7 @@
 import type { Notice, Student, Subscription } from '@notice-board/contract';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
+import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { failureOf, type Failure } from '../../services/http';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { backend } from '../../store/backend';
@@ -45,13 +46,15 @@ export function useNoticeDetail({
       ),
     shallowEqual,
   );
+  const isPainted = useAfterFirstFrame();
   const { failure, refetch } = backend.useNoticeQuery(noticeId, {
+    skip: !isPainted,
     selectFromResult: ({ error, isFetching }) => ({
       failure: isFetching ? undefined : error,
     }),
   });
 
-  const isShown = notice !== undefined;
+  const isShown = isPainted && notice !== undefined;
   useEffect(() => {
     if (isShown) {
       dispatch(readMarks.actions.marked([noticeId]));
