@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { idSchema, type SchoolType } from '@notice-board/contract';
+import type { SchoolType } from '@notice-board/contract';
 import type { Tables } from '../db/database';
 import { normalizeHomepage } from './homepage';
 import { joinHost, withoutSpaces } from './hosts';
@@ -55,10 +55,11 @@ function schoolOf(row: SheetRow, region: Region): RowResult {
   }
   // A spreadsheet may have formatted the code as a number.
   const id = row.code
+    .replace(/^(\d)[.,](\d{6})E\+?0?6$/i, '$1$2')
     .replace(/[.,]0{1,2}$/, '')
     .replace(/[,.' ](?=\d{3})/g, '')
     .toUpperCase();
-  if (!idSchema.safeParse(id).success) {
+  if (!/^[A-Z]?\d{1,20}$/.test(id)) {
     throw new Error(
       `Line ${row.line} has "${row.code}" as its school code. Save that column as text.`,
     );

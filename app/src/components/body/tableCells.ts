@@ -33,7 +33,7 @@ function widthOf(text: string): number {
 const largest = (values: number[]): number =>
   values.reduce((a, b) => Math.max(a, b), 0);
 
-function textOf(tnode: TNode): string {
+export function textOf(tnode: TNode): string {
   if (tnode.type === 'text') {
     return tnode.tagName === 'br' ? '\n' : tnode.data;
   }
