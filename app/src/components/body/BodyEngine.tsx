@@ -30,7 +30,7 @@ function engineConfig(scheme: Scheme): TRenderEngineConfig {
     enableUserAgentStyles: true,
     enableCSSInlineProcessing: true,
     emSize: TYPE.reading.fontSize,
-    baseStyle: { ...TYPE.reading, color: palette.text },
+    baseStyle: { ...TYPE.reading, color: palette.text, whiteSpace: 'pre' },
     tagsStyles: {
       p: { marginVertical: 0 },
       h3: { ...TYPE.card, marginVertical: 0 },

@@ -34,10 +34,9 @@ const largest = (values: number[]): number =>
   values.reduce((a, b) => Math.max(a, b), 0);
 
 export function textOf(tnode: TNode): string {
-  if (tnode.type === 'text') {
-    return tnode.tagName === 'br' ? '\n' : tnode.data;
-  }
-  return tnode.children.map(textOf).join('');
+  return tnode.type === 'text'
+    ? tnode.data
+    : tnode.children.map(textOf).join('');
 }
 
 function needOf(tnode: TNode, em: number): WidthNeed {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { AppButton } from '../../components/common/AppButton';
 import { LoadFailure } from '../../components/shared/LoadFailure';
 import { LoadingRows } from '../../components/shared/LoadingRows';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
@@ -7,22 +6,18 @@ import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { ScrollPage } from '../../components/shared/ScrollPage';
 import { StateMessage } from '../../components/shared/StateMessage';
 import { useTranslation } from '../../i18n';
-import { openLink } from '../../services/links';
 import type { ScreenProps } from '../../types/navigation';
-import { AttachmentList } from './AttachmentList';
 import { NoticeContent } from './NoticeContent';
+import { NoticeEnding } from './NoticeEnding';
 import { NoticeHero } from './NoticeHero';
 import { ShareBar } from './ShareBar';
 import { useNoticeDetail } from './useNoticeDetail';
 
 export function NoticeDetailScreen({
   route: { params },
-  navigation,
 }: ScreenProps<'NoticeDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { notice, student, board, unreadIds, failure, retry } =
-    useNoticeDetail(params);
-  const [nextId] = unreadIds;
+  const { notice, student, board, failure, retry } = useNoticeDetail(params);
   const title =
     student && board
       ? `${student.label} · ${t(`common.boardKind.${board.kind}`)}`
@@ -61,26 +56,7 @@ export function NoticeDetailScreen({
       <ScrollPage hero={<NoticeHero notice={notice} student={student} />}>
         <OfflineBanner />
         <NoticeContent notice={notice} />
-        <AttachmentList files={notice.attachments} />
-        <AppButton
-          variant="outline"
-          icon="open-outline"
-          role="link"
-          label={t('notices.openOriginal')}
-          onPress={() => openLink(notice.sourceUrl)}
-        />
-        {nextId !== undefined && (
-          <AppButton
-            icon="arrow-forward"
-            label={t('notices.nextUnread', { count: unreadIds.length })}
-            onPress={() =>
-              navigation.replace('NoticeDetail', {
-                noticeId: nextId,
-                studentId: student.id,
-              })
-            }
-          />
-        )}
+        <NoticeEnding notice={notice} student={student} />
       </ScrollPage>
     </ScreenFrame>
   );

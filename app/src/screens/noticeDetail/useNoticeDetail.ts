@@ -1,6 +1,5 @@
 import type { Notice, Student, Subscription } from '@notice-board/contract';
 import { useEffect } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { failureOf, type Failure } from '../../services/http';
 import { useAppDispatch, useAppSelector } from '../../store';
@@ -17,8 +16,6 @@ interface NoticeDetailState {
   notice: Notice | undefined;
   student: Student | undefined;
   board: Subscription | undefined;
-  /** The student's other unread notices, those of this board first. */
-  unreadIds: string[];
   failure: Failure | undefined;
   retry: () => void;
 }
@@ -38,14 +35,6 @@ export function useNoticeDetail({
       selectStudent(state, studentId) ??
       selectStudents(state).find(other => other.subscriptions.some(isItsBoard)),
   );
-  const boards = student?.subscriptions ?? [];
-  const unreadIds = useAppSelector(
-    state =>
-      selectUnreadIds(state, [...boards.filter(isItsBoard), ...boards]).filter(
-        id => id !== noticeId,
-      ),
-    shallowEqual,
-  );
   const isPainted = useAfterFirstFrame();
   const { failure, refetch } = backend.useNoticeQuery(noticeId, {
     skip: !isPainted,
@@ -64,8 +53,7 @@ export function useNoticeDetail({
   return {
     notice,
     student,
-    board: boards.find(isItsBoard),
-    unreadIds,
+    board: student?.subscriptions.find(isItsBoard),
     failure: failureOf(failure),
     retry: refetch,
   };
