@@ -70,12 +70,10 @@ export class Board {
     const from = (pageNo - 1) * POSTS_PER_PAGE;
     return [
       ...this.posts.filter(post => post.pinned).map(post => ({ post })),
-      ...this.posts
-        .slice(from, from + POSTS_PER_PAGE)
-        .map((post, index) => ({
-          post,
-          number: this.posts.length - from - index,
-        })),
+      ...this.posts.slice(from, from + POSTS_PER_PAGE).map((post, index) => ({
+        post,
+        number: this.posts.length - from - index,
+      })),
     ];
   }
 }

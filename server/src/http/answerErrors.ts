@@ -49,7 +49,14 @@ function localeOf({ device, headers }: FastifyRequest): Locale {
   );
 }
 
-export function createErrorHandler({ log, metrics }: Context): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
+export function createErrorHandler({
+  log,
+  metrics,
+}: Context): (
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) => void {
   const refusals = createRefusalCounter(metrics);
   // While the database is away, every phone in the province meets the same fault.
   const justLogged = new LRUCache<string, true>({ max: 100, ttl: SECOND });
@@ -60,12 +67,18 @@ export function createErrorHandler({ log, metrics }: Context): (error: FastifyEr
       justLogged.set(error.message, true);
       // A database error's other fields can quote a row, with a child's label in it.
       const cause = pick(error, ['code', 'message', 'stack']);
-      log.error({ cause, method: request.method, route: request.routeOptions.url }, 'a request failed');
+      log.error(
+        { cause, method: request.method, route: request.routeOptions.url },
+        'a request failed',
+      );
     }
     if (refusal.particulars.retryAfterSeconds) {
       reply.header('retry-after', refusal.particulars.retryAfterSeconds);
     }
-    reply.status(refusal.status).type('application/json').send(refusal.toBody(localeOf(request)));
+    reply
+      .status(refusal.status)
+      .type('application/json')
+      .send(refusal.toBody(localeOf(request)));
   };
 }
 

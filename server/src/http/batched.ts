@@ -18,11 +18,15 @@ export function batched<Input, Output>(
   const turn = new Mutex();
   const release = (): void => turn.release();
   const loader = new DataLoader<Input, Output>(
-    inputs => work(inputs).finally(() => (restMs ? setTimeout(release, restMs) : release())),
+    inputs =>
+      work(inputs).finally(() =>
+        restMs ? setTimeout(release, restMs) : release(),
+      ),
     {
       cache: false,
       maxBatchSize,
-      batchScheduleFn: dispatch => turn.acquire().then(() => setImmediate(dispatch)),
+      batchScheduleFn: dispatch =>
+        turn.acquire().then(() => setImmediate(dispatch)),
     },
   );
   return input => loader.load(input);

@@ -14,7 +14,10 @@ export function timeRoutes(api: Api, registry: Registry): void {
   });
   api.addHook('onRoute', route => {
     const observe: onResponseHookHandler = ({ method }, reply, done) => {
-      durations.observe({ method, route: route.url, status: reply.statusCode }, reply.elapsedTime / SECOND);
+      durations.observe(
+        { method, route: route.url, status: reply.statusCode },
+        reply.elapsedTime / SECOND,
+      );
       done();
     };
     if (!route.config?.untimed) {
@@ -24,5 +27,10 @@ export function timeRoutes(api: Api, registry: Registry): void {
 }
 
 export function createRefusalCounter(registry: Registry): Counter<'code'> {
-  return new Counter({ name: 'http_errors_total', help: 'Calls answered with an error', labelNames: ['code'], registers: [registry] });
+  return new Counter({
+    name: 'http_errors_total',
+    help: 'Calls answered with an error',
+    labelNames: ['code'],
+    registers: [registry],
+  });
 }

@@ -10,9 +10,9 @@ import { forgetPushes, type DevicePushes } from './queue';
 import { WaitingRoom } from './waitingRoom';
 
 // Small, so that other calls get their turn while a whole province is released at 07:00.
-const READING = { maxBatchSize: 50 };
+const READING = { maxBatchSize: 20 };
 // Each batch is a commit, which waits for the disk.
-const FORGETTING = { maxBatchSize: 250, restMs: 5 };
+const FORGETTING = { maxBatchSize: 120, restMs: 15 };
 const RETRY_AFTER_SECONDS = 30;
 
 export class Delivery {
@@ -20,21 +20,32 @@ export class Delivery {
   private stopped = false;
   private readonly metrics: PushMetrics;
   private readonly read: (deviceKey: number) => Promise<OwedRow[]>;
-  private readonly forget = batched(FORGETTING, async (pushes: readonly DevicePushes[]) => {
-    this.metrics.forgotten.inc(await forgetPushes(this.context, pushes));
-    return pushes.map(() => undefined);
-  });
+  private readonly forget = batched(
+    FORGETTING,
+    async (pushes: readonly DevicePushes[]) => {
+      this.metrics.forgotten.inc(await forgetPushes(this.context, pushes));
+      return pushes.map(() => undefined);
+    },
+  );
 
   constructor(private readonly context: Context) {
     const { room } = this;
     this.metrics = createPushMetrics(context.metrics, room);
     this.read = batched(READING, owedRowsReader(context.db));
-    context.signals.listen('pushesChanged', keys => room.waitersOf(keys).forEach(room.wake));
+    context.signals.listen('pushesChanged', keys =>
+      room.waitersOf(keys).forEach(room.wake),
+    );
     // The phone of an erased device learns of it from its next sync.
-    context.signals.listen('devicesChanged', keys => room.waitersOf(keys).forEach(room.dismiss));
+    context.signals.listen('devicesChanged', keys =>
+      room.waitersOf(keys).forEach(room.dismiss),
+    );
   }
 
-  async sync(deviceKey: number, { ack, wait }: PushSync, response: ServerResponse): Promise<Push[]> {
+  async sync(
+    deviceKey: number,
+    { ack, wait }: PushSync,
+    response: ServerResponse,
+  ): Promise<Push[]> {
     if (ack.length > 0) {
       await this.forget({ deviceKey, noticeIds: ack });
     }
@@ -70,7 +81,10 @@ export class Delivery {
   }
 
   private async look(deviceKey: number): Promise<HandOver> {
-    const outcome = handOver(await this.read(deviceKey), this.context.clock.now());
+    const outcome = handOver(
+      await this.read(deviceKey),
+      this.context.clock.now(),
+    );
     if (outcome.unwanted.length > 0) {
       await this.forget({ deviceKey, noticeIds: outcome.unwanted });
     }
@@ -87,7 +101,9 @@ export class Delivery {
       throw new ApiError('busy');
     }
     if (this.room.sleeping >= MAX_HELD_REQUESTS) {
-      throw new ApiError('rate_limited', `${MAX_HELD_REQUESTS} held requests`, { retryAfterSeconds: RETRY_AFTER_SECONDS });
+      throw new ApiError('rate_limited', `${MAX_HELD_REQUESTS} held requests`, {
+        retryAfterSeconds: RETRY_AFTER_SECONDS,
+      });
     }
   }
 }

@@ -1,4 +1,10 @@
-import { HOUR, listOf, pushSchema, pushSyncSchema, SECOND } from '@notice-board/contract';
+import {
+  HOUR,
+  listOf,
+  pushSchema,
+  pushSyncSchema,
+  SECOND,
+} from '@notice-board/contract';
 import type { Context, Feature } from '../context';
 import { Delivery } from './delivery';
 import { purgeExpiredPushes } from './queue';
@@ -11,14 +17,27 @@ export function pushFeature(context: Context): Feature {
         '/push/sync',
         {
           config: { untimed: true },
-          schema: { summary: 'Acknowledge pushes, and take or wait for the due ones', body: pushSyncSchema, response: { 200: listOf(pushSchema) } },
+          schema: {
+            summary: 'Acknowledge pushes, and take or wait for the due ones',
+            body: pushSyncSchema,
+            response: { 200: listOf(pushSchema) },
+          },
         },
-        ({ device, body }, reply) => delivery.sync(device.key, body, reply.raw).then(items => ({ items })),
+        ({ device, body }, reply) =>
+          delivery.sync(device.key, body, reply.raw).then(items => ({ items })),
       );
     },
     jobs: [
-      { name: 'release-quiet-pushes', everyMs: SECOND, run: async () => delivery.room.wakeAfterQuietHours(context.clock.now()) },
-      { name: 'purge-pushes', everyMs: HOUR, run: () => purgeExpiredPushes(context) },
+      {
+        name: 'release-quiet-pushes',
+        everyMs: SECOND,
+        run: async () => delivery.room.wakeAfterQuietHours(context.clock.now()),
+      },
+      {
+        name: 'purge-pushes',
+        everyMs: HOUR,
+        run: () => purgeExpiredPushes(context),
+      },
     ],
     stop: () => delivery.stop(),
   };

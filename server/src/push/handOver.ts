@@ -1,4 +1,9 @@
-import { BOARD_KIND_NAMES, cutToLength, LIMITS, type Push } from '@notice-board/contract';
+import {
+  BOARD_KIND_NAMES,
+  cutToLength,
+  LIMITS,
+  type Push,
+} from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
 import type { OwedRow } from './owed';
 import { PUSH_LIFETIME } from './queue';
@@ -25,10 +30,17 @@ export function handOver(rows: readonly OwedRow[], now: number): HandOver {
     return { due: [], unwanted: [], heldBy: first };
   }
   const unwanted: string[] = [];
-  const wanted = new Map<string, { row: OwedRow; studentId: string; labels: string[] }>();
+  const wanted = new Map<
+    string,
+    { row: OwedRow; studentId: string; labels: string[] }
+  >();
   for (const row of rows) {
     const { noticeId, studentId, label } = row;
-    if (studentId === null || label === null || now - row.queuedAt >= PUSH_LIFETIME) {
+    if (
+      studentId === null ||
+      label === null ||
+      now - row.queuedAt >= PUSH_LIFETIME
+    ) {
       unwanted.push(noticeId);
     } else {
       const push = wanted.get(noticeId) ?? { row, studentId, labels: [] };
@@ -36,11 +48,13 @@ export function handOver(rows: readonly OwedRow[], now: number): HandOver {
       wanted.set(noticeId, push);
     }
   }
-  const due = [...wanted.values()].slice(0, LIMITS.pushBatchSize).map(({ row, studentId, labels }) => ({
-    id: row.noticeId,
-    title: `${labels.join(', ')} · ${BOARD_KIND_NAMES[row.locale][row.kind]}`,
-    body: bodies.memo(row.title),
-    data: { noticeId: row.noticeId, studentId },
-  }));
+  const due = [...wanted.values()]
+    .slice(0, LIMITS.pushBatchSize)
+    .map(({ row, studentId, labels }) => ({
+      id: row.noticeId,
+      title: `${labels.join(', ')} · ${BOARD_KIND_NAMES[row.locale][row.kind]}`,
+      body: bodies.memo(row.title),
+      data: { noticeId: row.noticeId, studentId },
+    }));
   return { due, unwanted };
 }

@@ -7,7 +7,10 @@ export interface PushMetrics {
   forgotten: Counter;
 }
 
-export function createPushMetrics(registry: Registry, room: WaitingRoom): PushMetrics {
+export function createPushMetrics(
+  registry: Registry,
+  room: WaitingRoom,
+): PushMetrics {
   const registers = [registry];
   return {
     held: new Gauge({
@@ -18,7 +21,15 @@ export function createPushMetrics(registry: Registry, room: WaitingRoom): PushMe
         this.set(room.sleeping);
       },
     }),
-    handedOver: new Counter({ name: 'push_handed_over_total', help: 'Pushes sent to phones, repeats included', registers }),
-    forgotten: new Counter({ name: 'push_forgotten_total', help: 'Pushes acknowledged, or dropped at hand-over', registers }),
+    handedOver: new Counter({
+      name: 'push_handed_over_total',
+      help: 'Pushes sent to phones, repeats included',
+      registers,
+    }),
+    forgotten: new Counter({
+      name: 'push_forgotten_total',
+      help: 'Pushes acknowledged, or dropped at hand-over',
+      registers,
+    }),
   };
 }

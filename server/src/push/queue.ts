@@ -8,8 +8,8 @@ export const PUSH_LIFETIME = 7 * DAY;
 const DEVICES_PER_PURGE_STEP = 1000;
 
 export interface DevicePushes {
- deviceKey: number;
- noticeIds: readonly string[];
+  deviceKey: number;
+  noticeIds: readonly string[];
 }
 
 /**
@@ -49,8 +49,13 @@ export async function queuePushes(
 }
 
 /** The keys travel as one JSON value, so any number of them is one short statement. */
-export async function forgetPushes({ db, hasRowLocks: isPostgres }: Context, pushes: readonly DevicePushes[]): Promise<number> {
-  const keys = pushes.flatMap(({ deviceKey, noticeIds }) => noticeIds.map(noticeId => [deviceKey, noticeId]));
+export async function forgetPushes(
+  { db, hasRowLocks: isPostgres }: Context,
+  pushes: readonly DevicePushes[],
+): Promise<number> {
+  const keys = pushes.flatMap(({ deviceKey, noticeIds }) =>
+    noticeIds.map(noticeId => [deviceKey, noticeId]),
+  );
   const elements = sql.raw(isPostgres ? 'jsonb_array_elements' : 'json_each');
   const { numAffectedRows } = await sql`
     delete from pushes where ("deviceKey", "noticeId") in (
@@ -61,18 +66,27 @@ export async function forgetPushes({ db, hasRowLocks: isPostgres }: Context, pus
 }
 
 /** So that following a board again does not bring back what was held when the device left it. */
-export async function forgetUnfollowedPushes(trx: Db, deviceKey: number): Promise<void> {
+export async function forgetUnfollowedPushes(
+  trx: Db,
+  deviceKey: number,
+): Promise<void> {
   await trx
     .deleteFrom('pushes')
     .where('deviceKey', '=', deviceKey)
     .where(({ not, exists, selectFrom }) =>
-      not(exists(
-        selectFrom('notices')
-          .innerJoin('subscriptions', 'subscriptions.boardId', 'notices.boardId')
-          .select('notices.id')
-          .whereRef('notices.id', '=', 'pushes.noticeId')
-          .where('subscriptions.deviceKey', '=', deviceKey),
-      )),
+      not(
+        exists(
+          selectFrom('notices')
+            .innerJoin(
+              'subscriptions',
+              'subscriptions.boardId',
+              'notices.boardId',
+            )
+            .select('notices.id')
+            .whereRef('notices.id', '=', 'pushes.noticeId')
+            .where('subscriptions.deviceKey', '=', deviceKey),
+        ),
+      ),
     )
     .execute();
 }

@@ -18,7 +18,12 @@ export class WaitingRoom {
   private readonly inQuietHours = new Map<Waiter, QuietColumns>();
 
   enter(deviceKey: number): Waiter {
-    const waiter: Waiter = { deviceKey, woken: false, dismissed: false, resume: undefined };
+    const waiter: Waiter = {
+      deviceKey,
+      woken: false,
+      dismissed: false,
+      resume: undefined,
+    };
     const waiters = this.byDevice.get(deviceKey)?.concat(waiter) ?? [waiter];
     this.byDevice.set(deviceKey, waiters);
     waiters.slice(0, -REQUESTS_PER_DEVICE).forEach(this.dismiss);
@@ -48,7 +53,9 @@ export class WaitingRoom {
 
   readonly dismiss = (waiter: Waiter): void => {
     waiter.dismissed = true;
-    const others = this.byDevice.get(waiter.deviceKey)?.filter(other => other !== waiter);
+    const others = this.byDevice
+      .get(waiter.deviceKey)
+      ?.filter(other => other !== waiter);
     if (others?.length) {
       this.byDevice.set(waiter.deviceKey, others);
     } else {
@@ -58,7 +65,9 @@ export class WaitingRoom {
   };
 
   waitersOf(deviceKeys: readonly number[] | 'all'): Waiter[] {
-    return deviceKeys === 'all' ? [...this.byDevice.values()].flat() : deviceKeys.flatMap(key => this.byDevice.get(key) ?? []);
+    return deviceKeys === 'all'
+      ? [...this.byDevice.values()].flat()
+      : deviceKeys.flatMap(key => this.byDevice.get(key) ?? []);
   }
 
   wakeAfterQuietHours(now: number): void {

@@ -92,7 +92,10 @@ export interface Answer {
   contentType?: string;
 }
 
-export type Fetch = (request: PageRequest, maxBytes?: number) => Promise<Answer>;
+export type Fetch = (
+  request: PageRequest,
+  maxBytes?: number,
+) => Promise<Answer>;
 
 /** Reads school sites, whatever their platform. Each method rejects with a `SourceError`. */
 export interface SiteReader {
@@ -101,7 +104,10 @@ export interface SiteReader {
   findClassBoard(classHomeUrl: string): Promise<BoardSource>;
   readList(listUrl: string): Promise<FirstPage>;
   /** Null, at almost no cost, when the page still has the fingerprint. */
-  readListIfChanged(listUrl: string, fingerprint: string | null): Promise<FirstPage | null>;
+  readListIfChanged(
+    listUrl: string,
+    fingerprint: string | null,
+  ): Promise<FirstPage | null>;
   /** The reason is `removed` only when the post's own page confirms its deletion. */
   readPost(url: string): Promise<SitePost>;
   /** The seven days from a Sunday. Empty only when the school posted none. */

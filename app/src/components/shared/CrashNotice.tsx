@@ -7,7 +7,9 @@ import { useTranslation } from '../../i18n';
 import { StateMessage } from './StateMessage';
 
 /** Takes the place of a screen that threw while drawing. */
-export function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactElement {
+export function CrashNotice({
+  resetErrorBoundary,
+}: FallbackProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -17,7 +19,10 @@ export function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactElement
         tone="danger"
         title={t('common.crashTitle')}
         message={t('common.crashMessage')}
-        action={{ label: t('common.backToHome'), onPress: () => resetErrorBoundary() }}
+        action={{
+          label: t('common.backToHome'),
+          onPress: () => resetErrorBoundary(),
+        }}
       />
     </ScrollView>
   );

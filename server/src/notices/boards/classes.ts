@@ -72,14 +72,12 @@ export class Classes {
       .insertInto('classes')
       .values(rows)
       .onConflict(conflict =>
-        conflict
-          .column('id')
-          .doUpdateSet(({ ref }) => ({
-            name: ref('excluded.name'),
-            grade: ref('excluded.grade'),
-            classNo: ref('excluded.classNo'),
-            homeUrl: ref('excluded.homeUrl'),
-          })),
+        conflict.column('id').doUpdateSet(({ ref }) => ({
+          name: ref('excluded.name'),
+          grade: ref('excluded.grade'),
+          classNo: ref('excluded.classNo'),
+          homeUrl: ref('excluded.homeUrl'),
+        })),
       )
       .execute();
     return rows;

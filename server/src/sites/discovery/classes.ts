@@ -5,12 +5,22 @@ import { ancestorsOf, elementsIn, isNamed, textOf } from '../../html/dom';
 import { labelOf, linksOf, menuLabelOf, type Page } from '../pages/page';
 import { whyMissing } from '../pages/refusal';
 import type { OpenPage, Platform, SiteHome } from '../platform';
-import { asSourceError, SourceError, type BoardSource, type SiteClass } from '../types';
+import {
+  asSourceError,
+  SourceError,
+  type BoardSource,
+  type SiteClass,
+} from '../types';
 import { COURSE_HEADING, describeClass, GRADE_HEADING } from './classLabel';
 import { isRestricted, menuAddresses, ownLinks } from './menus';
 
-const CLASS_MENU = /^(우리)?(학급|반별|학년|우리반)별?(홈페이지|홈피|홈|마당|누리집|이야기|소식|목록|안내|방)?$/;
-const CLASS_TAB = new RegExp([CLASS_MENU, GRADE_HEADING, COURSE_HEADING].map(form => form.source).join('|'));
+const CLASS_MENU =
+  /^(우리)?(학급|반별|학년|우리반)별?(홈페이지|홈피|홈|마당|누리집|이야기|소식|목록|안내|방)?$/;
+const CLASS_TAB = new RegExp(
+  [CLASS_MENU, GRADE_HEADING, COURSE_HEADING]
+    .map(form => form.source)
+    .join('|'),
+);
 const NOTICE_BOARD = /^(우리반|학급|오늘의|\S{1,8}반)?알림장$/;
 const MOST_PAGES = 16;
 const LONGEST_LABEL = 40;
@@ -20,10 +30,13 @@ function headingsAbove(link: Element, holdsClasses: Set<AnyNode>): string[] {
   return [link, ...ancestorsOf(link)].flatMap(level => {
     const byTag = new Map<string, string>();
     for (let node = level.prev; node; node = node.prev) {
-      const spanning = isNamed(node, 'tr') ? elementsIn(node, 'th', 'td').find(cell => cell.attribs.rowspan) : undefined;
+      const spanning = isNamed(node, 'tr')
+        ? elementsIn(node, 'th', 'td').find(cell => cell.attribs.rowspan)
+        : undefined;
       const heading = spanning ?? node;
       const tag = isTag(heading) ? heading.name : '';
-      const text = holdsClasses.has(heading) || byTag.has(tag) ? '' : textOf(heading);
+      const text =
+        holdsClasses.has(heading) || byTag.has(tag) ? '' : textOf(heading);
       if (text && text.length <= LONGEST_LABEL) {
         byTag.set(tag, text);
       }
@@ -35,22 +48,42 @@ function headingsAbove(link: Element, holdsClasses: Set<AnyNode>): string[] {
 function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
   const links = ownLinks(home, page).flatMap(({ element, url }) => {
     const address = url && home.platform.classAt(url);
-    return address ? [{ ...address, element, homeUrl: url.href, label: labelOf(element) }] : [];
+    return address
+      ? [{ ...address, element, homeUrl: url.href, label: labelOf(element) }]
+      : [];
   });
-  const holdsClasses = new Set<AnyNode>(links.flatMap(({ element }) => [element, ...ancestorsOf(element)]));
+  const holdsClasses = new Set<AnyNode>(
+    links.flatMap(({ element }) => [element, ...ancestorsOf(element)]),
+  );
   return links
-    .filter(({ label }) => label && label.length <= LONGEST_LABEL && !CLASS_MENU.test(label.replaceAll(' ', '')))
-    .map(({ element, label, sourceId, homeUrl, schoolYear = schoolYearAt(now) }) => ({
-      ...describeClass(label, headingsAbove(element, holdsClasses)),
-      sourceId,
-      homeUrl,
-      schoolYear,
-    }));
+    .filter(
+      ({ label }) =>
+        label &&
+        label.length <= LONGEST_LABEL &&
+        !CLASS_MENU.test(label.replaceAll(' ', '')),
+    )
+    .map(
+      ({
+        element,
+        label,
+        sourceId,
+        homeUrl,
+        schoolYear = schoolYearAt(now),
+      }) => ({
+        ...describeClass(label, headingsAbove(element, holdsClasses)),
+        sourceId,
+        homeUrl,
+        schoolYear,
+      }),
+    );
 }
 
 /** This year's classes and next year's, or the newest when the school has not made this year's yet. */
 function currentClasses(classes: SiteClass[], now: number): SiteClass[] {
-  const fromYear = Math.min(schoolYearAt(now), Math.max(...classes.map(found => found.schoolYear)));
+  const fromYear = Math.min(
+    schoolYearAt(now),
+    Math.max(...classes.map(found => found.schoolYear)),
+  );
   const uses = new Map<string, number>();
   return classes
     .filter(found => found.schoolYear >= fromYear)
@@ -64,7 +97,11 @@ function currentClasses(classes: SiteClass[], now: number): SiteClass[] {
 }
 
 /** Looks on the home page, behind its class menus, and behind their tabs for grades and courses. */
-export async function listClasses(home: SiteHome, open: OpenPage, now: number): Promise<SiteClass[]> {
+export async function listClasses(
+  home: SiteHome,
+  open: OpenPage,
+  now: number,
+): Promise<SiteClass[]> {
   const addresses = new Set(menuAddresses(home, home.page, CLASS_MENU));
   const behindMenus: SiteClass[] = [];
   let refusal: SourceError | undefined;
@@ -79,29 +116,60 @@ export async function listClasses(home: SiteHome, open: OpenPage, now: number): 
       refusal = page;
     } else {
       behindMenus.push(...classesOn(home, page, now));
-      refusal ??= behindMenus.length === 0 ? whyMissing(page, 'class pages') : undefined;
-      menuAddresses(home, page, CLASS_TAB).filter(tab => !home.platform.classAt(new URL(tab))).forEach(tab => addresses.add(tab));
+      refusal ??=
+        behindMenus.length === 0 ? whyMissing(page, 'class pages') : undefined;
+      menuAddresses(home, page, CLASS_TAB)
+        .filter(tab => !home.platform.classAt(new URL(tab)))
+        .forEach(tab => addresses.add(tab));
     }
     if (++opened === MOST_PAGES) {
       break;
     }
   }
-  const classes = uniqBy([...behindMenus, ...classesOn(home, home.page, now)], found => found.sourceId);
+  const classes = uniqBy(
+    [...behindMenus, ...classesOn(home, home.page, now)],
+    found => found.sourceId,
+  );
   if (classes.length > 0) {
     return currentClasses(classes, now);
   }
-  if (linksOf(home.page).some(link => isRestricted(link) && CLASS_MENU.test(menuLabelOf(link)))) {
-    throw new SourceError('loginNeeded', 'The class pages are for members only.');
+  if (
+    linksOf(home.page).some(
+      link => isRestricted(link) && CLASS_MENU.test(menuLabelOf(link)),
+    )
+  ) {
+    throw new SourceError(
+      'loginNeeded',
+      'The class pages are for members only.',
+    );
   }
-  throw refusal ?? new SourceError('notUnderstood', `Found no class pages at ${home.page.url}.`);
+  throw (
+    refusal ??
+    new SourceError(
+      'notUnderstood',
+      `Found no class pages at ${home.page.url}.`,
+    )
+  );
 }
 
 /** Only a board labelled 알림장 will do: a class's other boards hold pupils' names and writing. */
-export function findClassBoard(classHome: Page, platform: Platform): BoardSource {
-  const labelled = linksOf(classHome).filter(link => NOTICE_BOARD.test(menuLabelOf(link)) && !(link.url && platform.isPost(link.url)));
-  const board = platform.classBoardAmong(labelled.filter(link => !isRestricted(link)), classHome);
+export function findClassBoard(
+  classHome: Page,
+  platform: Platform,
+): BoardSource {
+  const labelled = linksOf(classHome).filter(
+    link =>
+      NOTICE_BOARD.test(menuLabelOf(link)) &&
+      !(link.url && platform.isPost(link.url)),
+  );
+  const board = platform.classBoardAmong(
+    labelled.filter(link => !isRestricted(link)),
+    classHome,
+  );
   if (!board) {
-    throw labelled.some(isRestricted) ? new SourceError('loginNeeded', '알림장 is for members only.') : whyMissing(classHome, '알림장 in the class’s menu');
+    throw labelled.some(isRestricted)
+      ? new SourceError('loginNeeded', '알림장 is for members only.')
+      : whyMissing(classHome, '알림장 in the class’s menu');
   }
   return board;
 }

@@ -16,41 +16,94 @@ const LINKS_OF_A_MENU = 4;
 function recognise(page: Page): (SiteHome & { linkCount: number }) | undefined {
   const urls = linksOf(page).flatMap(({ url }) => url ?? []);
   const sites = PLATFORMS.flatMap(platform =>
-    Object.entries(countBy(urls.flatMap(url => baseOf(url, platform) ?? []), base => base)).map(([base, linkCount]) => ({ page, platform, base, linkCount })),
+    Object.entries(
+      countBy(
+        urls.flatMap(url => baseOf(url, platform) ?? []),
+        base => base,
+      ),
+    ).map(([base, linkCount]) => ({ page, platform, base, linkCount })),
   );
-  const onThisHost = sites.filter(({ base }) => new URL(base).host === page.url.host);
-  const unsupported = urls.filter(url => UNSUPPORTED_PLATFORM.test(url.pathname));
-  const site = onThisHost.find(({ base }) => `${page.url.pathname}/`.startsWith(`${new URL(base).pathname}/`)) ?? maxBy(onThisHost.length > 0 ? onThisHost : sites.filter(({ linkCount }) => linkCount > 1), ({ linkCount }) => linkCount);
-  if (onThisHost.length === 0 && unsupported.some(url => !site || url.host === page.url.host)) {
-    throw new SourceError('unsupportedPlatform', `The site runs on a platform that is not supported (${unsupported[0]?.pathname}).`);
+  const onThisHost = sites.filter(
+    ({ base }) => new URL(base).host === page.url.host,
+  );
+  const unsupported = urls.filter(url =>
+    UNSUPPORTED_PLATFORM.test(url.pathname),
+  );
+  const site =
+    onThisHost.find(({ base }) =>
+      `${page.url.pathname}/`.startsWith(`${new URL(base).pathname}/`),
+    ) ??
+    maxBy(
+      onThisHost.length > 0
+        ? onThisHost
+        : sites.filter(({ linkCount }) => linkCount > 1),
+      ({ linkCount }) => linkCount,
+    );
+  if (
+    onThisHost.length === 0 &&
+    unsupported.some(url => !site || url.host === page.url.host)
+  ) {
+    throw new SourceError(
+      'unsupportedPlatform',
+      `The site runs on a platform that is not supported (${unsupported[0]?.pathname}).`,
+    );
   }
   return site;
 }
 
 function forwardingAddress(page: Page): URL | undefined {
-  const refresh = elementsIn(page.root, 'meta').find(meta => /refresh/i.test(meta.attribs['http-equiv'] ?? ''));
+  const refresh = elementsIn(page.root, 'meta').find(meta =>
+    /refresh/i.test(meta.attribs['http-equiv'] ?? ''),
+  );
   const script = `${scriptsOf(page)} ${elementsIn(page.root, 'body')[0]?.attribs.onload}`;
   // The last one, as earlier ones tend to stand in a branch for phones.
-  const scripted = [...script.matchAll(/location(?:\.href)?\s*(?:=|\.replace\(|\.assign\()\s*['"]([^'"]+)/g)].at(-1)?.[1];
-  return webUrl(/url\s*=\s*['"]?([^'"]+)/i.exec(refresh?.attribs.content ?? '')?.[1] ?? scripted, page.url);
+  const scripted = [
+    ...script.matchAll(
+      /location(?:\.href)?\s*(?:=|\.replace\(|\.assign\()\s*['"]([^'"]+)/g,
+    ),
+  ].at(-1)?.[1];
+  return webUrl(
+    /url\s*=\s*['"]?([^'"]+)/i.exec(refresh?.attribs.content ?? '')?.[1] ??
+      scripted,
+    page.url,
+  );
 }
 
 function entranceOf(page: Page): URL | undefined {
-  const frames = elementsIn(page.root, 'frame', 'iframe').flatMap(frame => webUrl(frame.attribs.src || undefined, page.url) ?? []);
-  return frames.find(url => !/blank/.test(url.pathname)) ?? linksOf(page).find(({ url }) => url?.host === page.url.host && /\/(main|index)\.do$/.test(url.pathname))?.url;
+  const frames = elementsIn(page.root, 'frame', 'iframe').flatMap(
+    frame => webUrl(frame.attribs.src || undefined, page.url) ?? [],
+  );
+  return (
+    frames.find(url => !/blank/.test(url.pathname)) ??
+    linksOf(page).find(
+      ({ url }) =>
+        url?.host === page.url.host && /\/(main|index)\.do$/.test(url.pathname),
+    )?.url
+  );
 }
 
 /** Follows stub first pages to the school's real home page, and tells its platform. */
-export async function openHome(homepageUrl: string, open: OpenPage): Promise<SiteHome> {
+export async function openHome(
+  homepageUrl: string,
+  open: OpenPage,
+): Promise<SiteHome> {
   if (!homepageUrl) {
-    throw new SourceError('removed', 'The directory has no homepage for this school.');
+    throw new SourceError(
+      'removed',
+      'The directory has no homepage for this school.',
+    );
   }
   const visited = new Set([homepageUrl]);
   let page = await open({ url: homepageUrl });
   for (;;) {
     const home = recognise(page);
-    const isOwn = home && (home.linkCount >= LINKS_OF_A_MENU || new URL(home.base).host === page.url.host);
-    const next = isOwn ? undefined : (forwardingAddress(page) ?? entranceOf(page))?.href;
+    const isOwn =
+      home &&
+      (home.linkCount >= LINKS_OF_A_MENU ||
+        new URL(home.base).host === page.url.host);
+    const next = isOwn
+      ? undefined
+      : (forwardingAddress(page) ?? entranceOf(page))?.href;
     if (!next || visited.has(next) || visited.size > MOST_STUBS) {
       if (!home) {
         throw whyMissing(page, 'links of a known school-site platform');

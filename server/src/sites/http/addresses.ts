@@ -23,19 +23,33 @@ export function createAddresses(allowPrivate: boolean): Addresses {
     ttl: 5 * MINUTE,
     ignoreFetchAbort: true,
     fetchMethod: async host => {
-      const found = await lookup(host.replace(/^\[|\]$/g, ''), { all: true }).catch(cause => {
+      const found = await lookup(host.replace(/^\[|\]$/g, ''), {
+        all: true,
+      }).catch(cause => {
         throw new SourceError('siteDown', `${host} has no address.`, { cause });
       });
-      if (!allowPrivate && !found.every(({ address }) => isPublicAddress(address))) {
-        throw new SourceError('siteDown', `${host} is a private address. ALLOW_PRIVATE_SOURCES=1 permits it.`);
+      if (
+        !allowPrivate &&
+        !found.every(({ address }) => isPublicAddress(address))
+      ) {
+        throw new SourceError(
+          'siteDown',
+          `${host} is a private address. ALLOW_PRIVATE_SOURCES=1 permits it.`,
+        );
       }
-      return found.sort((a, b) => a.family - b.family || a.address.localeCompare(b.address));
+      return found.sort(
+        (a, b) => a.family - b.family || a.address.localeCompare(b.address),
+      );
     },
   });
   return {
-    serverOf: async host => (await checked.forceFetch(host))[0]?.address ?? host,
+    serverOf: async host =>
+      (await checked.forceFetch(host))[0]?.address ?? host,
     lookup: (host, _options, done) => {
-      checked.forceFetch(host).then(found => done(null, found), error => done(error, []));
+      checked.forceFetch(host).then(
+        found => done(null, found),
+        error => done(error, []),
+      );
     },
   };
 }

@@ -10,7 +10,12 @@ import { createRobotsCheck } from './robots';
 export const MOST_PAGE_BYTES = 20 * 1024 * 1024;
 const MOST_REDIRECTS = 6;
 const REDIRECTS = [301, 302, 303, 307, 308];
-const REASON_BY_STATUS: Record<number, UnavailableReason> = { 401: 'loginNeeded', 403: 'loginNeeded', 404: 'removed', 410: 'removed' };
+const REASON_BY_STATUS: Record<number, UnavailableReason> = {
+  401: 'loginNeeded',
+  403: 'loginNeeded',
+  404: 'removed',
+  410: 'removed',
+};
 
 /** The only way out to school sites. */
 export class SiteClient {
@@ -24,14 +29,31 @@ export class SiteClient {
     const { settings } = context;
     this.pacer = new Pacer(settings.SOURCE_REQUESTS_PER_SECOND);
     this.addresses = createAddresses(settings.ALLOW_PRIVATE_SOURCES);
-    this.downloader = new Downloader(this.addresses.lookup, settings.SOURCE_TIMEOUT_SECONDS);
-    this.checkRobots = createRobotsCheck(context, url => this.follow({ url }, 'parentWaiting', MOST_PAGE_BYTES));
+    this.downloader = new Downloader(
+      this.addresses.lookup,
+      settings.SOURCE_TIMEOUT_SECONDS,
+    );
+    this.checkRobots = createRobotsCheck(context, url =>
+      this.follow({ url }, 'parentWaiting', MOST_PAGE_BYTES),
+    );
   }
 
-  async fetch(urgency: Urgency, request: PageRequest, maxBytes = MOST_PAGE_BYTES): Promise<Answer> {
-    const { url, status, headers, bytes } = await this.follow(request, urgency, maxBytes, this.checkRobots);
+  async fetch(
+    urgency: Urgency,
+    request: PageRequest,
+    maxBytes = MOST_PAGE_BYTES,
+  ): Promise<Answer> {
+    const { url, status, headers, bytes } = await this.follow(
+      request,
+      urgency,
+      maxBytes,
+      this.checkRobots,
+    );
     if (status !== 200) {
-      throw new SourceError(REASON_BY_STATUS[status] ?? 'siteDown', `${url} answered ${status}.`);
+      throw new SourceError(
+        REASON_BY_STATUS[status] ?? 'siteDown',
+        `${url} answered ${status}.`,
+      );
     }
     return { url, bytes, contentType: headers['content-type']?.toString() };
   }
@@ -41,7 +63,12 @@ export class SiteClient {
     this.pacer.releaseAll();
   }
 
-  private async follow(request: PageRequest, urgency: Urgency, maxBytes: number, permit?: (url: URL) => Promise<void>): Promise<Download & { url: string }> {
+  private async follow(
+    request: PageRequest,
+    urgency: Urgency,
+    maxBytes: number,
+    permit?: (url: URL) => Promise<void>,
+  ): Promise<Download & { url: string }> {
     let url = webUrl(request.url);
     let { form } = request;
     for (let hop = 0; url && hop <= MOST_REDIRECTS; hop++) {
@@ -57,14 +84,19 @@ export class SiteClient {
       url = webUrl(answer.headers.location.toString(), url);
       form = answer.status >= 307 ? form : undefined;
     }
-    throw new SourceError('notUnderstood', `"${request.url}" does not lead to a web page.`);
+    throw new SourceError(
+      'notUnderstood',
+      `"${request.url}" does not lead to a web page.`,
+    );
   }
 
   private noteRetryAfter(url: URL, { status, headers }: Download): void {
     const header = headers['retry-after']?.toString();
     if (header && status >= 400) {
       const now = this.context.clock.now();
-      const named = /^\d+$/.test(header) ? now + Number(header) * SECOND : Date.parse(header);
+      const named = /^\d+$/.test(header)
+        ? now + Number(header) * SECOND
+        : Date.parse(header);
       this.retryAtByOrigin.set(url.origin, Math.min(named, now + DAY));
       this.refuseBeforeRetryAfter(url);
     }
@@ -73,7 +105,11 @@ export class SiteClient {
   private refuseBeforeRetryAfter(url: URL): void {
     const retryAt = this.retryAtByOrigin.get(url.origin);
     if (retryAt && retryAt > this.context.clock.now()) {
-      throw new SourceError('siteDown', `${url.host} asked us to wait until ${new Date(retryAt).toISOString()}.`, { retryAt });
+      throw new SourceError(
+        'siteDown',
+        `${url.host} asked us to wait until ${new Date(retryAt).toISOString()}.`,
+        { retryAt },
+      );
     }
   }
 }

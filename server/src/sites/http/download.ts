@@ -14,7 +14,10 @@ const HEADERS = {
   'accept-language': 'ko',
   accept: '*/*',
 };
-const FORM_HEADERS = { ...HEADERS, 'content-type': 'application/x-www-form-urlencoded' };
+const FORM_HEADERS = {
+  ...HEADERS,
+  'content-type': 'application/x-www-form-urlencoded',
+};
 // Only a few answers at a time may grow large, so many endless ones cannot fill the memory.
 const LARGE_BYTES = 512 * 1024;
 const LARGE_AT_ONCE = 3;
@@ -30,22 +33,44 @@ export class Downloader {
   private readonly agent: Agent;
   private readonly largeAnswers = new Semaphore(LARGE_AT_ONCE);
 
-  constructor(lookup: LookupFunction, private readonly timeoutSeconds: number) {
+  constructor(
+    lookup: LookupFunction,
+    private readonly timeoutSeconds: number,
+  ) {
     this.agent = new Agent({ connect: { lookup, autoSelectFamily: true } });
   }
 
-  async download(url: URL, form: PageRequest['form'], maxBytes: number): Promise<Download> {
+  async download(
+    url: URL,
+    form: PageRequest['form'],
+    maxBytes: number,
+  ): Promise<Download> {
     const deadline = performance.now() + this.timeoutSeconds * SECOND;
-    const attempt = (): Promise<Download> => this.exchange(url, form, maxBytes, deadline);
+    const attempt = (): Promise<Download> =>
+      this.exchange(url, form, maxBytes, deadline);
     try {
       // A server may close a kept-alive connection just as we use it again.
-      const answer = await attempt().catch(error => (['UND_ERR_SOCKET', 'ECONNRESET'].includes(error.code) ? attempt() : Promise.reject(error)));
-      return answer.headers['content-encoding'] === 'gzip' && answer.bytes.length > 0
-        ? { ...answer, bytes: gunzipSync(answer.bytes, { maxOutputLength: maxBytes }) }
+      const answer = await attempt().catch(error =>
+        ['UND_ERR_SOCKET', 'ECONNRESET'].includes(error.code)
+          ? attempt()
+          : Promise.reject(error),
+      );
+      return answer.headers['content-encoding'] === 'gzip' &&
+        answer.bytes.length > 0
+        ? {
+            ...answer,
+            bytes: gunzipSync(answer.bytes, { maxOutputLength: maxBytes }),
+          }
         : answer;
     } catch (cause) {
       const { code, message } = cause as NodeJS.ErrnoException;
-      throw cause instanceof SourceError ? cause : new SourceError('siteDown', `${url.host} failed: ${message || code}`, { cause });
+      throw cause instanceof SourceError
+        ? cause
+        : new SourceError(
+            'siteDown',
+            `${url.host} failed: ${message || code}`,
+            { cause },
+          );
     }
   }
 
@@ -53,7 +78,12 @@ export class Downloader {
     return this.agent.destroy();
   }
 
-  private exchange(url: URL, form: PageRequest['form'], maxBytes: number, deadline: number): Promise<Download> {
+  private exchange(
+    url: URL,
+    form: PageRequest['form'],
+    maxBytes: number,
+    deadline: number,
+  ): Promise<Download> {
     let timer: NodeJS.Timeout;
     let largeSlot: Promise<void> | undefined;
     return new Promise<Download>((resolve, reject) => {
@@ -69,7 +99,13 @@ export class Downloader {
         request?.abort(error);
       };
       timer = setTimeout(
-        () => giveUp(new SourceError('siteDown', `${url.host} did not answer within ${this.timeoutSeconds} s.`)),
+        () =>
+          giveUp(
+            new SourceError(
+              'siteDown',
+              `${url.host} did not answer within ${this.timeoutSeconds} s.`,
+            ),
+          ),
         Math.ceil(deadline - performance.now()),
       );
       this.agent.dispatch(
@@ -94,13 +130,21 @@ export class Downloader {
             chunks.push(chunk);
             size += chunk.length;
             if (size > maxBytes) {
-              giveUp(new SourceError('notUnderstood', `The answer is over ${maxBytes} bytes.`));
+              giveUp(
+                new SourceError(
+                  'notUnderstood',
+                  `The answer is over ${maxBytes} bytes.`,
+                ),
+              );
             } else if (size > LARGE_BYTES && !largeSlot) {
               controller.pause();
-              largeSlot = this.largeAnswers.acquire().then(() => (refusal ? undefined : controller.resume()));
+              largeSlot = this.largeAnswers
+                .acquire()
+                .then(() => (refusal ? undefined : controller.resume()));
             }
           },
-          onResponseEnd: () => resolve({ ...head, bytes: Buffer.concat(chunks, size) }),
+          onResponseEnd: () =>
+            resolve({ ...head, bytes: Buffer.concat(chunks, size) }),
           onResponseError: (_controller, error) => reject(error),
         },
       );

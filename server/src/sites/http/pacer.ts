@@ -20,7 +20,13 @@ export class Pacer {
   constructor(public requestsPerSecond: number) {}
 
   turn(server: string, host: string, urgency: Urgency): Promise<void> {
-    const line = this.lines.get(server) ?? { parentWaiting: [], background: [], hosts: new Set(), nextTurnAt: 0, turnsGiven: 0 };
+    const line = this.lines.get(server) ?? {
+      parentWaiting: [],
+      background: [],
+      hosts: new Set(),
+      nextTurnAt: 0,
+      turnsGiven: 0,
+    };
     this.lines.set(server, line);
     line.hosts.add(host);
     return new Promise(resolve => {
@@ -56,12 +62,19 @@ export class Pacer {
     while (parentWaiting.length + background.length > 0) {
       const now = performance.now();
       if (line.nextTurnAt > now) {
-        line.timer = setTimeout(() => this.giveTurns(line), line.nextTurnAt - now);
+        line.timer = setTimeout(
+          () => this.giveTurns(line),
+          line.nextTurnAt - now,
+        );
         return;
       }
-      line.nextTurnAt = Math.max(line.nextTurnAt, now - TIMER_SLACK_MS) + this.gap;
+      line.nextTurnAt =
+        Math.max(line.nextTurnAt, now - TIMER_SLACK_MS) + this.gap;
       // Parents get three turns in four, so that a crowd of them cannot stop the polling.
-      const [first, second] = ++line.turnsGiven % 4 ? [parentWaiting, background] : [background, parentWaiting];
+      const [first, second] =
+        ++line.turnsGiven % 4
+          ? [parentWaiting, background]
+          : [background, parentWaiting];
       (first.shift() ?? second.shift())?.();
     }
   }

@@ -15,7 +15,12 @@ export function createRobotsCheck(
 ): (url: URL) => Promise<void> {
   const rulesByOrigin = new LRUCache<string, ReturnType<typeof robotsParser>>({
     max: 10_000,
-    ttl: Math.ceil(Math.min(POLLS_PER_READING * settings.POLL_INTERVAL_SECONDS * SECOND, 24 * HOUR)),
+    ttl: Math.ceil(
+      Math.min(
+        POLLS_PER_READING * settings.POLL_INTERVAL_SECONDS * SECOND,
+        24 * HOUR,
+      ),
+    ),
     ttlResolution: 0,
     perf: clock,
     ignoreFetchAbort: true,
@@ -32,8 +37,16 @@ export function createRobotsCheck(
     if (settings.ROBOTS_EXEMPT_HOSTS.includes(url.hostname)) {
       return;
     }
-    if ((await rulesByOrigin.forceFetch(url.origin)).isDisallowed(url.href, ROBOT_NAME)) {
-      throw new SourceError('robots', `robots.txt of ${url.host} bars ${url.pathname}.`);
+    if (
+      (await rulesByOrigin.forceFetch(url.origin)).isDisallowed(
+        url.href,
+        ROBOT_NAME,
+      )
+    ) {
+      throw new SourceError(
+        'robots',
+        `robots.txt of ${url.host} bars ${url.pathname}.`,
+      );
     }
   };
 }

@@ -7,14 +7,20 @@ import { scriptsOf } from '../pages/refusal';
 
 const QUOTED = String.raw`"(?:[^"\\\n]|\\.){0,1000}"|'(?:[^'\\\n]|\\.){0,1000}'`;
 const NAME_AND_PATH = String.raw`\s*(${QUOTED})\s*,\s*(${QUOTED})`;
-const UPLOADER_CALL = new RegExp(String.raw`(?:fileAttachAddTxt\(|AddUploadedFile\(\s*(?:${QUOTED}|\w+)\s*,)${NAME_AND_PATH}`, 'g');
+const UPLOADER_CALL = new RegExp(
+  String.raw`(?:fileAttachAddTxt\(|AddUploadedFile\(\s*(?:${QUOTED}|\w+)\s*,)${NAME_AND_PATH}`,
+  'g',
+);
 
-const unquote = (literal: string): string => decodeHTML(literal.slice(1, -1).replace(/\\(.)/g, '$1'));
+const unquote = (literal: string): string =>
+  decodeHTML(literal.slice(1, -1).replace(/\\(.)/g, '$1'));
 
 /** The upload widgets write a post's files by script. */
 export function filesInScripts(page: Page): Attachment[] {
-  return [...scriptsOf(page).matchAll(UPLOADER_CALL)].flatMap(([, name = '', path = '']) => {
-    const url = webUrl(unquote(path), page.url);
-    return url ? [{ name: tidy(unquote(name)), url: url.href }] : [];
-  });
+  return [...scriptsOf(page).matchAll(UPLOADER_CALL)].flatMap(
+    ([, name = '', path = '']) => {
+      const url = webUrl(unquote(path), page.url);
+      return url ? [{ name: tidy(unquote(name)), url: url.href }] : [];
+    },
+  );
 }

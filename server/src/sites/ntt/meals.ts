@@ -12,23 +12,43 @@ import type { SiteMeal } from '../types';
 const MEAL_PAGE = '/ad/fm/foodmenu/selectFoodMenuView.do';
 
 function mealLines(cell: Element): string[] {
-  const all = linesOf(cell, element => element.name === 'button' || (element.name === 'a' && /보기|정보/.test(textOf(element))));
-  const paragraphs = elementsIn(cell, 'p').filter(paragraph => !paragraph.attribs.class?.trim() || elementsIn(paragraph, 'br').length > 0);
+  const all = linesOf(
+    cell,
+    element =>
+      element.name === 'button' ||
+      (element.name === 'a' && /보기|정보/.test(textOf(element))),
+  );
+  const paragraphs = elementsIn(cell, 'p').filter(
+    paragraph =>
+      !paragraph.attribs.class?.trim() ||
+      elementsIn(paragraph, 'br').length > 0,
+  );
   const dishes = linesOf(paragraphs);
-  return dishes.length > 0 ? [...dishes, ...all.filter(line => /kcal/i.test(line) && !dishes.includes(line))] : all;
+  return dishes.length > 0
+    ? [
+        ...dishes,
+        ...all.filter(line => /kcal/i.test(line) && !dishes.includes(line)),
+      ]
+    : all;
 }
 
 /** The meals of the asked days. A page that shows another week is refused, not taken for an empty one. */
 export function readMealWeek(page: Page, week: SeoulDate[]): SiteMeal[] {
-  for (const table of elementsIn(page.root, 'table').filter(whole => !page.cutShort.includes(whole))) {
+  for (const table of elementsIn(page.root, 'table').filter(
+    whole => !page.cutShort.includes(whole),
+  )) {
     const rows = rowsOf(table);
-    const dates = rows.map(cells => cells.flatMap(cell => findDate(textOf(cell)) ?? [])).find(found => found.length >= 5);
+    const dates = rows
+      .map(cells => cells.flatMap(cell => findDate(textOf(cell)) ?? []))
+      .find(found => found.length >= 5);
     if (dates?.some(date => week.includes(date))) {
       return rows.flatMap(cells => {
         const mealType = mealTypeOf(textOf(cells.slice(0, -dates.length)));
         return cells.slice(-dates.length).flatMap((cell, column) => {
           const date = dates[column];
-          return mealType && date && week.includes(date) ? readMeal(date, mealType, mealLines(cell)) : [];
+          return mealType && date && week.includes(date)
+            ? readMeal(date, mealType, mealLines(cell))
+            : [];
         });
       });
     }
@@ -36,9 +56,21 @@ export function readMealWeek(page: Page, week: SeoulDate[]): SiteMeal[] {
   throw whyMissing(page, 'meal table for the week');
 }
 
-export async function readMeals(home: SiteHome, week: SeoulDate[], open: OpenPage): Promise<SiteMeal[]> {
-  const linked = ownLinks(home, home.page).find(({ url }) => url?.pathname.endsWith(MEAL_PAGE));
+export async function readMeals(
+  home: SiteHome,
+  week: SeoulDate[],
+  open: OpenPage,
+): Promise<SiteMeal[]> {
+  const linked = ownLinks(home, home.page).find(({ url }) =>
+    url?.pathname.endsWith(MEAL_PAGE),
+  );
   // Wednesday lies in the same week whether the site starts its weeks on Sunday or on Monday.
   const [, , , schDt = ''] = week;
-  return readMealWeek(await open({ url: linked?.url?.href ?? home.base + MEAL_PAGE, form: { schDt } }), week);
+  return readMealWeek(
+    await open({
+      url: linked?.url?.href ?? home.base + MEAL_PAGE,
+      form: { schDt },
+    }),
+    week,
+  );
 }

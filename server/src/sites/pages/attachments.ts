@@ -10,15 +10,35 @@ const LONGEST_LINE = 500;
 
 function fileNameOf(link: Element): string | undefined {
   const { download = '', title = '' } = link.attribs;
-  const beside = link.parent ? textOf(link.parent, ({ name }) => name === 'a') : '';
-  return [textOf(link), tidy(download), tidy(title), beside].map(text => FILE_NAME.exec(text.slice(0, LONGEST_LINE))?.[0]).find(Boolean);
+  const beside = link.parent
+    ? textOf(link.parent, ({ name }) => name === 'a')
+    : '';
+  return [textOf(link), tidy(download), tidy(title), beside]
+    .map(text => FILE_NAME.exec(text.slice(0, LONGEST_LINE))?.[0])
+    .find(Boolean);
 }
 
 /** A file often has several links, such as its name and a button. */
-export function attachmentsOf(fileLinks: Link[], scripted: Attachment[]): Attachment[] {
-  const linked = fileLinks.map(({ element, url }) => ({ name: fileNameOf(element), label: textOf(element), url: String(url) }));
-  const named = linked.flatMap(({ name, url }) => (name ? [{ name, url }] : []));
-  const unnamed = linked.filter(({ label }) => !/보기|듣기|전체/.test(label)).map(({ label, url }) => ({ name: label || '첨부파일', url }));
-  const onlyScripted = scripted.filter(file => !named.some(({ name }) => name === file.name));
-  return uniqBy([...named, ...onlyScripted, ...(onlyScripted.length > 0 ? [] : unnamed)], file => file.url);
+export function attachmentsOf(
+  fileLinks: Link[],
+  scripted: Attachment[],
+): Attachment[] {
+  const linked = fileLinks.map(({ element, url }) => ({
+    name: fileNameOf(element),
+    label: textOf(element),
+    url: String(url),
+  }));
+  const named = linked.flatMap(({ name, url }) =>
+    name ? [{ name, url }] : [],
+  );
+  const unnamed = linked
+    .filter(({ label }) => !/보기|듣기|전체/.test(label))
+    .map(({ label, url }) => ({ name: label || '첨부파일', url }));
+  const onlyScripted = scripted.filter(
+    file => !named.some(({ name }) => name === file.name),
+  );
+  return uniqBy(
+    [...named, ...onlyScripted, ...(onlyScripted.length > 0 ? [] : unnamed)],
+    file => file.url,
+  );
 }

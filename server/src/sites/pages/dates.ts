@@ -8,26 +8,37 @@ const TIME = String.raw`(?:(?<half>오전|오후) ?)?(?<hour>[01]?\d|2[0-3]):(?<
 const AFTER_DAY = `${WEEKDAY}(?:[ T]?${TIME})?`;
 
 const ANYWHERE = new RegExp(DAY_WITH_YEAR + AFTER_DAY);
-const ALONE = [DAY_WITH_YEAR + AFTER_DAY, DAY_WITHOUT_YEAR + AFTER_DAY, TIME].map(form => new RegExp(`^[[(]?${form}[\\])]?$`));
+const ALONE = [
+  DAY_WITH_YEAR + AFTER_DAY,
+  DAY_WITHOUT_YEAR + AFTER_DAY,
+  TIME,
+].map(form => new RegExp(`^[[(]?${form}[\\])]?$`));
 
 const calendarDay = z.iso.date();
 const pad = (value: string | number): string => String(value).padStart(2, '0');
 
 type Parts = Record<string, string | undefined>;
 
-function dayOf({ year, month, day }: Parts, now: number): SeoulDate | undefined {
+function dayOf(
+  { year, month, day }: Parts,
+  now: number,
+): SeoulDate | undefined {
   if (!month || !day) {
     return seoulDate(now);
   }
-  const inYear = (candidate: number | string): SeoulDate => `${candidate}-${pad(month)}-${pad(day)}`;
-  const exists = (date: SeoulDate): boolean => calendarDay.safeParse(date).success;
+  const inYear = (candidate: number | string): SeoulDate =>
+    `${candidate}-${pad(month)}-${pad(day)}`;
+  const exists = (date: SeoulDate): boolean =>
+    calendarDay.safeParse(date).success;
   if (year) {
     return [inYear(year.padStart(4, '20'))].find(exists);
   }
   // A day's grace, as the site's clock may be ahead of ours.
   const latest = addDays(seoulDate(now), 1);
   const latestYear = parseInt(latest, 10);
-  return [latestYear, latestYear - 1].map(inYear).find(date => exists(date) && date <= latest);
+  return [latestYear, latestYear - 1]
+    .map(inYear)
+    .find(date => exists(date) && date <= latest);
 }
 
 function postedAtOf(parts: Parts | undefined, now: number): string | undefined {
@@ -42,7 +53,10 @@ function postedAtOf(parts: Parts | undefined, now: number): string | undefined {
 
 /** Reads a text that is nothing but a date, or a time of today, into the form of `Notice.postedAt`. */
 export function readDate(text: string, now: number): string | undefined {
-  return postedAtOf(ALONE.map(form => form.exec(text)?.groups).find(Boolean), now);
+  return postedAtOf(
+    ALONE.map(form => form.exec(text)?.groups).find(Boolean),
+    now,
+  );
 }
 
 /** The first date with a year anywhere in the text. */

@@ -11,7 +11,10 @@ function linkTexts(bytes: Buffer, { postIdPattern }: Platform): string {
   let texts = '';
   for (const { 0: id, index } of source.matchAll(postIdPattern)) {
     const rest = source.slice(index + id.length, index + LONGEST_LINK);
-    const text = rest.slice(rest.indexOf('>'), Math.max(rest.indexOf('</a>'), 0));
+    const text = rest.slice(
+      rest.indexOf('>'),
+      Math.max(rest.indexOf('</a>'), 0),
+    );
     // Where the link wraps its whole row, a number that ends an element may be the view count.
     texts += id + text.replace(/\d[\d,]{0,12}\s*</g, '<');
   }
@@ -19,14 +22,31 @@ function linkTexts(bytes: Buffer, { postIdPattern }: Platform): string {
 }
 
 const ofLinks = (texts: string): string => hash('sha1', texts, 'base64url');
-const ofPage = (bytes: Buffer): string => WHOLE_PAGE + hash('sha1', bytes, 'base64url');
+const ofPage = (bytes: Buffer): string =>
+  WHOLE_PAGE + hash('sha1', bytes, 'base64url');
 
 /** The links alone stand for the page only when they account for every post that parsing found. */
-export function fingerprintOf(bytes: Buffer, platform: Platform, posts: ListedPost[]): string {
+export function fingerprintOf(
+  bytes: Buffer,
+  platform: Platform,
+  posts: ListedPost[],
+): string {
   const texts = linkTexts(bytes, platform);
-  return posts.length > 0 && posts.every(post => texts.includes(post.sourcePostId)) ? ofLinks(texts) : ofPage(bytes);
+  return posts.length > 0 &&
+    posts.every(post => texts.includes(post.sourcePostId))
+    ? ofLinks(texts)
+    : ofPage(bytes);
 }
 
-export function hasFingerprint(bytes: Buffer, platform: Platform, fingerprint: string): boolean {
-  return fingerprint === (fingerprint.startsWith(WHOLE_PAGE) ? ofPage(bytes) : ofLinks(linkTexts(bytes, platform)));
+export function hasFingerprint(
+  bytes: Buffer,
+  platform: Platform,
+  fingerprint: string,
+): boolean {
+  return (
+    fingerprint ===
+    (fingerprint.startsWith(WHOLE_PAGE)
+      ? ofPage(bytes)
+      : ofLinks(linkTexts(bytes, platform)))
+  );
 }

@@ -1,5 +1,11 @@
 import type { Element } from 'domhandler';
-import { elementsIn, enclosing, isWithin, rowsOf, textOf } from '../../html/dom';
+import {
+  elementsIn,
+  enclosing,
+  isWithin,
+  rowsOf,
+  textOf,
+} from '../../html/dom';
 import type { Platform } from '../platform';
 import { SourceError, type ListedPost } from '../types';
 import { findDate } from './dates';
@@ -8,7 +14,8 @@ import { rowsAround, type Row } from './listRows';
 import type { Page } from './page';
 import { cutShortError, refusalIn, statedRefusal, whyMissing } from './refusal';
 
-const SAYS_EMPTY = /(게시물|게시글|글|자료|데이터|내용|알림장|결과|정보|목록)[이가] (없습니다|없어요)|(등록|조회)된 \S+ 존재하지 않/;
+const SAYS_EMPTY =
+  /(게시물|게시글|글|자료|데이터|내용|알림장|결과|정보|목록)[이가] (없습니다|없어요)|(등록|조회)된 \S+ 존재하지 않/;
 
 interface BoardTable {
   table: Element;
@@ -20,14 +27,24 @@ interface BoardTable {
 function boardTablesOf({ root }: Page): BoardTable[] {
   return elementsIn(root, 'table').flatMap(table => {
     const [heading = [], ...rows] = rowsOf(table);
-    const labels = heading.map(cell => textOf(cell, ({ name }) => name === 'table'));
+    const labels = heading.map(cell =>
+      textOf(cell, ({ name }) => name === 'table'),
+    );
     const dateColumn = labels.findIndex(label => DATE_LABEL.test(label));
-    return labels.some(label => TITLE_LABEL.test(label)) && (dateColumn >= 0 || labels.includes('번호')) ? [{ table, rows, dateColumn }] : [];
+    return labels.some(label => TITLE_LABEL.test(label)) &&
+      (dateColumn >= 0 || labels.includes('번호'))
+      ? [{ table, rows, dateColumn }]
+      : [];
   });
 }
 
 export function saysEmpty(page: Page): boolean {
-  return SAYS_EMPTY.test(textOf(page.root, ({ name }) => name === 'a' || SURROUNDINGS.includes(name)));
+  return SAYS_EMPTY.test(
+    textOf(
+      page.root,
+      ({ name }) => name === 'a' || SURROUNDINGS.includes(name),
+    ),
+  );
 }
 
 function isEmptyBoard(page: Page, tables: BoardTable[]): boolean {
@@ -36,7 +53,11 @@ function isEmptyBoard(page: Page, tables: BoardTable[]): boolean {
   }
   const inTables = textOf(tables.flatMap(({ rows }) => rows.flat()));
   if (inTables) {
-    return SAYS_EMPTY.test(inTables) && !findDate(inTables) && refusalIn(inTables)?.reason !== 'loginNeeded';
+    return (
+      SAYS_EMPTY.test(inTables) &&
+      !findDate(inTables) &&
+      refusalIn(inTables)?.reason !== 'loginNeeded'
+    );
   }
   return (tables.length > 0 || saysEmpty(page)) && !statedRefusal(page);
 }
@@ -45,28 +66,49 @@ function isEmptyBoard(page: Page, tables: BoardTable[]): boolean {
 function distinctPosts(rows: Row[]): ListedPost[] {
   const firstNumbered = rows.findIndex(row => row.numbered);
   const posts = new Map<string, ListedPost>();
-  rows.forEach(({ sourcePostId, title, postedAt = '', url, markedAsPinned }, index) => {
-    const pinned = markedAsPinned || index < firstNumbered;
-    const earlier = posts.get(sourcePostId);
-    posts.set(sourcePostId, {
-      sourcePostId,
-      title: earlier && earlier.title.length > title.length ? earlier.title : title,
-      postedAt,
-      pinned: pinned || Boolean(earlier?.pinned),
-      url,
-    });
-  });
+  rows.forEach(
+    ({ sourcePostId, title, postedAt = '', url, markedAsPinned }, index) => {
+      const pinned = markedAsPinned || index < firstNumbered;
+      const earlier = posts.get(sourcePostId);
+      posts.set(sourcePostId, {
+        sourcePostId,
+        title:
+          earlier && earlier.title.length > title.length
+            ? earlier.title
+            : title,
+        postedAt,
+        pinned: pinned || Boolean(earlier?.pinned),
+        url,
+      });
+    },
+  );
   return [...posts.values()];
 }
 
 /** The posts on a board's list page. A page that is not understood throws, and is never an empty board. */
-export function readListPage(page: Page, platform: Platform, now: number): ListedPost[] {
+export function readListPage(
+  page: Page,
+  platform: Platform,
+  now: number,
+): ListedPost[] {
   const tables = boardTablesOf(page);
-  const links = platform.postLinks(page).filter(({ element }) => !enclosing(element, ...SURROUNDINGS));
-  const tabled = links.filter(({ element }) => tables.some(({ table }) => isWithin(element, table)));
+  const links = platform
+    .postLinks(page)
+    .filter(({ element }) => !enclosing(element, ...SURROUNDINGS));
+  const tabled = links.filter(({ element }) =>
+    tables.some(({ table }) => isWithin(element, table)),
+  );
   const tablesHaveRows = tables.some(({ rows }) => rows.length > 0);
-  const dateCells = new Set(tables.flatMap(({ rows, dateColumn }) => rows.flatMap(cells => cells[dateColumn] ?? [])));
-  const rows = rowsAround(tablesHaveRows ? tabled : links, { platform, now, dateCells });
+  const dateCells = new Set(
+    tables.flatMap(({ rows, dateColumn }) =>
+      rows.flatMap(cells => cells[dateColumn] ?? []),
+    ),
+  );
+  const rows = rowsAround(tablesHaveRows ? tabled : links, {
+    platform,
+    now,
+    dateCells,
+  });
   const dated = rows.filter(row => row.postedAt && row.title);
   if (dated.length === 0) {
     if (isEmptyBoard(page, tables)) {
@@ -74,14 +116,26 @@ export function readListPage(page: Page, platform: Platform, now: number): Liste
     }
     throw whyMissing(page, 'list of posts');
   }
-  const lists = new Set(dated.map(({ top }) => enclosing(top, 'table', 'ul', 'ol') ?? top.parent));
-  if (page.cutShort.some(node => lists.has(node as Element) || (!tablesHaveRows && tables.length > 0))) {
+  const lists = new Set(
+    dated.map(({ top }) => enclosing(top, 'table', 'ul', 'ol') ?? top.parent),
+  );
+  if (
+    page.cutShort.some(
+      node =>
+        lists.has(node as Element) || (!tablesHaveRows && tables.length > 0),
+    )
+  ) {
     throw cutShortError(page);
   }
   const parents = new Set(dated.map(({ top }) => top.parent));
-  const undated = rows.find(row => !row.postedAt && !row.markedAsPinned && parents.has(row.top.parent));
+  const undated = rows.find(
+    row => !row.postedAt && !row.markedAsPinned && parents.has(row.top.parent),
+  );
   if (undated) {
-    throw new SourceError('notUnderstood', `Post ${undated.sourcePostId} has no date at ${page.url}.`);
+    throw new SourceError(
+      'notUnderstood',
+      `Post ${undated.sourcePostId} has no date at ${page.url}.`,
+    );
   }
   return distinctPosts(dated);
 }

@@ -1,12 +1,26 @@
 import { enclosing, type Piece } from '../../html/dom';
 import { findDate, readDate } from './dates';
-import { AUTHOR_LABELS, DATE_LABELS, FACT_LABELS, onlyLabel, SURROUNDINGS } from './labels';
+import {
+  AUTHOR_LABELS,
+  DATE_LABELS,
+  FACT_LABELS,
+  onlyLabel,
+  SURROUNDINGS,
+} from './labels';
 
 const STARTS_WITH_LABEL = new RegExp(`^[|·/ ]*(${FACT_LABELS})(?![가-힣])`);
 const ENDS_WITH_LABEL = new RegExp(`(^| )(${FACT_LABELS}) ?:?$`);
 const AFTER_DATE_LABEL = new RegExp(`(?:^| )(?:${DATE_LABELS}) ?:? ?(\\d.*)`);
-const AUTHOR = new RegExp(`(?:${AUTHOR_LABELS}) ?:?(.*?)(?: [|·/](?: |$)|(?<= )(?:${FACT_LABELS})(?![가-힣])|$)`);
-const LABEL_KINDS = [AUTHOR_LABELS, DATE_LABELS, '조회', '수정일', '추천수'].map(labels => new RegExp(labels));
+const AUTHOR = new RegExp(
+  `(?:${AUTHOR_LABELS}) ?:?(.*?)(?: [|·/](?: |$)|(?<= )(?:${FACT_LABELS})(?![가-힣])|$)`,
+);
+const LABEL_KINDS = [
+  AUTHOR_LABELS,
+  DATE_LABELS,
+  '조회',
+  '수정일',
+  '추천수',
+].map(labels => new RegExp(labels));
 const SEPARATOR = /^[|·/:]$/;
 const TIME_ALONE = /^\d\d:\d\d(:\d\d)?$/;
 const OTHER_LABEL = onlyLabel('첨부 ?파일|내용|제목');
@@ -22,17 +36,31 @@ export interface PostFacts {
   last: number;
 }
 
-function labelledDateAt(texts: string[], index: number, now: number): string | undefined {
+function labelledDateAt(
+  texts: string[],
+  index: number,
+  now: number,
+): string | undefined {
   if (!LABEL_KINDS[1]?.test(texts[index] ?? '')) {
     return undefined;
   }
-  const value = AFTER_DATE_LABEL.exec(texts.slice(index, index + PIECES_PER_FACT).join(' '))?.[1] ?? '';
-  return findDate(value.slice(0, '2026년 12월 31일 (목) 오후 11:59:59'.length)) ?? readDate(value.split(' ')[0] ?? '', now);
+  const value =
+    AFTER_DATE_LABEL.exec(
+      texts.slice(index, index + PIECES_PER_FACT).join(' '),
+    )?.[1] ?? '';
+  return (
+    findDate(value.slice(0, '2026년 12월 31일 (목) 오후 11:59:59'.length)) ??
+    readDate(value.split(' ')[0] ?? '', now)
+  );
 }
 
 function startOfRun(texts: string[], dateIndex: number): number {
   let first = dateIndex;
-  for (let index = first - 1; index >= Math.max(0, first - PIECES_PER_FACT); index--) {
+  for (
+    let index = first - 1;
+    index >= Math.max(0, first - PIECES_PER_FACT);
+    index--
+  ) {
     first = STARTS_WITH_LABEL.test(texts[index] ?? '') ? index : first;
   }
   return first;
@@ -45,8 +73,11 @@ function endOfRun(texts: string[], first: number, dateIndex: number): number {
     const text = texts[index] ?? '';
     const run = texts.slice(first, index).join(' ');
     const label = STARTS_WITH_LABEL.exec(text)?.[1];
-    const isNewLabel = label && LABEL_KINDS.some(kind => kind.test(label) && !kind.test(run));
-    const isValue = (ENDS_WITH_LABEL.test(run) && !OTHER_LABEL.test(text)) || (index <= dateIndex + 2 && TIME_ALONE.test(text));
+    const isNewLabel =
+      label && LABEL_KINDS.some(kind => kind.test(label) && !kind.test(run));
+    const isValue =
+      (ENDS_WITH_LABEL.test(run) && !OTHER_LABEL.test(text)) ||
+      (index <= dateIndex + 2 && TIME_ALONE.test(text));
     if (text && (isNewLabel || isValue)) {
       last = index;
     } else if (!SEPARATOR.test(text) || index > last + 1) {
@@ -56,14 +87,20 @@ function endOfRun(texts: string[], first: number, dateIndex: number): number {
   return last;
 }
 
-export function findPostFacts(pieces: Piece[], now: number): PostFacts | undefined {
-  const texts = pieces.map(({ text }) => (text.length > LONGEST_FACT_LINE ? '' : text));
+export function findPostFacts(
+  pieces: Piece[],
+  now: number,
+): PostFacts | undefined {
+  const texts = pieces.map(({ text }) =>
+    text.length > LONGEST_FACT_LINE ? '' : text,
+  );
   for (const [index, { node }] of pieces.entries()) {
     const postedAt = labelledDateAt(texts, index, now);
     if (postedAt && !enclosing(node, ...SURROUNDINGS)) {
       const first = startOfRun(texts, index);
       const last = endOfRun(texts, first, index);
-      const author = AUTHOR.exec(texts.slice(first, last + 1).join(' '))?.[1]?.trim() ?? '';
+      const author =
+        AUTHOR.exec(texts.slice(first, last + 1).join(' '))?.[1]?.trim() ?? '';
       return { author, postedAt, first, last };
     }
   }

@@ -5,16 +5,28 @@ import { SourceError } from '../types';
 import type { Page } from './page';
 
 const SAYINGS: [UnavailableReason, RegExp][] = [
-  ['loginNeeded', /권한이 없|게시판 접근 권한|로그인이 필요|로그인 ?(후|하신 후)|비공개 ?(설정된 )?(게시)?글|비밀글입니다|회원만/],
-  ['siteDown', /(시스템|서버|서비스|홈페이지|정기) ?점검|점검 ?중|일시적인 (오류|장애)/],
-  ['removed', /(삭제된|존재하지 않는|없는) (게시[물글판]|글)|(게시[물글판]|글)[이가] (존재하지 않|삭제되)|게시[물글판]을 찾을 수 없|삭제되었거나/],
+  [
+    'loginNeeded',
+    /권한이 없|게시판 접근 권한|로그인이 필요|로그인 ?(후|하신 후)|비공개 ?(설정된 )?(게시)?글|비밀글입니다|회원만/,
+  ],
+  [
+    'siteDown',
+    /(시스템|서버|서비스|홈페이지|정기) ?점검|점검 ?중|일시적인 (오류|장애)/,
+  ],
+  [
+    'removed',
+    /(삭제된|존재하지 않는|없는) (게시[물글판]|글)|(게시[물글판]|글)[이가] (존재하지 않|삭제되)|게시[물글판]을 찾을 수 없|삭제되었거나/,
+  ],
 ];
 // A page with less text than this exists only to raise its script's alert.
 const ALERT_PAGE_LENGTH = 40;
 
 /** The page's scripts, less the lines that are commented out. */
 export function scriptsOf({ root }: Page): string {
-  return elementsIn(root, 'script').map(textContent).join('\n').replace(/^[ \t]*(\/\/.*|\/\*[^]*?(\*\/|$(?![^])))/gm, '');
+  return elementsIn(root, 'script')
+    .map(textContent)
+    .join('\n')
+    .replace(/^[ \t]*(\/\/.*|\/\*[^]*?(\*\/|$(?![^])))/gm, '');
 }
 
 export function refusalIn(text: string): SourceError | undefined {
@@ -29,17 +41,34 @@ export function refusalIn(text: string): SourceError | undefined {
 
 /** Only for a page that lacks what we came for, since healthy pages carry the same words. */
 export function statedRefusal(page: Page): SourceError | undefined {
-  const isAlert = textOf(page.root).length < ALERT_PAGE_LENGTH && page.cutShort.length === 0;
+  const isAlert =
+    textOf(page.root).length < ALERT_PAGE_LENGTH && page.cutShort.length === 0;
   // Links are menus and titles, not the page's own words.
-  return refusalIn(textOf(page.root, element => element.name === 'a') + (isAlert ? scriptsOf(page) : ''));
+  return refusalIn(
+    textOf(page.root, element => element.name === 'a') +
+      (isAlert ? scriptsOf(page) : ''),
+  );
 }
 
 /** Why the page lacks what we came for. */
 export function whyMissing(page: Page, what: string): SourceError {
-  const asksToLogIn = /login/i.test(page.url.pathname) || elementsIn(page.root, 'input').some(input => input.attribs.type === 'password');
-  return statedRefusal(page) ?? new SourceError(asksToLogIn ? 'loginNeeded' : 'notUnderstood', `Found no ${what} at ${page.url}.`);
+  const asksToLogIn =
+    /login/i.test(page.url.pathname) ||
+    elementsIn(page.root, 'input').some(
+      input => input.attribs.type === 'password',
+    );
+  return (
+    statedRefusal(page) ??
+    new SourceError(
+      asksToLogIn ? 'loginNeeded' : 'notUnderstood',
+      `Found no ${what} at ${page.url}.`,
+    )
+  );
 }
 
 export function cutShortError(page: Page): SourceError {
-  return new SourceError('notUnderstood', `The page at ${page.url} is cut short.`);
+  return new SourceError(
+    'notUnderstood',
+    `The page at ${page.url} is cut short.`,
+  );
 }
