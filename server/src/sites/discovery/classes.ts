@@ -1,7 +1,7 @@
 import { schoolYearAt } from '@notice-board/contract';
-import { isTag, type AnyNode, type Element } from 'domhandler';
+import type { Element } from 'domhandler';
 import { uniqBy } from 'es-toolkit';
-import { ancestorsOf, elementsIn, isNamed, textOf } from '../../html/dom';
+import { ancestorsOf, isWithin, piecesOf } from '../../html/dom';
 import { labelOf, linksOf, menuLabelOf, type Page } from '../pages/page';
 import { whyMissing } from '../pages/refusal';
 import type { OpenPage, Platform, SiteHome } from '../platform';
@@ -11,6 +11,7 @@ import {
   type BoardSource,
   type SiteClass,
 } from '../types';
+import { headingFinder, LONGEST_LABEL } from './classHeadings';
 import { COURSE_HEADING, describeClass, GRADE_HEADING } from './classLabel';
 import { isRestricted, menuAddresses, ownLinks } from './menus';
 
@@ -23,26 +24,18 @@ const CLASS_TAB = new RegExp(
 );
 const NOTICE_BOARD = /^(우리반|학급|오늘의|\S{1,8}반)?알림장$/;
 const MOST_PAGES = 16;
-const LONGEST_LABEL = 40;
+const LEVELS_IN_ROW = 3;
+const BUTTON = /^(홈페이지|홈|이동|입장|방문|보기|go|)(하기)?$/i;
+const NAME_PART = /^\d ?학년$|.반$|^\d-\d+$|유치원$/;
 
-/** The short texts that stand before a link at each level, nearest first: one of each tag. */
-function headingsAbove(link: Element, holdsClasses: Set<AnyNode>): string[] {
-  return [link, ...ancestorsOf(link)].flatMap(level => {
-    const byTag = new Map<string, string>();
-    for (let node = level.prev; node; node = node.prev) {
-      const spanning = isNamed(node, 'tr')
-        ? elementsIn(node, 'th', 'td').find(cell => cell.attribs.rowspan)
-        : undefined;
-      const heading = spanning ?? node;
-      const tag = isTag(heading) ? heading.name : '';
-      const text =
-        holdsClasses.has(heading) || byTag.has(tag) ? '' : textOf(heading);
-      if (text && text.length <= LONGEST_LABEL) {
-        byTag.set(tag, text);
-      }
-    }
-    return [...byTag.values()];
-  });
+/** A button's class is named by the rest of its row. */
+function nameBeside(button: Element, otherClasses: Element[]): string {
+  const row = ancestorsOf(button)
+    .slice(0, LEVELS_IN_ROW)
+    .findLast(box => !otherClasses.some(other => isWithin(other, box)));
+  return piecesOf(row ?? [])
+    .flatMap(({ text }) => (NAME_PART.test(text) ? text : []))
+    .join(' ');
 }
 
 function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
@@ -52,10 +45,24 @@ function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
       ? [{ ...address, element, homeUrl: url.href, label: labelOf(element) }]
       : [];
   });
-  const holdsClasses = new Set<AnyNode>(
-    links.flatMap(({ element }) => [element, ...ancestorsOf(element)]),
+  const headingsAbove = headingFinder(links.map(({ element }) => element));
+  const named = new Set(
+    links.flatMap(({ label, sourceId }) =>
+      BUTTON.test(label) ? [] : sourceId,
+    ),
   );
   return links
+    .flatMap(link => {
+      if (!BUTTON.test(link.label)) {
+        return link;
+      }
+      const others = links.flatMap(({ sourceId, element }) =>
+        sourceId === link.sourceId ? [] : element,
+      );
+      return named.has(link.sourceId)
+        ? []
+        : { ...link, label: nameBeside(link.element, others) };
+    })
     .filter(
       ({ label }) =>
         label &&
@@ -70,7 +77,7 @@ function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
         homeUrl,
         schoolYear = schoolYearAt(now),
       }) => ({
-        ...describeClass(label, headingsAbove(element, holdsClasses)),
+        ...describeClass(label, headingsAbove(element)),
         sourceId,
         homeUrl,
         schoolYear,

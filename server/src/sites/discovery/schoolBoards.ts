@@ -21,7 +21,7 @@ const LABELS: Record<keyof SchoolBoardSources, RegExp[]> = {
 };
 const NAMES = { schoolNotice: '공지사항', homeLetter: '가정통신문' };
 const SIDE_MATTER =
-  /교육청|방과후|늘봄|돌봄|유치원|행정|운영위|학부모회|동창|도서|급식|영양|보건|기숙사|입학|이전|지난|^구가정/;
+  /교육청|방과후|늘봄|돌봄|유치원|행정|운영위|학부모회|학생회|학생자치|동아리|동문|동창|도서|급식|영양|보건|기숙사|입학|이전|지난|^구가정/;
 const NEWS_MENU = /^(알림|소식|열린|학부모|학교)(마당|소식|광장|공간)$/;
 const MOST_MENUS = 3;
 

@@ -1,5 +1,6 @@
 import type { Element } from 'domhandler';
 import {
+  ancestorsOf,
   elementsIn,
   enclosing,
   isWithin,
@@ -13,9 +14,10 @@ import { DATE_LABEL, SURROUNDINGS, TITLE_LABEL } from './labels';
 import { rowsAround, type Row } from './listRows';
 import type { Page } from './page';
 import { cutShortError, refusalIn, statedRefusal, whyMissing } from './refusal';
+import { ownWordsOf, sideBoxesOf } from './sideBoxes';
 
 const SAYS_EMPTY =
-  /(게시물|게시글|글|자료|데이터|내용|알림장|결과|정보|목록)[이가] (없습니다|없어요)|(등록|조회)된 \S+ 존재하지 않/;
+  /(게시물|(?<![댓덧답]|이전 ?|다음 ?)글|자료|데이터|내용|알림장|결과|목록|된 정보)[이가] (없습니다|없어요)|((등록|조회)된 \S+|데이터가|자료가) 존재하지 않/;
 
 interface BoardTable {
   table: Element;
@@ -39,11 +41,14 @@ function boardTablesOf({ root }: Page): BoardTable[] {
 }
 
 export function saysEmpty(page: Page): boolean {
-  return SAYS_EMPTY.test(
-    textOf(
-      page.root,
-      ({ name }) => name === 'a' || SURROUNDINGS.includes(name),
-    ),
+  return SAYS_EMPTY.test(ownWordsOf(page));
+}
+
+/** A box of newest posts stands on a refusal's page too. */
+function areAllAside(rows: Row[], page: Page): boolean {
+  const sideBoxes = sideBoxesOf(page);
+  return rows.every(({ element }) =>
+    ancestorsOf(element).some(box => sideBoxes.has(box)),
   );
 }
 
@@ -110,7 +115,7 @@ export function readListPage(
     dateCells,
   });
   const dated = rows.filter(row => row.postedAt && row.title);
-  if (dated.length === 0) {
+  if (dated.length === 0 || (!tablesHaveRows && areAllAside(dated, page))) {
     if (isEmptyBoard(page, tables)) {
       return [];
     }

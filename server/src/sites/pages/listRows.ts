@@ -1,4 +1,5 @@
 import { isTag, type AnyNode, type Element } from 'domhandler';
+import { prevElementSibling } from 'domutils';
 import {
   ancestorsOf,
   elementsIn,
@@ -18,6 +19,21 @@ import { isBadge, textWithoutBadges } from './page';
 
 const PIN_LABEL =
   /^\[?((통합|전체|상단)? ?(공지|고정)(사항|글)?|필독|notice)\]?$/i;
+const FILE_BUTTON = /^(첨부 ?파일|다운로드|미리 ?보기|)$/;
+const OPEN_BUTTON =
+  /^((더|자세히|상세|내용|본문)? ?보기|바로 ?가기|more)[ +>]*$/i;
+const TITLE_TAGS = [
+  'h2',
+  'h3',
+  'h4',
+  'h5',
+  'h6',
+  'dt',
+  'dd',
+  'p',
+  'div',
+  'strong',
+];
 const ROW_NUMBER = /^[\d,]+$/;
 const COLUMN_LABEL = onlyLabel(`${FACT_LABELS}|번호|제목`);
 const LEADING_DATE_LABEL = new RegExp(`^(${DATE_LABELS}) ?:? ?`);
@@ -71,7 +87,7 @@ function dateAmong(
 function* extentsOf(
   link: PostLink,
   postsBelow: Map<AnyNode, Set<string>>,
-): Generator<[AnyNode, ...AnyNode[]]> {
+): Generator<[Element, ...AnyNode[]]> {
   let top = link.element;
   for (const ancestor of ancestorsOf(top)) {
     if (
@@ -85,7 +101,11 @@ function* extentsOf(
     top = ancestor;
     yield [top];
   }
-  if (!isNamed(top, 'tr', 'li')) {
+  const term = top.name === 'dd' && prevElementSibling(top);
+  if (term && term.name === 'dt') {
+    yield [top, term];
+  }
+  if (top.name !== 'li') {
     yield [top, ...siblingsAfter(top, sibling => postsBelow.has(sibling))];
   }
 }
@@ -117,28 +137,44 @@ function describe(
   };
 }
 
-/** A card, where the link wraps the whole row. */
-function rowInside(link: PostLink, around: Surroundings): Row {
-  const pieces = piecesOf(link.element);
-  const title = pieces.find(
+/** A card holds its title and its facts. A title may be a date, so long as another is left. */
+function cardIn(card: Element, link: PostLink, around: Surroundings): Row {
+  const pieces = piecesOf(card);
+  const titles = pieces.filter(
     ({ text }) =>
       !isBadge(text) &&
-      ![ROW_NUMBER, PIN_LABEL, COLUMN_LABEL].some(form => form.test(text)),
+      ![ROW_NUMBER, PIN_LABEL, COLUMN_LABEL, OPEN_BUTTON].some(form =>
+        form.test(text),
+      ),
   );
-  return describe(
-    link,
-    link.element,
-    title?.text ?? '',
-    pieces.filter(piece => piece !== title),
-    around,
-  );
+  const titledBy = (title: Piece | undefined): Row =>
+    describe(
+      link,
+      card,
+      title?.text ?? '',
+      pieces.filter(piece => piece !== title),
+      around,
+    );
+  const row = titledBy(titles[0]);
+  const heading = titles.slice(1).find(({ node }) => {
+    const box = enclosing(node, ...TITLE_TAGS);
+    return box && box !== card && isWithin(box, card);
+  });
+  return row.postedAt || !heading ? row : titledBy(heading);
 }
 
 /** Finds each link's row from the link outwards: the least that also holds a date. */
 export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
-  const titled = links.filter(
-    ({ element }) =>
-      !/^(첨부 ?파일|다운로드|미리 ?보기|더 ?보기|)$/.test(textOf(element)),
+  const isButton = ({ element }: PostLink): boolean =>
+    OPEN_BUTTON.test(textOf(element));
+  const worded = links.filter(
+    ({ element }) => !FILE_BUTTON.test(textOf(element)),
+  );
+  const linkedByTitle = new Set(
+    worded.flatMap(link => (isButton(link) ? [] : link.sourcePostId)),
+  );
+  const titled = worded.filter(
+    link => !isButton(link) || !linkedByTitle.has(link.sourcePostId),
   );
   const postsBelow = new Map<AnyNode, Set<string>>();
   for (const { element, sourcePostId } of titled) {
@@ -154,8 +190,15 @@ export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
   );
   return titled
     .filter(({ element }) => !wrappers.has(element))
-    .map(link => {
-      const card = rowInside(link, around);
+    .flatMap(link => {
+      if (isButton(link)) {
+        return (
+          [...extentsOf(link, postsBelow)]
+            .map(([top]) => cardIn(top, link, around))
+            .find(row => row.postedAt && row.title) ?? []
+        );
+      }
+      const card = cardIn(link.element, link, around);
       const title = textWithoutBadges(link.element);
       let row = card;
       for (const nodes of extentsOf(link, postsBelow)) {

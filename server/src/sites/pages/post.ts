@@ -62,6 +62,25 @@ function contentOf(box: Element): AnyNode[] {
   ];
 }
 
+/** A heading that links to another post is a row of the list, where some sites send the visitors of a deleted post. */
+function leadsElsewhere(
+  heading: Piece[],
+  page: Page,
+  platform: Platform,
+): boolean {
+  const idIn = ({ href }: URL): string | undefined =>
+    href.match(platform.postIdPattern)?.[0].match(/\d+/g)?.at(-1);
+  const around = new Set(heading.flatMap(({ node }) => ancestorsOf(node)));
+  return linksOf(page, new RegExp(platform.postIdPattern.source)).some(
+    ({ element, url }) => {
+      const id =
+        (url && idIn(url)) ??
+        (element.name === 'a' && element.attribs['data-id']);
+      return around.has(element) && id && id !== idIn(page.url);
+    },
+  );
+}
+
 export function readPostPage(
   page: Page,
   platform: Platform,
@@ -76,14 +95,20 @@ export function readPostPage(
     pieces[facts?.first ?? -1],
     pieces[headingEnd],
   ];
-  // A title that is a link is a row of the list, where some sites send the visitors of a deleted post.
   if (
     !facts ||
     !titlePiece ||
     !firstFact ||
     !lastOfHeading ||
     !platform.isPost(page.url) ||
-    enclosing(titlePiece.node, 'a')?.attribs['data-id']
+    enclosing(titlePiece.node, 'a')?.attribs['data-id'] ||
+    leadsElsewhere(
+      pieces
+        .slice(titleIndex, headingEnd + 1)
+        .filter(({ text }) => text !== facts.author),
+      page,
+      platform,
+    )
   ) {
     throw whyMissing(page, 'post');
   }

@@ -73,13 +73,35 @@ function fileListAround(
   return list.some(holdsLink) || !enclosing(label, 'p') ? list : [];
 }
 
+/** A teacher's sentence may hold the same words, in a span of their own. */
+function isInSentence({ text, node }: Piece): boolean {
+  const line = enclosing(node, 'p');
+  return (
+    line !== undefined &&
+    elementsIn(line, 'a').length === 0 &&
+    !/^[ :]*$|없/.test(textOf(line).replace(text, ''))
+  );
+}
+
 function endsPost({ text, node }: Piece): boolean {
   return (
-    NEIGHBOUR_LABEL.test(text) ||
-    FOOTER.test(text) ||
+    (NEIGHBOUR_LABEL.test(text) && !isInSentence({ text, node })) ||
     (COMMENTS.test(text) && !enclosing(node, 'p')) ||
     (BUTTON.test(text) && Boolean(enclosing(node, 'a', 'button')))
   );
+}
+
+/** The box of the page's last copyright line. An earlier one was pasted with the body. */
+function footerAmong(
+  following: Piece[],
+  start: AnyNode,
+  title: AnyNode,
+): AnyNode | undefined {
+  const line = following.findLast(({ text }) => FOOTER.test(text))?.node;
+  const box =
+    line && ancestorsOf(line).findLast(part => !isWithin(start, part));
+  const postBox = ancestorsOf(start).find(part => isWithin(title, part));
+  return box && box.parent !== postBox ? box : line;
 }
 
 /**
@@ -93,9 +115,12 @@ export function bodyAfter(
   fileLinks: Set<Element>,
 ): AnyNode[] {
   const endIndex = following.findIndex(endsPost);
-  const end = following[endIndex]?.node;
+  const end = following[endIndex]?.node ?? footerAmong(following, start, title);
   const skipped = new Set<AnyNode>();
-  for (const { text, node } of following.slice(0, end ? endIndex : undefined)) {
+  for (const { text, node } of following.slice(
+    0,
+    endIndex < 0 ? undefined : endIndex,
+  )) {
     if (FILE_LABEL.test(text)) {
       fileListAround(node, start, fileLinks).forEach(part => skipped.add(part));
     }

@@ -3,11 +3,12 @@ import { textContent } from 'domutils';
 import { elementsIn, textOf } from '../../html/dom';
 import { SourceError } from '../types';
 import type { Page } from './page';
+import { ownWordsOf } from './sideBoxes';
 
 const SAYINGS: [UnavailableReason, RegExp][] = [
   [
     'loginNeeded',
-    /권한이 없|게시판 접근 권한|로그인이 필요|로그인 ?(후|하신 후)|비공개 ?(설정된 )?(게시)?글|비밀글입니다|회원만/,
+    /권한이 없|게시판 접근 권한|로그인이 필요|로그인 ?(후|하신 후)|비공개 ?(설정된 )?(게시)?글|비밀글입니다|(회원|구성원)만/,
   ],
   [
     'siteDown',
@@ -15,7 +16,7 @@ const SAYINGS: [UnavailableReason, RegExp][] = [
   ],
   [
     'removed',
-    /(삭제된|존재하지 않는|없는) (게시[물글판]|글)|(게시[물글판]|글)[이가] (존재하지 않|삭제되)|게시[물글판]을 찾을 수 없|삭제되었거나/,
+    /(삭제된|존재하지 않는|없는) (게시[물글판]|글)|(게시[물글판]|(?<![댓덧답]|이전 ?|다음 ?)글)[이가] (존재하지 않|삭제되)|게시[물글판]을 찾을 수 없|삭제되었거나/,
   ],
 ];
 // A page with less text than this exists only to raise its script's alert.
@@ -43,11 +44,7 @@ export function refusalIn(text: string): SourceError | undefined {
 export function statedRefusal(page: Page): SourceError | undefined {
   const isAlert =
     textOf(page.root).length < ALERT_PAGE_LENGTH && page.cutShort.length === 0;
-  // Links are menus and titles, not the page's own words.
-  return refusalIn(
-    textOf(page.root, element => element.name === 'a') +
-      (isAlert ? scriptsOf(page) : ''),
-  );
+  return refusalIn(ownWordsOf(page) + (isAlert ? scriptsOf(page) : ''));
 }
 
 /** Why the page lacks what we came for. */

@@ -3,6 +3,7 @@ import { enclosing } from '../../html/dom';
 import { SURROUNDINGS } from '../pages/labels';
 import { saysEmpty } from '../pages/list';
 import { linksOf, type Page } from '../pages/page';
+import { statedRefusal } from '../pages/refusal';
 import type { PostLink } from '../platform';
 import { CLASS_HOME, CLASS_POST, MENU, SCHOOL_POST } from './addresses';
 
@@ -35,7 +36,7 @@ function classPostLinks(page: Page): PostLink[] {
   }
   const tabled = links.filter(({ element }) => enclosing(element, 'table'));
   return (
-    [links, tabled].find(
+    (statedRefusal(page) ? [tabled] : [links, tabled]).find(
       group => uniq(group.map(({ board }) => board)).length === 1,
     ) ?? []
   );

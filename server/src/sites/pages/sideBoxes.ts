@@ -1,0 +1,47 @@
+import { isTag, type AnyNode, type Element } from 'domhandler';
+import {
+  ancestorsOf,
+  BLOCK_TAGS,
+  elementsIn,
+  enclosing,
+  piecesOf,
+  siblingsAfter,
+  textOf,
+} from '../../html/dom';
+import { SURROUNDINGS } from './labels';
+import type { Page } from './page';
+
+const SIDE_HEADING =
+  /^((최근|최신|인기|새로 올라온) ?(게시[물글]|댓?글|소식|자료|사진|앨범)|오늘의 ?(급식|식단|일정)|학사 ?일정|팝업존)$/;
+const SIDE_NAME = /^([ls]nb|a?side(bar)?)$/i;
+
+function boxUnder(heading: AnyNode): AnyNode | undefined {
+  return [heading, ...ancestorsOf(heading).slice(0, 2)]
+    .flatMap(level => siblingsAfter(level))
+    .find(node => isTag(node) && BLOCK_TAGS.has(node.name));
+}
+
+/** Menus and widgets, which stand on every page of a site and say nothing of this one. */
+export function sideBoxesOf({ root }: Page): Set<AnyNode> {
+  const named = elementsIn(root).filter(
+    ({ name, attribs }) =>
+      SURROUNDINGS.includes(name) ||
+      SIDE_NAME.test(attribs.id ?? attribs.class ?? ''),
+  );
+  const headed = piecesOf(root)
+    .filter(
+      ({ text, node }) =>
+        SIDE_HEADING.test(text) && !enclosing(node, 'a', 'li'),
+    )
+    .flatMap(({ node }) => boxUnder(node) ?? []);
+  return new Set([...named, ...headed]);
+}
+
+/** What the page itself says. Links are menus and titles. */
+export function ownWordsOf(page: Page): string {
+  const sideBoxes = sideBoxesOf(page);
+  return textOf(
+    page.root,
+    (element: Element) => element.name === 'a' || sideBoxes.has(element),
+  );
+}

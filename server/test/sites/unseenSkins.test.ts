@@ -1,0 +1,151 @@
+import { describe, expect, test } from 'vitest';
+import { textOf } from '../../src/html/dom';
+import { ORIGIN, readerOf } from './support';
+
+const link = (href, label) => `<a href="${href}">${label}</a>`;
+const site = (content, side = '') =>
+  `<html><body><h1>가람초등학교</h1><div><div>${side}</div><div>${content}</div></div>
+  <div><p>전주시 가람로 1</p><p>Copyright 가람초등학교</p></div></body></html>`;
+const widget = item => `<h3>최근 글</h3><ul><li>${item}</li></ul>`;
+const POSTS = [
+  { sourcePostId: '12', title: '숙제', postedAt: '2026-03-05' },
+  { sourcePostId: '11', title: '준비물', postedAt: '2026-03-04' },
+];
+
+describe.each([
+  ['a usm school board', '/s/M01/list', '/s/M01/view/'],
+  [
+    'a usm class board',
+    '/_class/board/list/s/2026/G02020302/77',
+    '/_class/board/view/s/2026/G02020302/77/',
+  ],
+  [
+    'an ntt board',
+    '/s/na/ntt/selectNttList.do?bbsId=2',
+    '/s/na/ntt/selectNttInfo.do?bbsId=2&nttSn=',
+  ],
+])('%s', (_board, list, post) => {
+  const readList = (...parts) =>
+    readerOf({ [list]: site(...parts) }).readList(ORIGIN + list);
+  const readPost = (...parts) =>
+    readerOf({ [post + 5]: site(...parts) }).readPost(ORIGIN + post + 5);
+  const rows = row =>
+    POSTS.map(({ sourcePostId, title, postedAt }) =>
+      row(post + sourcePostId, title, postedAt),
+    ).join('');
+
+  test.each([
+    [
+      'cards that open with the date',
+      'div',
+      (url, title, date) => link(url, `<span>${date}</span><h4>${title}</h4>`),
+    ],
+    [
+      'cards with a title and a button',
+      'ul',
+      (url, title, date) =>
+        `<li>${link(url, title)}<p>${date}</p>${link(url, '자세히 보기')}</li>`,
+    ],
+    [
+      'cards with only a button',
+      'ul',
+      (url, title, date) =>
+        `<li><h4>${title}</h4><p>${date}</p>${link(url, '더보기')}</li>`,
+    ],
+    [
+      'titles under their dates',
+      'dl',
+      (url, title, date) => `<dt>${date}</dt><dd>${link(url, title)}</dd>`,
+    ],
+    [
+      'posts of two rows',
+      'table',
+      (url, title, date) =>
+        `<tr><td>${link(url, title)}</td></tr><tr><td>${date}</td></tr>`,
+    ],
+  ])('lists %s', async (_name, tag, row) => {
+    expect(
+      (await readList(`<${tag}>${rows(row)}</${tag}>`)).posts,
+    ).toMatchObject(POSTS);
+  });
+
+  test.each([
+    ['요청을 처리할 수 없습니다.', 'notUnderstood'],
+    ['게시판 정보가 없습니다.', 'notUnderstood'],
+    ['학급 구성원만 이용할 수 있습니다.', 'loginNeeded'],
+  ])('a widget beside "%s" is not the board', async (saying, reason) => {
+    for (const item of [
+      '등록된 게시물이 없습니다.',
+      `${link(post + 9, '숙제')} 2026.03.01`,
+    ]) {
+      await expect(readList(saying, widget(item))).rejects.toMatchObject({
+        reason,
+      });
+    }
+  });
+
+  test.each([
+    [
+      'the list',
+      rows(
+        (url, title, date) =>
+          `<div><h4>${link(url, title)}</h4><p>등록일 ${date}</p><p>요약</p></div>`,
+      ),
+    ],
+    ['an empty widget', widget('게시물이 존재하지 않습니다.')],
+    ['a line about comments', '댓글이 존재하지 않습니다.'],
+  ])('%s is neither the post nor its deletion', async (_name, content) => {
+    await expect(readPost(content)).rejects.toMatchObject({
+      reason: 'notUnderstood',
+    });
+  });
+
+  test.each([
+    ['', ''],
+    ['<p>Copyright EBS</p><p>끝</p>', 'Copyright EBS 끝'],
+    ['<p><b>다음 글</b>을 읽기</p>', '다음 글을 읽기'],
+  ])('the body "%s" is whole, without the footer', async (html, text) => {
+    const { body } = await readPost(
+      `<div><h4>숙제</h4><p>이름 김** 등록일 26.03.05 조회수 3</p><div>${html}</div></div>`,
+    );
+    expect(textOf(body)).toBe(text);
+  });
+});
+
+const first = label => link('/_class/s/2026/G02020201', label);
+const second = label => link('/_class/s/2026/G02020301', label);
+
+test.each([
+  [
+    'columns',
+    `<table><tr><th>1학년<th>2학년<tr><td>${first('1반')}<td>${second('1반')}</table>`,
+  ],
+  [
+    'rows with a button',
+    `<table><tr><td>1학년<td>1반<td>${first('바로가기')}<tr><td>2학년<td>1반<td>${second('바로가기')}</table>`,
+  ],
+  [
+    'tabs by id',
+    `${link('#b', '2학년')}${link('#a', '1학년')}<div id="a">${first('1반')}</div><div id="b">${second('1반')}</div>`,
+  ],
+  [
+    'tabs by place',
+    `<p><button>1학년</button><button>2학년</button></p><div><div>${first('1반')}</div><div>${second('1반')}</div></div>`,
+  ],
+  [
+    'pictures',
+    `<h4><img alt="1학년"></h4>${first('1반')}<h4><img alt="2학년"></h4>${second('1반')}`,
+  ],
+])('classes take their grades from %s', async (_name, listing) => {
+  const classes = await readerOf({ '/': site(listing) }).listClasses(
+    `${ORIGIN}/`,
+  );
+  expect(classes.map(({ name }) => name)).toEqual(['1학년 1반', '2학년 1반']);
+});
+
+test('the pupils’ council’s 공지사항 is not the school’s', async () => {
+  const home = `<ul><li>학생회<ul><li>${link('/s/M09/', '공지사항')}</ul></ul>${link('/s/M01/', '공지사항')}`;
+  expect(
+    await readerOf({ '/': home }).findSchoolBoards(`${ORIGIN}/`),
+  ).toMatchObject({ schoolNotice: { sourceId: 'M01' } });
+});
