@@ -63,6 +63,18 @@ describe.each([
       (url, title, date) =>
         `<tr><td>${link(url, title)}</td></tr><tr><td>${date}</td></tr>`,
     ],
+    [
+      'cards with a category',
+      'div',
+      (url, title, date) =>
+        link(url, `<span>알림장</span><h4>${title}</h4>${date}`),
+    ],
+    [
+      'cards with a linked preview',
+      'ul',
+      (url, title, date) =>
+        `<li><h4>${link(url, title)}</h4>${link(url, '내일은 꼭 챙겨 오세요')}<p>${date}</p></li>`,
+    ],
   ])('lists %s', async (_name, tag, row) => {
     expect(
       (await readList(`<${tag}>${rows(row)}</${tag}>`)).posts,
@@ -109,6 +121,25 @@ describe.each([
       `<div><h4>숙제</h4><p>이름 김** 등록일 26.03.05 조회수 3</p><div>${html}</div></div>`,
     );
     expect(textOf(body)).toBe(text);
+  });
+
+  test.each(['이름 쓰기 연습', '날짜 2026.03.09'])(
+    'the title "%s" is no label',
+    async title => {
+      expect(
+        await readPost(
+          `<h4>${title}</h4><p>이름 김** 등록일 26.03.05</p><p>가</p>`,
+        ),
+      ).toMatchObject({ title, author: '김**', postedAt: '2026-03-05' });
+    },
+  );
+
+  test('an empty table beside a refusal is not an empty board', async () => {
+    await expect(
+      readList(
+        '<table><tr><th>번호<th>제목<tr><td>게시물이 없습니다.</table>게시판 접근 권한이 없습니다.',
+      ),
+    ).rejects.toMatchObject({ reason: 'loginNeeded' });
   });
 });
 

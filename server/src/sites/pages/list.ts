@@ -7,7 +7,7 @@ import {
   rowsOf,
   textOf,
 } from '../../html/dom';
-import type { Platform } from '../platform';
+import type { Platform, PostLink } from '../platform';
 import { SourceError, type ListedPost } from '../types';
 import { findDate } from './dates';
 import { DATE_LABEL, SURROUNDINGS, TITLE_LABEL } from './labels';
@@ -18,6 +18,7 @@ import { ownWordsOf, sideBoxesOf } from './sideBoxes';
 
 const SAYS_EMPTY =
   /(게시물|(?<![댓덧답]|이전 ?|다음 ?)글|자료|데이터|내용|알림장|결과|목록|된 정보)[이가] (없습니다|없어요)|((등록|조회)된 \S+|데이터가|자료가) 존재하지 않/;
+const DENIES_READING = /(접근|읽기|보기|열람) ?권한이 없/;
 
 interface BoardTable {
   table: Element;
@@ -45,10 +46,10 @@ export function saysEmpty(page: Page): boolean {
 }
 
 /** A box of newest posts stands on a refusal's page too. */
-function areAllAside(rows: Row[], page: Page): boolean {
+function outsideSideBoxes(links: PostLink[], page: Page): PostLink[] {
   const sideBoxes = sideBoxesOf(page);
-  return rows.every(({ element }) =>
-    ancestorsOf(element).some(box => sideBoxes.has(box)),
+  return links.filter(
+    ({ element }) => !ancestorsOf(element).some(box => sideBoxes.has(box)),
   );
 }
 
@@ -61,6 +62,7 @@ function isEmptyBoard(page: Page, tables: BoardTable[]): boolean {
     return (
       SAYS_EMPTY.test(inTables) &&
       !findDate(inTables) &&
+      !DENIES_READING.test(ownWordsOf(page)) &&
       refusalIn(inTables)?.reason !== 'loginNeeded'
     );
   }
@@ -109,13 +111,16 @@ export function readListPage(
       rows.flatMap(cells => cells[dateColumn] ?? []),
     ),
   );
-  const rows = rowsAround(tablesHaveRows ? tabled : links, {
-    platform,
-    now,
-    dateCells,
-  });
+  const rows = rowsAround(
+    tablesHaveRows ? tabled : outsideSideBoxes(links, page),
+    {
+      platform,
+      now,
+      dateCells,
+    },
+  );
   const dated = rows.filter(row => row.postedAt && row.title);
-  if (dated.length === 0 || (!tablesHaveRows && areAllAside(dated, page))) {
+  if (dated.length === 0) {
     if (isEmptyBoard(page, tables)) {
       return [];
     }

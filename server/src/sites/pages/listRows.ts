@@ -1,5 +1,6 @@
 import { isTag, type AnyNode, type Element } from 'domhandler';
 import { prevElementSibling } from 'domutils';
+import { compact, groupBy, mapValues } from 'es-toolkit';
 import {
   ancestorsOf,
   elementsIn,
@@ -19,22 +20,12 @@ import { isBadge, textWithoutBadges } from './page';
 
 const PIN_LABEL =
   /^\[?((통합|전체|상단)? ?(공지|고정)(사항|글)?|필독|notice)\]?$/i;
-const FILE_BUTTON = /^(첨부 ?파일|다운로드|미리 ?보기|)$/;
+const FILE_BUTTON = /^(첨부 ?파일|다운로드|미리 ?보기)$/;
 const OPEN_BUTTON =
   /^((더|자세히|상세|내용|본문)? ?보기|바로 ?가기|more)[ +>]*$/i;
-const TITLE_TAGS = [
-  'h2',
-  'h3',
-  'h4',
-  'h5',
-  'h6',
-  'dt',
-  'dd',
-  'p',
-  'div',
-  'strong',
-];
-const ROW_NUMBER = /^[\d,]+$/;
+const HEADING_TAGS = ['h2', 'h3', 'h4', 'h5', 'h6', 'dt'];
+const LINE_TAGS = [...HEADING_TAGS, 'p'];
+const ROW_NUMBER = /^(?!0\d{3})[\d,]+$/;
 const COLUMN_LABEL = onlyLabel(`${FACT_LABELS}|번호|제목`);
 const LEADING_DATE_LABEL = new RegExp(`^(${DATE_LABELS}) ?:? ?`);
 // Longer than `김** | 2026.05.13 | 조회 31`, a text is a preview of the post, whose dates mean other things.
@@ -147,35 +138,64 @@ function cardIn(card: Element, link: PostLink, around: Surroundings): Row {
         form.test(text),
       ),
   );
-  const titledBy = (title: Piece | undefined): Row =>
+  const boxOf = (
+    piece: Piece | undefined,
+    tags: string[],
+  ): Element | undefined => {
+    const box = piece && enclosing(piece.node, ...tags);
+    return box && box !== card && isWithin(box, card) ? box : undefined;
+  };
+  const titledBy = (title: Piece | undefined, line?: Element): Row =>
     describe(
       link,
       card,
-      title?.text ?? '',
-      pieces.filter(piece => piece !== title),
+      line ? textWithoutBadges(line) : (title?.text ?? ''),
+      pieces.filter(piece =>
+        line ? !isWithin(piece.node, line) : piece !== title,
+      ),
       around,
     );
-  const row = titledBy(titles[0]);
-  const heading = titles.slice(1).find(({ node }) => {
-    const box = enclosing(node, ...TITLE_TAGS);
-    return box && box !== card && isWithin(box, card);
+  const [first, ...later] = titles;
+  const likeliestFirst = [
+    titles.find(piece => boxOf(piece, HEADING_TAGS)),
+    first,
+    later.find(piece => boxOf(piece, [...LINE_TAGS, 'dd', 'div', 'strong'])),
+  ];
+  for (const title of pieces.length > 1 ? compact(likeliestFirst) : []) {
+    const row = titledBy(title, boxOf(title, LINE_TAGS));
+    const dated = row.postedAt ? row : titledBy(title);
+    if (dated.postedAt) {
+      return dated;
+    }
+  }
+  return titledBy(first);
+}
+
+const isButton = ({ element }: PostLink): boolean =>
+  OPEN_BUTTON.test(textOf(element));
+
+/** Of each post's links, those likeliest to be its title: not its files, its preview or a button. */
+function titleLinksAmong(links: PostLink[]): PostLink[] {
+  const rowOf = ({ element }: PostLink): Element | undefined =>
+    enclosing(element, 'tr');
+  const inRow = new Map<Element | undefined, number>();
+  links.map(rowOf).forEach(row => inRow.set(row, (inRow.get(row) ?? 0) + 1));
+  const worded = links.filter(link => {
+    const text = textOf(link.element);
+    return text && (!FILE_BUTTON.test(text) || inRow.get(rowOf(link)) === 1);
   });
-  return row.postedAt || !heading ? row : titledBy(heading);
+  const rankOf = (link: PostLink): number =>
+    isButton(link) ? 2 : Number(!enclosing(link.element, ...HEADING_TAGS));
+  const best = mapValues(
+    groupBy(worded, link => link.sourcePostId),
+    group => Math.min(...new Set(group.map(rankOf))),
+  );
+  return worded.filter(link => rankOf(link) === best[link.sourcePostId]);
 }
 
 /** Finds each link's row from the link outwards: the least that also holds a date. */
 export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
-  const isButton = ({ element }: PostLink): boolean =>
-    OPEN_BUTTON.test(textOf(element));
-  const worded = links.filter(
-    ({ element }) => !FILE_BUTTON.test(textOf(element)),
-  );
-  const linkedByTitle = new Set(
-    worded.flatMap(link => (isButton(link) ? [] : link.sourcePostId)),
-  );
-  const titled = worded.filter(
-    link => !isButton(link) || !linkedByTitle.has(link.sourcePostId),
-  );
+  const titled = titleLinksAmong(links);
   const postsBelow = new Map<AnyNode, Set<string>>();
   for (const { element, sourcePostId } of titled) {
     for (const node of [element, ...ancestorsOf(element)]) {

@@ -1,6 +1,7 @@
 import { hasChildren, isTag, type AnyNode, type Element } from 'domhandler';
 import {
   ancestorsOf,
+  BLOCK_TAGS,
   elementsIn,
   enclosing,
   isNamed,
@@ -24,7 +25,8 @@ const FILE_LINE = /\.[a-z]\w{1,4}(?![\w가-힣./])|파일이 없습니다/i;
 const BODY_LABEL = onlyLabel('내 ?용|본문');
 const NEIGHBOUR_LABEL = /^[▲▼△▽ ]*(이전|다음) ?글( ?:| ?[이가]? ?없|$)/;
 const BUTTON = /^(목록(으로|보기)?|인쇄|답글|댓글.{0,6}|(이전|다음)글 .*)$/;
-const COMMENTS = /^(댓글|덧글) ?(목록|쓰기|[[(]?\d+[\])개]?)?$/;
+const COMMENTS =
+  /^(댓글|덧글|한 ?줄 ?(의견|답변)|코멘트) ?(목록|쓰기|[[(]?\d+[\])개]?)?$/;
 const FOOTER = /copyright|all rights reserved|^개인정보 ?처리 ?방침$/i;
 
 const isBlank = (nodes: AnyNode | AnyNode[]): boolean =>
@@ -66,7 +68,9 @@ function fileListAround(
     top,
     sibling =>
       !isFileList(sibling, fileLinks) ||
-      (isTag(sibling) && !holdsLink(sibling)),
+      (isTag(sibling)
+        ? !holdsLink(sibling)
+        : isNamed(top, ...BLOCK_TAGS) && holdsLink(top) && !isBlank(sibling)),
   );
   const list = [top, ...beside];
   // The bare word within a teacher's sentence is no label.
@@ -147,7 +151,8 @@ export function bodyAfter(
     ended ||=
       node === end ||
       isNamed(node, ...SURROUNDINGS) ||
-      (isTag(node) && /foot/i.test(`${node.attribs.id} ${node.attribs.class}`));
+      (isTag(node) &&
+        /foot(?!note)/i.test(`${node.attribs.id} ${node.attribs.class}`));
     if (ended || skipped.has(node)) {
       return [];
     }

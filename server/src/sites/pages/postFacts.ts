@@ -1,4 +1,4 @@
-import { enclosing, type Piece } from '../../html/dom';
+import { enclosing, isNamed, type Piece } from '../../html/dom';
 import { findDate, readDate } from './dates';
 import {
   AUTHOR_LABELS,
@@ -54,6 +54,22 @@ function labelledDateAt(
   );
 }
 
+/** Each label counts once, so a title or body that opens with 날짜 or 이름 stays whole. */
+function addsLabel(text: string, run: string): boolean {
+  const label = STARTS_WITH_LABEL.exec(text)?.[1] ?? '';
+  return LABEL_KINDS.some(kind => kind.test(label) && !kind.test(run));
+}
+
+/** A title such as `날짜 2026.03.09`, just above the post's own 등록일. */
+function isDateTitle(texts: string[], index: number): boolean {
+  return (
+    /^날짜.*\d/.test(texts[index] ?? '') &&
+    texts
+      .slice(index + 1, index + 1 + PIECES_PER_FACT)
+      .some(text => /등록일|작성일/.test(text))
+  );
+}
+
 function startOfRun(texts: string[], dateIndex: number): number {
   let first = dateIndex;
   for (
@@ -61,24 +77,21 @@ function startOfRun(texts: string[], dateIndex: number): number {
     index >= Math.max(0, first - PIECES_PER_FACT);
     index--
   ) {
-    first = STARTS_WITH_LABEL.test(texts[index] ?? '') ? index : first;
+    const run = texts.slice(first, dateIndex + 1).join(' ');
+    first = addsLabel(texts[index] ?? '', run) ? index : first;
   }
   return first;
 }
 
-/** Each label counts once, so a body that opens with 날짜 or 이름 stays whole. */
 function endOfRun(texts: string[], first: number, dateIndex: number): number {
   let last = dateIndex;
   for (let index = last + 1; index < texts.length; index++) {
     const text = texts[index] ?? '';
     const run = texts.slice(first, index).join(' ');
-    const label = STARTS_WITH_LABEL.exec(text)?.[1];
-    const isNewLabel =
-      label && LABEL_KINDS.some(kind => kind.test(label) && !kind.test(run));
     const isValue =
       (ENDS_WITH_LABEL.test(run) && !OTHER_LABEL.test(text)) ||
       (index <= dateIndex + 2 && TIME_ALONE.test(text));
-    if (text && (isNewLabel || isValue)) {
+    if (text && (addsLabel(text, run) || isValue)) {
       last = index;
     } else if (!SEPARATOR.test(text) || index > last + 1) {
       break;
@@ -91,8 +104,13 @@ export function findPostFacts(
   pieces: Piece[],
   now: number,
 ): PostFacts | undefined {
-  const texts = pieces.map(({ text }) =>
-    text.length > LONGEST_FACT_LINE ? '' : text,
+  const lines = pieces.map(({ text, node }) =>
+    text.length > LONGEST_FACT_LINE || isNamed(node.parent, 'caption')
+      ? ''
+      : text,
+  );
+  const texts = lines.map((text, index) =>
+    isDateTitle(lines, index) ? '' : text,
   );
   for (const [index, { node }] of pieces.entries()) {
     const postedAt = labelledDateAt(texts, index, now);

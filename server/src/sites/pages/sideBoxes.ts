@@ -4,6 +4,7 @@ import {
   BLOCK_TAGS,
   elementsIn,
   enclosing,
+  isNamed,
   piecesOf,
   siblingsAfter,
   textOf,
@@ -14,6 +15,15 @@ import type { Page } from './page';
 const SIDE_HEADING =
   /^((최근|최신|인기|새로 올라온) ?(게시[물글]|댓?글|소식|자료|사진|앨범)|오늘의 ?(급식|식단|일정)|학사 ?일정|팝업존)$/;
 const SIDE_NAME = /^([ls]nb|a?side(bar)?)$/i;
+
+/** The same words may be a menu item, or a badge on a post. */
+function isHeading(node: AnyNode): boolean {
+  return (
+    !enclosing(node, 'a', 'li') &&
+    (!isNamed(node.parent, 'span', 'em', 'i') ||
+      Boolean(enclosing(node, 'h2', 'h3', 'h4', 'h5')))
+  );
+}
 
 function boxUnder(heading: AnyNode): AnyNode | undefined {
   return [heading, ...ancestorsOf(heading).slice(0, 2)]
@@ -29,10 +39,7 @@ export function sideBoxesOf({ root }: Page): Set<AnyNode> {
       SIDE_NAME.test(attribs.id ?? attribs.class ?? ''),
   );
   const headed = piecesOf(root)
-    .filter(
-      ({ text, node }) =>
-        SIDE_HEADING.test(text) && !enclosing(node, 'a', 'li'),
-    )
+    .filter(({ text, node }) => SIDE_HEADING.test(text) && isHeading(node))
     .flatMap(({ node }) => boxUnder(node) ?? []);
   return new Set([...named, ...headed]);
 }
