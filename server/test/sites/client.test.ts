@@ -117,6 +117,17 @@ test('the deadline covers the whole answer', async () => {
   ).rejects.toThrow('did not answer within 0.2 s');
 });
 
+test('past a minute of waiting requests, a parent is refused at once', async () => {
+  const { sites } = await sitesForTest({
+    SOURCE_REQUESTS_PER_SECOND: '0.1',
+    ROBOTS_EXEMPT_HOSTS: '127.0.0.1',
+  });
+  const url = await siteThat(response => response.end());
+  await expect(
+    Promise.all(Array.from({ length: 10 }, () => sites.readFile(url, 1))),
+  ).rejects.toThrow('Over a minute of requests');
+});
+
 test('each server gets its rate, and a waiting parent goes before the polling', async () => {
   vi.useFakeTimers();
   onTestFinished(vi.useRealTimers);

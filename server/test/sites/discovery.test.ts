@@ -87,3 +87,12 @@ test('pupils’ posts beside a class’s notice board are never read', async () 
   expect(await titles(row(7001, '알림'))).toEqual(['알림']);
   expect(await titles('<li>등록된 글이 없습니다.</li>')).toEqual([]);
 });
+
+test('a post may be titled like a button', async () => {
+  const row = (title, id) =>
+    `<li>${link(`/s/M01/view/${id + 1}`, title)} <span>김**</span> <span>26.05.13</span></li>`;
+  const { posts } = await readerOf({
+    '/s/M01/list': `<ul>${['보기', '안내'].map(row).join('')}</ul>`,
+  }).readList(`${ORIGIN}/s/M01/list`);
+  expect(posts.map(post => post.title)).toEqual(['보기', '안내']);
+});

@@ -74,6 +74,17 @@ export class SiteClient {
     for (let hop = 0; url && hop <= MOST_REDIRECTS; hop++) {
       const server = await this.addresses.serverOf(url.hostname);
       await permit?.(url);
+      // Polling needs robots.txt, the one request with no permit, so that always joins the line.
+      if (
+        permit &&
+        urgency === 'parentWaiting' &&
+        this.pacer.isSwamped(server)
+      ) {
+        throw new SourceError(
+          'siteDown',
+          `Over a minute of requests is waiting for ${url.host}.`,
+        );
+      }
       await this.pacer.turn(server, url.hostname, urgency);
       this.refuseBeforeRetryAfter(url);
       const answer = await this.downloader.download(url, form, maxBytes);

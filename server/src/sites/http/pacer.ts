@@ -3,6 +3,7 @@ import { SECOND } from '@notice-board/contract';
 export type Urgency = 'parentWaiting' | 'background';
 
 const BUSY_BACKLOG = 2 * SECOND;
+const LONGEST_PARENT_BACKLOG = 60 * SECOND;
 // Timers fire a little late. Without this allowance a high rate could never be reached.
 const TIMER_SLACK_MS = 4;
 
@@ -35,6 +36,14 @@ export class Pacer {
         this.giveTurns(line);
       }
     });
+  }
+
+  /** So many parents' requests are in line that another would never be answered in time. */
+  isSwamped(server: string): boolean {
+    return (
+      (this.lines.get(server)?.parentWaiting.length ?? 0) * this.gap >
+      LONGEST_PARENT_BACKLOG
+    );
   }
 
   busyHosts(): string[] {

@@ -211,7 +211,8 @@ export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
   return titled
     .filter(({ element }) => !wrappers.has(element))
     .flatMap(link => {
-      if (isButton(link)) {
+      // A lone 보기 among other titles is a title.
+      if (titled.every(isButton)) {
         return (
           [...extentsOf(link, postsBelow)]
             .map(([top]) => cardIn(top, link, around))
