@@ -57,6 +57,9 @@ export const STUDENT = {
 
 const FAULTS = {
   timeout: undefined,
+  401: { status: 401, data: { code: 'unknown_device', message: 'Unknown.' } },
+  404: { status: 404, data: { code: 'not_found', message: 'Not found.' } },
+  429: { status: 429, data: { code: 'rate_limited', message: 'Slow down.' } },
   409: {
     status: 409,
     data: {
@@ -70,18 +73,25 @@ const FAULTS = {
   },
 };
 
-/** Answers the app's calls with fixed pages. `faults` injects a timeout, a 409 or a 500 by call, or for `all`. */
+/** Answers the app's calls with fixed pages. `faults` injects a timeout or a status by call, or for `all`. `pages` replaces answers. */
 export function installStandInApi() {
-  const api = { students: [STUDENT], pushes: [], faults: {}, calls: [] };
+  const api = {
+    students: [STUDENT],
+    pushes: [],
+    faults: {},
+    pages: {},
+    calls: [],
+  };
   const pages = {
     'GET /students': () => ({ items: api.students }),
+    'POST /students': student => ({ ...STUDENT, ...student }),
     'GET /boards/b1/notices': () => ({ items: [NOTICE] }),
     'GET /schools/e1/meals': () => ({
       items: [],
       fetchedAt: '2026-05-13T00:00:00Z',
       expiresAt: '2099-01-01T00:00:00Z',
     }),
-    'POST /push/sync': ({ ack, wait }, signal) => {
+    'POST /push/sync': ({ ack, wait }, { signal }) => {
       api.pushes = api.pushes.filter(push => !ack.includes(push.id));
       const isHeld = wait > 0 && api.pushes.length === 0;
       return isHeld
@@ -93,7 +103,8 @@ export function installStandInApi() {
     const call = `${config.method.toUpperCase()} ${config.url}`;
     const body = config.data && JSON.parse(config.data);
     api.calls.push({ call, body, deviceId: config.headers['x-device-id'] });
-    const fault = api.faults[call] ?? api.faults.all;
+    const planned = api.faults[call] ?? api.faults.all;
+    const fault = Array.isArray(planned) ? planned.shift() : planned;
     if (fault) {
       throw new AxiosError(
         String(fault),
@@ -110,7 +121,7 @@ export function installStandInApi() {
       status: 200,
       headers: {},
       config,
-      data: (await pages[call]?.(body, config.signal)) ?? usual,
+      data: (await (api.pages[call] ?? pages[call])?.(body, config)) ?? usual,
     };
   };
   return api;

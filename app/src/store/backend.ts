@@ -8,7 +8,6 @@ import {
   type School,
   type SchoolClass,
   type SchoolQuery,
-  type Student,
   type Subscription,
 } from '@notice-board/contract';
 import type { UnknownAction } from '@reduxjs/toolkit';
@@ -18,7 +17,9 @@ import { cache, mealKey } from './cache';
 import { callBackend } from './callBackend';
 import { restoreStudents } from './catchUp';
 import { family } from './family';
+import { selectRecentIds } from './selectors';
 import { stateOf, type StoreAccess } from './state';
+import { deleteStudent, fetchStudents, saveStudent } from './studentCalls';
 
 /** Makes a call, and puts its answer where the phone keeps it. */
 async function callAndKeep<Data>(
@@ -53,48 +54,19 @@ export const backend = createApi({
     students: build.query<null, void>({
       providesTags: ['Students'],
       queryFn: async (_none, access) => {
-        const fetchStudents = (): Promise<Outcome<null>> =>
-          callAndKeep<List<Student>>(
-            { url: '/students' },
-            access,
-            ({ items }) =>
-              family.actions.fetched({ students: items, at: Date.now() }),
-          );
-        const outcome = await fetchStudents();
+        const outcome = await fetchStudents(access);
         return !outcome.error && (await restoreStudents(access))
-          ? fetchStudents()
+          ? fetchStudents(access)
           : outcome;
       },
     }),
     saveStudent: build.mutation<null, NewStudent>({
       invalidatesTags: ['Students'],
-      queryFn: (data, access) => {
-        const { students, unrestoredIds } = stateOf(access).family;
-        const isOnServer =
-          students.some(({ id }) => id === data.id) &&
-          !unrestoredIds.includes(data.id);
-        return callAndKeep(
-          isOnServer
-            ? { url: `/students/${data.id}`, method: 'PUT', data }
-            : { url: '/students', method: 'POST', data },
-          access,
-          family.actions.saved,
-        );
-      },
+      queryFn: saveStudent,
     }),
     deleteStudent: build.mutation<null, string>({
       invalidatesTags: ['Students'],
-      queryFn: async (id, access) => {
-        const { error } = await callBackend(
-          { url: `/students/${id}`, method: 'DELETE' },
-          access,
-        );
-        if (error && error.code !== 'not_found') {
-          return { error };
-        }
-        access.dispatch(family.actions.deleted(id));
-        return { data: null };
-      },
+      queryFn: deleteStudent,
     }),
     switchPush: build.mutation<null, Pick<Subscription, 'id' | 'pushEnabled'>>({
       queryFn: ({ id, ...data }, access) =>
@@ -133,7 +105,11 @@ export const backend = createApi({
     firstPage: build.query<null, Pick<Subscription, 'boardId' | 'revision'>>({
       queryFn: (board, access) =>
         callAndKeep<List<Notice>>(pageCall(board.boardId), access, page =>
-          cache.actions.firstPageFetched({ ...board, page }),
+          cache.actions.firstPageFetched({
+            ...board,
+            page,
+            recentIds: selectRecentIds(stateOf(access), board.boardId),
+          }),
         ),
     }),
     laterPage: build.query<null, { boardId: string; cursor: string }>({

@@ -37,6 +37,13 @@ function keep(state: Cache, notices: Notice[]): string[] {
   return notices.map(notice => notice.id);
 }
 
+/** A new post with an earlier date lands among the pages that are already here. */
+function skipsAny(ids: string[], recentIds: string[]): boolean {
+  const listed = new Set(ids);
+  const found = recentIds.map(id => listed.has(id));
+  return found.slice(0, found.lastIndexOf(true) + 1).includes(false);
+}
+
 export const cache = createSlice({
   name: 'cache',
   initialState,
@@ -48,11 +55,12 @@ export const cache = createSlice({
     firstPageFetched(
       state,
       {
-        payload: { boardId, revision, page },
+        payload: { boardId, revision, page, recentIds },
       }: PayloadAction<{
         boardId: string;
         revision: number;
         page: List<Notice>;
+        recentIds: string[];
       }>,
     ) {
       const firstPage = {
@@ -62,13 +70,10 @@ export const cache = createSlice({
       };
       const before = state.boards[boardId];
       const join = before?.ids.indexOf(firstPage.ids.at(-1) ?? '') ?? -1;
+      const ids = union(firstPage.ids, before?.ids.slice(join) ?? []);
       state.boards[boardId] =
-        before && join >= 0 && page.nextCursor
-          ? {
-              firstPage,
-              ids: union(firstPage.ids, before.ids.slice(join)),
-              nextCursor: before.nextCursor,
-            }
+        before && join >= 0 && page.nextCursor && !skipsAny(ids, recentIds)
+          ? { firstPage, ids, nextCursor: before.nextCursor }
           : { firstPage, ...firstPage };
     },
     laterPageFetched(

@@ -3,6 +3,8 @@ import { Mutex, pick } from 'es-toolkit';
 import { getTimeZone } from 'react-native-localize';
 import { callBackend, register, registrationOf } from './callBackend';
 import { family } from './family';
+import { inFamilyTurn } from './familyTurn';
+import { selectStudent } from './selectors';
 import { settings } from './settings';
 import { stateOf, type State, type StoreAccess } from './state';
 
@@ -45,7 +47,12 @@ export async function sendSettings(access: StoreAccess): Promise<void> {
   }
 }
 
-async function restore(student: Student, access: StoreAccess): Promise<void> {
+async function restore(studentId: string, access: StoreAccess): Promise<void> {
+  const state = stateOf(access);
+  const student = selectStudent(state, studentId);
+  if (!student || !state.family.unrestoredIds.includes(studentId)) {
+    return;
+  }
   const { data: saved, error } = await callBackend<Student>(
     {
       url: '/students',
@@ -55,7 +62,7 @@ async function restore(student: Student, access: StoreAccess): Promise<void> {
     access,
   );
   if (error) {
-    if (!error.offline) {
+    if (!error.offline && error.code !== 'rate_limited') {
       access.dispatch(
         family.actions.restoreRefused({
           id: student.id,
@@ -89,11 +96,9 @@ async function restore(student: Student, access: StoreAccess): Promise<void> {
 
 /** Saves again the students that the server has forgotten. Tells whether there were any. */
 export async function restoreStudents(access: StoreAccess): Promise<boolean> {
-  const { students, unrestoredIds } = stateOf(access).family;
-  for (const student of students.filter(({ id }) =>
-    unrestoredIds.includes(id),
-  )) {
-    await restore(student, access);
+  const { unrestoredIds } = stateOf(access).family;
+  for (const id of unrestoredIds) {
+    await inFamilyTurn(() => restore(id, access));
   }
   return unrestoredIds.length > 0;
 }

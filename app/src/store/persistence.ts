@@ -1,5 +1,5 @@
 import { mealListSchema, noticeSchema } from '@notice-board/contract';
-import { mapValues, omitBy } from 'es-toolkit';
+import { mapValues, noop, omitBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { cacheStorage, keptStorage } from '../services/storage';
 import { StorageMirror, type Entry } from '../services/storageMirror';
@@ -57,6 +57,11 @@ async function readCache(): Promise<State['cache']> {
   };
 }
 
+/** Otherwise one unreadable value would spoil every later start, and outlast "Clear cache". */
+async function discardCache(): Promise<undefined> {
+  await cacheStorage.clear().catch(noop);
+}
+
 /** Rejects only when the kept storage cannot be read, since writing over it then would lose it. */
 export async function readStoredState(): Promise<Partial<State>> {
   const take = await kept.read(
@@ -67,7 +72,7 @@ export async function readStoredState(): Promise<Partial<State>> {
     (schema: z.ZodType, name) => take(`v1/${name}`, schema)[''],
   );
   return omitBy(
-    { ...slices, cache: await readCache().catch(() => undefined) },
+    { ...slices, cache: await readCache().catch(discardCache) },
     slice => slice === undefined,
   ) as Partial<State>;
 }

@@ -15,6 +15,16 @@ export function selectStudent(
   return state.family.students.find(student => student.id === id);
 }
 
+/** The board's notices that can be unread, newest first. */
+export function selectRecentIds(state: State, boardId: string): string[] {
+  return uniq(
+    state.family.students
+      .flatMap(student => student.subscriptions)
+      .filter(subscription => subscription.boardId === boardId)
+      .flatMap(subscription => subscription.recentNoticeIds),
+  );
+}
+
 /** Newest first within each board. A board that siblings share counts once. */
 export function selectUnreadIds(
   state: State,

@@ -62,7 +62,8 @@ export function TableBand({ cells, columns }: TableBandProps): ReactElement {
         const place = spansRows && {
           left: extent(columns, 0, column),
           top: extent(rows, 0, row),
-          height: extent(rows, row, rowspan),
+          // A phone cuts text to a fixed height, so the cell would never measure taller.
+          minHeight: extent(rows, row, rowspan),
         };
         return (
           <View
