@@ -114,6 +114,37 @@ test('without permission a closed app leaves its pushes on the server', async ()
   expect(api.pushes).toHaveLength(1);
 });
 
+test('a restore that was turned away is made again with the app closed, quiet hours too', async () => {
+  api.students = [];
+  api.faults = {
+    'POST /push/sync': [401],
+    'POST /students': 429,
+    'PUT /devices/me/quiet-hours': 429,
+  };
+  await wakeUp({ taskId: 'fetch' });
+  expect(store.getState().family).toMatchObject({
+    unrestoredIds: ['s1'],
+    students: [{ subscriptions: [{ status: 'ok' }] }],
+  });
+
+  Object.assign(api, { faults: {}, calls: [] });
+  await wakeUp({ taskId: 'fetch' });
+  expect(api.calls.map(({ call }) => call)).toEqual(
+    expect.arrayContaining(['POST /students', 'PUT /devices/me/quiet-hours']),
+  );
+  expect(store.getState().family.unrestoredIds).toEqual([]);
+});
+
+test('a push that sounded in the background does not also wait as a banner', async () => {
+  const showBanner = jest.fn();
+  const stop = phoneGateway.onMessage(showBanner);
+  api.pushes = [pushOf('글')];
+  await wakeUp({ taskId: 'fetch' });
+  stop();
+  expect(alerts()).toHaveLength(1);
+  expect(showBanner).not.toHaveBeenCalled();
+});
+
 test('background fetch restarts the service where Android allows it, and the service listens until it is switched off', async () => {
   notifee.isBatteryOptimizationEnabled
     .mockResolvedValueOnce(true)

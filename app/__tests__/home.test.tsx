@@ -9,6 +9,13 @@ import { openApp, PUSH, tap } from './support/openApp';
 const pull = () =>
   act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
+const resume = () =>
+  act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('active'),
+    ),
+  );
+
 test.each(['timeout', 500])(
   'after a %s Home shows its cache and disables Add, until a pull succeeds',
   async fault => {
@@ -51,17 +58,26 @@ test('refused permission shows the banner with its link, and is checked again on
   expect(Linking.openSettings).toHaveBeenCalled();
 
   gateway.token = 'granted';
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    ),
-  );
+  await resume();
   expect(screen.queryByText('Notifications are off')).toBeNull();
   await waitFor(() =>
     expect(
       api.calls.findLast(({ call }) => call === 'POST /devices').body.pushToken,
     ).toBe('granted'),
   );
+});
+
+test('a refusal is not followed by a second prompt when Android reports the resume first', async () => {
+  let answer;
+  const answered = new Promise(resolve => (answer = resolve));
+  const register = jest.fn(() => answered);
+  await openApp({ gateway: { ...createLocalGateway(), register } });
+  await resume();
+  await act(async () => answer(null));
+  expect(register.mock.calls).toEqual([
+    [{ prompt: true }],
+    [{ prompt: false }],
+  ]);
 });
 
 test('a message shows as a toast that opens its notice, and Back leads to Home', async () => {
@@ -93,6 +109,7 @@ test('a corrupt cache costs neither the device id, the students nor the read mar
     .spyOn(cacheStorage, 'getAllKeys')
     .mockRejectedValueOnce(new Error('not a database'));
   expect(await readStoredState()).toMatchObject(kept);
+  expect(await cacheStorage.getItem('v1/notice/n1')).toBeNull();
   expect(await keptStorage.getItem('v1/deviceId')).toBe(api.calls[0].deviceId);
 });
 

@@ -33,7 +33,9 @@ export function onResume(handler: () => void): () => void {
 
 /** A run that fails is simply made again at the next resume. */
 export function nowAndOnResume(task: () => Promise<void>): () => void {
-  const run = (): unknown => task().catch(noop);
+  // Runs take turns: Android reports the resume after a system dialog before it reports the answer.
+  let runs = Promise.resolve();
+  const run = (): unknown => (runs = runs.then(task).catch(noop));
   run();
   return onResume(run);
 }

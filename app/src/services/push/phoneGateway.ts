@@ -3,6 +3,7 @@ import { AppState, Platform } from 'react-native';
 import { store } from '../../store';
 import { backend, IN_BACKGROUND } from '../../store/backend';
 import { callBackend } from '../../store/callBackend';
+import { sendSettings } from '../../store/catchUp';
 import { SLOW_CALL } from '../http';
 import { onNetworkChange, stopAll } from '../lifecycle';
 import { keptStorage } from '../storage';
@@ -21,9 +22,19 @@ const MOST_PREFETCHED = 60;
 const messages = new Handlers();
 let prefetching: Promise<unknown> = Promise.resolve();
 
+/** A fetch that is already under way may be out of date, so a new one follows it. */
+async function refetchStudents(): Promise<void> {
+  await store.dispatch(
+    backend.util.getRunningQueryThunk('students', undefined),
+  );
+  await store.dispatch(
+    backend.endpoints.students.initiate(undefined, IN_BACKGROUND),
+  );
+}
+
 /** So that a tap opens the notice at once, offline too. */
 async function prefetch(pushes: Push[]): Promise<void> {
-  const { students, notice } = backend.endpoints;
+  const { notice } = backend.endpoints;
   await Promise.all(
     pushes
       .slice(-MOST_PREFETCHED)
@@ -31,12 +42,12 @@ async function prefetch(pushes: Push[]): Promise<void> {
         store.dispatch(notice.initiate(push.data.noticeId, IN_BACKGROUND)),
       ),
   );
-  // A fetch that began before the push may not know of its notice.
-  await store.dispatch(
-    backend.util.getRunningQueryThunk('students', undefined),
-  );
-  await store.dispatch(students.initiate(undefined, IN_BACKGROUND));
+  await refetchStudents();
 }
+
+/** A hidden browser tab counts as open, as nothing else would listen or alert for it. */
+const isOpen = (state: string | null | undefined): boolean =>
+  state !== 'background' || Platform.OS === 'web';
 
 const routine = new SyncRoutine({
   shown: new IdLedger(keptStorage, 'v1/shownPushes'),
@@ -59,7 +70,9 @@ const routine = new SyncRoutine({
     if (await notifier.isAllowed({ prompt: false })) {
       await addToTray(pushes, { aloud: AppState.currentState !== 'active' });
     }
-    pushes.forEach(messages.fire);
+    if (isOpen(AppState.currentState)) {
+      pushes.forEach(messages.fire);
+    }
     prefetching = Promise.all([prefetching, prefetch(pushes)]).then(
       () => undefined,
     );
@@ -79,13 +92,17 @@ export function keepListening(): () => void {
 export async function syncOnce(signal: AbortSignal): Promise<void> {
   await routine.run(0, signal);
   await prefetching;
+  // A restore or a setting that failed must not wait for the app to be opened.
+  if (store.getState().family.unrestoredIds.length > 0) {
+    await refetchStudents();
+  }
+  await sendSettings(store);
 }
 
-/** A hidden browser tab goes on listening, as nothing else would. */
 function listenWhileOpen(): () => void {
   let release: (() => void) | undefined;
   const follow = (state: string | null | undefined): void => {
-    if (state !== 'background' || Platform.OS === 'web') {
+    if (isOpen(state)) {
       release ??= keepListening();
     } else {
       release?.();
