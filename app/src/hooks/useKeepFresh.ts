@@ -8,9 +8,11 @@ import { backend } from '../store/backend';
 import { connection } from '../store/connection';
 import type { State } from '../store/state';
 
+const RETRY_GAP = 20 * SECOND;
+
 function selectRefreshGap(state: State): number {
   if (state.connection.offline) {
-    return 20 * SECOND;
+    return RETRY_GAP;
   }
   const isFirstReadDue = state.family.students.some(student =>
     student.subscriptions.some(({ status }) => status === 'pending'),
@@ -26,11 +28,16 @@ export function useKeepFresh(): void {
     backend.endpoints.students.useQuerySubscription(undefined);
 
   useEffect(() => {
-    const timer = setInterval(
-      () => AppState.currentState !== 'background' && refetch(),
-      gap,
-    );
-    return () => clearInterval(timer);
+    const since = Date.now();
+    let timer = setTimeout(function tick() {
+      if (AppState.currentState !== 'background') {
+        refetch();
+      }
+      // A first read that drags on is asked after less and less often.
+      const eased = Math.min((Date.now() - since) / 10, RETRY_GAP);
+      timer = setTimeout(tick, Math.max(gap, eased));
+    }, gap);
+    return () => clearTimeout(timer);
   }, [gap, refetch]);
 
   useEffect(

@@ -72,19 +72,26 @@ export function useNoticeList(
   const pages = useBoardPages(board);
   const found = useServerSearch(board.boardId, isOffline ? '' : query);
   const source = query && !isOffline ? found : pages;
+  const searchesCache = query !== '' && isOffline;
 
   const ids = useAppSelector(state => {
     const unread = unreadOnly && new Set(selectUnreadIds(state, [board]));
-    const matching =
-      query && isOffline
-        ? source.ids?.filter(id => mentions(state.cache.notices[id], query))
-        : source.ids;
+    const matching = searchesCache
+      ? source.ids?.filter(id => mentions(state.cache.notices[id], query))
+      : source.ids;
     return unread ? matching?.filter(id => unread.has(id)) : matching;
   }, shallowEqual);
   const unreadCount = useAppSelector(state =>
     unreadOnly ? selectUnreadIds(state, [board]).length : Infinity,
   );
-  const hasMore = source.hasMore && (ids?.length ?? 0) < unreadCount;
+  // No unread notice lies below the oldest recent one, so the school's archive is left alone.
+  const isPastUnread =
+    unreadOnly && source.ids?.includes(board.recentNoticeIds.at(-1) ?? '');
+  const hasMore =
+    source.hasMore &&
+    !searchesCache &&
+    !isPastUnread &&
+    (ids?.length ?? 0) < unreadCount;
 
   // A page may add no unread row, and then no scrolling would ask for the next.
   const { loadMore } = source;
