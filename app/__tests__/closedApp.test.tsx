@@ -180,6 +180,16 @@ test('a tap that starts the app opens its notice once, clears its alert, and Bac
   );
 });
 
+test('a sync that finds the channel blocked acknowledges nothing', async () => {
+  notifee.isChannelBlocked
+    .mockResolvedValueOnce(false)
+    .mockResolvedValueOnce(true);
+  api.pushes = [pushOf('글')];
+  await wakeUp({ taskId: 'fetch' });
+  expect(api.calls.some(({ call }) => call === 'POST /push/sync')).toBe(true);
+  expect(api.pushes).toHaveLength(1);
+});
+
 test('the listener backs off while it fails, and reconnects at once when told', async () => {
   jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);

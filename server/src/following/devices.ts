@@ -40,7 +40,12 @@ export async function setQuietHours(
   deviceKey: number,
   hours: QuietHours,
 ): Promise<void> {
-  if (!isTimeZone(hours.timeZone)) {
+  // Some Android phones name their zone by its offset, which the zone database signs the other way.
+  const timeZone = hours.timeZone.replace(
+    /^GMT([+-])0?(\d+):00$/,
+    (_all, sign, offset) => `Etc/GMT${sign === '+' ? '-' : '+'}${offset}`,
+  );
+  if (!isTimeZone(timeZone)) {
     throw new ApiError(
       'invalid_request',
       'timeZone: must be a zone name such as Asia/Seoul',
@@ -48,7 +53,7 @@ export async function setQuietHours(
   }
   await db
     .updateTable('devices')
-    .set(toQuietColumns(hours))
+    .set(toQuietColumns({ ...hours, timeZone }))
     .where('key', '=', deviceKey)
     .execute();
   signals.send('pushesChanged', [deviceKey]);

@@ -64,6 +64,7 @@ test.each([
   { enabled: false },
   { start: '01:00', end: '05:00' },
   { timeZone: 'Europe/Berlin' },
+  { timeZone: 'GMT-07:00' },
 ])('changing quiet hours to %j releases a held push at once', async change => {
   const { server, phone } = await withHeldPush();
   const waiting = sync(phone, { wait: 50 });

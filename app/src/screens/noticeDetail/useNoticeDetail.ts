@@ -5,11 +5,7 @@ import { failureOf, type Failure } from '../../services/http';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { backend } from '../../store/backend';
 import { readMarks } from '../../store/readMarks';
-import {
-  selectStudent,
-  selectStudents,
-  selectUnreadIds,
-} from '../../store/selectors';
+import { selectStudent, selectStudents } from '../../store/selectors';
 import type { AppRoutes } from '../../types/navigation';
 
 interface NoticeDetailState {

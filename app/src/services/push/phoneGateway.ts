@@ -69,6 +69,10 @@ const routine = new SyncRoutine({
     // Without permission the open app still shows its own alert.
     if (await notifier.isAllowed({ prompt: false })) {
       await addToTray(pushes, { aloud: AppState.currentState !== 'active' });
+    } else if (!isOpen(AppState.currentState)) {
+      throw new Error(
+        'Nothing can show the pushes, so they stay on the server.',
+      );
     }
     if (isOpen(AppState.currentState)) {
       pushes.forEach(messages.fire);
