@@ -57,7 +57,7 @@ function needOf(tnode: TNode, em: number): WidthNeed {
   const text = textOf(tnode);
   const line = largest(text.split('\n').map(widthOf));
   const word = Math.min(
-    largest(text.split(/\s/).map(widthOf)),
+    largest(text.split(/[ \n]/).map(widthOf)),
     LONGEST_WHOLE_WORD,
   );
   const prose = Math.min(1.3 * Math.sqrt(widthOf(text)), WIDEST_PROSE, line);
