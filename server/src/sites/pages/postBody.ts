@@ -121,13 +121,15 @@ export function bodyAfter(
   const endIndex = following.findIndex(endsPost);
   const end = following[endIndex]?.node ?? footerAmong(following, start, title);
   const skipped = new Set<AnyNode>();
-  for (const { text, node } of following.slice(
-    0,
-    endIndex < 0 ? undefined : endIndex,
-  )) {
-    if (FILE_LABEL.test(text)) {
-      fileListAround(node, start, fileLinks).forEach(part => skipped.add(part));
-    }
+  const labels = following
+    .slice(0, endIndex < 0 ? undefined : endIndex)
+    .filter(({ text }) => FILE_LABEL.test(text));
+  // The skin's own labels stand before or after the body, and trying each one costs a pass over it.
+  for (const { node } of new Set([
+    ...labels.slice(0, 3),
+    ...labels.slice(-3),
+  ])) {
+    fileListAround(node, start, fileLinks).forEach(part => skipped.add(part));
   }
   const opening = following.find(
     ({ node }) => ![node, ...ancestorsOf(node)].some(part => skipped.has(part)),
