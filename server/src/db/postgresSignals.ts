@@ -25,7 +25,7 @@ export class PostgresSignals implements Signals {
 
   send(name: SignalName, keys: readonly number[]): void {
     this.events.emit(name, keys);
-    for (const part of keys.length > 0 ? chunk(keys, KEYS_PER_MESSAGE) : [[]]) {
+    for (const part of chunk(keys, KEYS_PER_MESSAGE)) {
       const message: Message = [this.sender, name, part];
       this.pool
         .query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify(message)])

@@ -22,6 +22,8 @@ import { changeFollowing } from './changeFollowing';
 import { createHomeReader } from './home';
 import { StudentSaver } from './saveStudent';
 
+const CLASS_FIELDS = schoolClassSchema.keyof().options;
+
 function withId<Item extends { id: string }>(items: Item[], id: string): Item {
   const item = items.find(candidate => candidate.id === id);
   if (!item) {
@@ -59,7 +61,7 @@ export function studentRoutes(api: Api, context: Context): void {
         ? await whileParentWaits(classes.list(school))
         : [];
       return {
-        items: rows.map(row => pick(row, schoolClassSchema.keyof().options)),
+        items: rows.map(row => pick(row, CLASS_FIELDS)),
       };
     },
   );

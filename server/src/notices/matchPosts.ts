@@ -7,14 +7,12 @@ import { fullTitle } from './content';
 
 const COLUMNS = [
   'id',
-  'sourcePostId',
   'listedAs',
   'sortKey',
   'postedAt',
   'title',
   'pinned',
   'withdrawn',
-  'storedAt',
   'sourceUrl',
 ] as const;
 export type KnownNotice = Pick<NoticeRow, (typeof COLUMNS)[number]>;
@@ -23,11 +21,9 @@ export function sortKeyOf({ postedAt, sourcePostId }: ListedPost): string {
   return postedDate(postedAt) + sourcePostId.padStart(20, '0');
 }
 
-const dateIn = (sortKey: string): string => postedDate(sortKey);
-
 /** The post lies below those that we hold by its date and by its serial number, so it was there all along. */
 export function isBelowFrontier(sortKey: string, frontier: string): boolean {
-  const serialIn = (key: string): string => key.slice(dateIn(key).length);
+  const serialIn = (key: string): string => key.slice(postedDate(key).length);
   return sortKey < frontier && serialIn(sortKey) < serialIn(frontier);
 }
 
@@ -94,7 +90,7 @@ export function matchPosts(
   // Namesakes pair up oldest first, but of the frontier's day we hold only the newest.
   const [ofPartDay, ofWholeDays] = partition(
     sortBy(posts, [sortKeyOf]),
-    post => postedDate(post.postedAt) === dateIn(frontier),
+    post => postedDate(post.postedAt) === postedDate(frontier),
   );
   for (const post of [...ofPartDay.reverse(), ...ofWholeDays]) {
     const isTwin = (notice: KnownNotice): boolean =>

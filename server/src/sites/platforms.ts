@@ -12,6 +12,6 @@ export const UNSUPPORTED_PLATFORM =
 export function platformAt(address: string): Platform {
   const url = new URL(address);
   return (
-    PLATFORMS.find(platform => platform === usm || platform.siteOf(url)) ?? usm
+    PLATFORMS.find(platform => platform !== usm && platform.siteOf(url)) ?? usm
   );
 }

@@ -1,10 +1,10 @@
-import { SECOND } from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import type { ClassRow } from '../../db/tables/notices';
 import type { Entry } from '../../directory/entries';
 import { shortHash } from '../../shortHash';
 import { SourceError, type SiteClass } from '../../sites/types';
+import { pollInterval } from '../polling/schedule';
 
 /** An attached kindergarten shares its school's site, and each offers only its own classes. */
 function belongsTo(school: Entry, { kindergarten }: SiteClass): boolean {
@@ -23,7 +23,7 @@ export class Classes {
   constructor(private readonly context: Context) {
     this.lists = new LRUCache({
       max: 2000,
-      ttl: Math.ceil(context.settings.POLL_INTERVAL_SECONDS * SECOND),
+      ttl: pollInterval(context),
       ttlResolution: 0,
       perf: context.clock,
       ignoreFetchAbort: true,

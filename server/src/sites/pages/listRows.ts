@@ -205,14 +205,15 @@ export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
       );
     }
   }
+  // A lone 보기 among other titles is a title.
+  const areButtons = titled.every(isButton);
   const wrappers = new Set(
     titled.flatMap(({ element }) => ancestorsOf(element)),
   );
   return titled
     .filter(({ element }) => !wrappers.has(element))
     .flatMap(link => {
-      // A lone 보기 among other titles is a title.
-      if (titled.every(isButton)) {
+      if (areButtons) {
         return (
           [...extentsOf(link, postsBelow)]
             .map(([top]) => cardIn(top, link, around))

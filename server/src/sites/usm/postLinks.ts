@@ -44,10 +44,11 @@ function classPostLinks(page: Page): PostLink[] {
 
 export function postLinks(page: Page): PostLink[] {
   const [, site, menu] = MENU.exec(page.url.pathname) ?? [];
+  if (!menu) {
+    return classPostLinks(page);
+  }
   const own = linksOfForm(page, SCHOOL_POST).filter(({ url }) =>
     url.includes(`/${site}/${menu}/view/`),
   );
-  return menu && (own.length > 0 || /^[A-Z]/.test(menu))
-    ? own
-    : classPostLinks(page);
+  return own.length > 0 || /^[A-Z]/.test(menu) ? own : classPostLinks(page);
 }
