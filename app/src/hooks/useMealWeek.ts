@@ -1,6 +1,6 @@
 import type { MealList, SeoulDate } from '@notice-board/contract';
 import { useEffect } from 'react';
-import { failureOf, type Failure } from '../services/http';
+import { standingFailureOf, type Failure } from '../services/http';
 import { useAppSelector } from '../store';
 import { backend } from '../store/backend';
 import { mealKey } from '../store/cache';
@@ -22,7 +22,7 @@ export function useMealWeek(
     state => state.cache.meals[mealKey(schoolId, sunday)],
   );
   const lastRefresh = useAppSelector(state => state.family.lastRefresh);
-  const [fetchWeek, { error, isFetching }] = backend.useLazyMealsQuery();
+  const [fetchWeek, query] = backend.useLazyMealsQuery();
   const isDue = isNeeded && !(week && Date.parse(week.expiresAt) > Date.now());
 
   // Each refresh of Home is another try.
@@ -34,8 +34,8 @@ export function useMealWeek(
 
   return {
     week,
-    isFetching,
-    failure: isDue && !isFetching ? failureOf(error) : undefined,
+    isFetching: query.isFetching,
+    failure: isDue ? standingFailureOf(query) : undefined,
     retry: () => fetchWeek({ schoolId, sunday }),
   };
 }

@@ -61,3 +61,11 @@ export function failureOf(error: unknown): Failure | undefined {
     ? (error as Failure)
     : { offline: true };
 }
+
+/** A query's failure, which gives way to loading while it is tried again. */
+export function standingFailureOf(query: {
+  error?: unknown;
+  isFetching: boolean;
+}): Failure | undefined {
+  return query.isFetching ? undefined : failureOf(query.error);
+}

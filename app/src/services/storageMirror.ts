@@ -1,6 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-import { Mutex } from 'es-toolkit';
 import type { z } from 'zod';
+import { oneAtATime } from '../utils/oneAtATime';
 import { parseStored } from './storage';
 
 export type Entry = [key: string, value: unknown];
@@ -14,7 +14,7 @@ type Taker = <Value>(
 /** Keeps a storage equal to a set of values, and writes only those whose identity changed. */
 export class StorageMirror {
   private stored = new Map<string, unknown>();
-  private readonly writing = new Mutex();
+  private readonly inTurn = oneAtATime();
 
   constructor(private readonly storage: AsyncStorage) {}
 
@@ -35,9 +35,8 @@ export class StorageMirror {
       );
   }
 
-  async write(entriesNow: () => Entry[]): Promise<void> {
-    await this.writing.acquire();
-    try {
+  write(entriesNow: () => Entry[]): Promise<void> {
+    return this.inTurn(async () => {
       const wanted = new Map(entriesNow());
       const changed = [...wanted].filter(
         ([key, value]) => this.stored.get(key) !== value,
@@ -54,8 +53,6 @@ export class StorageMirror {
         );
       }
       this.stored = wanted;
-    } finally {
-      this.writing.release();
-    }
+    });
   }
 }

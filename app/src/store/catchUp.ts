@@ -1,6 +1,7 @@
 import type { QuietHours, Student } from '@notice-board/contract';
-import { Mutex, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { getTimeZone } from 'react-native-localize';
+import { oneAtATime } from '../utils/oneAtATime';
 import { callBackend, register, registrationOf } from './callBackend';
 import { family } from './family';
 import { inFamilyTurn } from './familyTurn';
@@ -17,12 +18,11 @@ export function selectQuietHoursUnsent(state: State): boolean {
   return JSON.stringify(quietHoursOf(state)) !== state.settings.sentQuietHours;
 }
 
-const sending = new Mutex();
+const inSettingsTurn = oneAtATime();
 
 /** Tells the server of the quiet hours, zone, language and token, where they changed on the phone. */
-export async function sendSettings(access: StoreAccess): Promise<void> {
-  await sending.acquire();
-  try {
+export function sendSettings(access: StoreAccess): Promise<void> {
+  return inSettingsTurn(async () => {
     const state = stateOf(access);
     const registrationChanged =
       JSON.stringify(registrationOf(state)) !== state.settings.sentRegistration;
@@ -42,9 +42,7 @@ export async function sendSettings(access: StoreAccess): Promise<void> {
         await register(access);
       }
     }
-  } finally {
-    sending.release();
-  }
+  });
 }
 
 async function restore(studentId: string, access: StoreAccess): Promise<void> {

@@ -1,11 +1,4 @@
-import { Mutex } from 'es-toolkit';
-
-const turn = new Mutex();
+import { oneAtATime } from '../utils/oneAtATime';
 
 /** Changes to the students take turns, or a restore could undo an edit or a deletion. */
-export async function inFamilyTurn<Result>(
-  change: () => Promise<Result>,
-): Promise<Result> {
-  await turn.acquire();
-  return change().finally(() => turn.release());
-}
+export const inFamilyTurn = oneAtATime();

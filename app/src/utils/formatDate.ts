@@ -6,14 +6,12 @@ import { currentLocale, i18n } from '../i18n';
 const PATTERNS = {
   ko: {
     monthDay: 'M월 D일',
-    weekday: 'dddd',
     short: 'M월 D일 (ddd)',
     long: 'M월 D일 dddd',
     withYear: 'YYYY년 M월 D일 (ddd)',
   },
   en: {
     monthDay: 'MMM D',
-    weekday: 'dddd',
     short: 'ddd, MMM D',
     long: 'dddd, MMMM D',
     withYear: 'ddd, MMM D, YYYY',

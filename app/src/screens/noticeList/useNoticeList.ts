@@ -2,7 +2,7 @@ import type { Notice, Subscription } from '@notice-board/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
-import { failureOf, type Failure } from '../../services/http';
+import { standingFailureOf, type Failure } from '../../services/http';
 import { useAppSelector } from '../../store';
 import { backend } from '../../store/backend';
 import { selectIsOffline, selectUnreadIds } from '../../store/selectors';
@@ -22,14 +22,13 @@ function useBoardPages({ boardId, revision }: Subscription): NoticeListState {
     board ? skipToken : { boardId, revision },
   );
   const [fetchLater, later] = backend.useLazyLaterPageQuery();
-  const { error, isFetching } = board ? later : first;
   const cursor = board?.nextCursor;
   const hasBoard = board !== undefined;
   const { refetch } = first;
   return {
     ids: board?.ids,
     hasMore: cursor !== undefined,
-    failure: isFetching ? undefined : failureOf(error),
+    failure: standingFailureOf(board ? later : first),
     loadMore: useCallback(
       () => (hasBoard ? cursor && fetchLater({ boardId, cursor }) : refetch()),
       [boardId, cursor, fetchLater, hasBoard, refetch],
@@ -38,18 +37,14 @@ function useBoardPages({ boardId, revision }: Subscription): NoticeListState {
 }
 
 function useServerSearch(boardId: string, q: string): NoticeListState {
-  const {
-    currentData,
-    hasNextPage,
-    error,
-    isFetching,
-    fetchNextPage,
-    refetch,
-  } = backend.useNoticeSearchInfiniteQuery(q ? { boardId, q } : skipToken);
+  const search = backend.useNoticeSearchInfiniteQuery(
+    q ? { boardId, q } : skipToken,
+  );
+  const { currentData, hasNextPage, fetchNextPage, refetch } = search;
   return {
     ids: currentData?.pages.flatMap(page => page.items),
     hasMore: hasNextPage,
-    failure: isFetching ? undefined : failureOf(error),
+    failure: standingFailureOf(search),
     loadMore: currentData ? fetchNextPage : refetch,
   };
 }

@@ -10,7 +10,7 @@ import { LoadingRows } from '../../components/shared/LoadingRows';
 import { SPACE } from '../../constants/theme';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
-import { failureOf } from '../../services/http';
+import { standingFailureOf } from '../../services/http';
 import { backend } from '../../store/backend';
 import { yearsBehind } from '../../utils/schoolYear';
 
@@ -95,9 +95,9 @@ export function ClassChoice({
   ...choice
 }: ClassChoiceProps & { schoolId: string }): ReactElement {
   const { t } = useTranslation();
-  const { currentData, error, isFetching, refetch } =
-    backend.useClassesQuery(schoolId);
-  const failure = isFetching ? undefined : failureOf(error);
+  const query = backend.useClassesQuery(schoolId);
+  const { currentData, refetch } = query;
+  const failure = standingFailureOf(query);
   const waiting = failure ? (
     <LoadFailure
       {...failure}

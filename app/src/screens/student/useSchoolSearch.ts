@@ -5,7 +5,7 @@ import {
 } from '@notice-board/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useDebounced } from '../../hooks/useDebounced';
-import { failureOf, type Failure } from '../../services/http';
+import { standingFailureOf, type Failure } from '../../services/http';
 import { backend } from '../../store/backend';
 
 interface SchoolSearchState {
@@ -25,12 +25,13 @@ export function useSchoolSearch(
   const ofType = backend.useSchoolsQuery(q ? { q, type } : skipToken);
   const isWidened = ofType.currentData?.items.length === 0;
   const ofAnyType = backend.useSchoolsQuery(q && isWidened ? { q } : skipToken);
-  const { data, error, isFetching, refetch } = isWidened ? ofAnyType : ofType;
+  const query = isWidened ? ofAnyType : ofType;
+  const { data, isFetching, refetch } = query;
   return {
     isTooShort: !q,
     // Earlier matches stay while a syllable is being composed. An earlier "none" does not.
     schools: isFetching && !data?.items.length ? undefined : data?.items,
-    failure: isFetching ? undefined : failureOf(error),
+    failure: standingFailureOf(query),
     retry: refetch,
   };
 }

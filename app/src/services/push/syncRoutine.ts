@@ -1,5 +1,5 @@
 import type { Push, PushSync } from '@notice-board/contract';
-import { Mutex } from 'es-toolkit';
+import { oneAtATime } from '../../utils/oneAtATime';
 import type { IdLedger } from './idLedger';
 
 export interface SyncPorts {
@@ -13,15 +13,14 @@ export interface SyncPorts {
 
 /** Syncs, shows and acknowledges. The open app, the foreground service and background fetch all run this. */
 export class SyncRoutine {
-  private readonly turn = new Mutex();
+  private readonly inTurn = oneAtATime();
   private toAcknowledge: string[] = [];
 
   constructor(private readonly ports: SyncPorts) {}
 
   /** Runs until the server has nothing more to give. Runs take turns. */
-  async run(wait: number, signal: AbortSignal): Promise<void> {
-    await this.turn.acquire();
-    try {
+  run(wait: number, signal: AbortSignal): Promise<void> {
+    return this.inTurn(async () => {
       do {
         const pushes = await this.ports.sync(
           { ack: this.toAcknowledge, wait },
@@ -30,9 +29,7 @@ export class SyncRoutine {
         await this.showOnce(pushes);
         this.toAcknowledge = pushes.map(push => push.id);
       } while (this.toAcknowledge.length > 0);
-    } finally {
-      this.turn.release();
-    }
+    });
   }
 
   /** Shown before it is recorded: after a kill between the two, the tray replaces it by its id. */
