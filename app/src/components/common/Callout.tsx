@@ -7,6 +7,7 @@ import { useSpoken } from '../../hooks/useSpoken';
 import { Press } from '../animations/Press';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
+import { TitleAndNote } from './TitleAndNote';
 
 interface CalloutProps {
   title: string;
@@ -41,12 +42,7 @@ export function Callout({
     >
       {!largeText && <Glyph name={icon} color={tone} />}
       <View style={styles.words}>
-        <AppText variant="row">{title}</AppText>
-        {!!message && (
-          <AppText variant="meta" color="neutral">
-            {message}
-          </AppText>
-        )}
+        <TitleAndNote title={title} note={message} />
         {action && (
           <Press onPress={() => action.onPress()} style={styles.action}>
             <AppText variant="row" color={tone}>

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 interface ChipsProps<Value> {
   /** What a screen reader calls the group. */
   label: string;
-  options: readonly { value: Value; label: string; spokenLabel?: string }[];
+  options: readonly { value: Value; label: string }[];
   selected: Value | null | undefined;
   onSelect: (value: Value) => void;
 }
@@ -29,7 +29,7 @@ export function Chips<Value extends string>({
           <Press
             key={option.value}
             role="radio"
-            aria-label={option.spokenLabel ?? option.label}
+            aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
             style={[styles.chip, isSelected && styles.selected]}

@@ -3,19 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { CORNERS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import { AppText } from './AppText';
-import { Glyph, type GlyphName } from './Glyph';
 
 interface PillProps {
   label: string;
   tone?: Tone;
-  icon?: GlyphName;
   solid?: boolean;
 }
 
 export function Pill({
   label,
   tone = 'accent',
-  icon,
   solid,
 }: PillProps): ReactElement {
   const palette = usePalette();
@@ -23,7 +20,6 @@ export function Pill({
   const backgroundColor = solid ? palette[tone] : palette[`${tone}Tint`];
   return (
     <View style={[styles.pill, { backgroundColor }]}>
-      {icon && <Glyph name={icon} size={13} color={color} />}
       <AppText variant="badge" color={color}>
         {label}
       </AppText>
@@ -36,7 +32,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
     paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: CORNERS.detail,

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View, type DimensionValue, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -41,19 +41,21 @@ export function Placeholder({ style, ...rest }: ViewProps): ReactElement {
   );
 }
 
+const FULL_WIDTH = { width: '100%' } as const;
+
 interface BoneProps {
-  width?: DimensionValue;
   height?: number;
   radius?: number;
 }
 
 export function Bone({
-  width = '100%',
   height = 14,
   radius = CORNERS.small,
 }: BoneProps): ReactElement {
   const backgroundColor = usePalette().placeholder;
   return (
-    <View style={{ width, height, borderRadius: radius, backgroundColor }} />
+    <View
+      style={{ ...FULL_WIDTH, height, borderRadius: radius, backgroundColor }}
+    />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { CORNERS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
-import { AppText } from './AppText';
+import { TitleAndNote } from './TitleAndNote';
 import { SwitchFace } from './SwitchFace';
 
 interface SwitchRowProps {
@@ -36,12 +36,7 @@ export function SwitchRow({
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.words}>
-        <AppText variant="row">{label}</AppText>
-        {!!hint && (
-          <AppText variant="meta" color="neutral">
-            {hint}
-          </AppText>
-        )}
+        <TitleAndNote title={label} note={hint} />
       </View>
       <View aria-hidden style={[styles.face, disabled && styles.disabled]}>
         <SwitchFace value={value} />

@@ -1,34 +1,27 @@
-import type { UnavailableReason } from '@notice-board/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../i18n';
+import type { Failure } from '../../services/http';
+import { explain } from '../../utils/describe';
 import { StateMessage } from './StateMessage';
 
-interface LoadFailureProps {
+interface LoadFailureProps extends Failure {
   title?: string;
-  /** Given when the school's site is at fault, not the connection. */
-  reason?: UnavailableReason | null;
-  /** The server's own words, when it refused for another cause. */
-  message?: string;
   onRetry: () => void;
 }
 
 export function LoadFailure({
   title,
-  reason,
-  message,
   onRetry,
+  ...failure
 }: LoadFailureProps): ReactElement {
   const { t } = useTranslation();
+  const { reason } = failure;
   return (
     <StateMessage
       icon={reason ? 'alert-circle-outline' : 'cloud-offline-outline'}
       tone={reason ? 'warning' : 'danger'}
       title={title ?? t(reason ? 'common.unavailable' : 'common.loadFailed')}
-      message={
-        reason
-          ? t(`common.reason.${reason}`)
-          : (message ?? t('common.checkConnection'))
-      }
+      message={explain(failure)}
       action={{ label: t('common.retry'), onPress: () => onRetry() }}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../constants/theme';
@@ -8,20 +8,17 @@ interface ScrollPageProps {
   /** Drawn edge to edge, above the gutters. */
   hero?: ReactNode;
   refresh?: RefreshState;
-  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 export function ScrollPage({
   hero,
   refresh,
-  ref,
   children,
 }: ScrollPageProps): ReactElement {
   const paddingBottom = SPACE.bottom + useSafeAreaInsets().bottom;
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         refresh && (

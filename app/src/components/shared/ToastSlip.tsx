@@ -7,7 +7,7 @@ import { useSpoken } from '../../hooks/useSpoken';
 import { useTranslation } from '../../i18n';
 import { Entrance } from '../animations/Entrance';
 import { Press } from '../animations/Press';
-import { AppText } from '../common/AppText';
+import { TitleAndNote } from '../common/TitleAndNote';
 import { DiscButton } from '../common/DiscButton';
 import { Glyph } from '../common/Glyph';
 import type { PostedToast } from './toasts';
@@ -52,12 +52,7 @@ export function ToastSlip({ toast }: ToastSlipProps): ReactElement {
         </View>
       )}
       <View style={styles.words}>
-        <AppText variant="row">{title}</AppText>
-        {!!message && (
-          <AppText variant="meta" color="neutral">
-            {message}
-          </AppText>
-        )}
+        <TitleAndNote title={title} note={message} />
       </View>
     </>
   );
