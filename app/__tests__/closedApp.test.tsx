@@ -9,7 +9,7 @@ import { matchService } from '../src/services/push/backgroundRunners';
 import { registerBackgroundTasks } from '../src/services/push/backgroundTasks';
 import { Listener } from '../src/services/push/listener';
 import { phoneGateway } from '../src/services/push/phoneGateway';
-import { keptStorage } from '../src/services/storage';
+import { durableStorage } from '../src/services/storage';
 import { store } from '../src/store';
 import { family } from '../src/store/family';
 import { readMarks } from '../src/store/readMarks';
@@ -175,7 +175,7 @@ test('a tap that starts the app opens its notice once, clears its alert, and Bac
   await tap('Back');
   await act(() => reportEvent(tapped));
   expect(screen.getByLabelText('Add student')).toBeOnTheScreen();
-  expect(await keptStorage.getItem('v1/openedPushes')).toContain(
+  expect(await durableStorage.getItem('v1/openedPushes')).toContain(
     notification.id,
   );
 });

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { store } from '../src/store';
-import { backend, IN_BACKGROUND } from '../src/store/backend';
-import { eraseEverything } from '../src/store/eraseEverything';
+import { backend, IN_BACKGROUND } from '../src/sync/backend';
+import { eraseEverything } from '../src/sync/eraseEverything';
 import { freshInstall } from './support/openApp';
 import { STUDENT } from './support/standInApi';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, RefreshControl } from 'react-native';
 import { createLocalGateway } from '../src/services/push/localGateway';
-import { cacheStorage, keptStorage } from '../src/services/storage';
+import { cacheStorage, durableStorage } from '../src/services/storage';
 import { readStoredState } from '../src/store/persistence';
 import { formatUpdatedAt } from '../src/utils/formatDate';
 import { openApp, PUSH, tap } from './support/openApp';
@@ -110,7 +110,9 @@ test('a corrupt cache costs neither the device id, the students nor the read mar
     .mockRejectedValueOnce(new Error('not a database'));
   expect(await readStoredState()).toMatchObject(kept);
   expect(await cacheStorage.getItem('v1/notice/n1')).toBeNull();
-  expect(await keptStorage.getItem('v1/deviceId')).toBe(api.calls[0].deviceId);
+  expect(await durableStorage.getItem('v1/deviceId')).toBe(
+    api.calls[0].deviceId,
+  );
 });
 
 test('“Last updated” gains its date after midnight', () => {

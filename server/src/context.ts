@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
-import type { Settings } from './cli/settings';
+import type { Settings } from './settings';
 import type { Database } from './db/database';
 import type { Api } from './http/api';
-import type { SchoolSites } from './sites/types';
+import type { SchoolSites } from './sites/schoolSites';
 
 export interface Clock {
   /** Milliseconds since the epoch. */

@@ -8,7 +8,7 @@ import {
 import { App } from '../../src/App';
 import { createLocalGateway } from '../../src/services/push/localGateway';
 import { loadStore, stateReplaced, store } from '../../src/store';
-import { backend } from '../../src/store/backend';
+import { backend } from '../../src/sync/backend';
 import { installStandInApi } from './standInApi';
 
 configure({ asyncUtilTimeout: 20_000 });

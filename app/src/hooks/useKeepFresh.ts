@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { followPhoneLanguage } from '../i18n';
 import { onNetworkChange, onResume, stopAll } from '../services/lifecycle';
 import { useAppDispatch, useAppSelector } from '../store';
-import { backend } from '../store/backend';
+import { backend } from '../sync/backend';
 import { connection } from '../store/connection';
 import type { State } from '../store/state';
 

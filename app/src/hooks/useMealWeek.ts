@@ -2,7 +2,7 @@ import type { MealList, SeoulDate } from '@notice-board/contract';
 import { useEffect } from 'react';
 import { standingFailureOf, type Failure } from '../services/http';
 import { useAppSelector } from '../store';
-import { backend } from '../store/backend';
+import { backend } from '../sync/backend';
 import { mealKey } from '../store/cache';
 
 export interface MealWeek {

@@ -3,8 +3,8 @@ import { StackActions } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { postToast } from '../components/shared/toasts';
-import { navigationRef } from '../navigation/navigationRef';
+import { postToast } from '../services/toasts';
+import { navigationRef } from '../services/navigationRef';
 import { nowAndOnResume } from '../services/lifecycle';
 import {
   matchService,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { RefreshState } from '../components/shared/Refresh';
 import { failureOf } from '../services/http';
 import { useAppDispatch } from '../store';
-import { backend, IN_BACKGROUND } from '../store/backend';
+import { backend, IN_BACKGROUND } from '../sync/backend';
 
 /** Has the server read all the boards now, then reloads them. */
 export function useRefresh(): RefreshState {

@@ -11,7 +11,7 @@ import { NoticeListScreen } from '../screens/noticeList/NoticeListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StudentFormScreen } from '../screens/student/StudentFormScreen';
 import type { AppRoutes } from '../types/navigation';
-import { navigationRef } from './navigationRef';
+import { navigationRef } from '../services/navigationRef';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
 

@@ -1,17 +1,17 @@
 import { v4 as randomUuid } from 'uuid';
-import { keptStorage } from './storage';
+import { durableStorage } from './storage';
 
 const KEY = 'v1/deviceId';
 
 let current: Promise<string> | undefined;
 
 async function readOrCreate(): Promise<string> {
-  const stored = await keptStorage.getItem(KEY);
+  const stored = await durableStorage.getItem(KEY);
   if (stored) {
     return stored;
   }
   const id = randomUuid();
-  await keptStorage.setItem(KEY, id);
+  await durableStorage.setItem(KEY, id);
   return id;
 }
 
@@ -25,6 +25,6 @@ export function deviceId(): Promise<string> {
 }
 
 export async function discardDeviceId(): Promise<void> {
-  await keptStorage.removeItem(KEY);
+  await durableStorage.removeItem(KEY);
   current = undefined;
 }

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { isTablet } from 'react-native-device-info';
-import { postToast } from '../components/shared/toasts';
+import { postToast } from './toasts';
 import { i18n } from '../i18n';
 
 function complain(title: string): void {

@@ -5,7 +5,7 @@ import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
 
 /** What cannot be fetched again. Only this default storage is kept out of iCloud backups. */
-export const keptStorage = AsyncStorage;
+export const durableStorage = AsyncStorage;
 
 /** A database of its own, so that losing it costs nothing else. A new format takes a new key prefix. */
 export const cacheStorage = createAsyncStorage('cache');

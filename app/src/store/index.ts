@@ -5,11 +5,11 @@ import {
 } from '@reduxjs/toolkit';
 import { noop, throttle } from 'es-toolkit';
 import { useDispatch, useSelector } from 'react-redux';
-import { postToast } from '../components/shared/toasts';
+import { postToast } from '../services/toasts';
 import { i18n } from '../i18n';
-import { backend } from './backend';
+import { backend } from '../sync/backend';
 import { readStoredState, storeCache, storeKeptState } from './persistence';
-import { reactions } from './reactions';
+import { reactions } from '../sync/reactions';
 import { REDUCERS, type State } from './state';
 
 const COMPLAINT_GAP_MS = 60_000;

@@ -1,7 +1,7 @@
 import { mealListSchema, noticeSchema } from '@notice-board/contract';
 import { mapValues, noop, omitBy } from 'es-toolkit';
 import type { z } from 'zod';
-import { cacheStorage, keptStorage } from '../services/storage';
+import { cacheStorage, durableStorage } from '../services/storage';
 import { StorageMirror, type Entry } from '../services/storageMirror';
 import { firstPageSchema } from './cache';
 import { familySchema } from './family';
@@ -17,7 +17,7 @@ const KEPT_SCHEMAS = {
 // Beside its first page, a board keeps this many of the recent notices that were fetched.
 const RECENT_NOTICES_KEPT = 60;
 
-const kept = new StorageMirror(keptStorage);
+const kept = new StorageMirror(durableStorage);
 const cached = new StorageMirror(cacheStorage);
 
 function cacheEntries({ cache, family }: State): Entry[] {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { isPostgresUrl } from './settings';
+import { isPostgresUrl } from '../settings';
 
 export function backUp(databaseUrl: string, file: string): void {
   if (isPostgresUrl(databaseUrl)) {

@@ -8,15 +8,10 @@ import { openHome } from '../sites/discovery/home';
 import { SiteClient } from '../sites/http/client';
 import { parsePage } from '../sites/pages/page';
 import { createSiteReader } from '../sites/siteReader';
-import {
-  asSourceError,
-  SourceError,
-  type Answer,
-  type BoardSource,
-  type Fetch,
-  type SiteReader,
-} from '../sites/types';
-import type { Settings } from './settings';
+import { asSourceError, SourceError } from '../sites/errors';
+import type { Answer, Fetch } from '../sites/http/types';
+import type { BoardSource, SiteReader } from '../sites/types';
+import type { Settings } from '../settings';
 
 const POSTS_SHOWN = 3;
 

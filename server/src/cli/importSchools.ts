@@ -6,7 +6,7 @@ import {
   importDirectory,
   type ImportReport,
 } from '../directory/importDirectory';
-import type { Settings } from './settings';
+import type { Settings } from '../settings';
 
 const MOST_MEGABYTES = 100;
 const NAMES_SHOWN = 10;

@@ -1,5 +1,5 @@
 import { pino, stdTimeFunctions, type Logger } from 'pino';
-import type { Settings } from './settings';
+import type { Settings } from '../settings';
 
 export function createLog({ LOG_LEVEL }: Settings): Logger {
   return pino({

@@ -2,7 +2,7 @@
 import { program } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { createLog } from './log';
-import { readSettings, type Settings } from './settings';
+import { readSettings, type Settings } from '../settings';
 
 const settings = (): Settings => readSettings(process.env);
 

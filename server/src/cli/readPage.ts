@@ -1,8 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { pick } from 'es-toolkit';
 import { webUrl } from '../html/urls';
-import { cleanBody } from '../notices/body/cleanBody';
-import { shortHash } from '../shortHash';
+import { cleanBody } from '../documents/cleanBody';
+import { shortHash } from '../util/shortHash';
 import { MOST_PAGE_BYTES } from '../sites/http/client';
 import { readListPage } from '../sites/pages/list';
 import { parsePage } from '../sites/pages/page';

@@ -4,7 +4,7 @@ import closeWithGrace from 'close-with-grace';
 import type { Logger } from 'pino';
 import { listenForMetrics } from './metricsServer';
 import { createService, type Service } from './service';
-import type { Settings } from './settings';
+import type { Settings } from '../settings';
 
 const SHUTDOWN_DEADLINE = 20 * SECOND;
 

@@ -8,19 +8,19 @@ import { followingFeature } from '../following/feature';
 import type { Api } from '../http/api';
 import { createApi } from '../http/createApi';
 import { mealsFeature } from '../meals/feature';
-import { noticesFeature } from '../notices/feature';
-import { picturesFeature } from '../pictures/feature';
+import { pollingFeature } from '../polling/feature';
+import { attachmentsFeature } from '../attachments/feature';
 import { pushFeature } from '../push/feature';
 import { createSchoolSites } from '../sites/schoolSites';
-import type { Settings } from './settings';
+import type { Settings } from '../settings';
 import { startTimers } from './timers';
 
 const FEATURES = [
   clusterFeature,
   directoryFeature,
   followingFeature,
-  noticesFeature,
-  picturesFeature,
+  pollingFeature,
+  attachmentsFeature,
   pushFeature,
   mealsFeature,
 ];

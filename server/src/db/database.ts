@@ -1,16 +1,18 @@
 import type { Kysely } from 'kysely';
+import type { ClassTables } from './tables/classes';
 import type { ClusterTables } from './tables/cluster';
 import type { DirectoryTables } from './tables/directory';
 import type { FollowingTables } from './tables/following';
 import type { MealTables } from './tables/meals';
 import type { NoticeTables } from './tables/notices';
-import type { PictureTables } from './tables/pictures';
+import type { AttachmentTables } from './tables/attachments';
 import type { PushTables } from './tables/push';
 
 /** On both databases an instant is epoch milliseconds in a bigint, and a flag is 0 or 1. */
 export type Tables = DirectoryTables &
+  ClassTables &
   NoticeTables &
-  PictureTables &
+  AttachmentTables &
   FollowingTables &
   PushTables &
   MealTables &

@@ -1,6 +1,6 @@
 import { Migrator } from 'kysely';
 import type { Logger } from 'pino';
-import { isPostgresUrl } from '../cli/settings';
+import { isPostgresUrl } from '../settings';
 import type { Database } from './database';
 import { MIGRATIONS } from './migrations';
 import { openPostgres } from './postgres';

@@ -2,19 +2,15 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow } from '../db/tables/notices';
 import { ApiError } from '../http/errors';
-import type { BoardSlot } from '../notices/boards/lookUp';
-import {
-  createBoards,
-  lockBoards,
-  matchFollowers,
-} from '../notices/boards/rows';
+import type { BoardIdentity } from '../boards/lookUp';
+import { createBoards, lockBoards, startOrStopPolling } from '../boards/store';
 import { forgetUnfollowedPushes } from '../push/queue';
 
 interface Scope {
   deviceKey: number;
   /** All of the device's students when missing. */
   studentId?: string;
-  joining?: BoardSlot[];
+  joining?: BoardIdentity[];
 }
 
 /**
@@ -36,7 +32,7 @@ export function changeFollowing(
     const followed = await trx
       .selectFrom('subscriptions')
       .innerJoin('boards', 'boards.id', 'subscriptions.boardId')
-      .select('slot')
+      .select('boardKey')
       .where('deviceKey', '=', deviceKey)
       .$if(studentId !== undefined, query =>
         query.where('studentId', '=', studentId ?? ''),
@@ -45,10 +41,10 @@ export function changeFollowing(
     if (joining.length > 0) {
       await createBoards(trx, context, joining);
     }
-    const slots = [...followed, ...joining].map(board => board.slot);
-    await change(trx, await lockBoards(trx, context, slots));
-    for (const board of await lockBoards(trx, context, slots)) {
-      await matchFollowers(trx, context, board);
+    const boardKeys = [...followed, ...joining].map(board => board.boardKey);
+    await change(trx, await lockBoards(trx, context, boardKeys));
+    for (const board of await lockBoards(trx, context, boardKeys)) {
+      await startOrStopPolling(trx, context, board);
     }
     await forgetUnfollowedPushes(trx, deviceKey);
   });

@@ -3,7 +3,7 @@ import { groupBy, pick, sortBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { storedLunches } from '../meals/weeks';
-import { createSummaries } from '../notices/boards/summaries';
+import { createSummaries } from '../notices/summaries';
 
 /** Gives the reader of all that a device's Home shows. */
 export function createHomeReader(

@@ -5,12 +5,12 @@ import type { Db } from '../db/database';
 import type { Entry } from '../directory/entries';
 import { findSchool } from '../directory/findSchool';
 import { ApiError } from '../http/errors';
-import type { Classes } from '../notices/boards/classes';
-import { BoardFinder, slotsOf } from '../notices/boards/lookUp';
-import { placeBoard } from '../notices/boards/rows';
-import { whileParentWaits } from '../sites/patience';
-import { SourceError } from '../sites/types';
-import { within } from '../waiting';
+import type { Classes } from '../boards/classes';
+import { BoardFinder, boardsOf } from '../boards/lookUp';
+import { setBoardLocation } from '../boards/store';
+import { withApiDeadline } from '../sites/apiDeadline';
+import { SourceError } from '../sites/errors';
+import { within } from '../util/waiting';
 import { changeFollowing } from './changeFollowing';
 import { refuseOverLimits } from './limits';
 
@@ -37,14 +37,14 @@ export class StudentSaver {
     const { id, label, schoolId } = student;
     const school = await findSchool(context.db, schoolId);
     const classId = await this.classIdOf(school, student);
-    const joining = slotsOf(schoolId, classId);
+    const joining = boardsOf(schoolId, classId);
     const sources = new Map(
       await Promise.all(
         joining.map(
-          async slot =>
+          async board =>
             [
-              slot.slot,
-              await within(WAIT_FOR_LOOK_UP, this.finder.find(school, slot)),
+              board.boardKey,
+              await within(WAIT_FOR_LOOK_UP, this.finder.find(school, board)),
             ] as const,
         ),
       ),
@@ -94,11 +94,13 @@ export class StudentSaver {
           .execute();
 
         const boardIds: string[] = [];
-        for (const board of boards.filter(({ slot }) => sources.has(slot))) {
-          const source = sources.get(board.slot);
+        for (const board of boards.filter(({ boardKey }) =>
+          sources.has(boardKey),
+        )) {
+          const source = sources.get(board.boardKey);
           boardIds.push(
             source && !(source instanceof SourceError)
-              ? (await placeBoard(trx, context, board, source)).id
+              ? (await setBoardLocation(trx, context, board, source)).id
               : board.id,
           );
         }
@@ -122,7 +124,7 @@ export class StudentSaver {
     }
     if (
       !classId ||
-      !(await whileParentWaits(this.classes.find(school, classId)))
+      !(await withApiDeadline(this.classes.find(school, classId)))
     ) {
       throw new ApiError(
         'invalid_request',

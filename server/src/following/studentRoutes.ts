@@ -16,8 +16,8 @@ import type { Context } from '../context';
 import { findSchool } from '../directory/findSchool';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/errors';
-import { Classes } from '../notices/boards/classes';
-import { whileParentWaits } from '../sites/patience';
+import { Classes } from '../boards/classes';
+import { withApiDeadline } from '../sites/apiDeadline';
 import { changeFollowing } from './changeFollowing';
 import { createHomeReader } from './home';
 import { StudentSaver } from './saveStudent';
@@ -58,7 +58,7 @@ export function studentRoutes(api: Api, context: Context): void {
     async ({ params }) => {
       const school = await findSchool(db, params.id);
       const rows = followsClass(school.type)
-        ? await whileParentWaits(classes.list(school))
+        ? await withApiDeadline(classes.list(school))
         : [];
       return {
         items: rows.map(row => pick(row, CLASS_FIELDS)),

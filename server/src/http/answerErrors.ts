@@ -10,7 +10,7 @@ import type {
 } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
-import { SourceError } from '../sites/types';
+import { SourceError } from '../sites/errors';
 import { ApiError } from './errors';
 import { createRefusalCounter } from './metrics';
 

@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import type { KnownDevice } from './api';
-import { batched } from './batched';
+import { batched } from '../util/batched';
 
 /** `lastSeenAt` is written no more often than this, so it can be this far behind. */
 export const LAST_SEEN_PRECISION = DAY;

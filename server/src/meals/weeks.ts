@@ -12,9 +12,9 @@ import {
 import type { Context } from '../context';
 import type { MealWeekRow } from '../db/tables/meals';
 import type { Entry } from '../directory/entries';
-import { whileParentWaits } from '../sites/patience';
-import { asSourceError, SourceError } from '../sites/types';
-import { sharedRuns } from '../waiting';
+import { withApiDeadline } from '../sites/apiDeadline';
+import { asSourceError, SourceError } from '../sites/errors';
+import { sharedRuns } from '../util/waiting';
 
 const WEEKS_KEPT_FOR = 60 * DAY;
 
@@ -41,7 +41,7 @@ export class MealWeeks {
     if (stored && stored.expiresAt > this.context.clock.now()) {
       return stored;
     }
-    const week = await whileParentWaits(
+    const week = await withApiDeadline(
       this.share(`${school.id} ${sunday}`, () =>
         this.fetch(school, sunday, stored),
       ),

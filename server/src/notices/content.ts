@@ -3,9 +3,10 @@ import { postedDate, SECOND } from '@notice-board/contract';
 import { range } from 'es-toolkit';
 import type { Logger } from 'pino';
 import type { NoticeRow } from '../db/tables/notices';
-import { SourceError, type ListedPost, type SiteReader } from '../sites/types';
-import { within } from '../waiting';
-import { cleanBody } from './body/cleanBody';
+import { SourceError } from '../sites/errors';
+import type { ListedPost, SiteReader } from '../sites/types';
+import { within } from '../util/waiting';
+import { cleanBody } from '../documents/cleanBody';
 
 const BODIES_AT_ONCE = 4;
 // One slow post must not hold back the alerts for the others.

@@ -7,7 +7,7 @@ import { fullTitle } from './content';
 
 const COLUMNS = [
   'id',
-  'listedAs',
+  'currentPostId',
   'sortKey',
   'postedAt',
   'title',
@@ -22,9 +22,14 @@ export function sortKeyOf({ postedAt, sourcePostId }: ListedPost): string {
 }
 
 /** The post lies below those that we hold by its date and by its serial number, so it was there all along. */
-export function isBelowFrontier(sortKey: string, frontier: string): boolean {
+export function isBelowFrontier(
+  sortKey: string,
+  completeDownTo: string,
+): boolean {
   const serialIn = (key: string): string => key.slice(postedDate(key).length);
-  return sortKey < frontier && serialIn(sortKey) < serialIn(frontier);
+  return (
+    sortKey < completeDownTo && serialIn(sortKey) < serialIn(completeDownTo)
+  );
 }
 
 export function lastInSequence(posts: ListedPost[]): ListedPost | undefined {
@@ -48,8 +53,8 @@ export function noticesNear(
       eb.or([
         eb('sortKey', '>=', from),
         eb('pinned', '=', 1),
-        eb('listedAs', 'is', null),
-        eb('listedAs', 'in', ids),
+        eb('currentPostId', 'is', null),
+        eb('currentPostId', 'in', ids),
       ]),
     )
     .orderBy('sortKey')
@@ -74,23 +79,23 @@ export interface Matching {
 export function matchPosts(
   { posts, fromTop }: Listing,
   notices: KnownNotice[],
-  frontier: string,
+  completeDownTo: string,
 ): Matching {
-  const byId = new Map(notices.map(notice => [notice.listedAs, notice]));
+  const byId = new Map(notices.map(notice => [notice.currentPostId, notice]));
   const idsHold =
     !fromTop || posts.some(post => !post.pinned && byId.has(post.sourcePostId));
   const listedIds = new Set(posts.map(post => post.sourcePostId));
   const orphans = new Set(
     notices.filter(
-      ({ listedAs }) =>
-        listedAs === null || (!idsHold && !listedIds.has(listedAs)),
+      ({ currentPostId }) =>
+        currentPostId === null || (!idsHold && !listedIds.has(currentPostId)),
     ),
   );
   const matching: Matching = { known: new Map(), fresh: [], renumbered: false };
-  // Namesakes pair up oldest first, but of the frontier's day we hold only the newest.
+  // Namesakes pair up oldest first, but of the completeDownTo's day we hold only the newest.
   const [ofPartDay, ofWholeDays] = partition(
     sortBy(posts, [sortKeyOf]),
-    post => postedDate(post.postedAt) === postedDate(frontier),
+    post => postedDate(post.postedAt) === postedDate(completeDownTo),
   );
   for (const post of [...ofPartDay.reverse(), ...ofWholeDays]) {
     const isTwin = (notice: KnownNotice): boolean =>
@@ -102,7 +107,7 @@ export function matchPosts(
     if (notice) {
       matching.known.set(post, notice);
       matching.renumbered ||=
-        notice.listedAs !== null && orphans.has(notice) && !post.pinned;
+        notice.currentPostId !== null && orphans.has(notice) && !post.pinned;
       orphans.delete(notice);
     } else {
       matching.fresh.push(post);

@@ -1,15 +1,15 @@
 import { LIMITS } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { BoardRow } from '../db/tables/notices';
-import { SourceError } from '../sites/types';
-import { changeBoard, updateBoard } from './boards/rows';
+import { SourceError } from '../sites/errors';
+import { changeBoard, updateBoard } from '../boards/store';
 import { sortKeyOf } from './matchPosts';
 import { PageWalk } from './pageWalk';
 import { readUnstored, storePosts } from './storePosts';
 
 const MOST_PAGES = 30;
 
-/** Stores, without alerts, the next posts below those that we hold. Gives the board's new frontier. */
+/** Stores, without alerts, the next posts below those that we hold. Gives the board's new completeDownTo. */
 export async function storeOlderPosts(
   context: Context,
   board: BoardRow,
@@ -20,7 +20,7 @@ export async function storeOlderPosts(
     .selectFrom('notices')
     .select(({ fn }) => fn.countAll<number>().as('held'))
     .where('boardId', '=', board.id)
-    .where('sortKey', '>=', board.frontier)
+    .where('sortKey', '>=', board.completeDownTo)
     .where('withdrawn', '=', 0)
     .executeTakeFirstOrThrow();
 
@@ -38,14 +38,18 @@ export async function storeOlderPosts(
     await walk.read(--pageNo);
   } while (
     pageNo > 1 &&
-    !walk.posts.some(post => !post.pinned && sortKeyOf(post) >= board.frontier)
+    !walk.posts.some(
+      post => !post.pinned && sortKeyOf(post) >= board.completeDownTo,
+    )
   );
 
-  // A post above the frontier, or a pinned one, may be news, which only a poll may store.
+  // A post above the completeDownTo, or a pinned one, may be news, which only a poll may store.
   const older = (): typeof walk.posts =>
     walk.posts
       .slice(
-        walk.posts.findLastIndex(post => sortKeyOf(post) >= board.frontier) + 1,
+        walk.posts.findLastIndex(
+          post => sortKeyOf(post) >= board.completeDownTo,
+        ) + 1,
       )
       .filter(post => !post.pinned);
   for (
@@ -54,7 +58,7 @@ export async function storeOlderPosts(
   ) {
     await walk.read(++pageNo);
   }
-  if (walk.frontier >= board.frontier) {
+  if (walk.completeDownTo >= board.completeDownTo) {
     throw new SourceError(
       'notUnderstood',
       'The board’s older pages lead nowhere.',
@@ -67,9 +71,11 @@ export async function storeOlderPosts(
   await changeBoard(context, board, async (trx, locked) => {
     await storePosts(trx, context, locked, reading);
     await updateBoard(trx, locked, {
-      frontier:
-        locked.frontier === board.frontier ? walk.frontier : locked.frontier,
+      completeDownTo:
+        locked.completeDownTo === board.completeDownTo
+          ? walk.completeDownTo
+          : locked.completeDownTo,
     });
   });
-  return walk.frontier;
+  return walk.completeDownTo;
 }

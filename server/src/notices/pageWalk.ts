@@ -14,8 +14,8 @@ export class PageWalk {
     return lastInSequence(this.posts);
   }
 
-  /** In the form of `BoardRow.frontier`. */
-  get frontier(): string {
+  /** In the form of `BoardRow.completeDownTo`. */
+  get completeDownTo(): string {
     return this.last && !this.ended ? sortKeyOf(this.last) : '';
   }
 

@@ -11,11 +11,11 @@ import {
 import type { Context } from '../context';
 import type { BoardRow } from '../db/tables/notices';
 import type { Api } from '../http/api';
-import { whileParentWaits } from '../sites/patience';
-import { asSourceError, SourceError } from '../sites/types';
-import { sharedRuns, within } from '../waiting';
+import { withApiDeadline } from '../sites/apiDeadline';
+import { asSourceError, SourceError } from '../sites/errors';
+import { sharedRuns, within } from '../util/waiting';
 import { storeOlderPosts } from './olderPages';
-import { hurryBoards } from './polling/refresh';
+import { requestEarlyPoll } from '../polling/refresh';
 import {
   findFollowedBoard,
   findFollowedNotice,
@@ -37,17 +37,17 @@ export function noticeRoutes(
     board: BoardRow,
     query: NoticeQuery,
   ): Promise<List<Notice>> {
-    let page = await readNoticePage(db, board.id, board.frontier, query);
-    const fill = async (frontier: string): Promise<void> => {
-      if (frontier && page.items.length < query.limit) {
-        const lower = await shareOlder(`${board.id} ${frontier}`, () =>
-          storeOlderPosts(context, { ...board, frontier }),
+    let page = await readNoticePage(db, board.id, board.completeDownTo, query);
+    const fill = async (completeDownTo: string): Promise<void> => {
+      if (completeDownTo && page.items.length < query.limit) {
+        const lower = await shareOlder(`${board.id} ${completeDownTo}`, () =>
+          storeOlderPosts(context, { ...board, completeDownTo }),
         );
         page = await readNoticePage(db, board.id, lower, query);
         await fill(lower);
       }
     };
-    const failure = await whileParentWaits(fill(board.frontier)).catch(
+    const failure = await withApiDeadline(fill(board.completeDownTo)).catch(
       asSourceError,
     );
     if (failure instanceof SourceError && page.items.length === 0) {
@@ -96,7 +96,7 @@ export function noticeRoutes(
     async ({ device }, reply) => {
       await within(
         WAIT_FOR_POLL,
-        Promise.all((await hurryBoards(context, device.key)).map(pollNow)),
+        Promise.all((await requestEarlyPoll(context, device.key)).map(pollNow)),
       );
       return reply.status(204).send();
     },

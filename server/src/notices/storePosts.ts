@@ -3,10 +3,10 @@ import { chunk } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
-import { storePictures } from '../pictures/store';
-import { shortHash } from '../shortHash';
+import { storePictures } from '../attachments/pictures';
+import { shortHash } from '../util/shortHash';
 import type { ListedPost, SiteReader } from '../sites/types';
-import { forgetPostIds } from './boards/rows';
+import { forgetPostIds } from '../boards/store';
 import { fullTitle, NO_BODY, readContents, type Content } from './content';
 import {
   matchPosts,
@@ -15,11 +15,11 @@ import {
   type KnownNotice,
   type Listing,
 } from './matchPosts';
-import { nextCheck } from './polling/schedule';
+import { nextCheck } from '../polling/schedule';
 
 const ROWS_PER_INSERT = 50;
 
-export interface Reading extends Listing {
+export interface FetchedPosts extends Listing {
   /** Of the posts that were not stored yet. */
   contents: Map<string, Content>;
 }
@@ -40,11 +40,11 @@ export async function readUnstored(
   reader: SiteReader,
   board: BoardRow,
   listing: Listing,
-): Promise<Reading> {
+): Promise<FetchedPosts> {
   const { fresh } = matchPosts(
     listing,
     await noticesNear(db, board.id, listing.posts),
-    board.frontier,
+    board.completeDownTo,
   );
   return {
     ...listing,
@@ -73,7 +73,7 @@ function rowOf(
     id: shortHash(boardId, sourcePostId, postedDate(postedAt), title),
     boardId,
     sourcePostId,
-    listedAs: sourcePostId,
+    currentPostId: sourcePostId,
     sortKey: sortKeyOf(post),
     sourceUrl: url,
     title: fullTitle(title, columns.pageTitle),
@@ -96,9 +96,9 @@ function changesTo(
   return {
     ...(post.pinned && !notice.pinned && { pinned: 1 }),
     ...(url !== notice.sourceUrl && { sourceUrl: url }),
-    ...(sourcePostId !== notice.listedAs && {
+    ...(sourcePostId !== notice.currentPostId && {
       sourcePostId,
-      listedAs: sourcePostId,
+      currentPostId: sourcePostId,
       sortKey: sortKeyOf(post),
       checkAt: now,
     }),
@@ -116,19 +116,19 @@ export async function storePosts(
   trx: Db,
   context: Context,
   board: BoardRow,
-  reading: Reading,
+  reading: FetchedPosts,
 ): Promise<Stored> {
   const { posts, contents } = reading;
   const near = await noticesNear(trx, board.id, posts);
   const { known, fresh, renumbered } = matchPosts(
     reading,
     near,
-    board.frontier,
+    board.completeDownTo,
   );
   if (renumbered) {
     await forgetPostIds(trx, board.id);
     near.forEach(notice =>
-      Object.assign(notice, { listedAs: null, pinned: 0 }),
+      Object.assign(notice, { currentPostId: null, pinned: 0 }),
     );
   }
   let changed = fresh.length > 0;
@@ -163,10 +163,10 @@ export async function storePosts(
   return {
     added,
     unlisted: near.filter(
-      notice => notice.listedAs !== null && !listed.has(notice),
+      notice => notice.currentPostId !== null && !listed.has(notice),
     ),
     recognisedUpTo:
-      near.length > 0 && near.every(notice => notice.listedAs === null)
+      near.length > 0 && near.every(notice => notice.currentPostId === null)
         ? ['', ...[...known.keys()].map(sortKeyOf)].sort().at(-1)
         : undefined,
     changed,

@@ -1,13 +1,13 @@
 import type { ServerResponse } from 'node:http';
 import { SECOND, type Push, type PushSync } from '@notice-board/contract';
 import type { Context } from '../context';
-import { batched } from '../http/batched';
+import { batched } from '../util/batched';
 import { ApiError } from '../http/errors';
-import { handOver, type HandOver } from './handOver';
+import { selectDuePushes, type DuePushes } from './duePushes';
 import { createPushMetrics, type PushMetrics } from './metrics';
-import { owedRowsReader, type OwedRow } from './owed';
+import { pendingPushReader, type PendingPushRow } from './pending';
 import { forgetPushes, type DevicePushes } from './queue';
-import { WaitingRoom } from './waitingRoom';
+import { HeldRequests } from './heldRequests';
 
 // Small, so that other calls get their turn while a whole province is released at 07:00.
 const READING = { maxBatchSize: 20 };
@@ -16,10 +16,10 @@ const FORGETTING = { maxBatchSize: 120, restMs: 15 };
 const RETRY_AFTER_SECONDS = 30;
 
 export class Delivery {
-  readonly room = new WaitingRoom();
+  readonly room = new HeldRequests();
   private stopped = false;
   private readonly metrics: PushMetrics;
-  private readonly read: (deviceKey: number) => Promise<OwedRow[]>;
+  private readonly read: (deviceKey: number) => Promise<PendingPushRow[]>;
   private readonly forget = batched(
     FORGETTING,
     async (pushes: readonly DevicePushes[]) => {
@@ -31,7 +31,7 @@ export class Delivery {
   constructor(private readonly context: Context) {
     const { room } = this;
     this.metrics = createPushMetrics(context.metrics, room);
-    this.read = batched(READING, owedRowsReader(context.db));
+    this.read = batched(READING, pendingPushReader(context.db));
     context.signals.listen('pushesChanged', keys =>
       room.waitersOf(keys).forEach(room.wake),
     );
@@ -80,8 +80,8 @@ export class Delivery {
     this.room.waitersOf('all').forEach(this.room.dismiss);
   }
 
-  private async look(deviceKey: number): Promise<HandOver> {
-    const outcome = handOver(
+  private async look(deviceKey: number): Promise<DuePushes> {
+    const outcome = selectDuePushes(
       await this.read(deviceKey),
       this.context.clock.now(),
     );

@@ -1,5 +1,5 @@
 import { Counter, Gauge, type Registry } from 'prom-client';
-import type { WaitingRoom } from './waitingRoom';
+import type { HeldRequests } from './heldRequests';
 
 export interface PushMetrics {
   held: Gauge;
@@ -9,7 +9,7 @@ export interface PushMetrics {
 
 export function createPushMetrics(
   registry: Registry,
-  room: WaitingRoom,
+  room: HeldRequests,
 ): PushMetrics {
   const registers = [registry];
   return {

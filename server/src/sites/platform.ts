@@ -1,7 +1,8 @@
 import type { Attachment, SeoulDate } from '@notice-board/contract';
 import type { Element } from 'domhandler';
 import type { Link, Page } from './pages/page';
-import type { BoardSource, PageRequest, SiteMeal } from './types';
+import type { PageRequest } from './http/types';
+import type { BoardSource, SiteMeal } from './types';
 
 export interface PostLink {
   element: Element;

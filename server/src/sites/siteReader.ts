@@ -1,7 +1,7 @@
 import { weekFrom } from '@notice-board/contract';
 import type { Clock } from '../context';
 import { textOf } from '../html/dom';
-import { afterWaitingCalls } from '../waiting';
+import { yieldToEventLoop } from '../util/waiting';
 import { findClassBoard, listClasses } from './discovery/classes';
 import { openHome } from './discovery/home';
 import { findSchoolBoards } from './discovery/schoolBoards';
@@ -12,13 +12,9 @@ import { readPostPage } from './pages/post';
 import { whyMissing } from './pages/refusal';
 import type { OpenPage } from './platform';
 import { platformAt } from './platforms';
-import {
-  asSourceError,
-  type Answer,
-  type Fetch,
-  type FirstPage,
-  type SiteReader,
-} from './types';
+import { asSourceError } from './errors';
+import type { Answer, Fetch } from './http/types';
+import type { FirstPage, SiteReader } from './types';
 
 function offersPage(list: Page, pageNo: number): boolean {
   return linksOf(list).some(
@@ -29,7 +25,7 @@ function offersPage(list: Page, pageNo: number): boolean {
 /** Joins fetching to the pure parsers. */
 export function createSiteReader(fetch: Fetch, clock: Clock): SiteReader {
   const parse = (answer: Answer): Promise<Page> =>
-    afterWaitingCalls().then(() => parsePage(answer));
+    yieldToEventLoop().then(() => parsePage(answer));
   const open: OpenPage = request => fetch(request).then(parse);
 
   async function firstPageOf(

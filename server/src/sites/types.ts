@@ -3,32 +3,9 @@ import type {
   Meal,
   SchoolClass,
   SeoulDate,
-  UnavailableReason,
 } from '@notice-board/contract';
 import type { AnyNode } from 'domhandler';
-
-/** Every failure to read a school site is one of these. */
-export class SourceError extends Error {
-  /** The instant that the site's Retry-After named. No request reaches it before then. */
-  readonly retryAt?: number;
-
-  constructor(
-    readonly reason: UnavailableReason,
-    message: string,
-    options?: ErrorOptions & { retryAt?: number },
-  ) {
-    super(message, options);
-    this.retryAt = options?.retryAt;
-  }
-}
-
-/** For a `catch` that expects a site's failure. Our own faults pass through. */
-export function asSourceError(error: unknown): SourceError {
-  if (error instanceof SourceError) {
-    return error;
-  }
-  throw error;
-}
+import type { SourceError } from './errors';
 
 export interface BoardSource {
   /** The site's own id for the board, unique within the site. */
@@ -79,24 +56,6 @@ export interface SitePost {
 
 export type SiteMeal = Omit<Meal, 'schoolId'>;
 
-export interface PageRequest {
-  url: string;
-  /** Makes it a POST of these fields. */
-  form?: Record<string, string>;
-}
-
-export interface Answer {
-  /** After redirects. */
-  url: string;
-  bytes: Buffer;
-  contentType?: string;
-}
-
-export type Fetch = (
-  request: PageRequest,
-  maxBytes?: number,
-) => Promise<Answer>;
-
 /** Reads school sites, whatever their platform. Each method rejects with a `SourceError`. */
 export interface SiteReader {
   findSchoolBoards(homepageUrl: string): Promise<SchoolBoardSources>;
@@ -113,18 +72,4 @@ export interface SiteReader {
   /** The seven days from a Sunday. Empty only when the school posted none. */
   readMeals(homepageUrl: string, sunday: SeoulDate): Promise<SiteMeal[]>;
   readFile(url: string, maxBytes: number): Promise<Buffer>;
-}
-
-/** Its own methods are for a parent who waits: their requests go first. */
-export interface SchoolSites extends SiteReader {
-  /** The same methods for polling and other work that nobody waits on. */
-  background: SiteReader;
-  /** The key that the request rate is counted by. Hosts with one address share it. Never rejects. */
-  serverOf(host: string): Promise<string>;
-  /** The hosts whose server already has seconds of requests waiting for their turn. */
-  busyHosts(): string[];
-  /** Keeps this process to its share of each server's request rate. */
-  shareRateAmong(processCount: number): void;
-  /** Ends the requests in flight. */
-  close(): Promise<void>;
 }

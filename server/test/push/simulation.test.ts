@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@notice-board/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { IdLedger } from '../../../app/src/services/push/idLedger';
+import { SeenIds } from '../../../app/src/services/push/seenIds';
 import { SyncRoutine } from '../../../app/src/services/push/syncRoutine';
 import { serverForTest } from '../support/scene';
 
@@ -30,7 +30,7 @@ class SimulatedPhone {
       setItem: async (key, value) => this.stored.set(key, value),
     };
     this.routine = new SyncRoutine({
-      shown: new IdLedger(storage, 'shown'),
+      shown: new SeenIds(storage, 'shown'),
       isWanted: () => true,
       show: async pushes => this.shown.push(...pushes.map(push => push.body)),
       sync: async request => {

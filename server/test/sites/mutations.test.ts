@@ -3,7 +3,7 @@ import { SKINS } from '@notice-board/stand-in';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { textOf } from '../../src/html/dom';
-import { SourceError } from '../../src/sites/types';
+import { SourceError } from '../../src/sites/errors';
 import { hasSharedData, sharedDataPath } from '../support/sharedData';
 import { readerOf, sitesForTest } from './support';
 

@@ -1,9 +1,9 @@
 import { startProvince } from '@notice-board/stand-in';
 import { onTestFinished } from 'vitest';
-import { readSettings } from '../../src/cli/settings';
+import { readSettings } from '../../src/settings';
 import { createSchoolSites } from '../../src/sites/schoolSites';
 import { createSiteReader } from '../../src/sites/siteReader';
-import { SourceError } from '../../src/sites/types';
+import { SourceError } from '../../src/sites/errors';
 import { createTestClock } from '../support/clock';
 
 export async function sitesForTest(environment = {}) {

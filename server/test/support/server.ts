@@ -4,7 +4,7 @@ import { startProvince } from '@notice-board/stand-in';
 import { pino } from 'pino';
 import { importProvince } from '../../src/cli/importProvince';
 import { createService } from '../../src/cli/service';
-import { readSettings } from '../../src/cli/settings';
+import { readSettings } from '../../src/settings';
 import { serveWebApp } from '../../src/cli/webApp';
 import { createTestClock } from './clock';
 import { createTestDatabase } from './database';

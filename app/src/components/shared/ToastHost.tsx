@@ -2,8 +2,12 @@ import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../constants/theme';
-import { ToastSlip } from './ToastSlip';
-import { dismissToasts, postedToasts, watchToasts } from './toasts';
+import { ToastCard } from './ToastCard';
+import {
+  dismissToasts,
+  postedToasts,
+  watchToasts,
+} from '../../services/toasts';
 
 const MOST_SHOWN = 3;
 const BELOW_HEADER = 64;
@@ -16,7 +20,7 @@ export function ToastHost(): ReactElement {
   return (
     <View style={[styles.host, { top }]}>
       {toasts.slice(0, MOST_SHOWN).map(toast => (
-        <ToastSlip key={toast.key} toast={toast} />
+        <ToastCard key={toast.key} toast={toast} />
       ))}
     </View>
   );

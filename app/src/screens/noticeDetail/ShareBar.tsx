@@ -6,7 +6,7 @@ import { AppText } from '../../components/common/AppText';
 import { Glyph, type GlyphName } from '../../components/common/Glyph';
 import { Inline } from '../../components/common/Inline';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
-import { postToast } from '../../components/shared/toasts';
+import { postToast } from '../../services/toasts';
 import { SPACE } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useTranslation } from '../../i18n';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { failureOf, type Failure } from '../../services/http';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { backend } from '../../store/backend';
+import { backend } from '../../sync/backend';
 import { readMarks } from '../../store/readMarks';
 import { selectStudent, selectStudents } from '../../store/selectors';
 import type { AppRoutes } from '../../types/navigation';

@@ -10,7 +10,7 @@ import { COLUMN, CORNERS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
-import { navigationRef } from '../../navigation/navigationRef';
+import { navigationRef } from '../../services/navigationRef';
 import { useAppSelector } from '../../store';
 import { formatPostedDay } from '../../utils/formatDate';
 

@@ -4,7 +4,7 @@ import { useCallback, useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { standingFailureOf, type Failure } from '../../services/http';
 import { useAppSelector } from '../../store';
-import { backend } from '../../store/backend';
+import { backend } from '../../sync/backend';
 import { selectIsOffline, selectUnreadIds } from '../../store/selectors';
 
 export interface NoticeListState {

@@ -4,10 +4,10 @@ import { AppText } from '../../components/common/AppText';
 import { Labelled } from '../../components/common/Labelled';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { TitledCard } from '../../components/common/TitledCard';
-import { postToast } from '../../components/shared/toasts';
+import { postToast } from '../../services/toasts';
 import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store';
-import { backend } from '../../store/backend';
+import { backend } from '../../sync/backend';
 import { selectIsOffline, selectStudents } from '../../store/selectors';
 import { explain, placeOf } from '../../utils/describe';
 

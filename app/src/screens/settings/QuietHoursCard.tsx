@@ -8,7 +8,7 @@ import { SPACE } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useTranslation } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { selectQuietHoursUnsent } from '../../store/catchUp';
+import { selectQuietHoursUnsent } from '../../sync/catchUp';
 import { selectIsOffline } from '../../store/selectors';
 import { settings } from '../../store/settings';
 import { TimeField } from './TimeField';

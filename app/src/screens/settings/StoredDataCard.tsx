@@ -4,11 +4,11 @@ import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { TitledCard } from '../../components/common/TitledCard';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
-import { postToast } from '../../components/shared/toasts';
+import { postToast } from '../../services/toasts';
 import { useTranslation } from '../../i18n';
 import { useAppDispatch } from '../../store';
 import { cache } from '../../store/cache';
-import { eraseEverything } from '../../store/eraseEverything';
+import { eraseEverything } from '../../sync/eraseEverything';
 import { explain } from '../../utils/describe';
 
 export function StoredDataCard(): ReactElement {

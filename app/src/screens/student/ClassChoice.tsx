@@ -11,7 +11,7 @@ import { SPACE } from '../../constants/theme';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { standingFailureOf } from '../../services/http';
-import { backend } from '../../store/backend';
+import { backend } from '../../sync/backend';
 import { yearsBehind } from '../../utils/schoolYear';
 
 interface ClassChoiceProps {

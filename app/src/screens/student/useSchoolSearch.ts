@@ -6,7 +6,7 @@ import {
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useDebounced } from '../../hooks/useDebounced';
 import { standingFailureOf, type Failure } from '../../services/http';
-import { backend } from '../../store/backend';
+import { backend } from '../../sync/backend';
 
 interface SchoolSearchState {
   isTooShort: boolean;

@@ -16,7 +16,7 @@ import { useEffect, useState } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { v4 as randomUuid } from 'uuid';
 import { z } from 'zod';
-import { backend } from '../../store/backend';
+import { backend } from '../../sync/backend';
 import type { ScreenProps } from '../../types/navigation';
 
 const draftSchema = z

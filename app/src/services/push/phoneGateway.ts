@@ -1,14 +1,14 @@
 import { SECOND, type List, type Push } from '@notice-board/contract';
 import { AppState, Platform } from 'react-native';
 import { store } from '../../store';
-import { backend, IN_BACKGROUND } from '../../store/backend';
-import { callBackend } from '../../store/callBackend';
-import { sendSettings } from '../../store/catchUp';
+import { backend, IN_BACKGROUND } from '../../sync/backend';
+import { callBackend } from '../../sync/callBackend';
+import { sendSettings } from '../../sync/catchUp';
 import { SLOW_CALL } from '../http';
 import { onNetworkChange, stopAll } from '../lifecycle';
-import { keptStorage } from '../storage';
+import { durableStorage } from '../storage';
 import { Handlers, type PushGateway } from './gateway';
-import { IdLedger } from './idLedger';
+import { SeenIds } from './seenIds';
 import { Listener } from './listener';
 import { notifier } from './notifier';
 import { SyncRoutine } from './syncRoutine';
@@ -50,7 +50,7 @@ const isOpen = (state: string | null | undefined): boolean =>
   state !== 'background' || Platform.OS === 'web';
 
 const routine = new SyncRoutine({
-  shown: new IdLedger(keptStorage, 'v1/shownPushes'),
+  shown: new SeenIds(durableStorage, 'v1/shownPushes'),
   isWanted: push => !store.getState().readMarks[push.data.noticeId],
   async sync(request, signal) {
     const { data, error } = await callBackend<List<Push>>(

@@ -1,6 +1,6 @@
 import type { Push, PushSync } from '@notice-board/contract';
 import { oneAtATime } from '../../utils/oneAtATime';
-import type { IdLedger } from './idLedger';
+import type { SeenIds } from './seenIds';
 
 export interface SyncPorts {
   /** Rejects when no answer comes. */
@@ -8,7 +8,7 @@ export interface SyncPorts {
   /** Gets the pushes oldest first. */
   show(pushes: Push[]): Promise<void>;
   isWanted(push: Push): boolean;
-  shown: IdLedger;
+  shown: SeenIds;
 }
 
 /** Syncs, shows and acknowledges. The open app, the foreground service and background fetch all run this. */

@@ -1,13 +1,13 @@
 import { pushPayloadSchema, type PushPayload } from '@notice-board/contract';
 import { noop } from 'es-toolkit';
-import { keptStorage } from '../storage';
+import { durableStorage } from '../storage';
 import { Handlers, type PushHandler } from './gateway';
-import { IdLedger } from './idLedger';
+import { SeenIds } from './seenIds';
 import { notifier } from './notifier';
 import type { NotificationData } from './notifierTypes';
 
 const handlers = new Handlers();
-const opened = new IdLedger(keptStorage, 'v1/openedPushes');
+const opened = new SeenIds(durableStorage, 'v1/openedPushes');
 const waiting: PushPayload[] = [];
 let queue = Promise.resolve();
 

@@ -6,6 +6,11 @@ import * as following from './004-following';
 import * as push from './005-push';
 import * as meals from './006-meals';
 import * as cluster from './007-cluster';
+import * as plainNames from './008-plain-names';
+import * as boardState from './009-board-state';
+import * as attachments from './010-attachments';
+import * as siteMenus from './011-site-menus';
+import * as choices from './012-choices';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +21,9 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005-push': push,
   '006-meals': meals,
   '007-cluster': cluster,
+  '008-plain-names': plainNames,
+  '009-board-state': boardState,
+  '010-attachments': attachments,
+  '011-site-menus': siteMenus,
+  '012-choices': choices,
 };

@@ -1,20 +1,14 @@
 import type {
   BoardKind,
   BoardSummary,
-  SchoolClass,
   UnavailableReason,
 } from '@notice-board/contract';
-
-export interface ClassRow extends SchoolClass {
-  schoolId: string;
-  homeUrl: string;
-}
 
 export interface BoardRow {
   /** Changes with the site's own id for the board. Notices and subscriptions follow by cascade. */
   id: string;
   /** What the board is to a parent, such as a school's home letters. It never changes. */
-  slot: string;
+  boardKey: string;
   schoolId: string;
   kind: BoardKind;
   classId: string | null;
@@ -28,7 +22,7 @@ export interface BoardRow {
   revision: number;
   fingerprint: string | null;
   /** Its polls fall at this offset into each interval, which spreads the boards evenly. */
-  phase: number;
+  pollOffsetMs: number;
   /** Null while nobody follows it. During a poll, the end of the lease. */
   nextPollAt: number | null;
   /** Null until the first successful read since it gained its first follower. */
@@ -37,7 +31,7 @@ export interface BoardRow {
   /** When a pull to refresh last had it polled early. */
   hurriedAt: number;
   /** The sort key down to which no post is missing. Empty when the site has no older ones. */
-  frontier: string;
+  completeDownTo: string;
 }
 
 export interface NoticeRow {
@@ -45,7 +39,7 @@ export interface NoticeRow {
   boardId: string;
   sourcePostId: string;
   /** Its `sourcePostId` while that is valid, and null once the site has renumbered its posts. */
-  listedAs: string | null;
+  currentPostId: string | null;
   /** The date, then the site's own sequence. */
   sortKey: string;
   postedAt: string;
@@ -70,7 +64,6 @@ export interface NoticeRow {
 }
 
 export interface NoticeTables {
-  classes: ClassRow;
   boards: BoardRow;
   notices: NoticeRow;
 }

@@ -5,12 +5,8 @@ import { ancestorsOf, isWithin, piecesOf } from '../../html/dom';
 import { labelOf, linksOf, menuLabelOf, type Page } from '../pages/page';
 import { whyMissing } from '../pages/refusal';
 import type { OpenPage, Platform, SiteHome } from '../platform';
-import {
-  asSourceError,
-  SourceError,
-  type BoardSource,
-  type SiteClass,
-} from '../types';
+import { asSourceError, SourceError } from '../errors';
+import type { BoardSource, SiteClass } from '../types';
 import { headingFinder, LONGEST_LABEL } from './classHeadings';
 import { COURSE_HEADING, describeClass, GRADE_HEADING } from './classLabel';
 import { isRestricted, menuAddresses, ownLinks } from './menus';

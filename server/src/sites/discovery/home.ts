@@ -5,7 +5,7 @@ import { linksOf, type Page } from '../pages/page';
 import { scriptsOf, whyMissing } from '../pages/refusal';
 import type { OpenPage, SiteHome } from '../platform';
 import { PLATFORMS, UNSUPPORTED_PLATFORM } from '../platforms';
-import { SourceError } from '../types';
+import { SourceError } from '../errors';
 import { baseOf } from './menus';
 
 const MOST_STUBS = 5;

@@ -2,12 +2,8 @@ import { minBy } from 'es-toolkit';
 import { ancestorsOf, piecesOf } from '../../html/dom';
 import { menuLabelOf, type Link } from '../pages/page';
 import type { OpenPage, SiteHome } from '../platform';
-import {
-  asSourceError,
-  SourceError,
-  type BoardSource,
-  type SchoolBoardSources,
-} from '../types';
+import { asSourceError, SourceError } from '../errors';
+import type { BoardSource, SchoolBoardSources } from '../types';
 import { isRestricted, menuAddresses, ownLinks } from './menus';
 
 /** Best first. */

@@ -4,7 +4,7 @@ import type { LookupFunction } from 'node:net';
 import { MINUTE } from '@notice-board/contract';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
-import { SourceError } from '../types';
+import { SourceError } from '../errors';
 
 export function isPublicAddress(address: string): boolean {
   return ipaddr.process(address).range() === 'unicast';

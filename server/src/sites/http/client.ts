@@ -1,7 +1,8 @@
 import { DAY, SECOND, type UnavailableReason } from '@notice-board/contract';
 import type { Context } from '../../context';
 import { webUrl } from '../../html/urls';
-import { SourceError, type Answer, type PageRequest } from '../types';
+import { SourceError } from '../errors';
+import type { Answer, PageRequest } from './types';
 import { createAddresses, type Addresses } from './addresses';
 import { Downloader, type Download } from './download';
 import { Pacer, type Urgency } from './pacer';

@@ -5,7 +5,8 @@ import { SECOND } from '@notice-board/contract';
 import { Semaphore } from 'es-toolkit';
 import { Agent, type Dispatcher } from 'undici';
 import manifest from '../../../../package.json' with { type: 'json' };
-import { SourceError, type PageRequest } from '../types';
+import { SourceError } from '../errors';
+import type { PageRequest } from './types';
 
 export const ROBOT_NAME = 'SchoolNoticeBoard';
 const HEADERS = {

@@ -2,7 +2,7 @@ import { HOUR, SECOND } from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
 import robotsParser from 'robots-parser';
 import type { Context } from '../../context';
-import { SourceError } from '../types';
+import { SourceError } from '../errors';
 import { ROBOT_NAME, type Download } from './download';
 
 // An hour at the usual interval.

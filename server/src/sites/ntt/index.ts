@@ -2,7 +2,7 @@ import { elementsIn, enclosing, hasClass } from '../../html/dom';
 import { webUrl } from '../../html/urls';
 import { linksOf, scriptOf, type Link, type Page } from '../pages/page';
 import type { Platform } from '../platform';
-import { SourceError } from '../types';
+import { SourceError } from '../errors';
 import { filesInScripts } from './files';
 import { readMeals } from './meals';
 

@@ -8,7 +8,8 @@ import {
   textOf,
 } from '../../html/dom';
 import type { Platform, PostLink } from '../platform';
-import { SourceError, type ListedPost } from '../types';
+import { SourceError } from '../errors';
+import type { ListedPost } from '../types';
 import { findDate } from './dates';
 import { DATE_LABEL, SURROUNDINGS, TITLE_LABEL } from './labels';
 import { rowsAround, type Row } from './listRows';

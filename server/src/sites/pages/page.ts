@@ -3,7 +3,8 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { elementsIn, textOf, tidy } from '../../html/dom';
 import { HtmlLimitError, parseHtml } from '../../html/parse';
 import { webUrl } from '../../html/urls';
-import { SourceError, type Answer } from '../types';
+import { SourceError } from '../errors';
+import type { Answer } from '../http/types';
 
 export interface Page {
   url: URL;

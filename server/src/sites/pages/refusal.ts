@@ -1,7 +1,7 @@
 import type { UnavailableReason } from '@notice-board/contract';
 import { textContent } from 'domutils';
 import { elementsIn, textOf } from '../../html/dom';
-import { SourceError } from '../types';
+import { SourceError } from '../errors';
 import type { Page } from './page';
 import { ownWordsOf } from './sideBoxes';
 

@@ -16,7 +16,8 @@ import { SURROUNDINGS } from '../pages/labels';
 import type { Page } from '../pages/page';
 import { whyMissing } from '../pages/refusal';
 import type { OpenPage, SiteHome } from '../platform';
-import { asSourceError, SourceError, type SiteMeal } from '../types';
+import { asSourceError, SourceError } from '../errors';
+import type { SiteMeal } from '../types';
 
 /** Best first. The last may also be an ordinary board, such as 급식소식. */
 const MENU_LABELS = [

@@ -1,0 +1,148 @@
+import { randomInt } from 'node:crypto';
+import { DAY } from '@notice-board/contract';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import type { BoardRow } from '../db/tables/notices';
+import { shortHash } from '../util/shortHash';
+import type { BoardSource } from '../sites/types';
+import type { BoardIdentity } from './lookUp';
+
+function idOf(
+  { boardKey, schoolId, kind }: BoardIdentity,
+  sourceId = 'unknown',
+): string {
+  return `${schoolId}-${kind}-${kind !== 'classNotice' && /^\w{1,30}$/.test(sourceId) ? sourceId : shortHash(boardKey, sourceId)}`;
+}
+
+/** Every change to a board, its followers or its notices takes this lock first. */
+export function lockBoards(
+  trx: Db,
+  { hasRowLocks }: Context,
+  boardKeys: string[],
+): Promise<BoardRow[]> {
+  return trx
+    .selectFrom('boards')
+    .selectAll()
+    .where('boardKey', 'in', ['', ...boardKeys])
+    .orderBy('boardKey')
+    .$if(hasRowLocks, query => query.forUpdate())
+    .execute();
+}
+
+export async function updateBoard(
+  db: Db,
+  board: BoardRow,
+  changes: Partial<BoardRow>,
+): Promise<BoardRow> {
+  await db
+    .updateTable('boards')
+    .set(changes)
+    .where('boardKey', '=', board.boardKey)
+    .execute();
+  return { ...board, ...changes };
+}
+
+/** Runs a change under the board's lock, unless the board has moved or gone since it was read. */
+export function changeBoard<Result>(
+  context: Context,
+  { id, boardKey }: Pick<BoardRow, 'id' | 'boardKey'>,
+  change: (trx: Db, board: BoardRow) => Promise<Result>,
+): Promise<Result | undefined> {
+  return context.db.transaction().execute(async trx => {
+    const [board] = await lockBoards(trx, context, [boardKey]);
+    return board?.id === id ? change(trx, board) : undefined;
+  });
+}
+
+export async function createBoards(
+  trx: Db,
+  { clock }: Context,
+  boards: BoardIdentity[],
+): Promise<void> {
+  // The revision starts at the time, so that a phone's copy from before a purge never looks current.
+  const fresh = {
+    host: '',
+    lookedUpAt: 0,
+    hurriedAt: 0,
+    status: 'pending',
+    failures: 0,
+    revision: clock.now(),
+    completeDownTo: '',
+  } as const;
+  await trx
+    .insertInto('boards')
+    .values(
+      boards.map(board => ({
+        ...board,
+        ...fresh,
+        id: idOf(board),
+        pollOffsetMs: randomInt(DAY),
+      })),
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** Points a locked board at where it was found. Followers and their push switches move with it. */
+export async function setBoardLocation(
+  trx: Db,
+  { clock }: Context,
+  board: BoardRow,
+  { sourceId, listUrl }: BoardSource,
+): Promise<BoardRow> {
+  const id = idOf(board, sourceId);
+  const place = {
+    listUrl,
+    host: new URL(listUrl).hostname,
+    lookedUpAt: clock.now(),
+  };
+  if (id === board.id) {
+    return updateBoard(trx, board, place);
+  }
+  await forgetPostIds(trx, board.id);
+  return updateBoard(trx, board, {
+    ...place,
+    id,
+    fingerprint: null,
+    revision: board.revision + 1,
+  });
+}
+
+/** From here on the stored notices are recognised by title and date, until they have ids again. */
+export async function forgetPostIds(trx: Db, boardId: string): Promise<void> {
+  await trx
+    .updateTable('notices')
+    .set({ currentPostId: null, checkAt: null, pinned: 0 })
+    .where('boardId', '=', boardId)
+    .execute();
+}
+
+/** Starts or ends the polling of a locked board, to match whether anyone follows it now. */
+export async function startOrStopPolling(
+  trx: Db,
+  { clock }: Context,
+  board: BoardRow,
+): Promise<void> {
+  const now = clock.now();
+  const follower = await trx
+    .selectFrom('subscriptions')
+    .select('id')
+    .where('boardId', '=', board.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (!follower) {
+    await updateBoard(trx, board, { nextPollAt: null, unfollowedAt: now });
+  } else if (board.nextPollAt === null) {
+    await updateBoard(trx, board, {
+      nextPollAt: now,
+      unfollowedAt: null,
+      lastPolledAt: null,
+      fingerprint: null,
+      status: 'pending',
+      reason: null,
+      failures: 0,
+    });
+  } else if (board.fingerprint === null && board.status !== 'pending') {
+    await updateBoard(trx, board, { nextPollAt: now });
+  }
+}

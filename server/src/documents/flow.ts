@@ -1,0 +1,94 @@
+import type { Block, TextFormat, Run } from './blocks';
+import { tagsOf } from './toHtml';
+import { withLinks } from './links';
+
+const NO_BREAK = '\u00a0';
+// Teachers push text across a wide page with spaces, which a phone has no room for.
+const WIDEST_GAP = 4;
+
+const gap = (spaces: string): string =>
+  NO_BREAK.repeat(Math.min(spaces.length, WIDEST_GAP));
+
+/** Gathers text into lines and paragraphs the way a browser lays it out. */
+export class Flow {
+  private readonly blocks: Block[] = [];
+  private line: Run[] = [];
+  private afterBlankLine = false;
+
+  addText(words: string, format: TextFormat): void {
+    const last = this.line.at(-1);
+    const collapsed = words.replace(/[ \t\r\n\f]+/g, ' ');
+    const text =
+      !last || last.text.endsWith(' ')
+        ? collapsed.replace(/^ /, '')
+        : collapsed;
+    if (text) {
+      this.line.push({ text, format });
+    }
+  }
+
+  /** A `br`, which makes a blank line where the line is empty. */
+  breakLine(): void {
+    this.afterBlankLine ||= this.line.length === 0;
+    this.endLine();
+  }
+
+  endLine(): void {
+    const runs = joinRuns(this.line);
+    const format = this.line.find(run => run.text.trim())?.format;
+    const last = this.blocks.at(-1);
+    if (
+      format &&
+      last?.type === 'text' &&
+      !this.afterBlankLine &&
+      last.align === format.align &&
+      last.heading === format.heading
+    ) {
+      last.lines.push(runs);
+    } else if (format) {
+      this.blocks.push({
+        type: 'text',
+        align: format.align,
+        heading: format.heading,
+        lines: [runs],
+      });
+    }
+    this.afterBlankLine =
+      !format && (this.afterBlankLine || this.line.length > 0);
+    this.line = [];
+  }
+
+  addBlock(block: Block): void {
+    this.endLine();
+    this.blocks.push(block);
+  }
+
+  finish(): Block[] {
+    this.endLine();
+    return this.blocks;
+  }
+}
+
+/** Undoes the span per word. A space takes the format of the words before it. */
+function joinRuns(line: Run[]): Run[] {
+  const runs: (Run & { tags: string })[] = [];
+  for (const { text, format } of line.slice(
+    0,
+    line.findLastIndex(run => run.text.trim()) + 1,
+  )) {
+    const last = runs.at(-1);
+    const [tags] = tagsOf(format);
+    if (last && (last.tags === tags || (!text.trim() && !last.format.href))) {
+      last.text += text;
+    } else {
+      runs.push({ text, format, tags });
+    }
+  }
+  return runs.flatMap(({ text, format }, index) => {
+    const kept = index === runs.length - 1 ? text.trimEnd() : text;
+    const spaced = kept.replace(/\s+/g, (spaces, at) =>
+      index === 0 && at === 0 ? gap(spaces) : `${gap(spaces).slice(1)} `,
+    );
+    return withLinks({ text: spaced, format });
+  });
+}

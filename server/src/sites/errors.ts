@@ -1,0 +1,24 @@
+import type { UnavailableReason } from '@notice-board/contract';
+
+/** Every failure to read a school site is one of these. */
+export class SourceError extends Error {
+  /** The instant that the site's Retry-After named. No request reaches it before then. */
+  readonly retryAt?: number;
+
+  constructor(
+    readonly reason: UnavailableReason,
+    message: string,
+    options?: ErrorOptions & { retryAt?: number },
+  ) {
+    super(message, options);
+    this.retryAt = options?.retryAt;
+  }
+}
+
+/** For a `catch` that expects a site's failure. Our own faults pass through. */
+export function asSourceError(error: unknown): SourceError {
+  if (error instanceof SourceError) {
+    return error;
+  }
+  throw error;
+}

@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { elementsIn } from '../../src/html/dom';
+import { parseHtml } from '../../src/html/parse';
+import { cleanBody } from '../../src/documents/cleanBody';
+import { hasSharedData, realBodies } from '../support/sharedData';
+
+const clean = html =>
+  cleanBody(parseHtml(html).root.children, {
+    postUrl: 'https://school.test/a/b',
+    pictureAddress: () => `/pictures/${'x'.repeat(32)}`,
+  });
+
+test.each([
+  [
+    '<p><span style="font-weight:bold">준비</span><b>물</b>: <span style="font-size:0;color:#000">줄자</span></p>',
+    '<p><b>준비물</b>: 줄자</p>',
+    '준비물: 줄자',
+  ],
+  [
+    '<p>가</p><p>나</p><p>&nbsp;</p><p><br></p><div>다</div>',
+    '<p>가<br />나</p><p>다</p>',
+    '가\n나\n\n다',
+  ],
+  [
+    '받아쓰기 <9회><br><오늘의 공부>',
+    '<p>받아쓰기 &lt;9회&gt;<br />&lt;오늘의 공부&gt;</p>',
+    '받아쓰기 <9회>\n<오늘의 공부>',
+  ],
+  [
+    '<font color=red>꼭</font><span style="background: rgb(255, 255, 0)">봐요</span>',
+    '<p><span style="color:#ff0000">꼭</span><span style="background-color:#ffff00">봐요</span></p>',
+    '꼭봐요',
+  ],
+  ['<pre>가\n나</pre>', '<p>가<br />나</p>', '가\n나'],
+  [
+    '<ol start="3"><li>가<li>나</ol>',
+    '<ol start="3"><li>가</li><li>나</li></ol>',
+    '3. 가\n4. 나',
+  ],
+  [
+    '<a href="../c">신청</a>',
+    '<p><a href="https://school.test/c">신청</a></p>',
+    '신청 (https://school.test/c)',
+  ],
+  [
+    'https://forms.example/a를 열기',
+    '<p><a href="https://forms.example/a">https://forms.example/a</a>를 열기</p>',
+    'https://forms.example/a를 열기',
+  ],
+  [
+    '<a href="javascript:alert(1)" onclick="x()">가</a><a href="file:///C:/a">나</a><script>x()</script>',
+    '<p>가나</p>',
+    '가나',
+  ],
+  [
+    '가<span style="display:none">숨김</span>\uf0e0나\u0000',
+    '<p>가→나</p>',
+    '가→나',
+  ],
+  [
+    '<table width=1518><caption>표</caption><tr><td rowspan=9><p>가<td>나<tr><td></td></table>',
+    '<p>표</p><table><tr><td rowspan="2">가</td><td>나</td></tr><tr><td></td></tr></table>',
+    '표\n\n가 | 나',
+  ],
+  [
+    '<table><tr><td>월<td>화<td>수<tr><td>국어<td><td>수학</table>',
+    expect.any(String),
+    '월 | 화 | 수\n국어 | - | 수학',
+  ],
+  [
+    '<iframe src="https://video.example/1"></iframe>',
+    '<p><a href="https://video.example/1">https://video.example/1</a></p>',
+    'https://video.example/1',
+  ],
+])('cleans %s', (pasted, bodyHtml, bodyText) => {
+  expect(clean(pasted)).toEqual({ bodyHtml, bodyText });
+});
+
+test('any soup of tags keeps each word once, and nothing that runs', () => {
+  const names = fc.constantFrom(
+    ...'p div b span font table tr td th ul ol li blockquote a h1 br o:p center pre'.split(
+      ' ',
+    ),
+  );
+  const attributes = fc.constantFrom(
+    '',
+    ' onclick="run()"',
+    ' href="javascript:run()"',
+    ' colspan=0 rowspan=99999',
+    ' style="color:red;background:url(run);line-height:normal"',
+  );
+  const part = fc.oneof(
+    fc.tuple(names, attributes).map(([name, more]) => `<${name}${more}>`),
+    names.map(name => `</${name}>`),
+    fc.constant('#'),
+  );
+  fc.assert(
+    fc.property(fc.array(part, { maxLength: 80, size: 'max' }), parts => {
+      const words = [];
+      const { bodyHtml, bodyText } = clean(
+        parts
+          .join('')
+          .replaceAll('#', () => `말${words.push(`말${words.length + 1}`)} `),
+      );
+      expect(
+        [bodyHtml, bodyText].map(text => (text.match(/말\d+/g) ?? []).sort()),
+      ).toEqual([words.sort(), words]);
+      expect(bodyHtml).not.toContain('run');
+    }),
+    { seed: 4, numRuns: 500 },
+  );
+});
+
+test.skipIf(!hasSharedData)(
+  'the real bodies shrink to a fifth of their bytes and half their elements',
+  () => {
+    const pasted = realBodies().map(({ body }) => body);
+    const share = measure =>
+      pasted.reduce((sum, html) => sum + measure(clean(html).bodyHtml), 0) /
+      pasted.reduce((sum, html) => sum + measure(html), 0);
+    expect(share(html => Buffer.byteLength(html))).toBeLessThan(0.2);
+    expect(share(html => elementsIn(parseHtml(html).root).length)).toBeLessThan(
+      0.5,
+    );
+  },
+);
