@@ -1,3 +1,5 @@
+export * from './attachments';
+export * from './boards';
 export * from './dates';
 export * from './devices';
 export * from './errors';
@@ -7,5 +9,6 @@ export * from './meals';
 export * from './notices';
 export * from './push';
 export * from './schools';
+export * from './search';
 export * from './students';
 export * from './text';

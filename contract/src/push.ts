@@ -9,7 +9,11 @@ export const pushPayloadSchema = z.object({
 });
 export type PushPayload = z.infer<typeof pushPayloadSchema>;
 
-export const pushSchema = pushPayloadSchema.extend({ id: z.string() });
+export const pushSchema = pushPayloadSchema.extend({
+  id: z.string(),
+  /** The expanded text. Empty while the post's body has not been read. */
+  preview: z.string(),
+});
 export type Push = z.infer<typeof pushSchema>;
 
 export const pushSyncSchema = z.object({

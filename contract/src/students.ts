@@ -1,25 +1,50 @@
 import { z } from 'zod';
+import { boardKindSchema } from './boards';
 import { unavailableReasonSchema } from './errors';
 import { LIMITS } from './limits';
 import { idSchema } from './lists';
 import { lunchOfDaySchema } from './meals';
-import { boardKindSchema, noticeSchema } from './notices';
+import { noticeSchema } from './notices';
 import { followsClass, schoolSchema, schoolTypeSchema } from './schools';
 import { typedLineSchema } from './text';
 
 export const studentLabelSchema = typedLineSchema(1, LIMITS.labelLength);
 
+export const alertChoiceSchema = z.object({
+  pushEnabled: z.boolean(),
+  /** A title that holds one does not alert, count as unread or head the card. */
+  mutedWords: z
+    .array(typedLineSchema(1, LIMITS.mutedWordLength))
+    .max(LIMITS.mutedWords),
+});
+export type AlertChoice = z.infer<typeof alertChoiceSchema>;
+
 export const studentEditSchema = z.object({
   label: studentLabelSchema,
   schoolId: idSchema,
   classId: idSchema.nullish(),
+  /** When left out, an edited student keeps its extra boards at the same school. */
+  extraBoardIds: z.array(idSchema).max(LIMITS.extraBoards).optional(),
+  /** For a student with no class, so that the weekly plans of other grades are left out. */
+  grade: z.int().min(1).max(6).nullish(),
+  /** A kind that is left out keeps the student's earlier choice. */
+  alerts: z
+    .partialRecord(boardKindSchema, alertChoiceSchema.partial())
+    .optional(),
+  /** For a student that is being restored: its new subscriptions count as followed since then. */
+  followedAt: z.iso.datetime({ offset: true }).optional(),
 });
 export type StudentEdit = z.infer<typeof studentEditSchema>;
 
 export const newStudentSchema = studentEditSchema.extend({ id: idSchema });
 export type NewStudent = z.infer<typeof newStudentSchema>;
 
-export const subscriptionEditSchema = z.object({ pushEnabled: z.boolean() });
+export const subscriptionEditSchema = alertChoiceSchema
+  .partial()
+  .refine(edit => edit.pushEnabled !== undefined || edit.mutedWords, {
+    path: ['pushEnabled'],
+    error: 'give pushEnabled, mutedWords or both',
+  });
 
 export const boardSummarySchema = z.object({
   kind: boardKindSchema,
@@ -28,18 +53,36 @@ export const boardSummarySchema = z.object({
   /** Changes whenever a notice on the board does, so a phone knows when its copy is stale. */
   revision: z.int(),
   newestNotice: noticeSchema
-    .pick({ id: true, title: true, postedAt: true })
+    .pick({
+      id: true,
+      title: true,
+      postedAt: true,
+      preview: true,
+      edited: true,
+      order: true,
+    })
     .nullable(),
   /** The notices that are unread unless the phone holds a read mark, newest first. */
   recentNoticeIds: z.array(z.string()),
+  /** The same notices, with what a read mark must match. */
+  recentNotices: z.array(
+    noticeSchema.pick({
+      id: true,
+      version: true,
+      contentKey: true,
+      order: true,
+    }),
+  ),
 });
 export type BoardSummary = z.infer<typeof boardSummarySchema>;
 
-/** Its `id` stays when the school gives the board a new id; `boardId` then changes. */
 export const subscriptionSchema = boardSummarySchema.extend({
   id: z.string(),
   boardId: z.string(),
-  pushEnabled: z.boolean(),
+  ...alertChoiceSchema.shape,
+  /** A school-wide board that the parent chose. It uses no slot. */
+  extra: z.boolean(),
+  followedAt: z.string(),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 

@@ -17,6 +17,9 @@ export function cutToLength(text: string, length: number): string {
   return kept.join('');
 }
 
+// Hangul fillers and the empty Braille cell are letters and signs that draw nothing.
+const BLANK = /^[\s\u2800\p{Default_Ignorable_Code_Point}\p{M}]*$/u;
+
 // One visible character can hold any number of combining marks, so code units are capped too.
 const CODE_UNITS_PER_CHARACTER = 20;
 
@@ -32,6 +35,10 @@ export function typedLineSchema(least: number, most: number): z.ZodString {
       text => !/[\p{Cc}\p{Cs}]/u.test(text),
       'must not hold control characters',
     )
+    .refine(text => least === 0 || !BLANK.test(text), {
+      error: lengthRule,
+      abort: true,
+    })
     .refine(text => {
       const length = visibleLength(text);
       return length >= least && length <= most;

@@ -50,7 +50,7 @@ export class BoardFinder {
           )
         : this.shareSchool(school.id, () =>
             this.reader.findSchoolBoards(school.homepageUrl),
-          ).then(boards => boards[kind]);
+          ).then(boards => boards[kind as keyof SchoolBoardSources]);
     return search.catch(asSourceError);
   }
 

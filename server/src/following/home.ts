@@ -1,4 +1,8 @@
-import { boardKindSchema, type Student } from '@notice-board/contract';
+import {
+  boardKindSchema,
+  followsClass,
+  type Student,
+} from '@notice-board/contract';
 import { groupBy, pick, sortBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
@@ -39,11 +43,17 @@ export function createHomeReader(
         'address',
         'district',
       ])
-      .select(['classes.name as className', 'grade', 'classNo', 'schoolYear'])
+      .select([
+        'classes.name as className',
+        'classes.grade',
+        'classNo',
+        'schoolYear',
+      ])
       .select([
         'subscriptions.id as subscriptionId',
         'boardId',
         'pushEnabled',
+        'mutedWords',
         'followedAt',
         'kind',
         'status',
@@ -99,6 +109,9 @@ export function createHomeReader(
       lunch: lunches.get(row.schoolId) ?? null,
       subscriptions: (boardsByStudent[row.position] ?? []).map(board => ({
         id: board.subscriptionId,
+        mutedWords: JSON.parse(board.mutedWords),
+        extra: followsClass(row.type) && board.kind !== 'classNotice',
+        followedAt: new Date(board.followedAt).toISOString(),
         pushEnabled: board.pushEnabled === 1,
         ...pick(board, ['boardId', 'kind', 'status', 'reason', 'revision']),
         ...board.summary,

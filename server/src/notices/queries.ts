@@ -10,12 +10,31 @@ import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import { ApiError } from '../http/errors';
 
-const COLUMNS = noticeSchema.keyof().options;
+const COLUMNS = noticeSchema
+  .keyof()
+  .exclude([
+    'preview',
+    'links',
+    'order',
+    'hasUnlistedFiles',
+    'version',
+    'contentKey',
+    'earlier',
+  ]).options;
 const CURSOR = /^([\d-]+)\.([\w-]+)$/;
 
-function toNotice(row: Pick<NoticeRow, keyof Notice>): Notice {
+function toNotice(
+  row: Pick<NoticeRow, (typeof COLUMNS)[number] | 'sortKey'>,
+): Notice {
   return {
     ...pick(row, COLUMNS),
+    preview: '',
+    links: [],
+    order: row.sortKey,
+    hasUnlistedFiles: false,
+    version: 1,
+    contentKey: '',
+    earlier: [],
     attachments: JSON.parse(row.attachments),
     bodyPending: row.bodyPending === 1,
     pinned: row.pinned === 1,
@@ -52,7 +71,7 @@ export async function findFollowedNotice(
   return toNotice(
     await db
       .selectFrom('notices')
-      .select(COLUMNS)
+      .select([...COLUMNS, 'sortKey'])
       .where('id', '=', id)
       .where('boardId', 'in', followed)
       .executeTakeFirstOrThrow(notFound),

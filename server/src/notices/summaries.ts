@@ -9,7 +9,10 @@ import type { Db } from '../db/database';
 
 const UNREAD_DAYS_BEFORE_FOLLOWING = 7;
 
-type Summary = Pick<BoardSummary, 'newestNotice' | 'recentNoticeIds'>;
+type Summary = Pick<
+  BoardSummary,
+  'newestNotice' | 'recentNoticeIds' | 'recentNotices'
+>;
 
 export interface FollowedBoard {
   boardId: string;
@@ -28,15 +31,25 @@ async function readSummary(
     .where('withdrawn', '=', 0)
     .orderBy('sortKey', 'desc');
   const [newest, recent] = await Promise.all([
-    standing.select(['id', 'title', 'postedAt']).limit(1).executeTakeFirst(),
     standing
-      .select('id')
+      .select(['id', 'title', 'postedAt', 'edited', 'sortKey as order'])
+      .limit(1)
+      .executeTakeFirst(),
+    standing
+      .select(['id', 'sortKey as order'])
       .where('sortKey', '>=', since)
       .limit(LIMITS.recentNoticeIds)
       .execute(),
   ]);
   return {
-    newestNotice: newest ?? null,
+    newestNotice: newest
+      ? { ...newest, edited: newest.edited === 1, preview: '' }
+      : null,
+    recentNotices: recent.map(notice => ({
+      ...notice,
+      version: 1,
+      contentKey: '',
+    })),
     recentNoticeIds: recent.map(notice => notice.id),
   };
 }

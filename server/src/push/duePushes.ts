@@ -57,6 +57,7 @@ export function selectDuePushes(
       id: row.noticeId,
       title: `${labels.join(', ')} · ${BOARD_KIND_NAMES[row.locale][row.kind]}`,
       body: bodies.memo(row.title),
+      preview: '',
       data: { noticeId: row.noticeId, studentId },
     }));
   return { due, unwanted };

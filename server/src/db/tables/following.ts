@@ -24,6 +24,8 @@ export interface FollowingTables {
     label: string;
     schoolId: string;
     classId: string | null;
+    /** Given by the parent where there is no class to tell it. */
+    grade: number | null;
     createdAt: number;
   };
   subscriptions: {
@@ -32,6 +34,10 @@ export interface FollowingTables {
     studentId: string;
     boardId: string;
     pushEnabled: number;
+    /** JSON. */
+    mutedWords: Generated<string>;
+    /** On a weekly plan board for all grades: titles that name only other grades are left out. */
+    onlyGrade: number | null;
     followedAt: number;
   };
 }
