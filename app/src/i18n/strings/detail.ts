@@ -1,0 +1,6 @@
+import { defineStrings } from '../defineStrings';
+
+export const detail = defineStrings({
+  ko: { title: '소식' },
+  en: { title: 'Notice' },
+});
