@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import { findBestLanguageTag } from 'react-native-localize';
 import { body } from './strings/body';
 import { common } from './strings/common';
+import { detail } from './strings/detail';
 import { home } from './strings/home';
 import { meals } from './strings/meals';
 import { notices } from './strings/notices';
@@ -14,7 +15,17 @@ import { student } from './strings/student';
 
 export { useTranslation } from 'react-i18next';
 
-const areas = { body, common, home, meals, notices, push, settings, student };
+const areas = {
+  body,
+  common,
+  detail,
+  home,
+  meals,
+  notices,
+  push,
+  settings,
+  student,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -5,6 +5,8 @@ export type AppRoutes = {
   /** `newSchoolYear` opens straight on the choice of class. */
   StudentForm: { studentId?: string; newSchoolYear?: boolean } | undefined;
   NoticeList: { studentId: string };
+  /** All the children's notices. */
+  Timeline: { start?: 'unread' | 'search' } | undefined;
   NoticeDetail: { noticeId: string; studentId: string };
   Meals: { studentId?: string } | undefined;
   Settings: undefined;

@@ -8,7 +8,7 @@ import { Glyph, type GlyphName } from './Glyph';
 const GLYPH_COLORS = {
   disc: 'text',
   plain: 'secondary',
-  onAccent: 'onAccent',
+  onAccent: 'onBanner',
 } as const;
 
 interface DiscButtonProps extends Omit<PressProps, 'children'> {
@@ -57,5 +57,5 @@ const useStyles = themedStyles(palette => ({
   },
   disc: { backgroundColor: palette.disc },
   plain: {},
-  onAccent: { backgroundColor: palette.onAccentDisc },
+  onAccent: { backgroundColor: palette.onBannerDisc },
 }));

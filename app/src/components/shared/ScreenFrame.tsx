@@ -43,7 +43,7 @@ export function ScreenFrame({
   const sides = { paddingLeft: left, paddingRight: right };
   const isRoot = variant === 'root';
   const onAccent = variant === 'accent';
-  const isHeaderDark = (useScheme() === 'dark') !== onAccent;
+  const isHeaderDark = useScheme() === 'dark' || onAccent;
 
   return (
     <KeyboardAvoidingView
@@ -73,7 +73,7 @@ export function ScreenFrame({
           <AppText
             role="heading"
             variant={isRoot ? 'card' : 'heading'}
-            color={onAccent ? 'onAccent' : 'accent'}
+            color={onAccent ? 'onBanner' : 'accent'}
             centered={!isRoot}
             numberOfLines={2}
             adjustsFontSizeToFit
@@ -108,7 +108,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: SHADOWS.header,
   },
-  accentHeader: { backgroundColor: palette.accent },
+  accentHeader: { backgroundColor: palette.banner },
   bar: {
     ...COLUMN,
     minHeight: 56,

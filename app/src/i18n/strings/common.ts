@@ -27,6 +27,8 @@ export const common = defineStrings({
     backToHome: '홈으로',
     storageFailed: '휴대폰에 저장하지 못했어요. 저장 공간을 확인해 주세요.',
     boardKind: BOARD_KIND_NAMES.ko,
+    otherBoard: '게시판',
+    otherReason: '학교 홈페이지에서 내용을 읽지 못했어요.',
     reason: {
       siteDown: '학교 홈페이지가 응답하지 않아요.',
       removed: '학교 홈페이지에서 이 페이지를 찾을 수 없어요.',
@@ -62,6 +64,8 @@ export const common = defineStrings({
     backToHome: 'Back to Home',
     storageFailed: 'Could not save on this phone. Check its free space.',
     boardKind: BOARD_KIND_NAMES.en,
+    otherBoard: 'Board',
+    otherReason: 'The school’s website could not be read.',
     reason: {
       siteDown: 'The school’s website is not answering.',
       removed: 'This page cannot be found on the school’s website.',
