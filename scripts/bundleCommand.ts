@@ -7,7 +7,10 @@ const outdir = 'dist/server/cli';
 await rm(outdir, { recursive: true, force: true });
 // The workspaces are not published, so they go into the bundle. Libraries stay outside it.
 await build({
-  entryPoints: ['server/src/cli/main.ts'],
+  entryPoints: {
+    main: 'server/src/cli/main.ts',
+    worker: 'server/src/convert/worker.ts',
+  },
   outdir,
   bundle: true,
   splitting: true,

@@ -1,0 +1,82 @@
+import PQueue from 'p-queue';
+import { MEGABYTE, MOST_MILLISECONDS } from './limits';
+import type { Tasks } from './tasks';
+import { UnreadableFile } from './unreadable';
+import type { Request } from './worker';
+import { WorkerProcess } from './workerProcess';
+
+const WORKERS = 2;
+// WebAssembly never returns memory, so a worker that has grown is replaced.
+const MOST_RESIDENT_BYTES = 200 * MEGABYTE;
+
+/** Runs tasks in worker processes, which start on demand and leave when idle. */
+export class Converter {
+  private readonly queue = new PQueue({ concurrency: WORKERS });
+  private readonly closing = new AbortController();
+  private readonly workers = new Set<WorkerProcess>();
+  private readonly idle = new Map<WorkerProcess, NodeJS.Timeout>();
+
+  constructor(
+    private readonly times = { deadlineMs: MOST_MILLISECONDS, idleMs: 30_000 },
+  ) {}
+
+  /** Rejects with `UnreadableFile` when the input is at fault. Any other failure may pass. */
+  run<Task extends keyof Tasks>(
+    task: Task,
+    inputs: Parameters<Tasks[Task]>,
+    { parentWaits = false } = {},
+  ): ReturnType<Tasks[Task]> {
+    return this.queue.add(() => this.perform({ task, inputs }), {
+      priority: Number(parentWaits),
+    }) as ReturnType<Tasks[Task]>;
+  }
+
+  async close(): Promise<void> {
+    this.closing.abort(new Error('The converter is closed.'));
+    await Promise.all([...this.workers].map(worker => this.dismiss(worker)));
+  }
+
+  private async perform(request: Request): Promise<unknown> {
+    this.closing.signal.throwIfAborted();
+    const worker = this.takeWorker();
+    const reply = await worker
+      .ask(request, this.times.deadlineMs)
+      .catch(async (error: unknown) => {
+        await this.dismiss(worker);
+        throw this.closing.signal.reason ?? error;
+      });
+    if (reply.residentBytes > MOST_RESIDENT_BYTES || !worker.isAlive) {
+      await this.dismiss(worker);
+    } else {
+      this.idle.set(
+        worker,
+        setTimeout(() => void this.dismiss(worker), this.times.idleMs),
+      );
+    }
+    if ('refusal' in reply) {
+      throw new UnreadableFile(reply.refusal.reason, reply.refusal.message);
+    }
+    return reply.result;
+  }
+
+  /** The one that worked last, so that the other can leave. */
+  private takeWorker(): WorkerProcess {
+    const worker =
+      [...this.idle.keys()].findLast(other => other.isAlive) ??
+      new WorkerProcess();
+    this.wake(worker);
+    this.workers.add(worker);
+    return worker;
+  }
+
+  private wake(worker: WorkerProcess): void {
+    clearTimeout(this.idle.get(worker));
+    this.idle.delete(worker);
+  }
+
+  private dismiss(worker: WorkerProcess): Promise<void> {
+    this.wake(worker);
+    this.workers.delete(worker);
+    return worker.end();
+  }
+}

@@ -1,0 +1,12 @@
+import type { Letter, PreparedPicture } from './types';
+
+/** What a worker can do. Each task loads only its own code. */
+export const tasks = {
+  readFile: async (bytes: Uint8Array, picturePrefix: string): Promise<Letter> =>
+    (await import('./readLetter')).readLetter(bytes, picturePrefix),
+
+  preparePicture: async (bytes: Uint8Array): Promise<PreparedPicture> =>
+    (await import('./pictures/prepare')).preparePicture(bytes),
+};
+
+export type Tasks = typeof tasks;
