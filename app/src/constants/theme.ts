@@ -13,6 +13,7 @@ const light = {
   text: '#111827',
   secondary: '#6B7280',
   onAccent: '#FFFFFF',
+  onAccentDisc: '#FFFFFF40',
   banner: '#4F46E5',
   onBanner: '#FFFFFF',
   onBannerDisc: '#FFFFFF40',
