@@ -1,5 +1,6 @@
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { isTablet } from 'react-native-device-info';
+import { composeSms } from './sms';
 import { postToast } from './toasts';
 import { i18n } from '../i18n';
 
@@ -7,9 +8,12 @@ function complain(title: string): void {
   postToast({ tone: 'warning', title });
 }
 
-async function open(url: string, complaint: string): Promise<void> {
+async function handOver(
+  open: () => Promise<unknown>,
+  complaint: string,
+): Promise<void> {
   try {
-    await Linking.openURL(url);
+    await open();
   } catch {
     complain(complaint);
   }
@@ -17,7 +21,7 @@ async function open(url: string, complaint: string): Promise<void> {
 
 /** Hands an attachment, the original post or a link in a body to the system. */
 export function openLink(url: string): Promise<void> {
-  return open(url, i18n.t('notices.cannotOpen'));
+  return handOver(() => Linking.openURL(url), i18n.t('notices.cannotOpen'));
 }
 
 /** A tel: link fills in the dialer, and the parent starts the call. */
@@ -25,12 +29,12 @@ export async function openDialer(phone: string): Promise<void> {
   const complaint = i18n.t('notices.cannotCall');
   return isTablet()
     ? complain(complaint)
-    : open(`tel:${phone.replace(/\D/g, '')}`, complaint);
+    : handOver(
+        () => Linking.openURL(`tel:${phone.replace(/\D/g, '')}`),
+        complaint,
+      );
 }
 
 export function openSmsComposer(text: string): Promise<void> {
-  return open(
-    `sms:${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`,
-    i18n.t('notices.cannotSms'),
-  );
+  return handOver(() => composeSms(text), i18n.t('notices.cannotSms'));
 }

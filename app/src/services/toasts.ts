@@ -1,11 +1,15 @@
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { Tone } from '../constants/theme';
-import type { GlyphName } from '../components/common/Glyph';
 
 export interface ToastContent {
+  /** A toast with the same key is reworded in place. */
+  key?: string;
   title: string;
   message?: string;
+  /** The start of a longer text, cut to two lines. */
+  excerpt?: string;
   tone?: Tone;
-  icon?: GlyphName;
+  icon?: IoniconsIconName;
   /** Makes the toast a button. */
   onPress?: () => void;
   /** `Infinity` keeps it until it is tapped or closed. */
@@ -13,38 +17,47 @@ export interface ToastContent {
 }
 
 export interface PostedToast extends ToastContent {
-  key: number;
-  dismiss: () => void;
+  key: string;
 }
 
 let posted: readonly PostedToast[] = [];
 let nextKey = 0;
-const watchers = new Set<() => void>();
+const hosts = new Map<string, () => void>();
 
 function publish(toasts: readonly PostedToast[]): void {
   posted = toasts;
-  watchers.forEach(watcher => watcher());
+  hosts.forEach(onChange => onChange());
 }
 
-/** Shows a toast, from inside React or outside it. Gives the function that takes it away. */
-export function postToast(content: ToastContent): () => void {
-  const key = nextKey++;
-  const dismiss = (): void =>
-    publish(posted.filter(toast => toast.key !== key));
-  publish([{ ...content, key, dismiss }, ...posted]);
-  return dismiss;
+/** Shows a toast, from inside React or outside it. */
+export function postToast(content: ToastContent): void {
+  const toast = { ...content, key: content.key ?? String(nextKey++) };
+  publish(
+    isPosted(toast.key)
+      ? posted.map(other => (other.key === toast.key ? toast : other))
+      : [toast, ...posted],
+  );
 }
 
-export function dismissToasts(): void {
-  publish([]);
+export function isPosted(key: string): boolean {
+  return posted.some(toast => toast.key === key);
 }
 
-/** Newest first. */
-export function postedToasts(): readonly PostedToast[] {
-  return posted;
+export function dismissToast(key: string): void {
+  publish(posted.filter(toast => toast.key !== key));
 }
 
-export function watchToasts(watcher: () => void): () => void {
-  watchers.add(watcher);
-  return () => watchers.delete(watcher);
+/** Adds a place where toasts are drawn, and gives the way to remove it. The toasts go with the last one. */
+export function hostToasts(hostId: string, onChange: () => void): () => void {
+  hosts.set(hostId, onChange);
+  publish(posted);
+  return () => {
+    hosts.delete(hostId);
+    publish(hosts.size > 0 ? posted : []);
+  };
+}
+
+/** Newest first, and only for the latest host, which lies over the others. */
+export function toastsFor(hostId: string): readonly PostedToast[] | undefined {
+  return [...hosts.keys()].at(-1) === hostId ? posted : undefined;
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Modal, StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
 import { DiscButton } from '../common/DiscButton';
+import { ScreenModal } from '../modals/ScreenModal';
 import { ZoomablePicture, type PictureProps } from './ZoomablePicture';
 
 export function PictureViewer({
@@ -14,33 +14,23 @@ export function PictureViewer({
 }: PictureProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + SPACE.gap;
+  const { top, right } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={picture.name}
-      onRequestClose={onClose}
-    >
-      <StatusBar barStyle="light-content" />
-      {/* On Android a modal lies outside the app's own gesture root. */}
-      <GestureHandlerRootView
-        style={styles.viewer}
-        onAccessibilityEscape={onClose}
-      >
+    <ScreenModal visible title={picture.name} onClose={onClose}>
+      <View style={styles.viewer}>
         <ZoomablePicture {...picture} />
         <DiscButton
           icon="close"
           label={t('common.close')}
           onPress={() => onClose()}
-          style={[styles.close, { top }]}
+          style={[styles.close, { top, right }]}
         />
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </ScreenModal>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   viewer: { flex: 1, backgroundColor: palette.viewer },
-  close: { position: 'absolute', right: SPACE.gap },
+  close: { position: 'absolute', margin: SPACE.gap / 2 },
 }));

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CORNERS, SPACE } from '../../constants/theme';
@@ -15,6 +16,7 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** The act is under way and cannot be stopped, so there is no way to cancel. */
   busy?: boolean;
   /** Why the last confirmation failed. */
   error?: string;
@@ -37,7 +39,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay visible={visible} title={title} onClose={onCancel}>
+    <Overlay visible={visible} title={title} onClose={busy ? noop : onCancel}>
       <View style={styles.centre}>
         <ScrollView
           alwaysBounceVertical={false}
@@ -53,12 +55,14 @@ export function ConfirmDialog({
             <Callout tone="danger" icon="alert-circle" title={error} />
           )}
           <View style={styles.buttons}>
-            <AppButton
-              variant="outline"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onCancel()}
-              style={styles.button}
-            />
+            {!busy && (
+              <AppButton
+                variant="outline"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => onCancel()}
+                style={styles.button}
+              />
+            )}
             <AppButton
               variant={destructive ? 'danger' : 'primary'}
               label={confirmLabel}

@@ -8,9 +8,10 @@ import { useTranslation } from '../../i18n';
 import { Entrance } from '../animations/Entrance';
 import { AppText } from '../common/AppText';
 import { DiscButton } from '../common/DiscButton';
-import { Overlay, type OverlayProps } from './Overlay';
+import { Overlay } from './Overlay';
+import type { ScreenModalProps } from './ScreenModal';
 
-interface SheetProps extends OverlayProps {
+interface SheetProps extends ScreenModalProps {
   /** Keeps one height while its content changes, as a search's does. */
   tall?: boolean;
 }

@@ -7,24 +7,22 @@ import { useSpoken } from '../../hooks/useSpoken';
 import { useTranslation } from '../../i18n';
 import { Entrance } from '../animations/Entrance';
 import { Press } from '../animations/Press';
+import { AppText } from '../common/AppText';
 import { TitleAndNote } from '../common/TitleAndNote';
 import { DiscButton } from '../common/DiscButton';
 import { Glyph } from '../common/Glyph';
-import type { PostedToast } from '../../services/toasts';
+import { dismissToast, type PostedToast } from '../../services/toasts';
 
 const USUAL_DURATION_MS = 3500;
 
-interface ToastSlipProps {
-  toast: PostedToast;
-}
-
-export function ToastCard({ toast }: ToastSlipProps): ReactElement {
+export function ToastCard({ toast }: { toast: PostedToast }): ReactElement {
   const {
+    key,
     title,
     message,
+    excerpt,
     tone = 'success',
     onPress,
-    dismiss,
     durationMs = USUAL_DURATION_MS,
   } = toast;
   const icon =
@@ -37,10 +35,10 @@ export function ToastCard({ toast }: ToastSlipProps): ReactElement {
 
   useEffect(() => {
     if (Number.isFinite(durationMs)) {
-      const timer = setTimeout(dismiss, durationMs);
+      const timer = setTimeout(() => dismissToast(key), durationMs);
       return () => clearTimeout(timer);
     }
-  }, [dismiss, durationMs]);
+  }, [key, durationMs]);
 
   const content = (
     <>
@@ -53,6 +51,11 @@ export function ToastCard({ toast }: ToastSlipProps): ReactElement {
       )}
       <View style={styles.words}>
         <TitleAndNote title={title} note={message} />
+        {!!excerpt && (
+          <AppText variant="meta" color="secondary" numberOfLines={2}>
+            {excerpt}
+          </AppText>
+        )}
       </View>
     </>
   );
@@ -61,13 +64,13 @@ export function ToastCard({ toast }: ToastSlipProps): ReactElement {
     <Entrance
       role="alert"
       rise={-24}
-      style={[styles.slip, { borderLeftColor: palette[tone] }]}
+      style={[styles.card, { borderLeftColor: palette[tone] }]}
     >
       {onPress ? (
         <Press
           style={styles.content}
           onPress={() => {
-            dismiss();
+            dismissToast(key);
             onPress();
           }}
         >
@@ -80,14 +83,14 @@ export function ToastCard({ toast }: ToastSlipProps): ReactElement {
         icon="close"
         variant="plain"
         label={t('common.close')}
-        onPress={dismiss}
+        onPress={() => dismissToast(key)}
       />
     </Entrance>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  slip: {
+  card: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: 4,

@@ -2,6 +2,8 @@ import { defineStrings } from '../defineStrings';
 
 export const push = defineStrings({
   ko: {
+    many: '새 소식 {{count}}건 보기',
+    share: '{{title}} {{count}}건',
     noticesChannel: '새 소식',
     serviceChannel: '알림 대기',
     serviceTitle: '학교 소식을 기다리고 있어요',
@@ -23,6 +25,8 @@ export const push = defineStrings({
     },
   },
   en: {
+    many: 'See new notices ({{count}})',
+    share: '{{title}} ({{count}})',
     noticesChannel: 'New notices',
     serviceChannel: 'Waiting for notices',
     serviceTitle: 'Waiting for news from school',
