@@ -21,6 +21,7 @@ jest.mock(
 );
 jest.mock('react-native-share', () => ({
   __esModule: true,
+  Social: { Sms: 'sms' },
   default: {
     open: jest.fn(),
     shareSingle: jest.fn(),

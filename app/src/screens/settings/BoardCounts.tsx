@@ -16,7 +16,7 @@ export function BoardCounts(): ReactElement {
     <View style={styles.card}>
       {(['classBoards', 'schoolBoards'] as const).map(kind => (
         <View key={kind} style={styles.count}>
-          <AppText variant="heading" color="onAccent">
+          <AppText variant="heading" color="onBanner">
             {t(`settings.${kind}`, { used: usage[kind], most: LIMITS[kind] })}
           </AppText>
           <View style={styles.track}>
@@ -38,13 +38,13 @@ const useStyles = themedStyles(palette => ({
     padding: SPACE.gutter,
     gap: 14,
     borderRadius: CORNERS.tile,
-    backgroundColor: palette.accent,
+    backgroundColor: palette.banner,
   },
   count: { gap: 6 },
-  track: { borderRadius: CORNERS.round, backgroundColor: palette.onAccentDisc },
+  track: { borderRadius: CORNERS.round, backgroundColor: palette.onBannerDisc },
   used: {
     height: 6,
     borderRadius: CORNERS.round,
-    backgroundColor: palette.onAccent,
+    backgroundColor: palette.onBanner,
   },
 }));
