@@ -35,7 +35,7 @@ export const attachmentContentSchema = noticeAttachmentSchema
   .pick({ status: true, reason: true })
   .extend({
     /** Told from the bytes. Null unless the file is ready. */
-    kind: z.enum(['hwp', 'hwpx', 'pdf', 'picture']).nullable(),
+    kind: z.enum(['hwp', 'hwpx', 'pdf', 'image']).nullable(),
     html: z.string(),
     text: z.string(),
     /** A PDF's pages as pictures, at addresses relative to the backend. */

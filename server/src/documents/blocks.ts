@@ -12,9 +12,25 @@ export interface TextFormat {
   keepsLineBreaks?: boolean;
 }
 
+export interface Image {
+  address: string;
+  width?: number;
+  height?: number;
+}
+
+export interface Picture extends Image {
+  alt: string;
+  /** A very tall picture is shown as these, from top to bottom. */
+  strips?: Image[];
+  /** Where its line has words. If it turns out to be an icon, it rejoins them. */
+  words?: ('before' | 'after')[];
+}
+
 export interface Run {
   text: string;
   format: TextFormat;
+  /** A picture no larger than a letter, which stands in the line. Its run has no text. */
+  icon?: Picture;
 }
 
 export interface Cell {
@@ -25,17 +41,18 @@ export interface Cell {
   blocks: Block[];
 }
 
-/** All that a cleaned body can hold. */
+/** All that a cleaned body or a letter can hold. */
 export type Block =
   | ({ type: 'text'; lines: Run[][] } & Pick<TextFormat, 'align' | 'heading'>)
-  | {
-      type: 'picture';
-      address: string;
-      alt: string;
-      width?: number;
-      height?: number;
-    }
+  | ({ type: 'picture' } & Picture)
   | { type: 'rule' }
   | { type: 'quote'; blocks: Block[] }
-  | { type: 'list'; start: number | undefined; items: Block[][] }
+  | {
+      type: 'list';
+      /** Missing where the items have bullets. */
+      start: number | undefined;
+      /** One for each item, unless they simply count on from `start`. */
+      markers?: string[];
+      items: Block[][];
+    }
   | { type: 'table'; rows: Cell[][] };

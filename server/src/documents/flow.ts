@@ -1,6 +1,6 @@
-import type { Block, TextFormat, Run } from './blocks';
+import type { Block, Picture, TextFormat, Run } from './blocks';
 import { tagsOf } from './toHtml';
-import { withLinks } from './links';
+import { withLinks } from './typedLinks';
 
 const NO_BREAK = '\u00a0';
 // Teachers push text across a wide page with spaces, which a phone has no room for.
@@ -9,11 +9,15 @@ const WIDEST_GAP = 4;
 const gap = (spaces: string): string =>
   NO_BREAK.repeat(Math.min(spaces.length, WIDEST_GAP));
 
+const isSeen = (run: Run): boolean => Boolean(run.icon ?? run.text.trim());
+
 /** Gathers text into lines and paragraphs the way a browser lays it out. */
 export class Flow {
   private readonly blocks: Block[] = [];
   private line: Run[] = [];
   private afterBlankLine = false;
+  /** The picture that the present line began with. */
+  private openPicture?: Picture;
 
   addText(words: string, format: TextFormat): void {
     const last = this.line.at(-1);
@@ -27,6 +31,21 @@ export class Flow {
     }
   }
 
+  addIcon(icon: Picture, format: TextFormat): void {
+    this.line.push({ text: '', format, icon });
+  }
+
+  /** A picture that stands in the line, and may be too large to stay there. */
+  addPicture(picture: Picture): void {
+    const block: Block = {
+      type: 'picture',
+      ...picture,
+      words: this.openPicture || this.line.some(isSeen) ? ['before'] : [],
+    };
+    this.addBlock(block);
+    this.openPicture = block;
+  }
+
   /** A `br`, which makes a blank line where the line is empty. */
   breakLine(): void {
     this.afterBlankLine ||= this.line.length === 0;
@@ -35,7 +54,11 @@ export class Flow {
 
   endLine(): void {
     const runs = joinRuns(this.line);
-    const format = this.line.find(run => run.text.trim())?.format;
+    const format = this.line.find(isSeen)?.format;
+    if (format) {
+      this.openPicture?.words?.push('after');
+    }
+    this.openPicture = undefined;
     const last = this.blocks.at(-1);
     if (
       format &&
@@ -72,19 +95,25 @@ export class Flow {
 /** Undoes the span per word. A space takes the format of the words before it. */
 function joinRuns(line: Run[]): Run[] {
   const runs: (Run & { tags: string })[] = [];
-  for (const { text, format } of line.slice(
-    0,
-    line.findLastIndex(run => run.text.trim()) + 1,
-  )) {
+  for (const run of line.slice(0, line.findLastIndex(isSeen) + 1)) {
+    const { text, format, icon } = run;
     const last = runs.at(-1);
     const [tags] = tagsOf(format);
-    if (last && (last.tags === tags || (!text.trim() && !last.format.href))) {
+    if (
+      last &&
+      !last.icon &&
+      !icon &&
+      (last.tags === tags || (!text.trim() && !last.format.href))
+    ) {
       last.text += text;
     } else {
-      runs.push({ text, format, tags });
+      runs.push({ ...run, tags });
     }
   }
-  return runs.flatMap(({ text, format }, index) => {
+  return runs.flatMap(({ text, format, icon }, index) => {
+    if (icon) {
+      return { text, format, icon };
+    }
     const kept = index === runs.length - 1 ? text.trimEnd() : text;
     const spaced = kept.replace(/\s+/g, (spaces, at) =>
       index === 0 && at === 0 ? gap(spaces) : `${gap(spaces).slice(1)} `,

@@ -4,17 +4,20 @@ import {
   BLOCK_TAGS,
   elementsIn,
   enclosing,
-  isNamed,
   rowsOf,
   tidy,
   UNSEEN_TAGS,
 } from '../html/dom';
 import { webUrl } from '../html/urls';
 import type { Block, Cell, TextFormat } from './blocks';
+import { shade } from './colours';
 import { Flow } from './flow';
 import { withCommonGlyphs } from './glyphs';
+import { isIconSized } from './icons';
 import { linkAddress } from './links';
-import { lookWithin, shadeOf, styleOf } from './textFormat';
+import { numberItems } from './listMarkers';
+import { tableBlock } from './tables';
+import { formatWithin, styleOf, wholeNumber, type Style } from './textFormat';
 
 // Deeper tables, lists and quotes keep their words and lose their frames.
 const MOST_FRAMES = 6;
@@ -34,10 +37,8 @@ interface Place extends BodyOrigin {
   cells: Set<Element>;
 }
 
-const wholeNumber = (text: string | undefined): number | undefined =>
-  /^\s*\d{1,5}(px)?\s*$/.test(text ?? '')
-    ? parseInt(text ?? '', 10)
-    : undefined;
+const isHidden = (element: Element, style = styleOf(element)): boolean =>
+  style.display === 'none' || 'hidden' in element.attribs;
 
 function blocksOf(nodes: readonly AnyNode[], place: Place): Block[] {
   const flow = new Flow();
@@ -53,7 +54,7 @@ function pourTable(table: Element, flow: Flow, place: Place): void {
   const readCell = (cell: Element, rowsLeft: number): Cell => {
     const row = enclosing(cell, 'tr') ?? cell;
     const format = [row, cell].reduce(
-      (outer, part) => lookWithin(part, styleOf(part), outer, true),
+      (outer, part) => formatWithin(part, styleOf(part), outer, true),
       place.format,
     );
     return {
@@ -67,7 +68,7 @@ function pourTable(table: Element, flow: Flow, place: Place): void {
         (wholeNumber(cell.attribs.rowspan) ?? 1) || rowsLeft,
         rowsLeft,
       ),
-      shade: shadeOf(cell) ?? shadeOf(row),
+      shade: shade(styleOf(cell).background) ?? shade(styleOf(row).background),
       blocks: blocksOf(cell.children, { ...place, format }),
     };
   };
@@ -76,30 +77,49 @@ function pourTable(table: Element, flow: Flow, place: Place): void {
       .filter(cell => styleOf(cell).display !== 'none')
       .map(cell => readCell(cell, rows.length - index)),
   );
-  const [first, second] = read.flat().filter(cell => cell.blocks.length > 0);
-  if (first) {
-    // Empty cells around a single one are only its ornament.
-    flow.addBlock({
-      type: 'table',
-      rows: second ? read : [[{ ...first, colspan: 1, rowspan: 1 }]],
-    });
+  const block = tableBlock(read);
+  if (block) {
+    flow.addBlock(block);
   }
 }
 
 function pourList(list: Element, flow: Flow, place: Place): void {
-  const items: Block[][] = [];
+  const lead: AnyNode[] = [];
+  const items: { element: Element; nodes: AnyNode[] }[] = [];
   for (const child of list.children) {
-    const blocks = blocksOf([child], place);
+    if (isTag(child) && child.name === 'li') {
+      items.push({ element: child, nodes: [] });
+    }
     // Editors put a sub-list beside its item, not inside it.
-    items.push(
-      isNamed(child, 'li') ? blocks : (items.pop() ?? []).concat(blocks),
-    );
+    (items.at(-1)?.nodes ?? lead).push(child);
   }
-  const start =
-    list.name === 'ol' ? (wholeNumber(list.attribs.start) ?? 1) : undefined;
-  const filled = items.filter(item => item.length > 0);
+  flow.endLine();
+  lead.forEach(node => pour(node, flow, place));
+  flow.endLine();
+  const shown = items.filter(({ element }) => !isHidden(element));
+  const numbering = numberItems(
+    list,
+    shown.map(item => item.element),
+  );
+  const filled = shown
+    .map(({ nodes }, index) => ({
+      blocks: blocksOf(nodes, place),
+      marker: numbering?.markers[index] ?? '',
+    }))
+    .filter(item => item.blocks.length > 0);
   if (filled.length > 0) {
-    flow.addBlock({ type: 'list', start, items: filled });
+    const markers = filled.map(item => item.marker);
+    const isPlain =
+      !numbering ||
+      markers.every(
+        (marker, index) => marker === `${numbering.start + index}.`,
+      );
+    flow.addBlock({
+      type: 'list',
+      start: numbering?.start,
+      markers: isPlain ? undefined : markers,
+      items: filled.map(item => item.blocks),
+    });
   }
 }
 
@@ -111,26 +131,36 @@ function pourAddress(href: string | undefined, flow: Flow): void {
   }
 }
 
-function pourPicture({ attribs }: Element, flow: Flow, place: Place): void {
+function pourPicture(
+  { attribs }: Element,
+  style: Style,
+  flow: Flow,
+  place: Place,
+): void {
   const written = (attribs['data-src'] ?? attribs.src)?.trim() || undefined;
   const source =
     written && /^data:image\//i.test(written)
       ? written
       : webUrl(written, place.postUrl)?.href;
-  if (source) {
-    flow.addBlock({
-      type: 'picture',
-      address: place.pictureAddress(source),
-      alt: tidy(attribs.alt ?? ''),
-      width: wholeNumber(attribs.width),
-      height: wholeNumber(attribs.height),
-    });
-    // A tap on a picture zooms it, so its link stands below.
-    pourAddress(
-      place.format.href === source ? undefined : place.format.href,
-      flow,
-    );
+  if (!source) {
+    return;
   }
+  const picture = {
+    address: place.pictureAddress(source),
+    alt: tidy(attribs.alt ?? ''),
+    width: wholeNumber(style.width ?? attribs.width),
+    height: wholeNumber(style.height ?? attribs.height),
+  };
+  if (isIconSized(picture)) {
+    flow.addIcon(picture, place.format);
+    return;
+  }
+  flow.addPicture(picture);
+  // A tap on a picture zooms it, so its link stands below.
+  pourAddress(
+    place.format.href === source ? undefined : place.format.href,
+    flow,
+  );
 }
 
 function pourElement(element: Element, flow: Flow, outer: Place): void {
@@ -138,14 +168,13 @@ function pourElement(element: Element, flow: Flow, outer: Place): void {
   const style = styleOf(element);
   if (
     UNSEEN_TAGS.has(name) ||
-    style.display === 'none' ||
-    'hidden' in attribs ||
+    isHidden(element, style) ||
     outer.cells.has(element)
   ) {
     return;
   }
   const isBlock = BLOCK_TAGS.has(name) || style.display === 'block';
-  const format = lookWithin(element, style, outer.format, isBlock);
+  const format = formatWithin(element, style, outer.format, isBlock);
   format.href =
     name === 'a' ? linkAddress(attribs.href, outer.postUrl) : format.href;
   const place = { ...outer, format };
@@ -157,7 +186,7 @@ function pourElement(element: Element, flow: Flow, outer: Place): void {
   } else if (name === 'hr') {
     flow.addBlock({ type: 'rule' });
   } else if (name === 'img') {
-    pourPicture(element, flow, place);
+    pourPicture(element, style, flow, place);
   } else if (EMBEDS.includes(name)) {
     pourAddress(
       linkAddress(

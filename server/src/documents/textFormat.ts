@@ -1,18 +1,12 @@
-import { colord, extend } from 'colord';
-import names from 'colord/plugins/names';
 import type { Element } from 'domhandler';
 import type { TextFormat } from './blocks';
-
-extend([names]);
+import { vivid } from './colours';
 
 // Word processors write dozens of declarations, many of them invalid, on each word. Only these are read.
 const DECLARATION =
-  /(?:^|;)\s*(color|background(?:-color)?|font-(?:weight|style)|text-(?:align|decoration(?:-line)?)|display|white-space(?:-collapse)?|vertical-align)\s*:([^;!]*)/gi;
-const COLOUR_VALUE = /#\w+|\w+\([^)]*\)|^\w+/;
-// Below this spread between its channels a colour is a grey, and the app's own text colour replaces it.
-const LEAST_CHROMA = 50;
+  /(?:^|;)\s*(color|background(?:-color)?|font-(?:weight|style)|text-(?:align|decoration(?:-line)?)|display|white-space(?:-collapse)?|vertical-align|list-style(?:-type)?|width|height)\s*:([^;!]*)/gi;
 
-const LOOK_OF_TAG = new Map<string, TextFormat>([
+const FORMAT_OF_TAG = new Map<string, TextFormat>([
   ...['b', 'strong', 'dt'].map(tag => [tag, { bold: true }] as const),
   ...['i', 'em'].map(tag => [tag, { italic: true }] as const),
   ...['u', 'ins'].map(tag => [tag, { underline: true }] as const),
@@ -35,49 +29,19 @@ export function styleOf({ attribs }: Element): Style {
   for (const [, name = '', value = ''] of attribs.style?.matchAll(
     DECLARATION,
   ) ?? []) {
-    style[name.toLowerCase().replace(/-(color|line|collapse)$/, '')] = value
-      .trim()
-      .toLowerCase();
+    style[name.toLowerCase().replace(/-(color|line|collapse|type)$/, '')] =
+      value.trim().toLowerCase();
   }
   return style;
 }
 
-function colourOf(
-  value: string | undefined,
-): { hex: string; chroma: number; darkest: number } | undefined {
-  const colour = value
-    ? colord(COLOUR_VALUE.exec(value.slice(0, 100))?.[0] ?? '')
-    : undefined;
-  if (!colour?.isValid() || colour.alpha() === 0) {
-    return undefined;
-  }
-  const { r, g, b } = colour.toRgb();
-  const darkest = Math.min(r, g, b);
-  return {
-    hex: colour.alpha(1).toHex(),
-    chroma: Math.max(r, g, b) - darkest,
-    darkest,
-  };
-}
-
-function vivid(value: string | undefined): string | undefined {
-  const colour = colourOf(value);
-  return colour && colour.chroma >= LEAST_CHROMA ? colour.hex : undefined;
-}
-
-/** A cell's background, unless it is as good as white. */
-export function shadeOf(element: Element): string | undefined {
-  const colour = colourOf(styleOf(element).background);
-  return colour && colour.darkest < 248 ? colour.hex : undefined;
-}
-
-export function lookWithin(
+export function formatWithin(
   element: Element,
   style: Style,
   outer: TextFormat,
   isBlock: boolean,
 ): TextFormat {
-  const format = { ...outer, ...LOOK_OF_TAG.get(element.name) };
+  const format = { ...outer, ...FORMAT_OF_TAG.get(element.name) };
   const align = style['text-align'] ?? element.attribs.align?.toLowerCase();
   if (align && isBlock && element.name !== 'table') {
     format.align = align === 'center' || align === 'right' ? align : undefined;
@@ -100,4 +64,10 @@ export function lookWithin(
   format.underline ||= style['text-decoration']?.includes('underline');
   format.strike ||= style['text-decoration']?.includes('line-through');
   return format;
+}
+
+export function wholeNumber(text: string | undefined): number | undefined {
+  return /^\s*\d{1,5}(\.\d+)?(px)?\s*$/.test(text ?? '')
+    ? parseInt(text ?? '', 10)
+    : undefined;
 }

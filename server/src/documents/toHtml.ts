@@ -1,5 +1,5 @@
 import { escapeUTF8 } from 'entities';
-import type { Block, Cell, TextFormat, Run } from './blocks';
+import type { Block, Cell, Picture, TextFormat, Run } from './blocks';
 
 type Attributes = Record<string, string | number | false | undefined>;
 
@@ -52,9 +52,31 @@ export function tagsOf({
   ];
 }
 
-function runHtml({ text, format }: Run): string {
+function imageTag(
+  { address, alt, width, height }: Picture,
+  more?: Attributes,
+): string {
+  return openTag('img', { src: address, alt, width, height, ...more });
+}
+
+function pictureHtml(picture: Picture): string {
+  const { alt, strips, words } = picture;
+  return strips
+    ? element(
+        'figure',
+        strips
+          .map((strip, index) => imageTag({ ...strip, alt: index ? '' : alt }))
+          .join(''),
+      )
+    : imageTag(picture, { 'data-words': words?.join(' ') });
+}
+
+export const iconHtml = (icon: Picture): string =>
+  imageTag(icon, { class: 'icon' });
+
+function runHtml({ text, format, icon }: Run): string {
   const [open, close] = tagsOf(format);
-  return open + escapeUTF8(text) + close;
+  return open + (icon ? iconHtml(icon) : escapeUTF8(text)) + close;
 }
 
 const linesHtml = (lines: Run[][]): string =>
@@ -99,12 +121,7 @@ function blockHtml(block: Block): string {
         style: block.align && `text-align:${block.align}`,
       });
     case 'picture':
-      return openTag('img', {
-        src: block.address,
-        alt: block.alt,
-        width: block.width,
-        height: block.height,
-      });
+      return pictureHtml(block);
     case 'rule':
       return '<hr>';
     case 'quote':
@@ -114,8 +131,12 @@ function blockHtml(block: Block): string {
     case 'list':
       return element(
         block.start === undefined ? 'ul' : 'ol',
-        block.items.map(item => container('li', item)).join(''),
-        { start: block.start !== 1 && block.start },
+        block.items
+          .map((item, index) =>
+            container('li', item, { 'data-marker': block.markers?.[index] }),
+          )
+          .join(''),
+        { start: block.start !== 1 && block.start?.toString() },
       );
     case 'table':
       return element(

@@ -1,46 +1,96 @@
+import { memoize } from 'es-toolkit';
 import type { Block, Cell, Run } from './blocks';
+import { placeCells, type PlacedCell } from './tables';
+
+// A longer merged cell is spelled out once, and then dittoed.
+const LONGEST_REPEATED = 40;
 
 /** A message has no links, so an address follows its words unless they already spell it. */
+function withAddresses(runs: Run[]): string[] {
+  const words = runs
+    .map(run => run.text)
+    .join('')
+    .toLowerCase();
+  const isSpelled = memoize((host: string) =>
+    words.includes(host.replace(/^www\./, '')),
+  );
+  return runs.map(({ text, format: { href } }, index) =>
+    href?.startsWith('http') &&
+    runs[index + 1]?.format.href !== href &&
+    !isSpelled(new URL(href).hostname)
+      ? `${text} (${href})`
+      : text,
+  );
+}
+
+/** Nor can a message strike words out, so it says that they are cancelled. */
 function lineText(runs: Run[]): string {
-  const words = runs.map(run => run.text).join('');
-  return runs
-    .map(({ text, format: { href } }, index) => {
-      const endsLink =
-        href?.startsWith('http') && runs[index + 1]?.format.href !== href;
-      return href &&
-        endsLink &&
-        !words.includes(new URL(href).hostname.replace(/^www\./, ''))
-        ? `${text} (${href})`
-        : text;
+  const isStruck = (index: number): boolean =>
+    Boolean(runs[index]?.format.strike && runs[index].text.trim());
+  return withAddresses(runs)
+    .map((text, index) => {
+      if (!isStruck(index)) {
+        return text;
+      }
+      const opening = isStruck(index - 1) ? '' : '[취소: ';
+      const closing = isStruck(index + 1) ? '' : ']';
+      return text.replace(text.trim(), words => opening + words + closing);
     })
     .join('')
     .replaceAll('\u00a0', ' ');
 }
 
-function rowText(cells: Cell[]): string {
-  const texts = cells.map(cell => toText(cell.blocks));
-  const filled = texts.filter(Boolean);
-  // An empty cell keeps its place, so that the others stay under their headings.
-  return filled.length > 1
-    ? texts.map(text => text.replace(/\s+/g, ' ').trim() || '-').join(' | ')
-    : (filled[0] ?? '');
+function tableText(rows: Cell[][]): string {
+  const textOf = memoize((cell: Cell) => toText(cell.blocks));
+  const isFilled = ({ cell }: PlacedCell): boolean => textOf(cell) !== '';
+  const placed = placeCells(rows);
+  // Where a heading spans two columns, it stands over each.
+  const columns = new Set(
+    placed
+      .reduce((most, row) => (row.length > most.length ? row : most), [])
+      .map(({ column }) => column),
+  );
+  const fields = ({ cell, column, continued }: PlacedCell): string[] => {
+    // An empty cell keeps its place, so that the others stay under their headings.
+    const text = textOf(cell).replace(/\s+/g, ' ').trim() || '-';
+    const texts = [continued && text.length > LONGEST_REPEATED ? '〃' : text];
+    for (let next = column + 1; next < column + cell.colspan; next++) {
+      if (columns.has(next)) {
+        texts.push(text.length > LONGEST_REPEATED ? '〃' : text);
+      }
+    }
+    return texts;
+  };
+  return placed
+    .flatMap(row => {
+      const filled = row.filter(isFilled);
+      if (filled.every(({ continued }) => continued)) {
+        return [];
+      }
+      return filled.length > 1
+        ? row.flatMap(fields).join(' | ')
+        : filled.map(({ cell }) => textOf(cell));
+    })
+    .join('\n');
 }
 
 function blockText(block: Block): string {
   switch (block.type) {
     case 'text':
-      return block.lines.map(lineText).join('\n');
+      return block.lines.map(lineText).filter(Boolean).join('\n');
     case 'quote':
       return toText(block.blocks);
     case 'list':
       return block.items
-        .map(
-          (item, index) =>
-            `${block.start === undefined ? '•' : `${block.start + index}.`} ${toText(item).replace(/\n+/g, '\n  ')}`,
-        )
+        .map((item, index) => {
+          const marker =
+            block.markers?.[index] ??
+            (block.start === undefined ? '•' : `${block.start + index}.`);
+          return `${marker} ${toText(item).replace(/\n+/g, '\n  ')}`;
+        })
         .join('\n');
     case 'table':
-      return block.rows.map(rowText).filter(Boolean).join('\n');
+      return tableText(block.rows);
     default:
       return '';
   }

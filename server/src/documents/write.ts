@@ -1,0 +1,55 @@
+import sanitizeHtml from 'sanitize-html';
+import type { Block } from './blocks';
+import { LINK_SCHEMES } from './links';
+import { shorten } from './shorten';
+import { toHtml } from './toHtml';
+import { toText } from './toText';
+
+const MOST_CHARACTERS = 300_000;
+// Of a longer document a parent needs only enough to tell what the original is about.
+const CHARACTERS_OF_START = 20_000;
+const COLOUR = [/^#[\da-f]{6}$/];
+
+const ALLOW_LIST: sanitizeHtml.IOptions = {
+  allowedTags:
+    'p h3 br hr blockquote ul ol li table tr td th a figure img span b i u s sup sub'.split(
+      ' ',
+    ),
+  allowedAttributes: {
+    '*': ['style'],
+    a: ['href'],
+    img: ['src', 'alt', 'width', 'height', 'data-words'],
+    li: ['data-marker'],
+    ol: ['start'],
+    td: ['colspan', 'rowspan'],
+    th: ['colspan', 'rowspan'],
+  },
+  allowedClasses: { img: ['icon'] },
+  allowedStyles: {
+    '*': {
+      color: COLOUR,
+      'background-color': COLOUR,
+      'text-align': [/^(center|right)$/],
+    },
+  },
+  allowedSchemes: LINK_SCHEMES,
+};
+
+export interface WrittenDocument {
+  html: string;
+  text: string;
+  /** It was too long for a phone, and this is only its start. */
+  isCut: boolean;
+}
+
+/** Writes a document as small HTML and as a plain message. The allow-list has the last word. */
+export function writeBlocks(blocks: Block[]): WrittenDocument {
+  const whole = toHtml(blocks);
+  const isCut = whole.length > MOST_CHARACTERS;
+  const kept = isCut ? shorten(blocks, CHARACTERS_OF_START) : blocks;
+  return {
+    html: sanitizeHtml(isCut ? toHtml(kept) : whole, ALLOW_LIST),
+    text: toText(kept),
+    isCut,
+  };
+}
