@@ -82,6 +82,13 @@ export type Scheme = keyof typeof PALETTES;
 export type Tone =
   'accent' | 'neutral' | 'success' | 'warning' | 'danger' | 'info';
 
+const CHILD_TONES: readonly Tone[] = ['accent', 'success', 'warning', 'info'];
+
+/** Siblings differ in colour, by their place in the family. */
+export function childTone(place: number): Tone {
+  return CHILD_TONES[place % CHILD_TONES.length] ?? 'accent';
+}
+
 /** The drawn pictures keep their colours in both schemes. */
 export const INKS = {
   paper: '#FFFFFF',

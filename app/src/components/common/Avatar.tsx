@@ -1,22 +1,20 @@
 import { cutToLength } from '@notice-board/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNERS, type Tone } from '../../constants/theme';
+import { childTone, CORNERS } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import { AppText } from './AppText';
 
-const TONES: readonly Tone[] = ['accent', 'success', 'warning', 'info'];
-
 interface AvatarProps {
   name: string;
-  /** The child's place in the family, so that siblings differ in colour. */
+  /** The child's place in the family. */
   place: number;
 }
 
 export function Avatar({ name, place }: AvatarProps): ReactElement | null {
   const palette = usePalette();
-  const tone = TONES[place % TONES.length] ?? 'accent';
+  const tone = childTone(place);
   if (useLargeText()) {
     return null;
   }
@@ -31,8 +29,8 @@ export function Avatar({ name, place }: AvatarProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   disc: {
-    width: 44,
-    height: 44,
+    width: 40,
+    height: 40,
     borderRadius: CORNERS.round,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNERS, SPACE, type Tone } from '../../constants/theme';
+import { CORNERS, type Tone } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import { useSpoken } from '../../hooks/useSpoken';
-import { Press } from '../animations/Press';
-import { AppText } from './AppText';
+import { useTranslation } from '../../i18n';
+import { DiscButton } from './DiscButton';
 import { Glyph, type GlyphName } from './Glyph';
+import { Inline } from './Inline';
+import { TextAction, type Action } from './TextAction';
 import { TitleAndNote } from './TitleAndNote';
 
 interface CalloutProps {
@@ -14,7 +16,8 @@ interface CalloutProps {
   message?: string;
   tone?: Tone;
   icon?: GlyphName;
-  action?: { label: string; onPress: () => void };
+  action?: Action | Action[];
+  onDismiss?: () => void;
 }
 
 /** A banner within the page. */
@@ -23,8 +26,11 @@ export function Callout({
   message,
   tone = 'info',
   icon = 'information-circle',
-  action,
+  action = [],
+  onDismiss,
 }: CalloutProps): ReactElement {
+  const { t } = useTranslation();
+  const actions = [action].flat();
   const palette = usePalette();
   const largeText = useLargeText();
   const isUrgent = tone === 'danger';
@@ -43,15 +49,23 @@ export function Callout({
       {!largeText && <Glyph name={icon} color={tone} />}
       <View style={styles.words}>
         <TitleAndNote title={title} note={message} />
-        {action && (
-          <Press onPress={() => action.onPress()} style={styles.action}>
-            <AppText variant="row" color={tone}>
-              {action.label}
-            </AppText>
-            <Glyph name="chevron-forward" size={16} color={tone} />
-          </Press>
+        {actions.length > 0 && (
+          <Inline wrap style={styles.actions}>
+            {actions.map(offered => (
+              <TextAction key={offered.label} tone={tone} {...offered} />
+            ))}
+          </Inline>
         )}
       </View>
+      {onDismiss && (
+        <DiscButton
+          icon="close"
+          variant="plain"
+          label={`${t('common.close')}: ${title}`}
+          onPress={() => onDismiss()}
+          style={styles.dismiss}
+        />
+      )}
     </View>
   );
 }
@@ -65,13 +79,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 4,
   },
   words: { flex: 1, gap: 2 },
-  action: {
-    minHeight: SPACE.target,
-    maxWidth: '100%',
-    marginBottom: -10,
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-  },
+  actions: { columnGap: 20, rowGap: 0, marginBottom: -10 },
+  dismiss: { margin: -10 },
 });

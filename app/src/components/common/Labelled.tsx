@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSpoken } from '../../hooks/useSpoken';
 import { AppText } from './AppText';
 
-interface LabelledProps {
+export interface LabelledProps {
+  ref?: Ref<View>;
   label: string;
   hint?: string;
   error?: string;
@@ -12,6 +13,7 @@ interface LabelledProps {
 
 /** A form field's label above it, and its error or hint below. */
 export function Labelled({
+  ref,
   label,
   hint,
   error,
@@ -19,7 +21,7 @@ export function Labelled({
 }: LabelledProps): ReactElement {
   useSpoken(error);
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <AppText variant="label" color="neutral">
         {label}
       </AppText>

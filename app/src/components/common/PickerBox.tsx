@@ -13,6 +13,7 @@ interface PickerBoxProps {
   detail?: string;
   placeholder?: string;
   invalid?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -24,12 +25,14 @@ export function PickerBox({
   detail,
   placeholder,
   invalid,
+  disabled,
   onPress,
 }: PickerBoxProps): ReactElement {
   const shown = value ?? placeholder;
   return (
     <Press
       aria-label={`${label}: ${shown} ${detail ?? ''}`.trim()}
+      disabled={disabled}
       onPress={() => onPress()}
     >
       <FieldWell icon={icon} invalid={invalid}>

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useLargeText } from '../../hooks/useLargeText';
 import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
 import { Press } from '../animations/Press';
 import { AppText } from './AppText';
 import { Pill } from './Pill';
 
-interface SegmentsProps<Value> {
+export interface SegmentsProps<Value> {
   options: readonly { value: Value; label: string; unread?: number }[];
   selected: Value;
   onSelect: (value: Value) => void;
 }
 
+/** They share the width, and scroll sideways when they need more. */
 export function Segments<Value extends string>({
   options,
   selected,
@@ -21,56 +21,62 @@ export function Segments<Value extends string>({
 }: SegmentsProps<Value>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const sideBySide = !useLargeText();
   return (
-    <View role="tablist" style={[styles.track, sideBySide && styles.row]}>
-      {options.map(({ value, label, unread = 0 }) => (
-        <Press
-          key={value}
-          role="tab"
-          aria-selected={value === selected}
-          aria-label={
-            unread > 0 ? `${label} ${unread} ${t('notices.unread')}` : label
-          }
-          onPress={() => onSelect(value)}
-          style={[
-            styles.segment,
-            sideBySide && styles.equal,
-            value === selected && styles.selected,
-          ]}
-        >
-          <AppText
-            variant="row"
-            color={value === selected ? 'onAccent' : 'secondary'}
-            centered
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" style={styles.row}>
+        {options.map(({ value, label, unread = 0 }) => (
+          <Press
+            key={value}
+            role="tab"
+            aria-selected={value === selected}
+            aria-label={
+              unread > 0 ? `${label} ${unread} ${t('notices.unread')}` : label
+            }
+            onPress={() => onSelect(value)}
+            style={[styles.segment, value === selected && styles.selected]}
           >
-            {label}
-          </AppText>
-          {unread > 0 && <Pill label={String(unread)} />}
-        </Press>
-      ))}
-    </View>
+            <AppText
+              variant="row"
+              color={value === selected ? 'onAccent' : 'secondary'}
+              centered
+            >
+              {label}
+            </AppText>
+            {unread > 0 && <Pill label={String(unread)} />}
+          </Press>
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   track: {
-    padding: 4,
+    flexGrow: 0,
     borderRadius: 18,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  row: { flexDirection: 'row' },
+  content: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: 'row', padding: 3 },
   segment: {
     minHeight: SPACE.target,
-    padding: 6,
+    flexGrow: 1,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
     borderRadius: 14,
     flexDirection: 'row',
     justifyContent: 'center',
     alignItems: 'center',
     gap: 6,
   },
-  equal: { flex: 1 },
   selected: { backgroundColor: palette.accent },
 }));
