@@ -10,6 +10,10 @@ export const earlierContentSchema = z.object({
   title: z.string(),
   bodyText: z.string(),
   fileNames: z.array(z.string()),
+  /** The correction also added, removed or replaced a picture. */
+  picturesChanged: z.boolean(),
+  /** The files that it replaced under the same name. */
+  replacedFileNames: z.array(z.string()),
 });
 export type EarlierContent = z.infer<typeof earlierContentSchema>;
 
@@ -26,6 +30,8 @@ export const noticeSchema = z.object({
   bodyText: z.string(),
   /** The post's own page could not be read yet, so only the list's facts are known. */
   bodyPending: z.boolean(),
+  /** Only the start of the body, or none of it, is here. */
+  bodyTooLarge: z.boolean(),
   /** The web addresses in the QR codes of the body's pictures. */
   links: z.array(z.string()),
   author: z.string(),
@@ -54,6 +60,7 @@ export const FIRST_VERSION = 1;
 /**
  * Whether a read mark, which holds the content key that was read, covers the notice as it is now.
  * Where either key is not known, only a correction makes the notice unread again.
+ * A key's tail tells of replaced files, which an emptied database knows nothing of.
  */
 export function isReadAs(
   markedKey: string | undefined,
@@ -62,7 +69,8 @@ export function isReadAs(
   return (
     markedKey !== undefined &&
     (markedKey === contentKey ||
-      (version === FIRST_VERSION && !(markedKey && contentKey)))
+      (version === FIRST_VERSION &&
+        (!markedKey || markedKey.startsWith(contentKey))))
   );
 }
 

@@ -1,17 +1,33 @@
 import { randomInt } from 'node:crypto';
 import { DAY } from '@notice-board/contract';
+import { chunk } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow } from '../db/tables/notices';
 import { shortHash } from '../util/shortHash';
+import { SourceError } from '../sites/errors';
 import type { BoardSource } from '../sites/types';
 import type { BoardIdentity } from './lookUp';
 
-function idOf(
-  { boardKey, schoolId, kind }: BoardIdentity,
-  sourceId = 'unknown',
-): string {
-  return `${schoolId}-${kind}-${kind !== 'classNotice' && /^\w{1,30}$/.test(sourceId) ? sourceId : shortHash(boardKey, sourceId)}`;
+const IDS_PER_STATEMENT = 1000;
+
+/** The id that a board gets when it is first stored. One that is stored keeps its own. */
+export function boardIdOf({ boardKey, schoolId, kind }: BoardIdentity): string {
+  return `${schoolId}-${kind}-${shortHash(boardKey)}`;
+}
+
+export function locationOf({
+  platform,
+  locator,
+  publicUrl,
+}: Pick<BoardRow, 'platform' | 'locator' | 'publicUrl'>): Record<
+  'platform' | 'locator' | 'publicUrl',
+  string
+> {
+  if (platform === null || locator === null || publicUrl === null) {
+    throw new SourceError('removed', 'The board has not been found yet.');
+  }
+  return { platform, locator, publicUrl };
 }
 
 /** Every change to a board, its followers or its notices takes this lock first. */
@@ -42,16 +58,39 @@ export async function updateBoard(
   return { ...board, ...changes };
 }
 
-/** Runs a change under the board's lock, unless the board has moved or gone since it was read. */
+/** Runs a change under the board's lock, unless the board has been purged. */
 export function changeBoard<Result>(
-  context: Context,
-  { id, boardKey }: Pick<BoardRow, 'id' | 'boardKey'>,
+  { db, hasRowLocks }: Context,
+  boardId: string,
   change: (trx: Db, board: BoardRow) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return context.db.transaction().execute(async trx => {
-    const [board] = await lockBoards(trx, context, [boardKey]);
-    return board?.id === id ? change(trx, board) : undefined;
+  return db.transaction().execute(async trx => {
+    const board = await trx
+      .selectFrom('boards')
+      .selectAll()
+      .where('id', '=', boardId)
+      .$if(hasRowLocks, query => query.forUpdate())
+      .executeTakeFirst();
+    return board && change(trx, board);
   });
+}
+
+/** Raises a locked board's revision, so that phones fetch the notices again. It follows the clock, so a restore repeats none. */
+export async function markNoticesChanged(
+  trx: Db,
+  { clock }: Context,
+  board: BoardRow,
+  noticeIds: readonly string[],
+): Promise<void> {
+  const revision = Math.max(board.revision + 1, clock.now());
+  for (const ids of chunk(noticeIds, IDS_PER_STATEMENT)) {
+    await updateBoard(trx, board, { revision });
+    await trx
+      .updateTable('notices')
+      .set({ revision })
+      .where('id', 'in', ids)
+      .execute();
+  }
 }
 
 export async function createBoards(
@@ -75,7 +114,7 @@ export async function createBoards(
       boards.map(board => ({
         ...board,
         ...fresh,
-        id: idOf(board),
+        id: boardIdOf(board),
         pollOffsetMs: randomInt(DAY),
       })),
     )
@@ -88,23 +127,22 @@ export async function setBoardLocation(
   trx: Db,
   { clock }: Context,
   board: BoardRow,
-  { sourceId, listUrl }: BoardSource,
+  { listUrl }: BoardSource,
 ): Promise<BoardRow> {
-  const id = idOf(board, sourceId);
   const place = {
-    listUrl,
+    platform: listUrl.includes('/na/ntt/') ? 'ntt' : 'usm',
+    locator: listUrl,
+    publicUrl: listUrl,
     host: new URL(listUrl).hostname,
     lookedUpAt: clock.now(),
   };
-  if (id === board.id) {
+  if (listUrl === board.locator) {
     return updateBoard(trx, board, place);
   }
   await forgetPostIds(trx, board.id);
   return updateBoard(trx, board, {
     ...place,
-    id,
     fingerprint: null,
-    revision: board.revision + 1,
   });
 }
 

@@ -15,7 +15,7 @@ export async function storeOlderPosts(
   board: BoardRow,
 ): Promise<string> {
   const { db, sites } = context;
-  const first = await sites.readList(board.listUrl ?? '');
+  const first = await sites.readList(board.locator ?? '');
   const { held } = await db
     .selectFrom('notices')
     .select(({ fn }) => fn.countAll<number>().as('held'))
@@ -68,7 +68,7 @@ export async function storeOlderPosts(
     posts: older(),
     fromTop: false,
   });
-  await changeBoard(context, board, async (trx, locked) => {
+  await changeBoard(context, board.id, async (trx, locked) => {
     await storePosts(trx, context, locked, reading);
     await updateBoard(trx, locked, {
       completeDownTo:

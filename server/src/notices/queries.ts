@@ -15,6 +15,7 @@ const COLUMNS = noticeSchema
   .exclude([
     'preview',
     'links',
+    'bodyTooLarge',
     'order',
     'hasUnlistedFiles',
     'version',
@@ -30,6 +31,7 @@ function toNotice(
     ...pick(row, COLUMNS),
     preview: '',
     links: [],
+    bodyTooLarge: false,
     order: row.sortKey,
     hasUnlistedFiles: false,
     version: 1,

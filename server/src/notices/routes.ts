@@ -68,7 +68,7 @@ export function noticeRoutes(
     },
     async ({ device, params, query }) => {
       let board = await findFollowedBoard(db, device.key, params.id);
-      if (board.status === 'pending' && board.listUrl) {
+      if (board.status === 'pending' && board.locator) {
         await within(WAIT_FOR_POLL, pollNow(board));
         board = await findFollowedBoard(db, device.key, params.id);
       }

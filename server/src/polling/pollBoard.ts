@@ -96,13 +96,13 @@ export class BoardPoller {
 
   async poll(claimed: BoardRow, onIdle: () => void): Promise<PollOutcome> {
     const isLookUpDue =
-      claimed.listUrl === null ||
+      claimed.locator === null ||
       this.context.clock.now() - claimed.lookedUpAt >= LOOK_UP_GAP;
     let board = claimed;
     let outcome =
-      board.listUrl === null
+      board.locator === null
         ? undefined
-        : await this.read(board, board.listUrl).catch(asSourceError);
+        : await this.read(board, board.locator).catch(asSourceError);
     // A site that has only just gone down has not moved its board.
     if (
       isLookUpDue ||
@@ -117,11 +117,11 @@ export class BoardPoller {
         outcome ??= found;
       } else {
         board =
-          (await changeBoard(this.context, board, (trx, locked) =>
+          (await changeBoard(this.context, board.id, (trx, locked) =>
             setBoardLocation(trx, this.context, locked, found),
           )) ?? board;
         outcome =
-          board.listUrl === claimed.listUrl
+          board.locator === claimed.locator
             ? outcome
             : await this.read(board, found.listUrl).catch(asSourceError);
       }
@@ -167,23 +167,27 @@ export class BoardPoller {
       posts,
       fromTop: true,
     });
-    const alerted = await changeBoard(context, claimed, async (trx, board) => {
-      const stored = await storePosts(trx, context, board, reading);
-      const unpinned = await noteAbsences(
-        trx,
-        context.clock.now(),
-        board.id,
-        posts,
-        stored,
-      );
-      await updateBoard(trx, board, {
-        revision: board.revision + Number(stored.changed || unpinned),
-        completeDownTo: completeDownTo ?? board.completeDownTo,
-        fingerprint: failure ? null : first.fingerprint,
-      });
-      await markPolled(trx, context, [board.id]);
-      return queuePushes(trx, context, board.id, newsAmong(stored, board));
-    });
+    const alerted = await changeBoard(
+      context,
+      claimed.id,
+      async (trx, board) => {
+        const stored = await storePosts(trx, context, board, reading);
+        const unpinned = await noteAbsences(
+          trx,
+          context.clock.now(),
+          board.id,
+          posts,
+          stored,
+        );
+        await updateBoard(trx, board, {
+          revision: board.revision + Number(stored.changed || unpinned),
+          completeDownTo: completeDownTo ?? board.completeDownTo,
+          fingerprint: failure ? null : first.fingerprint,
+        });
+        await markPolled(trx, context, [board.id]);
+        return queuePushes(trx, context, board.id, newsAmong(stored, board));
+      },
+    );
     if (alerted?.length) {
       context.signals.send('pushesChanged', alerted);
     }

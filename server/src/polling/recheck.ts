@@ -75,7 +75,7 @@ export async function recheckNotice(
     .selectFrom('notices')
     .innerJoin('boards', 'boards.id', 'notices.boardId')
     .selectAll('notices')
-    .select(['boardKey', 'listUrl'])
+    .select(['boardKey', 'locator'])
     .where('notices.id', '=', id)
     .executeTakeFirst();
   if (!notice) {
@@ -90,7 +90,7 @@ export async function recheckNotice(
   const content = read instanceof SourceError ? undefined : read;
   const withdrawn =
     read instanceof SourceError &&
-    (await isDeleted(context, read, notice.listUrl, notice.sourcePostId));
+    (await isDeleted(context, read, notice.locator, notice.sourcePostId));
   const changes = withdrawn
     ? { ...NO_BODY, withdrawn: 1, bodyPending: 0, pinned: 0 }
     : content && changesFrom(content, notice);
@@ -98,21 +98,17 @@ export async function recheckNotice(
     ? null
     : nextCheck(context, { ...notice, ...changes });
 
-  await changeBoard(
-    context,
-    { id: notice.boardId, boardKey: notice.boardKey },
-    async (trx, board) => {
-      // The post may have been given another id meanwhile.
-      const { numUpdatedRows } = await trx
-        .updateTable('notices')
-        .set({ ...changes, checkAt })
-        .where('id', '=', id)
-        .where('currentPostId', '=', notice.sourcePostId)
-        .executeTakeFirst();
-      if (changes && numUpdatedRows > 0) {
-        await replacePictures(trx, id, content?.pictures);
-        await updateBoard(trx, board, { revision: board.revision + 1 });
-      }
-    },
-  );
+  await changeBoard(context, notice.boardId, async (trx, board) => {
+    // The post may have been given another id meanwhile.
+    const { numUpdatedRows } = await trx
+      .updateTable('notices')
+      .set({ ...changes, checkAt })
+      .where('id', '=', id)
+      .where('currentPostId', '=', notice.sourcePostId)
+      .executeTakeFirst();
+    if (changes && numUpdatedRows > 0) {
+      await replacePictures(trx, id, content?.pictures);
+      await updateBoard(trx, board, { revision: board.revision + 1 });
+    }
+  });
 }

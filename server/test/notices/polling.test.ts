@@ -162,7 +162,7 @@ describe.each(['elementary', 'nttElementary'])('on the site of %s', at => {
     expect(await pollForAlerts()).toEqual(['알림장']);
   });
 
-  test('when the board gets a new id its followers move, with their switches and no flood', async () => {
+  test('a board that the school moves keeps its id, its followers and their switches, with no flood', async () => {
     const { server, school, board, pollForAlerts, subscription, notices } =
       await followedClass({ at });
     const muted = await server.newPhone();
@@ -178,7 +178,7 @@ describe.each(['elementary', 'nttElementary'])('on the site of %s', at => {
     expect(await pollForAlerts()).toEqual(['옮긴 뒤 첫 글']);
     const after = await subscription();
     expect(after).toMatchObject({ id: before.id, status: 'ok' });
-    expect(after.boardId).not.toBe(before.boardId);
+    expect(after.boardId).toBe(before.boardId);
     expect(await notices()).toHaveLength(6);
     expect(
       (await muted.call('GET', '/students')).body.items[0].subscriptions,

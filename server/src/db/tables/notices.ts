@@ -5,15 +5,17 @@ import type {
 } from '@notice-board/contract';
 
 export interface BoardRow {
-  /** Changes with the site's own id for the board. Notices and subscriptions follow by cascade. */
+  /** Stays the same wherever the school moves the board. */
   id: string;
   /** What the board is to a parent, such as a school's home letters. It never changes. */
   boardKey: string;
   schoolId: string;
   kind: BoardKind;
   classId: string | null;
-  /** Null until the board is found on the site. */
-  listUrl: string | null;
+  /** These three are null until the board is found on the site. */
+  platform: string | null;
+  locator: string | null;
+  publicUrl: string | null;
   host: string;
   lookedUpAt: number;
   status: BoardSummary['status'];
@@ -46,6 +48,11 @@ export interface NoticeRow {
   title: string;
   pinned: number;
   edited: number;
+  version: number;
+  /** JSON: what it said before each correction, newest first. */
+  earlier: string;
+  /** The board's revision at its last change. */
+  revision: number;
   withdrawn: number;
   bodyPending: number;
   storedAt: number;
