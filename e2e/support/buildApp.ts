@@ -3,8 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build } from 'vite';
 
-/** Builds the app for the browser once per run, and gives the clean-up. */
+/** Builds the server's worker and the app for the browser once per run, and gives the clean-up. */
 export default async function buildApp() {
+  await import('../../scripts/bundleCommand');
   const outDir = await mkdtemp(join(tmpdir(), 'notice-board-web-'));
   await build({
     configFile: join(import.meta.dirname, '../../app/vite.config.mts'),

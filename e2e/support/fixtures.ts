@@ -45,7 +45,7 @@ export const test = base.extend({
     page.on('pageerror', error => crashes.push(error));
     await page.clock.setSystemTime(server.clock.now());
     const openedLinks = await watchOpenedLinks(page);
-    const started = page.waitForResponse('**/quiet-hours');
+    const started = page.waitForResponse('**/students');
     await page.goto(server.url);
     const phone = phoneWithId(
       () => server.url,

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
 import type { Settings } from './settings';
+import type { Converter } from './convert/converter';
 import type { Database } from './db/database';
 import type { Api } from './http/api';
 import type { SchoolSites } from './sites/schoolSites';
@@ -15,6 +16,7 @@ export interface Context extends Pick<
   'db' | 'hasRowLocks' | 'signals'
 > {
   clock: Clock;
+  converter: Converter;
   log: Logger;
   metrics: Registry;
   settings: Settings;

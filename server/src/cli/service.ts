@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
 import { clusterFeature } from '../cluster/feature';
 import type { Clock, Context, Job } from '../context';
+import { Converter } from '../convert/converter';
 import { openDatabase } from '../db/open';
 import { directoryFeature } from '../directory/feature';
 import { followingFeature } from '../following/feature';
@@ -47,6 +48,7 @@ export async function createService(
   const context: Context = {
     ...database,
     clock,
+    converter: new Converter(),
     log,
     metrics: new Registry(),
     settings,
@@ -69,6 +71,7 @@ export async function createService(
         stopJobs?.(),
         ...features.map(feature => feature.stop?.()),
         sites.close(),
+        context.converter.close(),
       ]);
       await api.close();
       await closeDatabase();

@@ -6,14 +6,17 @@ import { MIGRATIONS } from './migrations';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 
+/** Leaves the schema as it is. */
+export async function connect(url: string, log: Logger): Promise<Database> {
+  return isPostgresUrl(url) ? openPostgres(url, log) : openSqlite(url);
+}
+
 /** Connects and brings the schema up to date. */
 export async function openDatabase(
   url: string,
   log: Logger,
 ): Promise<Database> {
-  const database = isPostgresUrl(url)
-    ? await openPostgres(url, log)
-    : openSqlite(url);
+  const database = await connect(url, log);
   const { error } = await new Migrator({
     db: database.db,
     provider: { getMigrations: async () => MIGRATIONS },

@@ -4,6 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 
+export async function runOnPostgres(url, statements) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statements).finally(() => client.end());
+}
+
 /** An empty database: in the PostgreSQL server at TEST_POSTGRES_URL when that is set, else a SQLite file. */
 export async function createTestDatabase(
   postgresUrl = process.env.TEST_POSTGRES_URL,
@@ -15,11 +21,7 @@ export async function createTestDatabase(
       drop: () => rm(folder, { recursive: true, force: true }),
     };
   }
-  const administer = async statement => {
-    const client = new pg.Client(postgresUrl);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  };
+  const administer = statement => runOnPostgres(postgresUrl, statement);
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
   return {

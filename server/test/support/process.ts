@@ -1,5 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -35,10 +37,12 @@ export async function startServe(
     COMMAND,
     'serve',
   ];
+  const filesFolder = mkdtempSync(join(tmpdir(), 'notice-board-files-'));
   const child = spawn(program, words, {
     env: {
       ...process.env,
       PORT: '0',
+      FILES_FOLDER: filesFolder,
       METRICS_PORT: '0',
       LOG_LEVEL: 'info',
       ALLOW_PRIVATE_SOURCES: '1',
@@ -48,7 +52,9 @@ export async function startServe(
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'close');
+  const exited = once(child, 'close').finally(() =>
+    rmSync(filesFolder, { recursive: true, force: true }),
+  );
   const logs: Record<string, string>[] = [];
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {

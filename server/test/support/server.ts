@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { SECOND } from '@notice-board/contract';
 import { startProvince } from '@notice-board/stand-in';
 import { pino } from 'pino';
@@ -65,12 +68,16 @@ export async function startTestServer({
   environment = {},
   webAppFolder = undefined,
   timers = false,
+  database = undefined,
 } = {}) {
+  const isEmpty = !database;
+  const filesFolder = await mkdtemp(join(tmpdir(), 'notice-board-files-'));
   const clock = createTestClock(now);
-  const database = await createTestDatabase();
+  database ??= await createTestDatabase();
   const province = await startProvince({ clock });
   const settings = readSettings({
     DATABASE_URL: database.url,
+    FILES_FOLDER: filesFolder,
     ALLOW_PRIVATE_SOURCES: '1',
     SOURCE_REQUESTS_PER_SECOND: '1000000',
     ...environment,
@@ -88,7 +95,9 @@ export async function startTestServer({
     return service.api.listen({ host: '127.0.0.1', port });
   };
   const url = await start(0);
-  await importProvince(service.context, province);
+  if (isEmpty) {
+    await importProvince(service.context, province);
+  }
   const runJob = name => service.jobs.find(job => job.name === name).run();
 
   return {
@@ -99,6 +108,12 @@ export async function startTestServer({
       return service.context;
     },
     runJob,
+    /** One pass of every job, in order. */
+    runJobs: async () => {
+      for (const job of service.jobs) {
+        await job.run();
+      }
+    },
     /** Lets one poll interval pass, then polls what is due. */
     poll: () => {
       clock.advance(settings.POLL_INTERVAL_SECONDS * SECOND);
@@ -113,6 +128,7 @@ export async function startTestServer({
       await service.close();
       await province.close();
       await database.drop();
+      await rm(filesFolder, { recursive: true, force: true });
     },
   };
 }
