@@ -10,6 +10,8 @@ export const errorCodeSchema = z.enum([
   'duplicate_student',
   'too_large',
   'rate_limited',
+  // No failure: the work waits for its turn at the school's server, and the caller asks again.
+  'queued',
   'source_unavailable',
   'busy',
   'internal',

@@ -5,7 +5,7 @@ import type { Context, Feature } from '../context';
 const HEARTBEAT = 5 * SECOND;
 
 /** Counts the live `serve` processes, so that together they keep to each school server's request rate. */
-export function clusterFeature({ db, clock, sites }: Context): Feature {
+export function clusterFeature({ db, clock }: Context): Feature {
   const id = randomUUID();
   const beat = async (): Promise<void> => {
     const seenAt = clock.now();
@@ -18,8 +18,6 @@ export function clusterFeature({ db, clock, sites }: Context): Feature {
       .deleteFrom('processes')
       .where('seenAt', '<', seenAt - 3 * HEARTBEAT)
       .execute();
-    const live = await db.selectFrom('processes').select('id').execute();
-    sites.shareRateAmong(Math.max(live.length, 1));
   };
   return {
     jobs: [{ name: 'heartbeat', everyMs: HEARTBEAT, run: beat }],

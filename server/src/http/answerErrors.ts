@@ -10,7 +10,7 @@ import type {
 } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
-import { SourceError } from '../sites/errors';
+import { QueuedError, SourceError } from '../sites/errors';
 import { ApiError } from './errors';
 import { createRefusalCounter } from './metrics';
 
@@ -19,6 +19,9 @@ const CAUSES_NAMED = 3;
 function asApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (error instanceof QueuedError) {
+    return new ApiError('queued', undefined, { retryAfterSeconds: 1 });
   }
   if (error instanceof SourceError) {
     return new ApiError('source_unavailable', undefined, {

@@ -56,6 +56,11 @@ const CATALOGUE: Record<
     ko: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
     en: 'Too many requests. Try again shortly.',
   },
+  queued: {
+    status: 429,
+    ko: '이용하는 분이 많아 차례를 기다리고 있어요.',
+    en: 'Many parents are asking at once. Yours is in line.',
+  },
   internal: {
     status: 500,
     ko: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',

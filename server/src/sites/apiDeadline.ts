@@ -1,20 +1,62 @@
 import { SECOND } from '@notice-board/contract';
 import { within } from '../util/waiting';
-import { SourceError } from './errors';
+import type { Demand } from './budget/demand';
+import { QueuedError, SourceError } from './errors';
 
 // The app takes 15 s of silence for being offline, which a slow school site must not cause.
 const PARENT_PATIENCE = 10 * SECOND;
+const TIME_TO_ASK_AGAIN = 10 * SECOND;
+// An idle server's turns are a few hundredths of a second apart.
+const NEGLIGIBLE_WAIT = SECOND;
 
-/** Gives up on a slow site in time to answer the phone. The work goes on, so a retry finds it done. */
+/** Counts the time during which at least one of its spans is open. */
+class Stopwatch {
+  private open = 0;
+  private total = 0;
+  private readAt = 0;
+
+  start(): () => void {
+    this.read();
+    this.open += 1;
+    return () => {
+      this.read();
+      this.open -= 1;
+    };
+  }
+
+  read(): number {
+    const now = Date.now();
+    this.total += this.open > 0 ? now - this.readAt : 0;
+    this.readAt = now;
+    return this.total;
+  }
+}
+
+/**
+ * Does work on a parent's share of the budget, and gives up in time to answer the phone. The work
+ * keeps its place a while longer, so a call that asks again joins it, if it is shared.
+ */
 export async function withApiDeadline<Result>(
-  work: Promise<Result>,
+  deviceKey: number | Promise<Result>,
+  work?: (demand: Demand) => Promise<Result>,
 ): Promise<Result> {
+  const unwanted = new AbortController();
+  const timeInLine = new Stopwatch();
+  const working = typeof deviceKey !== 'number' ? deviceKey : work!({
+    lane: 'parent',
+    deviceKey,
+    signal: unwanted.signal,
+    onLine: () => timeInLine.start(),
+  });
   const done = await within(
     PARENT_PATIENCE,
-    work.then(result => ({ result })),
+    working.then(result => ({ result })),
   );
-  if (!done) {
-    throw new SourceError('siteDown', 'The school’s site is slow.');
+  if (done) {
+    return done.result;
   }
-  return done.result;
+  setTimeout(() => unwanted.abort(), TIME_TO_ASK_AGAIN).unref();
+  throw timeInLine.read() > NEGLIGIBLE_WAIT
+    ? new QueuedError()
+    : new SourceError('siteDown', 'The school’s site is slow.');
 }

@@ -15,6 +15,21 @@ export class SourceError extends Error {
   }
 }
 
+/** A request has not had its turn in our own queue. That says nothing of the site. */
+export class QueuedError extends Error {
+  constructor() {
+    super('The request has not had its turn.');
+  }
+}
+
+/** For a `catch` of work that is simply done later when it loses its place in line. */
+export function ignoreQueued(error: unknown): undefined {
+  if (error instanceof QueuedError) {
+    return undefined;
+  }
+  throw error;
+}
+
 /** For a `catch` that expects a site's failure. Our own faults pass through. */
 export function asSourceError(error: unknown): SourceError {
   if (error instanceof SourceError) {

@@ -1,19 +1,23 @@
 import type { Context } from '../context';
+import type { Asker, Demand } from './budget/demand';
+import { SharedWork } from './budget/sharedWork';
 import { SiteClient } from './http/client';
 import { createSiteReader } from './siteReader';
 import type { SiteReader } from './types';
 
-/** Its own methods are for a parent who waits: their requests go first. */
 export interface SchoolSites extends SiteReader {
-  /** The same methods for polling and other work that nobody waits on. */
   background: SiteReader;
+  /** Its methods also reject with a `QueuedError`, once nobody wants the work or the process is stopping. */
+  reader(demand: Demand): SiteReader;
+  /** One run for all who ask at once. Start the key with the kind of work, and read with the demand that `work` is given. */
+  share: SharedWork['join'];
+  /** Resolves once no shared work is under way. */
+  settled(): Promise<void>;
   /** The key that the request rate is counted by. Hosts with one address share it. Never rejects. */
   serverOf(host: string): Promise<string>;
-  /** The hosts whose server already has seconds of requests waiting for their turn. */
-  busyHosts(): string[];
-  /** Keeps this process to its share of each server's request rate. */
-  shareRateAmong(processCount: number): void;
-  /** Ends the requests in flight. */
+  /** The hosts at whose server the asker already has seconds of requests in line. */
+  busyHosts(asker?: Asker): string[];
+  /** Ends the requests in line and in flight. */
   close(): Promise<void>;
 }
 
@@ -22,18 +26,17 @@ export function createSchoolSites({
   clock,
 }: Pick<Context, 'settings' | 'clock'>): SchoolSites {
   const client = new SiteClient({ settings, clock });
+  const shared = new SharedWork();
+  const reader = (demand: Demand): SiteReader =>
+    createSiteReader(client.fetch.bind(client, demand), clock);
   return {
-    ...createSiteReader(client.fetch.bind(client, 'parentWaiting'), clock),
-    background: createSiteReader(
-      client.fetch.bind(client, 'background'),
-      clock,
-    ),
+    ...reader({ lane: 'parent', deviceKey: 0 }),
+    background: reader({ lane: 'poll' }),
+    reader,
+    share: (key, demand, work) => shared.join(key, demand, work),
+    settled: () => shared.settled(),
     serverOf: host => client.addresses.serverOf(host).catch(() => host),
-    busyHosts: () => client.pacer.busyHosts(),
-    shareRateAmong: processCount => {
-      client.pacer.requestsPerSecond =
-        settings.SOURCE_REQUESTS_PER_SECOND / processCount;
-    },
-    close: () => client.close(),
+    busyHosts: (asker = { lane: 'poll' }) => client.budget.busyHosts(asker),
+    close: () => client.close().then(() => shared.settled()),
   };
 }

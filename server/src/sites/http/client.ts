@@ -1,11 +1,13 @@
 import { DAY, SECOND, type UnavailableReason } from '@notice-board/contract';
+import { CookieJar } from 'tough-cookie';
 import type { Context } from '../../context';
 import { webUrl } from '../../html/urls';
+import { Budget } from '../budget/budget';
+import type { Demand } from '../budget/demand';
 import { SourceError } from '../errors';
 import type { Answer, PageRequest } from './types';
 import { createAddresses, type Addresses } from './addresses';
 import { Downloader, type Download } from './download';
-import { Pacer, type Urgency } from './pacer';
 import { createRobotsCheck } from './robots';
 
 export const MOST_PAGE_BYTES = 20 * 1024 * 1024;
@@ -20,7 +22,7 @@ const REASON_BY_STATUS: Record<number, UnavailableReason> = {
 
 /** The only way out to school sites. */
 export class SiteClient {
-  readonly pacer: Pacer;
+  readonly budget: Budget;
   readonly addresses: Addresses;
   private readonly downloader: Downloader;
   private readonly checkRobots: (url: URL) => Promise<void>;
@@ -28,25 +30,25 @@ export class SiteClient {
 
   constructor(private readonly context: Pick<Context, 'settings' | 'clock'>) {
     const { settings } = context;
-    this.pacer = new Pacer(settings.SOURCE_REQUESTS_PER_SECOND);
+    this.budget = new Budget(settings.SOURCE_REQUESTS_PER_SECOND);
     this.addresses = createAddresses(settings.ALLOW_PRIVATE_SOURCES);
     this.downloader = new Downloader(
       this.addresses.lookup,
       settings.SOURCE_TIMEOUT_SECONDS,
     );
     this.checkRobots = createRobotsCheck(context, url =>
-      this.follow({ url }, 'parentWaiting', MOST_PAGE_BYTES),
+      this.follow({ url }, { lane: 'poll' }, MOST_PAGE_BYTES),
     );
   }
 
   async fetch(
-    urgency: Urgency,
+    demand: Demand | 'parentWaiting',
     request: PageRequest,
     maxBytes = MOST_PAGE_BYTES,
   ): Promise<Answer> {
     const { url, status, headers, bytes } = await this.follow(
       request,
-      urgency,
+      demand === 'parentWaiting' ? { lane: 'poll' } : demand,
       maxBytes,
       this.checkRobots,
     );
@@ -60,35 +62,32 @@ export class SiteClient {
   }
 
   async close(): Promise<void> {
+    this.budget.close();
     await this.downloader.close();
-    this.pacer.releaseAll();
   }
 
   private async follow(
     request: PageRequest,
-    urgency: Urgency,
+    demand: Demand,
     maxBytes: number,
     permit?: (url: URL) => Promise<void>,
   ): Promise<Download & { url: string }> {
     let url = webUrl(request.url);
-    let { form } = request;
+    let { form, cookies } = request;
     for (let hop = 0; url && hop <= MOST_REDIRECTS; hop++) {
       const server = await this.addresses.serverOf(url.hostname);
       await permit?.(url);
-      // Polling needs robots.txt, the one request with no permit, so that always joins the line.
-      if (
-        permit &&
-        urgency === 'parentWaiting' &&
-        this.pacer.isSwamped(server)
-      ) {
-        throw new SourceError(
-          'siteDown',
-          `Over a minute of requests is waiting for ${url.host}.`,
-        );
-      }
-      await this.pacer.turn(server, url.hostname, urgency);
+      await this.budget.turn(server, url.hostname, demand);
       this.refuseBeforeRetryAfter(url);
-      const answer = await this.downloader.download(url, form, maxBytes);
+      const cookie = cookies?.getCookieStringSync(url.href);
+      const answer = await this.downloader.download(
+        url,
+        { form, headers: { ...request.headers, ...(cookie && { cookie }) } },
+        maxBytes,
+      );
+      for (const line of [answer.headers['set-cookie'] ?? []].flat()) {
+        (cookies ??= new CookieJar()).setCookieSync(line, url.href, { ignoreError: true });
+      }
       this.noteRetryAfter(url, answer);
       if (!REDIRECTS.includes(answer.status) || !answer.headers.location) {
         return { ...answer, url: url.href };

@@ -23,6 +23,8 @@ const FORM_HEADERS = {
 const LARGE_BYTES = 512 * 1024;
 const LARGE_AT_ONCE = 3;
 
+type Message = Pick<PageRequest, 'form' | 'headers'>;
+
 export interface Download {
   status: number;
   headers: IncomingHttpHeaders;
@@ -43,12 +45,12 @@ export class Downloader {
 
   async download(
     url: URL,
-    form: PageRequest['form'],
+    sent: Message,
     maxBytes: number,
   ): Promise<Download> {
     const deadline = performance.now() + this.timeoutSeconds * SECOND;
     const attempt = (): Promise<Download> =>
-      this.exchange(url, form, maxBytes, deadline);
+      this.exchange(url, sent, maxBytes, deadline);
     try {
       // A server may close a kept-alive connection just as we use it again.
       const answer = await attempt().catch(error =>
@@ -81,7 +83,7 @@ export class Downloader {
 
   private exchange(
     url: URL,
-    form: PageRequest['form'],
+    { form, headers: extraHeaders }: Message,
     maxBytes: number,
     deadline: number,
   ): Promise<Download> {
@@ -114,7 +116,7 @@ export class Downloader {
           origin: url.origin,
           path: url.pathname + url.search,
           method: form ? 'POST' : 'GET',
-          headers: form ? FORM_HEADERS : HEADERS,
+          headers: { ...(form ? FORM_HEADERS : HEADERS), ...extraHeaders },
           body: form && new URLSearchParams(form).toString(),
         },
         {

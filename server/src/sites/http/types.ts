@@ -1,7 +1,13 @@
+import type { CookieJar } from 'tough-cookie';
+
 export interface PageRequest {
   url: string;
   /** Makes it a POST of these fields. */
   form?: Record<string, string>;
+  /** With names in lower case, such as `referer`. */
+  headers?: Record<string, string>;
+  /** A visitor's session. Without one, cookies last for this request's redirects. */
+  cookies?: CookieJar;
 }
 
 export interface Answer {
