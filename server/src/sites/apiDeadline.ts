@@ -42,12 +42,15 @@ export async function withApiDeadline<Result>(
 ): Promise<Result> {
   const unwanted = new AbortController();
   const timeInLine = new Stopwatch();
-  const working = typeof deviceKey !== 'number' ? deviceKey : work!({
-    lane: 'parent',
-    deviceKey,
-    signal: unwanted.signal,
-    onLine: () => timeInLine.start(),
-  });
+  const working =
+    typeof deviceKey !== 'number'
+      ? deviceKey
+      : work!({
+          lane: 'parent',
+          deviceKey,
+          signal: unwanted.signal,
+          onLine: () => timeInLine.start(),
+        });
   const done = await within(
     PARENT_PATIENCE,
     working.then(result => ({ result })),

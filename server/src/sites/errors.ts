@@ -4,14 +4,17 @@ import type { UnavailableReason } from '@notice-board/contract';
 export class SourceError extends Error {
   /** The instant that the site's Retry-After named. No request reaches it before then. */
   readonly retryAt?: number;
+  /** The answer is past one of our limits, so asking again is of no use. */
+  readonly tooLarge: boolean;
 
   constructor(
     readonly reason: UnavailableReason,
     message: string,
-    options?: ErrorOptions & { retryAt?: number },
+    options?: ErrorOptions & { retryAt?: number; tooLarge?: boolean },
   ) {
     super(message, options);
     this.retryAt = options?.retryAt;
+    this.tooLarge = options?.tooLarge ?? false;
   }
 }
 

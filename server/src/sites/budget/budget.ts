@@ -17,7 +17,8 @@ export class Budget {
     if (this.closed) {
       throw new QueuedError();
     }
-    const scheduler = this.schedulers.get(server) ?? new Scheduler(server, this.rota);
+    const scheduler =
+      this.schedulers.get(server) ?? new Scheduler(server, this.rota);
     this.schedulers.set(server, scheduler);
     scheduler.hosts.add(host);
     await scheduler.turn(demand);

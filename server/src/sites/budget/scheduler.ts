@@ -1,6 +1,12 @@
 import { setMaxListeners } from 'node:events';
 import { QueuedError } from '../errors';
-import { JointDemand, LANES, type Asker, type Demand, type Lane } from './demand';
+import {
+  JointDemand,
+  LANES,
+  type Asker,
+  type Demand,
+  type Lane,
+} from './demand';
 import { FairLine, type Owner } from './fairLine';
 import { SHARES, type Rota } from './rota';
 
@@ -82,9 +88,15 @@ export class Scheduler {
   }
 
   /** Gives the way to leave. */
-  private standInLine(asker: Asker, end: Ticket, onGiveUp: () => void): () => void {
+  private standInLine(
+    asker: Asker,
+    end: Ticket,
+    onGiveUp: () => void,
+  ): () => void {
     const { lane, signal } = asker;
-    const remove = this.lines[lane].add(ownerOf(asker), refusal => end(refusal));
+    const remove = this.lines[lane].add(ownerOf(asker), refusal =>
+      end(refusal),
+    );
     const onLeave = asker.onLine?.();
     if (signal) {
       setMaxListeners(0, signal);
@@ -100,8 +112,11 @@ export class Scheduler {
   private giveTurns(): void {
     this.timer = undefined;
     const isWaiting = (lane: Lane): boolean => this.lines[lane].size > 0;
-    for (let first; (first = LANES.find(isWaiting)); ) {
-      const { number, at, lane } = this.rota.turnAfter(this.server, this.lastTurn);
+    for (let first; (first = LANES.find(isWaiting));) {
+      const { number, at, lane } = this.rota.turnAfter(
+        this.server,
+        this.lastTurn,
+      );
       const wait = at - Date.now();
       if (wait > 0) {
         this.timer = setTimeout(() => this.giveTurns(), Math.ceil(wait));

@@ -52,13 +52,20 @@ export class SiteClient {
       maxBytes,
       this.checkRobots,
     );
-    if (status !== 200) {
+    const notModified = status === 304;
+    if (status !== 200 && !notModified) {
       throw new SourceError(
         REASON_BY_STATUS[status] ?? 'siteDown',
         `${url} answered ${status}.`,
       );
     }
-    return { url, bytes, contentType: headers['content-type']?.toString() };
+    return {
+      url,
+      bytes,
+      contentType: headers['content-type']?.toString(),
+      validator: (headers.etag ?? headers['last-modified'])?.toString(),
+      notModified,
+    };
   }
 
   async close(): Promise<void> {
@@ -86,7 +93,9 @@ export class SiteClient {
         maxBytes,
       );
       for (const line of [answer.headers['set-cookie'] ?? []].flat()) {
-        (cookies ??= new CookieJar()).setCookieSync(line, url.href, { ignoreError: true });
+        (cookies ??= new CookieJar()).setCookieSync(line, url.href, {
+          ignoreError: true,
+        });
       }
       this.noteRetryAfter(url, answer);
       if (!REDIRECTS.includes(answer.status) || !answer.headers.location) {

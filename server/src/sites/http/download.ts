@@ -43,11 +43,7 @@ export class Downloader {
     this.agent = new Agent({ connect: { lookup, autoSelectFamily: true } });
   }
 
-  async download(
-    url: URL,
-    sent: Message,
-    maxBytes: number,
-  ): Promise<Download> {
+  async download(url: URL, sent: Message, maxBytes: number): Promise<Download> {
     const deadline = performance.now() + this.timeoutSeconds * SECOND;
     const attempt = (): Promise<Download> =>
       this.exchange(url, sent, maxBytes, deadline);
@@ -137,6 +133,7 @@ export class Downloader {
                 new SourceError(
                   'notUnderstood',
                   `The answer is over ${maxBytes} bytes.`,
+                  { tooLarge: true },
                 ),
               );
             } else if (size > LARGE_BYTES && !largeSlot) {

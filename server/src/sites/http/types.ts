@@ -15,6 +15,10 @@ export interface Answer {
   url: string;
   bytes: Buffer;
   contentType?: string;
+  /** The ETag, or else Last-Modified. */
+  validator?: string;
+  /** A conditional request got a 304, and no bytes. */
+  notModified?: boolean;
 }
 
 export type Fetch = (
