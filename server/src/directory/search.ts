@@ -10,8 +10,13 @@ const SHORT_FORMS: [RegExp, string][] = [
     /(여)자|(?:(공|상|농)업|(외)국어|(과)학|(예)술|(체)육)(?=[중고])/g,
     '$1$2$3$4$5$6',
   ],
+  [/(사)범대학교?부[설속]|(교)육대학교.*부[설속]/g, '$1$2대부'],
+  [/초(등학교)?(?=병설)/g, ''],
   [/병설/g, ''],
 ];
+
+// A phone's 천지인 keypad shows these dots while a vowel is half typed.
+const VOWEL_STROKES = /[\u318d\u119e\u11a2]/g;
 
 export interface IndexedSchool {
   school: School;
@@ -24,6 +29,7 @@ function charactersOf(text: string): string[] {
   return (
     text
       .toLowerCase()
+      .replace(VOWEL_STROKES, '')
       .replace(/[ㄱ-ㅎ]/g, disassemble)
       .match(/[\p{L}\p{N}]/gu) ?? []
   );
