@@ -13,7 +13,7 @@ export interface Clock {
 
 export interface Context extends Pick<
   Database,
-  'db' | 'hasRowLocks' | 'signals'
+  'db' | 'hasRowLocks' | 'signals' | 'upkeep'
 > {
   clock: Clock;
   converter: Converter;

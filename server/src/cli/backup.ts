@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
+import { refuseMissingDatabase } from '../db/open';
 import { isPostgresUrl } from '../settings';
 
 export function backUp(databaseUrl: string, file: string): void {
@@ -9,11 +10,7 @@ export function backUp(databaseUrl: string, file: string): void {
       'backup copies a SQLite database. For PostgreSQL use pg_dump.',
     );
   }
-  if (!existsSync(databaseUrl)) {
-    throw new Error(
-      `There is no database at ${databaseUrl}. Set DATABASE_URL as for serve.`,
-    );
-  }
+  refuseMissingDatabase(databaseUrl);
   if (existsSync(file)) {
     throw new Error(`${file} exists already. Name a new file.`);
   }

@@ -63,6 +63,20 @@ program
     console.log(`Backed up to ${file}.`);
   });
 
+program
+  .command('copy-database <url>')
+  .description(
+    'copy everything from DATABASE_URL to an empty SQLite or PostgreSQL database',
+  )
+  .action(async (url: string) => {
+    const { copyDatabase } = await import('./copyDatabase');
+    await copyDatabase(
+      settings().DATABASE_URL,
+      readSettings({ DATABASE_URL: url }).DATABASE_URL,
+      createLog(settings()),
+    );
+  });
+
 // A refused connection to several addresses has a code but no message.
 program
   .parseAsync()

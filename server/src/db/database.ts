@@ -35,10 +35,19 @@ export interface Signals {
   ): void;
 }
 
+/** SQLite's files keep what was deleted unless told otherwise. PostgreSQL vacuums by itself. */
+export interface Upkeep {
+  /** Leaves no deleted row readable in the files. */
+  wipeDeleted(): Promise<void>;
+  /** Writes the whole database anew, without its free space. */
+  compact(): Promise<void>;
+}
+
 export interface Database {
   db: Db;
   /** Whether `FOR UPDATE` exists. SQLite needs none, as it runs one transaction at a time. */
   hasRowLocks: boolean;
   signals: Signals;
+  upkeep: Upkeep;
   close(): Promise<void>;
 }

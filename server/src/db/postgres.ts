@@ -1,5 +1,7 @@
+import { asyncNoop } from 'es-toolkit';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
 import type { Database, Tables } from './database';
 import { PostgresSignals } from './postgresSignals';
@@ -27,9 +29,12 @@ export async function openPostgres(
   const signals = new PostgresSignals(pool, log);
   await signals.connect();
   return {
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    db: new Kysely<Tables>({
+      dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    }),
     hasRowLocks: true,
     signals,
+    upkeep: { wipeDeleted: asyncNoop, compact: asyncNoop },
     close: async () => {
       signals.close();
       await pool.end();

@@ -1,8 +1,20 @@
 import { EventEmitter } from 'node:events';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Tables } from './database';
+import { sqliteUpkeep } from './sqliteUpkeep';
+
+/** Kysely would migrate SQLite outside a transaction, where a kill leaves half a migration. */
+class AtomicallyMigratedSqlite extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new (class extends SqliteAdapter {
+      override get supportsTransactionalDdl(): boolean {
+        return true;
+      }
+    })();
+  }
+}
 
 export function openSqlite(path: string): Database {
   const file = new Sqlite(path);
@@ -10,6 +22,7 @@ export function openSqlite(path: string): Database {
   // A save that the phone was told of must outlive a power cut.
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  file.pragma('secure_delete = ON');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
@@ -20,7 +33,7 @@ export function openSqlite(path: string): Database {
       file.prepare(text === 'begin' ? 'begin immediate' : text),
   });
   const db = new Kysely<Tables>({
-    dialect: new SqliteDialect({
+    dialect: new AtomicallyMigratedSqlite({
       database: {
         prepare: text => statements.memo(text),
         close: () => file.close(),
@@ -35,6 +48,7 @@ export function openSqlite(path: string): Database {
       send: (name, keys) => events.emit(name, keys),
       listen: (name, listener) => events.on(name, listener),
     },
+    upkeep: sqliteUpkeep(file, db),
     close: () => db.destroy(),
   };
 }
