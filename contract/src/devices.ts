@@ -27,6 +27,14 @@ export const quietHoursSchema = z.object({
 });
 export type QuietHours = z.infer<typeof quietHoursSchema>;
 
+/** Some Android phones name their zone by its offset, which the zone database signs the other way. */
+export function zoneName(timeZone: string): string {
+  return timeZone.replace(
+    /^GMT([+-])0?(\d+):00$/,
+    (_all, sign, offset) => `Etc/GMT${sign === '+' ? '-' : '+'}${offset}`,
+  );
+}
+
 export const DEFAULT_QUIET_HOURS: QuietHours = {
   enabled: true,
   start: '22:00',

@@ -3,6 +3,7 @@ export * from './boards';
 export * from './dates';
 export * from './devices';
 export * from './errors';
+export * from './grades';
 export * from './limits';
 export * from './lists';
 export * from './meals';

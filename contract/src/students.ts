@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { boardKindSchema } from './boards';
+import { deviceRegistrationSchema, quietHoursSchema } from './devices';
 import { unavailableReasonSchema } from './errors';
+import { isForGrade } from './grades';
 import { LIMITS } from './limits';
 import { idSchema } from './lists';
 import { lunchOfDaySchema } from './meals';
 import { noticeSchema } from './notices';
 import { followsClass, schoolSchema, schoolTypeSchema } from './schools';
+import { isMuted } from './search';
 import { typedLineSchema } from './text';
 
 export const studentLabelSchema = typedLineSchema(1, LIMITS.labelLength);
@@ -23,6 +26,8 @@ export const studentEditSchema = z.object({
   label: studentLabelSchema,
   schoolId: idSchema,
   classId: idSchema.nullish(),
+  /** The year that the class had when it was picked, for sites that use one class page for every year. */
+  schoolYear: z.int().min(2000).max(2099).nullish(),
   /** When left out, an edited student keeps its extra boards at the same school. */
   extraBoardIds: z.array(idSchema).max(LIMITS.extraBoards).optional(),
   /** For a student with no class, so that the weekly plans of other grades are left out. */
@@ -31,8 +36,10 @@ export const studentEditSchema = z.object({
   alerts: z
     .partialRecord(boardKindSchema, alertChoiceSchema.partial())
     .optional(),
-  /** For a student that is being restored: its new subscriptions count as followed since then. */
-  followedAt: z.iso.datetime({ offset: true }).optional(),
+  /** For a student that is being restored: a new subscription of the kind counts as followed since then. */
+  followedAt: z
+    .partialRecord(boardKindSchema, z.iso.datetime({ offset: true }))
+    .optional(),
 });
 export type StudentEdit = z.infer<typeof studentEditSchema>;
 
@@ -82,9 +89,21 @@ export const subscriptionSchema = boardSummarySchema.extend({
   ...alertChoiceSchema.shape,
   /** A school-wide board that the parent chose. It uses no slot. */
   extra: z.boolean(),
+  /** On a weekly plan board for all grades: titles that are not for this grade are left out. */
+  onlyGrade: z.int().nullable(),
   followedAt: z.string(),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
+
+export type TitleFilter = Pick<Subscription, 'mutedWords' | 'onlyGrade'>;
+
+/** Whether a title may alert, count as unread and head the card. */
+export function passesFilter(
+  title: string,
+  { mutedWords, onlyGrade }: TitleFilter,
+): boolean {
+  return !isMuted(title, mutedWords) && isForGrade(title, onlyGrade);
+}
 
 export const studentSchema = z.object({
   id: z.string(),
@@ -95,7 +114,7 @@ export const studentSchema = z.object({
   className: z.string().nullable(),
   grade: z.int().nullable(),
   classNo: z.int().nullable(),
-  /** The school year of the class's page. */
+  /** The school year in which the class was picked. */
   schoolYear: z.int().nullable(),
   createdAt: z.string(),
   school: schoolSchema,
@@ -104,6 +123,15 @@ export const studentSchema = z.object({
   lunch: lunchOfDaySchema.nullable(),
 });
 export type Student = z.infer<typeof studentSchema>;
+
+export const homeSchema = z.object({
+  items: z.array(studentSchema),
+  /** The server's copy of the phone's other choices, which a restore can take back. */
+  device: deviceRegistrationSchema
+    .pick({ pushToken: true, locale: true })
+    .extend({ quietHours: quietHoursSchema }),
+});
+export type Home = z.infer<typeof homeSchema>;
 
 export interface BoardUsage {
   classBoards: number;

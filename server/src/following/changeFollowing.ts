@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow } from '../db/tables/notices';
@@ -39,7 +40,7 @@ export function changeFollowing(
       )
       .execute();
     if (joining.length > 0) {
-      await createBoards(trx, context, joining);
+      await createBoards(trx, context, sortBy(joining, ['boardKey']));
     }
     const boardKeys = [...followed, ...joining].map(board => board.boardKey);
     await change(trx, await lockBoards(trx, context, boardKeys));

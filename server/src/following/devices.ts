@@ -2,13 +2,20 @@ import { setImmediate } from 'node:timers/promises';
 import {
   DAY,
   DEFAULT_QUIET_HOURS,
+  zoneName,
   type DeviceRegistration,
+  type Home,
   type QuietHours,
 } from '@notice-board/contract';
 import type { Context } from '../context';
 import { ApiError } from '../http/errors';
 import { hashDeviceId, LAST_SEEN_PRECISION } from '../http/identities';
-import { isTimeZone, toQuietColumns } from '../push/quietHours';
+import {
+  fromQuietColumns,
+  isTimeZone,
+  QUIET_COLUMNS,
+  toQuietColumns,
+} from '../push/quietHours';
 import { changeFollowing } from './changeFollowing';
 
 const KEPT_UNSEEN_FOR = 180 * DAY;
@@ -40,11 +47,7 @@ export async function setQuietHours(
   deviceKey: number,
   hours: QuietHours,
 ): Promise<void> {
-  // Some Android phones name their zone by its offset, which the zone database signs the other way.
-  const timeZone = hours.timeZone.replace(
-    /^GMT([+-])0?(\d+):00$/,
-    (_all, sign, offset) => `Etc/GMT${sign === '+' ? '-' : '+'}${offset}`,
-  );
+  const timeZone = zoneName(hours.timeZone);
   if (!isTimeZone(timeZone)) {
     throw new ApiError(
       'invalid_request',
@@ -57,6 +60,18 @@ export async function setQuietHours(
     .where('key', '=', deviceKey)
     .execute();
   signals.send('pushesChanged', [deviceKey]);
+}
+
+export async function readDeviceChoices(
+  { db }: Context,
+  deviceKey: number,
+): Promise<Home['device']> {
+  const { pushToken, locale, ...quiet } = await db
+    .selectFrom('devices')
+    .select(['pushToken', 'locale', ...QUIET_COLUMNS])
+    .where('key', '=', deviceKey)
+    .executeTakeFirstOrThrow(() => new ApiError('unknown_device'));
+  return { pushToken, locale, quietHours: fromQuietColumns(quiet) };
 }
 
 /** With `seenBefore`, a device that has called since is spared. */

@@ -10,6 +10,7 @@ import {
   registerDevice,
   setQuietHours,
 } from './devices';
+import { schoolRoutes } from './schoolRoutes';
 import { studentRoutes } from './studentRoutes';
 
 export function followingFeature(context: Context): Feature {
@@ -51,9 +52,11 @@ export function followingFeature(context: Context): Feature {
         { schema: { summary: 'Erase all that is held about the device' } },
         async ({ device }, reply) => {
           await eraseDevice(context, device.key);
+          await context.upkeep.wipeDeleted();
           return reply.status(204).send();
         },
       );
+      schoolRoutes(api, context);
       studentRoutes(api, context);
     },
     jobs: [

@@ -6,6 +6,7 @@ import {
 import { groupBy, pick, sortBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
+import { FILTER_COLUMNS, titleFilterOf } from '../db/titleFilter';
 import { storedLunches } from '../meals/weeks';
 import { createSummaries } from '../notices/summaries';
 
@@ -45,15 +46,15 @@ export function createHomeReader(
       ])
       .select([
         'classes.name as className',
-        'classes.grade',
+        'students.grade',
         'classNo',
-        'schoolYear',
+        'students.schoolYear',
       ])
       .select([
         'subscriptions.id as subscriptionId',
         'boardId',
         'pushEnabled',
-        'mutedWords',
+        ...FILTER_COLUMNS,
         'followedAt',
         'kind',
         'status',
@@ -109,7 +110,7 @@ export function createHomeReader(
       lunch: lunches.get(row.schoolId) ?? null,
       subscriptions: (boardsByStudent[row.position] ?? []).map(board => ({
         id: board.subscriptionId,
-        mutedWords: JSON.parse(board.mutedWords),
+        ...titleFilterOf(board),
         extra: followsClass(row.type) && board.kind !== 'classNotice',
         followedAt: new Date(board.followedAt).toISOString(),
         pushEnabled: board.pushEnabled === 1,

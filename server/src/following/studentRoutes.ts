@@ -1,9 +1,7 @@
 import {
-  followsClass,
+  homeSchema,
   idParamsSchema,
-  listOf,
   newStudentSchema,
-  schoolClassSchema,
   studentEditSchema,
   studentSchema,
   subscriptionEditSchema,
@@ -11,18 +9,14 @@ import {
   type NewStudent,
   type Student,
 } from '@notice-board/contract';
-import { pick } from 'es-toolkit';
 import type { Context } from '../context';
-import { findSchool } from '../directory/findSchool';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/errors';
-import { Classes } from '../boards/classes';
-import { withApiDeadline } from '../sites/apiDeadline';
 import { changeFollowing } from './changeFollowing';
+import { readDeviceChoices } from './devices';
 import { createHomeReader } from './home';
-import { StudentSaver } from './saveStudent';
-
-const CLASS_FIELDS = schoolClassSchema.keyof().options;
+import { saveStudent } from './saveStudent';
+import { setAlertChoice } from './subscriptions';
 
 function withId<Item extends { id: string }>(items: Item[], id: string): Item {
   const item = items.find(candidate => candidate.id === id);
@@ -33,48 +27,28 @@ function withId<Item extends { id: string }>(items: Item[], id: string): Item {
 }
 
 export function studentRoutes(api: Api, context: Context): void {
-  const { db, signals } = context;
-  const classes = new Classes(context);
-  const saver = new StudentSaver(context, classes);
   const readHome = createHomeReader(context);
   const save = async (
     deviceKey: number,
     student: NewStudent,
     mustExist: boolean,
   ): Promise<Student> => {
-    await saver.save(deviceKey, student, { mustExist });
+    await saveStudent(context, deviceKey, student, { mustExist });
     return withId(await readHome(deviceKey), student.id);
   };
-
-  api.get(
-    '/schools/:id/classes',
-    {
-      schema: {
-        summary: 'The classes on a school’s site',
-        params: idParamsSchema,
-        response: { 200: listOf(schoolClassSchema) },
-      },
-    },
-    async ({ params }) => {
-      const school = await findSchool(db, params.id);
-      const rows = followsClass(school.type)
-        ? await withApiDeadline(classes.list(school))
-        : [];
-      return {
-        items: rows.map(row => pick(row, CLASS_FIELDS)),
-      };
-    },
-  );
 
   api.get(
     '/students',
     {
       schema: {
         summary: 'All that Home shows',
-        response: { 200: listOf(studentSchema) },
+        response: { 200: homeSchema },
       },
     },
-    async ({ device }) => ({ items: await readHome(device.key) }),
+    async ({ device }) => ({
+      items: await readHome(device.key),
+      device: await readDeviceChoices(context, device.key),
+    }),
   );
 
   api.post(
@@ -141,13 +115,7 @@ export function studentRoutes(api: Api, context: Context): void {
       },
     },
     async ({ device, params, body }) => {
-      await db
-        .updateTable('subscriptions')
-        .set({ pushEnabled: Number(body.pushEnabled) })
-        .where('deviceKey', '=', device.key)
-        .where('id', '=', params.id)
-        .execute();
-      signals.send('pushesChanged', [device.key]);
+      await setAlertChoice(context, device.key, params.id, body);
       return withId(
         (await readHome(device.key)).flatMap(student => student.subscriptions),
         params.id,

@@ -2,9 +2,11 @@ import {
   BOARD_KIND_NAMES,
   cutToLength,
   LIMITS,
+  passesFilter,
   type Push,
 } from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
+import { titleFilterOf } from '../db/titleFilter';
 import type { PendingPushRow } from './pending';
 import { PUSH_LIFETIME } from './queue';
 import { isQuiet, type QuietColumns } from './quietHours';
@@ -32,7 +34,6 @@ export function selectDuePushes(
   if (!first || isQuiet(first, now)) {
     return { due: [], unwanted: [], heldBy: first };
   }
-  const unwanted: string[] = [];
   const wanted = new Map<
     string,
     { row: PendingPushRow; studentId: string; labels: string[] }
@@ -40,12 +41,11 @@ export function selectDuePushes(
   for (const row of rows) {
     const { noticeId, studentId, label } = row;
     if (
-      studentId === null ||
-      label === null ||
-      now - row.queuedAt >= PUSH_LIFETIME
+      studentId !== null &&
+      label !== null &&
+      now - row.queuedAt < PUSH_LIFETIME &&
+      passesFilter(row.title, titleFilterOf(row))
     ) {
-      unwanted.push(noticeId);
-    } else {
       const push = wanted.get(noticeId) ?? { row, studentId, labels: [] };
       push.labels.push(label);
       wanted.set(noticeId, push);
@@ -60,5 +60,6 @@ export function selectDuePushes(
       preview: '',
       data: { noticeId: row.noticeId, studentId },
     }));
+  const unwanted = rows.map(row => row.noticeId).filter(id => !wanted.has(id));
   return { due, unwanted };
 }

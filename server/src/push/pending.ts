@@ -2,10 +2,11 @@ import type { BoardKind, Locale } from '@notice-board/contract';
 import type { Compilable } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
+import { FILTER_COLUMNS, type FilterColumns } from '../db/titleFilter';
 import { QUIET_COLUMNS, type QuietColumns } from './quietHours';
 
 /** A queued push as it stands now, once for each of the device's students on its board. */
-export interface PendingPushRow extends QuietColumns {
+export interface PendingPushRow extends QuietColumns, FilterColumns {
   deviceKey: number;
   locale: Locale;
   noticeId: string;
@@ -46,6 +47,7 @@ function pendingQuery(
       'boards.kind',
       'subscriptions.studentId',
       'students.label',
+      ...FILTER_COLUMNS,
       ...QUIET_COLUMNS,
     ])
     .where('pushes.deviceKey', 'in', deviceKeys)

@@ -1,8 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import { DAY } from '@notice-board/contract';
-import { sql } from 'kysely';
+import { DAY, passesFilter } from '@notice-board/contract';
+import { uniq } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { FILTER_COLUMNS, titleFilterOf } from '../db/titleFilter';
 
 export const PUSH_LIFETIME = 7 * DAY;
 const DEVICES_PER_PURGE_STEP = 1000;
@@ -12,56 +14,75 @@ export interface DevicePushes {
   noticeIds: readonly string[];
 }
 
+/** The rows travel as one JSON value, so any number of them is one short statement. */
+function rowsOf(
+  { hasRowLocks: isPostgres }: Context,
+  rows: (string | number)[][],
+): RawBuilder<unknown> {
+  const elements = sql.raw(isPostgres ? 'jsonb_array_elements' : 'json_each');
+  return sql`${elements}(${JSON.stringify(rows)})`;
+}
+
 /**
- * Queues the notices, given oldest first, once for each device that follows the board.
+ * Queues the notices, given oldest first, once for each device that wants word of them now.
  * After the commit, send `pushesChanged` with the device keys that this gives.
  */
 export async function queuePushes(
   trx: Db,
-  { clock }: Context,
+  context: Context,
   boardId: string,
   noticeIds: readonly string[],
+  onlyDevices?: readonly number[],
 ): Promise<number[]> {
   if (noticeIds.length === 0) {
     return [];
   }
-  const queuedAt = clock.now();
-  const followers = trx
+  const followers = await trx
     .selectFrom('subscriptions')
-    .select('deviceKey')
+    .select(['deviceKey', ...FILTER_COLUMNS])
     .where('boardId', '=', boardId)
-    .groupBy('deviceKey');
-  for (const [position, noticeId] of noticeIds.entries()) {
-    await trx
-      .insertInto('pushes')
-      .columns(['deviceKey', 'noticeId', 'queuedAt', 'position'])
-      .expression(
-        followers.select(({ cast, val }) => [
-          val(noticeId).as('noticeId'),
-          cast(val(queuedAt), 'bigint').as('queuedAt'),
-          cast(val(position), 'integer').as('position'),
-        ]),
-      )
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  }
-  return (await followers.execute()).map(row => row.deviceKey);
+    .where('pushEnabled', '=', 1)
+    .$if(onlyDevices !== undefined, query =>
+      query.where('deviceKey', 'in', [0, ...(onlyDevices ?? [])]),
+    )
+    .execute();
+  const notices = await trx
+    .selectFrom('notices')
+    .select(['id', 'title'])
+    .where('id', 'in', noticeIds)
+    .execute();
+  const rows = notices.flatMap(({ id, title }) => {
+    const position = noticeIds.indexOf(id);
+    return followers
+      .filter(follower => passesFilter(title, titleFilterOf(follower)))
+      .map(({ deviceKey }): [number, string, number] => [
+        deviceKey,
+        id,
+        position,
+      ]);
+  });
+  // SQLite needs the WHERE to tell ON CONFLICT from a join.
+  await sql`
+    insert into pushes ("deviceKey", "noticeId", position, "queuedAt")
+    select cast(value ->> 0 as integer), value ->> 1, cast(value ->> 2 as integer),
+      cast(${context.clock.now()} as bigint)
+    from ${rowsOf(context, rows)} where true
+    on conflict do nothing`.execute(trx);
+  return uniq(rows.map(([deviceKey]) => deviceKey));
 }
 
-/** The keys travel as one JSON value, so any number of them is one short statement. */
 export async function forgetPushes(
-  { db, hasRowLocks: isPostgres }: Context,
+  context: Context,
   pushes: readonly DevicePushes[],
 ): Promise<number> {
   const keys = pushes.flatMap(({ deviceKey, noticeIds }) =>
     noticeIds.map(noticeId => [deviceKey, noticeId]),
   );
-  const elements = sql.raw(isPostgres ? 'jsonb_array_elements' : 'json_each');
   const { numAffectedRows } = await sql`
     delete from pushes where ("deviceKey", "noticeId") in (
       select cast(value ->> 0 as integer), value ->> 1
-      from ${elements}(${JSON.stringify(keys)})
-    )`.execute(db);
+      from ${rowsOf(context, keys)}
+    )`.execute(context.db);
   return Number(numAffectedRows);
 }
 

@@ -27,6 +27,15 @@ export function toQuietColumns({
   };
 }
 
+export function fromQuietColumns(columns: QuietColumns): QuietHours {
+  return {
+    enabled: columns.quietEnabled === 1,
+    start: columns.quietStart,
+    end: columns.quietEnd,
+    timeZone: columns.timeZone,
+  };
+}
+
 export function isTimeZone(name: string): boolean {
   try {
     wallClockIn(name, 0);

@@ -1,7 +1,11 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { DAY } from '@notice-board/contract';
 import { expect, test } from 'vitest';
 import { importProvince } from '../../src/cli/importProvince';
+import { createReleasedDatabase, RELEASED } from '../support/released';
 import { followedClass, serverForTest } from '../support/scene';
+import { phoneWithId } from '../support/server';
 
 const studentsOf = async phone =>
   (await phone.call('GET', '/students')).body.items;
@@ -85,7 +89,18 @@ test('an edit looks the boards up again, and keeps their push switches', async (
     {
       kind: 'homeLetter',
       pushEnabled: false,
-      boardId: expect.stringContaining(String(middle.board('가정통신문').id)),
+      boardId: student.subscriptions[1].boardId,
+    },
+  ]);
+  expect(
+    await server.context.db
+      .selectFrom('boards')
+      .select('publicUrl')
+      .where('kind', '=', 'homeLetter')
+      .execute(),
+  ).toEqual([
+    {
+      publicUrl: expect.stringContaining(String(middle.board('가정통신문').id)),
     },
   ]);
 });
@@ -204,6 +219,31 @@ test('erasing a device leaves nothing of it, and its id was never stored', async
   await phone.call('DELETE', '/devices/me');
   expect(await rows()).toEqual([]);
   expect((await phone.call('GET', '/students')).status).toBe(401);
+});
+
+test.skipIf(process.env.TEST_POSTGRES_URL).each([
+  ['a new database', () => undefined],
+  ['one that 0.1.0 wrote', createReleasedDatabase],
+])('erased labels cannot be read in the files of %s', async (_name, create) => {
+  const database = await create();
+  const server = await serverForTest({ database });
+  const phone = database
+    ? phoneWithId(() => server.url, RELEASED.deviceIds[0])
+    : await server.newPhone();
+  const schoolId = server.province.schools.otherMiddle.id;
+  for (const label of ['옛이름', '민준']) {
+    await phone.call('POST', '/students', { id: 'a', label, schoolId });
+  }
+  const folder = dirname(server.context.settings.DATABASE_URL);
+  const readable = () =>
+    readdirSync(folder).flatMap(
+      file =>
+        readFileSync(join(folder, file), 'utf8').match(/옛이름|민준|서연/g) ??
+        [],
+    );
+  expect(readable()).toContain('민준');
+  await phone.call('DELETE', '/devices/me');
+  expect(readable()).toEqual([]);
 });
 
 test('a device that is unseen for 180 days is erased', async () => {

@@ -17,6 +17,15 @@ test('a malformed request gets a 4xx that names the cause, and changes nothing',
   const requests = [
     ['POST', '/devices', { id: 'short', platform: 'ios' }, 400, 'id'],
     ['POST', '/students', { ...valid, label: ' ' }, 400, 'label'],
+    ['POST', '/students', { ...valid, label: '\u3164 \u200b' }, 400, 'label'],
+    [
+      'POST',
+      '/students',
+      { ...valid, extraBoardIds: ['other'] },
+      400,
+      'extraBoardIds',
+    ],
+    ['PATCH', '/subscriptions/any', {}, 400, 'pushEnabled'],
     ['POST', '/students', { ...valid, label: '가'.repeat(21) }, 400, 'label'],
     ['POST', '/students', { ...valid, label: 'a\u0000b' }, 400, 'label'],
     ['POST', '/students', { ...valid, classId: null }, 400, 'classId'],
@@ -80,7 +89,11 @@ test('a malformed request gets a 4xx that names the cause, and changes nothing',
     expect({ path, ...(await phone.call(method, path, body)) }).toMatchObject({
       path,
       status,
-      body: { message: expect.stringContaining(cause) },
+      body: {
+        message: expect.stringContaining(
+          status === 400 && cause !== 'url' ? `(${cause}:` : cause,
+        ),
+      },
     });
   }
   const broken = await fetch(`${server.url}/students`, {

@@ -115,7 +115,7 @@ test(
           primed.has(className),
         )) {
           phones
-            .filter(phone => phone.follows(post.className))
+            .filter(phone => phone.follows(post.className, { unmuted: true }))
             .forEach(phone =>
               phone.owed.push({ ...post, at: server.clock.now() }),
             );
@@ -136,7 +136,7 @@ test(
         phone.students.set(id, {
           className,
           subscriptionId: body.subscriptions[0].id,
-          muted: before?.className === className && before.muted,
+          muted: before?.muted,
         });
         afterLeaving(phone);
       },

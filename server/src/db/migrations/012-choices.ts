@@ -1,10 +1,24 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 
-export async function up({ schema }: Kysely<unknown>): Promise<void> {
-  const subscriptions = schema.alterTable('subscriptions');
-  await subscriptions
-    .addColumn('mutedWords', 'text', column => column.notNull().defaultTo('[]'))
-    .execute();
-  await subscriptions.addColumn('onlyGrade', 'integer').execute();
-  await schema.alterTable('students').addColumn('grade', 'integer').execute();
+export async function up(db: Kysely<unknown>): Promise<void> {
+  const subscriptions = db.schema.alterTable('subscriptions');
+  const students = db.schema.alterTable('students');
+  for (const change of [
+    subscriptions.addColumn('mutedWords', 'text', column =>
+      column.notNull().defaultTo('[]'),
+    ),
+    subscriptions.addColumn('onlyGrade', 'integer'),
+    subscriptions.addColumn('savedAt', 'bigint', column =>
+      column.notNull().defaultTo(0),
+    ),
+    students.addColumn('grade', 'integer'),
+    students.addColumn('schoolYear', 'integer'),
+  ]) {
+    await change.execute();
+  }
+  await sql`update subscriptions set "savedAt" = "followedAt"`.execute(db);
+  await sql`update students set (grade, "schoolYear") =
+    (select grade, "schoolYear" from classes where classes.id = students."classId")`.execute(
+    db,
+  );
 }

@@ -24,8 +24,9 @@ export interface FollowingTables {
     label: string;
     schoolId: string;
     classId: string | null;
-    /** Given by the parent where there is no class to tell it. */
+    /** The class's, or else the parent's word. */
     grade: number | null;
+    schoolYear: number | null;
     createdAt: number;
   };
   subscriptions: {
@@ -38,6 +39,9 @@ export interface FollowingTables {
     mutedWords: Generated<string>;
     /** On a weekly plan board for all grades: titles that name only other grades are left out. */
     onlyGrade: number | null;
+    /** Opens the unread window. A restored student brings its own. */
     followedAt: number;
+    /** When this database learnt of it. */
+    savedAt: Generated<number>;
   };
 }
