@@ -1,6 +1,7 @@
 import reactNative from '@react-native/eslint-config/flat';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { importRules } from './scripts/importRules.js';
 
 export default defineConfig(
   {
@@ -34,4 +35,5 @@ export default defineConfig(
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  importRules,
 );
