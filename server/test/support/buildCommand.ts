@@ -1,4 +1,6 @@
-/** Some tests run the command as a process, so it is bundled first. */
+/** Letters are read by the bundled worker, and some tests run the command as a process. */
 export default async function buildCommand() {
-  await import('../../../scripts/bundleCommand');
+  if (!process.env.ALREADY_BUILT) {
+    await import('../../../scripts/bundleCommand');
+  }
 }
