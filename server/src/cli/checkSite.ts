@@ -4,9 +4,7 @@ import { seoulDate, weekStart } from '@notice-board/contract';
 import { normalizeHomepage } from '../directory/homepage';
 import { textOf } from '../html/dom';
 import { webUrl } from '../html/urls';
-import { openHome } from '../sites/discovery/home';
 import { SiteClient } from '../sites/http/client';
-import { parsePage } from '../sites/pages/page';
 import { createSiteReader } from '../sites/siteReader';
 import { asSourceError, SourceError } from '../sites/errors';
 import type { Answer, Fetch } from '../sites/http/types';
@@ -36,28 +34,25 @@ async function checkBoard(
   name: string,
   search: Promise<BoardSource | SourceError>,
 ): Promise<boolean | undefined> {
-  const board = await step(name, search, found => found.listUrl);
+  const board = await step(name, search, found => found.publicUrl);
   if (!board) {
     return undefined;
   }
-  const list = await step(
-    '  Posts',
-    reader.readList(board.listUrl),
-    ({ posts }) =>
-      [
-        `${posts.length} on page 1`,
-        ...posts
-          .toSorted((a, b) => b.postedAt.localeCompare(a.postedAt))
-          .slice(0, POSTS_SHOWN)
-          .map(post => `    ${post.postedAt}  ${post.title}`),
-      ].join('\n'),
+  const list = await step('  Posts', reader.readList(board), ({ posts }) =>
+    [
+      `${posts.length} on page 1`,
+      ...posts
+        .toSorted((a, b) => b.postedAt.localeCompare(a.postedAt))
+        .slice(0, POSTS_SHOWN)
+        .map(post => `    ${post.postedAt}  ${post.title}`),
+    ].join('\n'),
   );
   const newest = list?.posts.find(post => !post.pinned);
   const post =
     newest &&
     (await step(
       '  Newest post',
-      reader.readPost(newest.url),
+      reader.readPost(board, newest),
       ({ author, body, attachments }) =>
         `by ${author || 'no one named'}, ${textOf(body).length} characters, ${attachments.length} files`,
     ));
@@ -67,10 +62,11 @@ async function checkBoard(
 /** Fetches each page once, and keeps a copy when a folder is named. */
 function recording(client: SiteClient, folder: string | undefined): Fetch {
   const answers = new Map<string, Answer>();
-  return async request => {
-    const key = JSON.stringify(request);
+  return async (request, maxBytes) => {
+    const key = JSON.stringify([request.url, request.form]);
     const known = answers.get(key);
-    const answer = known ?? (await client.fetch('parentWaiting', request));
+    const answer =
+      known ?? (await client.fetch({ lane: 'poll' }, request, maxBytes));
     answers.set(key, answer);
     if (folder && !known) {
       const file = `${String(answers.size).padStart(2, '0')}.html`;
@@ -84,16 +80,15 @@ function recording(client: SiteClient, folder: string | undefined): Fetch {
 
 async function report(url: string, fetch: Fetch): Promise<boolean> {
   const reader = createSiteReader(fetch, Date);
-  if (
-    !(await step(
-      'Platform',
-      openHome(url, request => fetch(request).then(parsePage)),
-      home => `${home.platform.name}, at ${home.page.url}`,
-    ))
-  ) {
+  const site = await step(
+    'Platform',
+    reader.openSite(url),
+    home => `${home.platform}, at ${home.url}`,
+  );
+  if (!site) {
     return false;
   }
-  const boards = reader.findSchoolBoards(url);
+  const boards = site.findSchoolBoards();
   const outcomes = [
     await checkBoard(
       reader,
@@ -109,7 +104,7 @@ async function report(url: string, fetch: Fetch): Promise<boolean> {
   const [first] =
     (await step(
       'Classes',
-      reader.listClasses(url),
+      site.listClasses(),
       all => `${all.length} (${all.map(({ name }) => name).join(', ')})`,
     )) ?? [];
   if (first) {
@@ -123,9 +118,15 @@ async function report(url: string, fetch: Fetch): Promise<boolean> {
   } else {
     console.log('  A middle or high school needs none.');
   }
+  const sunday = weekStart(seoulDate(Date.now()));
   await step(
     'Meals this week',
-    reader.readMeals(url, weekStart(seoulDate(Date.now()))),
+    site
+      .findMealMenu()
+      .then(menu => reader.readMeals(menu, sunday))
+      .then(({ meals }) =>
+        meals.filter(({ date }) => weekStart(date) === sunday),
+      ),
     meals =>
       [
         meals.length,

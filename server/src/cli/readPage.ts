@@ -7,7 +7,11 @@ import { MOST_PAGE_BYTES } from '../sites/http/client';
 import { readListPage } from '../sites/pages/list';
 import { parsePage } from '../sites/pages/page';
 import { readPostPage } from '../sites/pages/post';
-import { platformAt, UNSUPPORTED_PLATFORM } from '../sites/platforms';
+import {
+  locationAt,
+  PLATFORMS,
+  UNSUPPORTED_PLATFORM,
+} from '../sites/platforms';
 
 /** What a saved list or post page holds. Its address tells which of the two it is. */
 export async function readPage(file: string, address: string): Promise<object> {
@@ -24,7 +28,7 @@ export async function readPage(file: string, address: string): Promise<object> {
     throw new Error(`${file} is over ${MOST_PAGE_BYTES / 2 ** 20} MB.`);
   }
   const page = parsePage({ url: url.href, bytes: await readFile(file) });
-  const platform = platformAt(url.href);
+  const platform = PLATFORMS[locationAt(url.href).platform];
   if (!platform.isPost(url)) {
     return {
       posts: readListPage(page, platform, Date.now()).map(post =>

@@ -130,6 +130,15 @@ export function piecesOf(nodes: AnyNode | readonly AnyNode[]): Piece[] {
   return pieces;
 }
 
+export function firstTextOf(container: AnyNode): string {
+  let text = '';
+  walk(container, node => {
+    text ||= isText(node) ? tidy(node.data) : '';
+    return !text && !(isTag(node) && UNSEEN_TAGS.has(node.name));
+  });
+  return text;
+}
+
 /** The visible text, split where a browser starts a new line. */
 export function linesOf(
   nodes: AnyNode | readonly AnyNode[],

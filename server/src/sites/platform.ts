@@ -1,46 +1,98 @@
-import type { Attachment, SeoulDate } from '@notice-board/contract';
+import type { SeoulDate } from '@notice-board/contract';
 import type { Element } from 'domhandler';
+import { SourceError } from './errors';
+import type { Answer } from './http/types';
 import type { Link, Page } from './pages/page';
-import type { PageRequest } from './http/types';
-import type { BoardSource, SiteMeal } from './types';
+import type { Visit } from './session';
+import type {
+  BoardSource,
+  PlatformName,
+  PostAddress,
+  SiteFile,
+  SiteMeal,
+} from './types';
 
-export interface PostLink {
+/** A post's page holds the pictures that were pasted into it. */
+export const MOST_POST_BYTES = 48 * 2 ** 20;
+
+export interface PostLink extends PostAddress {
   element: Element;
-  sourcePostId: string;
-  url: string;
 }
 
-export type OpenPage = (request: PageRequest) => Promise<Page>;
-
-/** What one family of school sites does its own way: mostly the forms of its addresses. */
+/** What one family of school sites does its own way. */
 export interface Platform {
-  name: string;
-  /** The school's id within one of this platform's addresses. */
+  name: PlatformName;
+  /** The school's id within one of this platform's addresses. Empty where the host alone tells. */
   siteOf(url: URL): string | undefined;
   boardAt(url: URL): BoardSource | undefined;
-  classAt(url: URL): { sourceId: string; schoolYear?: number } | undefined;
-  /** Picks the class's own board from the links on its home page that are labelled as a notice board. */
-  classBoardAmong(links: Link[], home: Page): BoardSource | undefined;
   isPost(url: URL): boolean;
+
+  fetchList(visit: Visit, locator: string): Promise<Answer>;
+  fetchLaterPage(visit: Visit, first: Page, pageNo: number): Promise<Answer>;
+  fetchPost(visit: Visit, post: PostAddress, locator: string): Promise<Answer>;
+
   /** The links on a list page that may lead to the board's own posts. */
   postLinks(list: Page): PostLink[];
   /** Matches, in a page's bytes, each place where a post's id may stand. */
   postIdPattern: RegExp;
-  pageRequest(firstPage: Page, pageNo: number): PageRequest;
   fileAddress: RegExp;
-  filesInScripts?(post: Page): Attachment[];
+  filesInScripts?(post: Page): SiteFile[];
   /** Class names in the known skins. They settle doubts, and nothing depends on them. */
   hints: { title: string[]; body: string[]; pinnedRow: string[] };
-  readMeals(
-    home: SiteHome,
-    week: SeoulDate[],
-    open: OpenPage,
-  ): Promise<SiteMeal[]>;
+
+  /** These two are missing where too little is known of the pages to read them. */
+  classes?: ClassPages;
+  meals?: MealPages;
+}
+
+export interface ClassPages {
+  classAt(url: URL): { sourceId: string; schoolYear?: number } | undefined;
+  /** Picks the class's own board from the links on its home page that are labelled as a notice board. */
+  boardAmong(links: Link[], classHome: Page): BoardSource | undefined;
+}
+
+export type MealsByDay = Map<SeoulDate, SiteMeal[]>;
+
+export interface MealPages {
+  /** Gives the locator that `read` takes. */
+  find(visit: Visit, home: SiteHome): Promise<string>;
+  /** Each day of the week, and any other that the same pages tell in full. */
+  read(visit: Visit, locator: string, week: SeoulDate[]): Promise<MealsByDay>;
 }
 
 export interface SiteHome {
   page: Page;
   platform: Platform;
-  /** The site's origin and id, such as `https://school.example/garam`. */
-  base: string;
+  origin: string;
+  /** As `siteOf` gives it. */
+  site: string;
+}
+
+export function supported<Part extends 'classes' | 'meals'>(
+  platform: Platform,
+  part: Part,
+): NonNullable<Platform[Part]> {
+  const pages = platform[part];
+  if (!pages) {
+    throw new SourceError(
+      'unsupportedPlatform',
+      `The ${part} of ${platform.name} sites are not supported.`,
+    );
+  }
+  return pages;
+}
+
+export function mealsByDay(days: SeoulDate[], meals: SiteMeal[]): MealsByDay {
+  return new Map(
+    days.map(day => [day, meals.filter(({ date }) => date === day)]),
+  );
+}
+
+/** A board that is read from the address that a visitor opens. */
+export function boardSource(
+  platform: PlatformName,
+  sourceId: string,
+  url: string,
+): BoardSource {
+  return { platform, sourceId, locator: url, publicUrl: url, listUrl: url };
 }

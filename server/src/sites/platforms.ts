@@ -1,17 +1,32 @@
 import { ntt } from './ntt';
 import type { Platform } from './platform';
+import type { BoardLocation, PlatformName } from './types';
 import { usm } from './usm';
 
-export const PLATFORMS: Platform[] = [ntt, usm];
+export const PLATFORMS = { ntt, usm } as Record<PlatformName, Platform>;
 
 /** Address forms of the platforms that we recognise and do not read. */
 export const UNSUPPORTED_PLATFORM =
   /boardCnts\/|dggb\/module|xboard\/board\.php|\/\d+\/subMenu\.do/;
 
-/** usm takes the rest, since the address of its class boards has no known form. */
-export function platformAt(address: string): Platform {
+const SITE_IN_PATH =
+  /^(?:\/_class\/board\/\w+|\/_cmm\/\w+|\/upload)?\/([\w-]+)(?:\/|$)/;
+
+/** For an address that no menu led to. usm takes the rest, since the address of its class boards has no known form. */
+export function locationAt(address: string): BoardLocation {
   const url = new URL(address);
-  return (
-    PLATFORMS.find(platform => platform !== usm && platform.siteOf(url)) ?? usm
-  );
+  const { name } =
+    Object.values(PLATFORMS).find(
+      platform => platform.siteOf(url) !== undefined,
+    ) ?? usm;
+  return { platform: name, locator: address, publicUrl: address };
+}
+
+/** One key for all of a school's addresses, on a host that may carry many schools. */
+export function siteKeyOf(url: URL): string {
+  const { origin, pathname } = url;
+  const site =
+    PLATFORMS[locationAt(url.href).platform].siteOf(url) ??
+    SITE_IN_PATH.exec(pathname)?.[1];
+  return site ? `${origin}/${site}` : origin;
 }

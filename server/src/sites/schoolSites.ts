@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import type { Asker, Demand } from './budget/demand';
 import { SharedWork } from './budget/sharedWork';
 import { SiteClient } from './http/client';
+import { createSessions } from './session';
 import { createSiteReader } from './siteReader';
 import type { SiteReader } from './types';
 
@@ -27,8 +28,9 @@ export function createSchoolSites({
 }: Pick<Context, 'settings' | 'clock'>): SchoolSites {
   const client = new SiteClient({ settings, clock });
   const shared = new SharedWork();
+  const sessions = createSessions();
   const reader = (demand: Demand): SiteReader =>
-    createSiteReader(client.fetch.bind(client, demand), clock);
+    createSiteReader(client.fetch.bind(client, demand), clock, sessions);
   return {
     ...reader({ lane: 'parent', deviceKey: 0 }),
     background: reader({ lane: 'poll' }),

@@ -1,97 +1,136 @@
-import { weekFrom } from '@notice-board/contract';
+import { addDays, weekFrom, type SeoulDate } from '@notice-board/contract';
 import type { Clock } from '../context';
-import { textOf } from '../html/dom';
 import { yieldToEventLoop } from '../util/waiting';
 import { findClassBoard, listClasses } from './discovery/classes';
 import { openHome } from './discovery/home';
 import { findSchoolBoards } from './discovery/schoolBoards';
-import { fingerprintOf, hasFingerprint } from './pages/fingerprint';
-import { readListPage } from './pages/list';
-import { linksOf, parsePage, type Page } from './pages/page';
-import { readPostPage } from './pages/post';
-import { whyMissing } from './pages/refusal';
-import type { OpenPage } from './platform';
-import { platformAt } from './platforms';
-import { asSourceError } from './errors';
-import type { Answer, Fetch } from './http/types';
-import type { FirstPage, SiteReader } from './types';
+import { readFirstPage } from './firstPage';
+import type { Fetch } from './http/types';
+import { hasFingerprint } from './pages/fingerprint';
+import { parsePost } from './parsePost';
+import { supported, type MealsByDay } from './platform';
+import { locationAt, PLATFORMS } from './platforms';
+import { createSessions, Visit } from './session';
+import type {
+  BoardLocation,
+  FileAddress,
+  MealLocation,
+  MealSpan,
+  SchoolSite,
+  SiteReader,
+} from './types';
 
-function offersPage(list: Page, pageNo: number): boolean {
-  return linksOf(list).some(
-    ({ element }) => textOf(element) === String(pageNo),
-  );
+function fileHeaders({
+  url,
+  postUrl,
+  validator,
+}: FileAddress): Record<string, string> {
+  const condition = /GMT$/.test(validator ?? '')
+    ? 'if-modified-since'
+    : 'if-none-match';
+  return {
+    // Picture hosts refuse the visitors of other sites.
+    ...(URL.parse(url)?.host === URL.parse(postUrl)?.host && {
+      referer: postUrl,
+    }),
+    ...(validator && { [condition]: validator }),
+  };
 }
 
-/** Joins fetching to the pure parsers. */
-export function createSiteReader(fetch: Fetch, clock: Clock): SiteReader {
-  const parse = (answer: Answer): Promise<Page> =>
-    yieldToEventLoop().then(() => parsePage(answer));
-  const open: OpenPage = request => fetch(request).then(parse);
+function spanAround(day: SeoulDate, byDay: MealsByDay): MealSpan {
+  const edge = (date: SeoulDate, step: number): SeoulDate =>
+    byDay.has(addDays(date, step)) ? edge(addDays(date, step), step) : date;
+  const [from, to] = [edge(day, -1), edge(day, 1)];
+  const meals = [...byDay.values()]
+    .flat()
+    .filter(({ date }) => from <= date && date <= to)
+    .sort((a, b) => a.date.localeCompare(b.date));
+  return { from, to, meals };
+}
 
-  async function firstPageOf(
-    listUrl: string,
-    answer: Answer,
-  ): Promise<FirstPage> {
-    const platform = platformAt(listUrl);
-    const first = await parse(answer);
-    // A removed board often leads to the home page, whose boxes of newest posts are not the board.
-    if (
-      answer.url !== listUrl &&
-      /\/((main|index)\.do|login[^/]*)?$/i.test(first.url.pathname) &&
-      !platform.boardAt(first.url)
-    ) {
-      throw whyMissing(first, 'list of posts');
-    }
-    const posts = readListPage(first, platform, clock.now());
-    let latest = first;
+/** Joins each platform's requests to the pure parsers. */
+export function createSiteReader(
+  fetch: Fetch,
+  clock: Clock,
+  sessions = createSessions(),
+): SiteReader {
+  const visitTo = ({ locator }: Pick<BoardLocation, 'locator'>): Visit =>
+    new Visit(fetch, clock.now(), sessions.memo(locator));
+
+  async function openSite(homepageUrl: string): Promise<SchoolSite> {
+    const visit = new Visit(fetch, clock.now());
+    const home = await openHome(visit, homepageUrl);
+    const platform = home.platform.name;
     return {
-      posts,
-      fingerprint: fingerprintOf(answer.bytes, platform, posts),
-      async readPage(pageNo) {
-        if (pageNo === 1) {
-          return posts;
-        }
-        const previous = latest;
-        try {
-          latest = await open(platform.pageRequest(first, pageNo));
-          return readListPage(latest, platform, clock.now());
-        } catch (error) {
-          // Some sites answer with an error past their last page.
-          if (
-            ['removed', 'notUnderstood'].includes(
-              asSourceError(error).reason,
-            ) &&
-            !offersPage(previous, pageNo)
-          ) {
-            return [];
-          }
-          throw error;
-        }
-      },
+      platform,
+      url: home.page.url.href,
+      findSchoolBoards: () => findSchoolBoards(visit, home),
+      listClasses: () => listClasses(visit, home),
+      findMealMenu: async () => ({
+        platform,
+        locator: await supported(home.platform, 'meals').find(visit, home),
+      }),
     };
   }
 
-  return {
-    findSchoolBoards: async homepageUrl =>
-      findSchoolBoards(await openHome(homepageUrl, open), open),
-    listClasses: async homepageUrl =>
-      listClasses(await openHome(homepageUrl, open), open, clock.now()),
+  const reader: SiteReader = {
+    openSite,
+    findSchoolBoards: async url => (await openSite(url)).findSchoolBoards(),
+    listClasses: async url => (await openSite(url)).listClasses(),
+    findMealMenu: async url => (await openSite(url)).findMealMenu(),
     findClassBoard: async url =>
-      findClassBoard(await open({ url }), platformAt(url)),
-    readList: async url => firstPageOf(url, await fetch({ url })),
-    async readListIfChanged(url, fingerprint) {
-      const answer = await fetch({ url });
-      return fingerprint &&
-        hasFingerprint(answer.bytes, platformAt(url), fingerprint)
+      findClassBoard(
+        await new Visit(fetch, clock.now()).open({ url }),
+        PLATFORMS[locationAt(url).platform],
+      ),
+    async readList(at) {
+      const board = typeof at === 'string' ? locationAt(at) : at;
+      const [visit, platform] = [visitTo(board), PLATFORMS[board.platform]];
+      const answer = await platform.fetchList(visit, board.locator);
+      return readFirstPage(visit, platform, board.locator, answer);
+    },
+    async readListIfChanged(at, fingerprint) {
+      const board = typeof at === 'string' ? locationAt(at) : at;
+      const [visit, platform] = [visitTo(board), PLATFORMS[board.platform]];
+      const answer = await platform.fetchList(visit, board.locator);
+      return fingerprint && hasFingerprint(answer.bytes, platform, fingerprint)
         ? null
-        : firstPageOf(url, answer);
+        : readFirstPage(visit, platform, board.locator, answer);
     },
-    readPost: async url =>
-      readPostPage(await open({ url }), platformAt(url), clock.now()),
-    async readMeals(homepageUrl, sunday) {
-      const home = await openHome(homepageUrl, open);
-      return home.platform.readMeals(home, weekFrom(sunday), open);
+    fetchPost: (board, post) =>
+      PLATFORMS[board.platform].fetchPost(visitTo(board), post, board.locator),
+    async readPost(at, post = { sourcePostId: '', url: String(at) }) {
+      const board = typeof at === 'string' ? locationAt(at) : at;
+      const answer = await reader.fetchPost(board, post);
+      await yieldToEventLoop();
+      return parsePost(board, post, answer, clock.now());
     },
-    readFile: async (url, maxBytes) => (await fetch({ url }, maxBytes)).bytes,
+    readMeals: (async (at: MealLocation | string, sunday: string) => {
+      const menu = typeof at === 'string' ? await reader.findMealMenu(at) : at;
+      const span = spanAround(
+        sunday,
+        await supported(PLATFORMS[menu.platform], 'meals').read(
+          visitTo(menu),
+          menu.locator,
+          weekFrom(sunday),
+        ),
+      );
+      return typeof at === 'string' ? span.meals : span;
+    }) as SiteReader['readMeals'],
+    readFile: (async (
+      board: BoardLocation | string,
+      file: FileAddress,
+      maxBytes: number,
+    ) => {
+      if (typeof board === 'string') {
+        return (await fetch({ url: board }, Number(file))).bytes;
+      }
+      const { bytes, validator, notModified } = await visitTo(board).fetch(
+        { url: file.url, headers: fileHeaders(file) },
+        maxBytes,
+      );
+      return notModified ? null : { bytes, validator: validator ?? null };
+    }) as SiteReader['readFile'],
   };
+  return reader;
 }

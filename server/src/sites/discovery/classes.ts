@@ -3,8 +3,9 @@ import type { Element } from 'domhandler';
 import { uniqBy } from 'es-toolkit';
 import { ancestorsOf, isWithin, piecesOf } from '../../html/dom';
 import { labelOf, linksOf, menuLabelOf, type Page } from '../pages/page';
-import { whyMissing } from '../pages/refusal';
-import type { OpenPage, Platform, SiteHome } from '../platform';
+import { isPassing, whyMissing } from '../pages/refusal';
+import { supported, type Platform, type SiteHome } from '../platform';
+import type { Visit } from '../session';
 import { asSourceError, SourceError } from '../errors';
 import type { BoardSource, SiteClass } from '../types';
 import { headingFinder, LONGEST_LABEL } from './classHeadings';
@@ -36,7 +37,7 @@ function nameBeside(button: Element, otherClasses: Element[]): string {
 
 function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
   const links = ownLinks(home, page).flatMap(({ element, url }) => {
-    const address = url && home.platform.classAt(url);
+    const address = url && home.platform.classes?.classAt(url);
     return address
       ? [{ ...address, element, homeUrl: url.href, label: labelOf(element) }]
       : [];
@@ -101,19 +102,20 @@ function currentClasses(classes: SiteClass[], now: number): SiteClass[] {
 
 /** Looks on the home page, behind its class menus, and behind their tabs for grades and courses. */
 export async function listClasses(
+  visit: Visit,
   home: SiteHome,
-  open: OpenPage,
-  now: number,
 ): Promise<SiteClass[]> {
+  const { now } = visit;
+  const { classAt } = supported(home.platform, 'classes');
   const addresses = new Set(menuAddresses(home, home.page, CLASS_MENU));
   const behindMenus: SiteClass[] = [];
   let refusal: SourceError | undefined;
   let opened = 0;
   for (const url of addresses) {
-    const page = await open({ url }).catch(asSourceError);
+    const page = await visit.open({ url }).catch(asSourceError);
     if (page instanceof SourceError) {
       // A list that lacks a grade would look complete.
-      if (page.reason === 'siteDown') {
+      if (isPassing(page)) {
         throw page;
       }
       refusal = page;
@@ -122,7 +124,7 @@ export async function listClasses(
       refusal ??=
         behindMenus.length === 0 ? whyMissing(page, 'class pages') : undefined;
       menuAddresses(home, page, CLASS_TAB)
-        .filter(tab => !home.platform.classAt(new URL(tab)))
+        .filter(tab => !classAt(new URL(tab)))
         .forEach(tab => addresses.add(tab));
     }
     if (++opened === MOST_PAGES) {
@@ -165,7 +167,7 @@ export function findClassBoard(
       NOTICE_BOARD.test(menuLabelOf(link)) &&
       !(link.url && platform.isPost(link.url)),
   );
-  const board = platform.classBoardAmong(
+  const board = supported(platform, 'classes').boardAmong(
     labelled.filter(link => !isRestricted(link)),
     classHome,
   );

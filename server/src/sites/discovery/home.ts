@@ -1,12 +1,12 @@
-import { countBy, maxBy } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 import { elementsIn } from '../../html/dom';
 import { webUrl } from '../../html/urls';
 import { linksOf, type Page } from '../pages/page';
 import { scriptsOf, whyMissing } from '../pages/refusal';
-import type { OpenPage, SiteHome } from '../platform';
+import type { SiteHome } from '../platform';
+import type { Visit } from '../session';
 import { PLATFORMS, UNSUPPORTED_PLATFORM } from '../platforms';
 import { SourceError } from '../errors';
-import { baseOf } from './menus';
 
 const MOST_STUBS = 5;
 // A page with fewer of a site's links may be a stub that carries a banner or two.
@@ -15,23 +15,28 @@ const LINKS_OF_A_MENU = 4;
 /** The site that the page's links belong to. Banners lead to other schools and to the office. */
 function recognise(page: Page): (SiteHome & { linkCount: number }) | undefined {
   const urls = linksOf(page).flatMap(({ url }) => url ?? []);
-  const sites = PLATFORMS.flatMap(platform =>
-    Object.entries(
-      countBy(
-        urls.flatMap(url => baseOf(url, platform) ?? []),
-        base => base,
-      ),
-    ).map(([base, linkCount]) => ({ page, platform, base, linkCount })),
-  );
+  const sites = Object.values(PLATFORMS).flatMap(platform => {
+    const homes = urls.flatMap(url => {
+      const site = platform.siteOf(url);
+      return site === undefined
+        ? []
+        : { page, platform, origin: url.origin, site };
+    });
+    return Object.values(
+      groupBy(homes, ({ origin, site }) => `${origin} ${site}`),
+    ).flatMap(([home, ...others]) =>
+      home ? { ...home, linkCount: 1 + others.length } : [],
+    );
+  });
   const onThisHost = sites.filter(
-    ({ base }) => new URL(base).host === page.url.host,
+    ({ origin }) => new URL(origin).host === page.url.host,
   );
   const unsupported = urls.filter(url =>
     UNSUPPORTED_PLATFORM.test(url.pathname),
   );
-  const site =
-    onThisHost.find(({ base }) =>
-      `${page.url.pathname}/`.startsWith(`${new URL(base).pathname}/`),
+  const own =
+    onThisHost.find(({ site }) =>
+      `${page.url.pathname}/`.startsWith(`/${site}/`),
     ) ??
     maxBy(
       onThisHost.length > 0
@@ -41,14 +46,14 @@ function recognise(page: Page): (SiteHome & { linkCount: number }) | undefined {
     );
   if (
     onThisHost.length === 0 &&
-    unsupported.some(url => !site || url.host === page.url.host)
+    unsupported.some(url => !own || url.host === page.url.host)
   ) {
     throw new SourceError(
       'unsupportedPlatform',
       `The site runs on a platform that is not supported (${unsupported[0]?.pathname}).`,
     );
   }
-  return site;
+  return own;
 }
 
 function forwardingAddress(page: Page): URL | undefined {
@@ -84,8 +89,8 @@ function entranceOf(page: Page): URL | undefined {
 
 /** Follows stub first pages to the school's real home page, and tells its platform. */
 export async function openHome(
+  visit: Visit,
   homepageUrl: string,
-  open: OpenPage,
 ): Promise<SiteHome> {
   if (!homepageUrl) {
     throw new SourceError(
@@ -94,13 +99,13 @@ export async function openHome(
     );
   }
   const visited = new Set([homepageUrl]);
-  let page = await open({ url: homepageUrl });
+  let page = await visit.open({ url: homepageUrl });
   for (;;) {
     const home = recognise(page);
     const isOwn =
       home &&
       (home.linkCount >= LINKS_OF_A_MENU ||
-        new URL(home.base).host === page.url.host);
+        new URL(home.origin).host === page.url.host);
     const next = isOwn
       ? undefined
       : (forwardingAddress(page) ?? entranceOf(page))?.href;
@@ -111,6 +116,6 @@ export async function openHome(
       return home;
     }
     visited.add(next);
-    page = await open({ url: next });
+    page = await visit.open({ url: next });
   }
 }

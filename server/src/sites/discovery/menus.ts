@@ -1,20 +1,21 @@
+import { ancestorsOf, firstTextOf } from '../../html/dom';
 import { linksOf, menuLabelOf, type Link, type Page } from '../pages/page';
-import type { Platform, SiteHome } from '../platform';
+import type { SiteHome } from '../platform';
 
-export function baseOf(url: URL, platform: Platform): string | undefined {
-  const site = platform.siteOf(url);
-  return site && `${url.origin}/${site}`;
-}
+/** Parts of a school that have boards of the same names as its own, and archives. */
+export const SIDE_MATTER =
+  /교육청|방과후|늘봄|돌봄|유치원|행정|운영위|학부모회|학생회|학생자치|동아리|동문|동창|도서|급식|영양|보건|기숙사|입학|이전|지난|^구가정/;
 
 /** A page's links, less those to other sites. A school's own domain and the office's host both count. */
-export function ownLinks({ base, platform }: SiteHome, page: Page): Link[] {
-  const { host, pathname } = new URL(base);
-  const site = pathname.slice(1);
+export function ownLinks(
+  { origin, site, platform }: SiteHome,
+  page: Page,
+): Link[] {
+  const hosts = [new URL(origin).host, page.url.host];
   return linksOf(page).filter(
     ({ url }) =>
       !url ||
-      ([host, page.url.host].includes(url.host) &&
-        (platform.siteOf(url) ?? site) === site),
+      (hosts.includes(url.host) && (platform.siteOf(url) || site) === site),
   );
 }
 
@@ -35,10 +36,19 @@ export function menuAddresses(
   return [...new Set(addresses)];
 }
 
+/** The labels of the list items that a link stands in, nearest first and without spaces. */
+export function menusAbove({ element }: Link): string[] {
+  return ancestorsOf(element)
+    .filter(({ name }) => name === 'li')
+    .map(item => firstTextOf(item).replaceAll(' ', ''));
+}
+
 /** A menu item that only members may open. */
 export function isRestricted({ element: { attribs } }: Link): boolean {
   return (
     attribs.href === '#check' ||
-    /menuAccessCheck/.test(`${attribs.href} ${attribs.onclick}`)
+    /menuAccessCheck|alert\(.*(권한|로그인|회원)/.test(
+      `${attribs.href} ${attribs.onclick}`,
+    )
   );
 }

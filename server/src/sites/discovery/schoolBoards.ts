@@ -1,13 +1,20 @@
 import { minBy } from 'es-toolkit';
-import { ancestorsOf, piecesOf } from '../../html/dom';
-import { menuLabelOf, type Link } from '../pages/page';
-import type { OpenPage, SiteHome } from '../platform';
+import { labelOf, menuLabelOf, type Link } from '../pages/page';
+import type { SiteHome } from '../platform';
 import { asSourceError, SourceError } from '../errors';
-import type { BoardSource, SchoolBoardSources } from '../types';
-import { isRestricted, menuAddresses, ownLinks } from './menus';
+import type { Visit } from '../session';
+import type { SchoolBoardSource, SchoolBoards } from '../types';
+import {
+  isRestricted,
+  menuAddresses,
+  menusAbove,
+  ownLinks,
+  SIDE_MATTER,
+} from './menus';
+import { findWeeklyPlans } from './weeklyPlans';
 
 /** Best first. */
-const LABELS: Record<keyof SchoolBoardSources, RegExp[]> = {
+const LABELS = {
   schoolNotice: [/^(학교)?공지사항(\((신|학교)\))?$|^학교공지$/],
   homeLetter: [
     /^가정통신문\((신|학교)\)$/,
@@ -16,24 +23,19 @@ const LABELS: Record<keyof SchoolBoardSources, RegExp[]> = {
   ],
 };
 const NAMES = { schoolNotice: '공지사항', homeLetter: '가정통신문' };
-const SIDE_MATTER =
-  /교육청|방과후|늘봄|돌봄|유치원|행정|운영위|학부모회|학생회|학생자치|동아리|동문|동창|도서|급식|영양|보건|기숙사|입학|이전|지난|^구가정/;
 const NEWS_MENU = /^(알림|소식|열린|학부모|학교)(마당|소식|광장|공간)$/;
 const MOST_MENUS = 3;
 
 /** Other parts of a school have a 공지사항 too, under their own menu. */
-function isUnderSideMenu({ element }: Link): boolean {
-  return ancestorsOf(element).some(
-    item =>
-      item.name === 'li' && SIDE_MATTER.test(piecesOf(item)[0]?.text ?? ''),
-  );
+function isUnderSideMenu(link: Link): boolean {
+  return menusAbove(link).some(label => SIDE_MATTER.test(label));
 }
 
 function pick(
   { platform, page }: SiteHome,
   links: Link[],
-  kind: keyof SchoolBoardSources,
-): BoardSource | SourceError {
+  kind: keyof typeof LABELS,
+): SchoolBoardSource | SourceError {
   const candidates = links.flatMap(link => {
     const board = isRestricted(link)
       ? new SourceError('loginNeeded', `${NAMES[kind]} is for members only.`)
@@ -43,7 +45,10 @@ function pick(
     return board && rank >= 0 && !SIDE_MATTER.test(label)
       ? [
           {
-            board,
+            board:
+              board instanceof SourceError
+                ? board
+                : { ...board, name: labelOf(link.element), grade: null },
             rank:
               rank +
               (isUnderSideMenu(link) ? LABELS[kind].length : 0) +
@@ -62,9 +67,9 @@ function pick(
 }
 
 export async function findSchoolBoards(
+  visit: Visit,
   home: SiteHome,
-  open: OpenPage,
-): Promise<SchoolBoardSources> {
+): Promise<SchoolBoards> {
   const links = ownLinks(home, home.page);
   let menus: string[] | undefined;
   for (;;) {
@@ -82,11 +87,13 @@ export async function findSchoolBoards(
           MOST_MENUS,
         )).shift();
     if (!url) {
-      return boards;
+      const weeklyPlans = await findWeeklyPlans(visit, home, links).catch(
+        asSourceError,
+      );
+      return { ...boards, weeklyPlans };
     }
-    await open({ url }).then(
-      page => links.push(...ownLinks(home, page)),
-      asSourceError,
-    );
+    await visit
+      .open({ url })
+      .then(page => links.push(...ownLinks(home, page)), asSourceError);
   }
 }

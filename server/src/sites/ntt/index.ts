@@ -1,21 +1,11 @@
-import { elementsIn, enclosing, hasClass } from '../../html/dom';
+import { elementsIn, enclosing } from '../../html/dom';
 import { webUrl } from '../../html/urls';
-import { linksOf, scriptOf, type Link, type Page } from '../pages/page';
-import type { Platform } from '../platform';
-import { SourceError } from '../errors';
+import { fieldsOf, linksOf, scriptOf, type Link } from '../pages/page';
+import { boardSource, MOST_POST_BYTES, type Platform } from '../platform';
+import { LIST, POST, siteOf } from './addresses';
+import { classes } from './classes';
 import { filesInScripts } from './files';
-import { readMeals } from './meals';
-
-const MODULE = /^\/([\w.-]+)\/(?:na\/ntt|cv\/clashmpg|ad\/fm|cm\/cntnts)\//;
-const LIST = 'selectNttList.do';
-const POST = 'selectNttInfo.do';
-
-function fieldOf({ root, url }: Page, name: string): string {
-  const input = elementsIn(root, 'input').find(
-    ({ attribs }) => attribs.id === name || attribs.name === name,
-  );
-  return input?.attribs.value || url.searchParams.get(name) || '';
-}
+import { meals } from './meals';
 
 function postIdOf(
   { element, url }: Link,
@@ -43,8 +33,9 @@ export const ntt: Platform = {
   hints: { title: [], body: ['bbsV_cont'], pinnedRow: [] },
   postIdPattern: /(?:data-id=["']?|nttSn=)\d+/g,
   filesInScripts,
-  readMeals,
-  siteOf: ({ pathname }) => MODULE.exec(pathname)?.[1],
+  classes,
+  meals,
+  siteOf,
   isPost: ({ pathname }) => pathname.endsWith(POST),
   fileAddress: /fileDown(load)?\.do/i,
 
@@ -53,48 +44,8 @@ export const ntt: Platform = {
     return sourceId &&
       pathname.endsWith(LIST) &&
       !searchParams.get('clasHmpgId')
-      ? { sourceId, listUrl: href }
+      ? boardSource('ntt', sourceId, href)
       : undefined;
-  },
-
-  classAt({ pathname, searchParams }) {
-    const id = searchParams.get('clasHmpgId');
-    const year =
-      /^\d{4}$/.exec(searchParams.get('srchClasYear') ?? '')?.[0] ?? '';
-    return id && pathname.endsWith('selectCvHmpgInfo.do')
-      ? { sourceId: `${year}/${id}`, schoolYear: Number(year) || undefined }
-      : undefined;
-  },
-
-  classBoardAmong(links, home) {
-    if (fieldOf(home, 'clasAccesAt') === 'N') {
-      throw new SourceError(
-        'loginNeeded',
-        'The class page is for members only.',
-      );
-    }
-    const clasHmpgId = fieldOf(home, 'clasHmpgId');
-    const bbsId = links
-      .filter(({ element }) => !hasClass(element, ['nttInfoBtn']))
-      .map(
-        ({ element, url }) =>
-          (url?.searchParams.get('clasHmpgId') === clasHmpgId &&
-            url.searchParams.get('bbsId')) ||
-          element.attribs['data-id'],
-      )
-      .find(Boolean);
-    if (!bbsId || !clasHmpgId) {
-      return undefined;
-    }
-    const query = new URLSearchParams({
-      clasHmpgId,
-      clasTmplatId: fieldOf(home, 'clasTmplatId'),
-      bbsId,
-    });
-    return {
-      sourceId: bbsId,
-      listUrl: `${home.url.origin}/${ntt.siteOf(home.url)}/na/ntt/${LIST}?${query}`,
-    };
   },
 
   postLinks(list) {
@@ -109,27 +60,26 @@ export const ntt: Platform = {
     });
   },
 
-  pageRequest({ root, url }, pageNo) {
-    const forms = elementsIn(root, 'form').filter(form =>
-      elementsIn(form, 'input').some(
-        input => input.attribs.name === 'currPage',
-      ),
+  fetchList: (visit, url) => visit.fetch({ url }),
+  fetchPost: (visit, { url }) => visit.fetch({ url }, MOST_POST_BYTES),
+
+  fetchLaterPage(visit, { root, url }, pageNo) {
+    const forms = elementsIn(root, 'form').filter(
+      form => 'currPage' in fieldsOf(form),
     );
     const form =
       forms.find(({ attribs }) =>
         [attribs.id, attribs.name].includes('pagingForm'),
       ) ?? forms.at(-1);
-    const fields = elementsIn(form ?? [], 'input').flatMap(
-      ({ attribs: { name, value = '' } }) => (name ? [[name, value]] : []),
-    );
     // The query stays in the address, since the links to posts are built from it.
     const action = webUrl(form?.attribs.action, url) ?? url;
-    return {
+    return visit.fetch({
       url: action.origin + action.pathname + url.search,
       form: {
-        ...Object.fromEntries([...url.searchParams, ...fields]),
+        ...Object.fromEntries(url.searchParams),
+        ...fieldsOf(form),
         currPage: String(pageNo),
       },
-    };
+    });
   },
 };

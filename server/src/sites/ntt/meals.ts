@@ -6,7 +6,7 @@ import { findDate } from '../pages/dates';
 import { mealTypeOf, readMeal } from '../pages/dishes';
 import type { Page } from '../pages/page';
 import { whyMissing } from '../pages/refusal';
-import type { OpenPage, SiteHome } from '../platform';
+import { mealsByDay, type MealPages } from '../platform';
 import type { SiteMeal } from '../types';
 
 const MEAL_PAGE = '/ad/fm/foodmenu/selectFoodMenuView.do';
@@ -56,21 +56,18 @@ export function readMealWeek(page: Page, week: SeoulDate[]): SiteMeal[] {
   throw whyMissing(page, 'meal table for the week');
 }
 
-export async function readMeals(
-  home: SiteHome,
-  week: SeoulDate[],
-  open: OpenPage,
-): Promise<SiteMeal[]> {
-  const linked = ownLinks(home, home.page).find(({ url }) =>
-    url?.pathname.endsWith(MEAL_PAGE),
-  );
-  // Wednesday lies in the same week whether the site starts its weeks on Sunday or on Monday.
-  const [, , , schDt = ''] = week;
-  return readMealWeek(
-    await open({
-      url: linked?.url?.href ?? home.base + MEAL_PAGE,
-      form: { schDt },
-    }),
-    week,
-  );
-}
+export const meals: MealPages = {
+  async find(_visit, home) {
+    const linked = ownLinks(home, home.page).find(({ url }) =>
+      url?.pathname.endsWith(MEAL_PAGE),
+    );
+    return linked?.url?.href ?? `${home.origin}/${home.site}${MEAL_PAGE}`;
+  },
+
+  async read(visit, url, week) {
+    // Wednesday lies in the same week whether the site starts its weeks on Sunday or on Monday.
+    const [, , , schDt = ''] = week;
+    const page = await visit.open({ url, form: { schDt } });
+    return mealsByDay(week, readMealWeek(page, week));
+  },
+};

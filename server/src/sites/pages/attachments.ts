@@ -1,7 +1,7 @@
-import type { Attachment } from '@notice-board/contract';
 import type { Element } from 'domhandler';
 import { uniqBy } from 'es-toolkit';
 import { textOf, tidy } from '../../html/dom';
+import type { SiteFile } from '../types';
 import type { Link } from './page';
 
 // What follows the extension is a size, a count or a button: `(115.5KB) (다운횟수:28)`.
@@ -21,8 +21,8 @@ function fileNameOf(link: Element): string | undefined {
 /** A file often has several links, such as its name and a button. */
 export function attachmentsOf(
   fileLinks: Link[],
-  scripted: Attachment[],
-): Attachment[] {
+  scripted: SiteFile[],
+): SiteFile[] {
   const linked = fileLinks.map(({ element, url }) => ({
     name: fileNameOf(element),
     label: textOf(element),

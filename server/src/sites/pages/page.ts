@@ -30,9 +30,26 @@ export function parsePage({ url, bytes, contentType }: Answer): Page {
     };
   } catch (error) {
     throw error instanceof HtmlLimitError
-      ? new SourceError('notUnderstood', error.message)
+      ? new SourceError('notUnderstood', error.message, { tooLarge: true })
       : error;
   }
+}
+
+/** The value of one of the page's inputs, or else of its address. */
+export function fieldOf({ root, url }: Page, name: string): string {
+  const input = elementsIn(root, 'input').find(
+    ({ attribs }) => attribs.id === name || attribs.name === name,
+  );
+  return input?.attribs.value || url.searchParams.get(name) || '';
+}
+
+/** What a form's inputs would send. */
+export function fieldsOf(form: Element | undefined): Record<string, string> {
+  return Object.fromEntries(
+    elementsIn(form ?? [], 'input').flatMap(
+      ({ attribs: { name, value = '' } }) => (name ? [[name, value]] : []),
+    ),
+  );
 }
 
 /** Anything that a visitor can click. `url` is missing when only a script knows where it leads. */

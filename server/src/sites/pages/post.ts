@@ -67,6 +67,7 @@ function leadsElsewhere(
   heading: Piece[],
   page: Page,
   platform: Platform,
+  sourcePostId?: string,
 ): boolean {
   const idIn = ({ href }: URL): string | undefined =>
     href.match(platform.postIdPattern)?.[0].match(/\d+/g)?.at(-1);
@@ -76,7 +77,9 @@ function leadsElsewhere(
       const id =
         (url && idIn(url)) ??
         (element.name === 'a' && element.attribs['data-id']);
-      return around.has(element) && id && id !== idIn(page.url);
+      return (
+        around.has(element) && id && id !== (sourcePostId || idIn(page.url))
+      );
     },
   );
 }
@@ -85,6 +88,7 @@ export function readPostPage(
   page: Page,
   platform: Platform,
   now: number,
+  sourcePostId?: string,
 ): SitePost {
   const pieces = piecesOf(page.root);
   const facts = findPostFacts(pieces, now);
@@ -108,6 +112,7 @@ export function readPostPage(
         .filter(({ text }) => text !== facts.author),
       page,
       platform,
+      sourcePostId,
     )
   ) {
     throw whyMissing(page, 'post');
@@ -157,6 +162,7 @@ export function readPostPage(
     author: facts.author,
     postedAt: facts.postedAt,
     body,
+    hasUnlistedFiles: false,
     attachments: attachmentsOf(
       fileLinks,
       platform.filesInScripts?.(page) ?? [],

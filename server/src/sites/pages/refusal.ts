@@ -5,15 +5,14 @@ import { SourceError } from '../errors';
 import type { Page } from './page';
 import { ownWordsOf } from './sideBoxes';
 
+const MAINTENANCE =
+  /(시스템|서버|서비스|홈페이지|정기) ?점검|점검 ?중|일시적인 (오류|장애)/;
 const SAYINGS: [UnavailableReason, RegExp][] = [
   [
     'loginNeeded',
     /권한이 없|게시판 접근 권한|로그인이 필요|로그인 ?(후|하신 후)|비공개 ?(설정된 )?(게시)?글|비밀글입니다|(회원|구성원)만/,
   ],
-  [
-    'siteDown',
-    /(시스템|서버|서비스|홈페이지|정기) ?점검|점검 ?중|일시적인 (오류|장애)/,
-  ],
+  ['notUnderstood', MAINTENANCE],
   [
     'removed',
     /(삭제된|존재하지 않는|없는) (게시[물글판]|글)|(게시[물글판]|(?<![댓덧답]|이전 ?|다음 ?)글)[이가] (존재하지 않|삭제되)|게시[물글판]을 찾을 수 없|삭제되었거나/,
@@ -21,6 +20,14 @@ const SAYINGS: [UnavailableReason, RegExp][] = [
 ];
 // A page with less text than this exists only to raise its script's alert.
 const ALERT_PAGE_LENGTH = 40;
+const FRAME_TAGS = ['html', 'head', 'meta', 'title', 'body'];
+
+class MaintenanceError extends SourceError {}
+
+/** A failure that says nothing of what the site holds. */
+export function isPassing(error: SourceError): boolean {
+  return error.reason === 'siteDown' || error instanceof MaintenanceError;
+}
 
 /** The page's scripts, less the lines that are commented out. */
 export function scriptsOf({ root }: Page): string {
@@ -34,7 +41,8 @@ export function refusalIn(text: string): SourceError | undefined {
   for (const [reason, pattern] of SAYINGS) {
     const [saying] = pattern.exec(text) ?? [];
     if (saying) {
-      return new SourceError(reason, `The page says "${saying}".`);
+      const Refusal = pattern === MAINTENANCE ? MaintenanceError : SourceError;
+      return new Refusal(reason, `The page says "${saying}".`);
     }
   }
   return undefined;
@@ -49,6 +57,13 @@ export function statedRefusal(page: Page): SourceError | undefined {
 
 /** Why the page lacks what we came for. */
 export function whyMissing(page: Page, what: string): SourceError {
+  if (
+    elementsIn(page.root).every(({ name }) => FRAME_TAGS.includes(name)) &&
+    !textOf(page.root) &&
+    page.cutShort.length === 0
+  ) {
+    return new SourceError('siteDown', `The page at ${page.url} is blank.`);
+  }
   const asksToLogIn =
     /login/i.test(page.url.pathname) ||
     elementsIn(page.root, 'input').some(

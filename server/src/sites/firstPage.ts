@@ -1,0 +1,63 @@
+import { textOf } from '../html/dom';
+import { asSourceError } from './errors';
+import type { Answer } from './http/types';
+import { fingerprintOf } from './pages/fingerprint';
+import { readListPage } from './pages/list';
+import { linksOf, type Page } from './pages/page';
+import { isPassing, whyMissing } from './pages/refusal';
+import type { Platform } from './platform';
+import { parseInTurn, type Visit } from './session';
+import type { FirstPage } from './types';
+
+function offersPage(list: Page, pageNo: number): boolean {
+  return linksOf(list).some(
+    ({ element }) => textOf(element) === String(pageNo),
+  );
+}
+
+/** Reads what `fetchList` gave for the locator. */
+export async function readFirstPage(
+  visit: Visit,
+  platform: Platform,
+  locator: string,
+  answer: Answer,
+): Promise<FirstPage> {
+  const first = await parseInTurn(answer);
+  // A removed board often leads to the home page, whose boxes of newest posts are not the board.
+  if (
+    answer.url !== locator &&
+    /\/((main|index)\.do|login[^/]*)?$/i.test(first.url.pathname) &&
+    !platform.boardAt(first.url)
+  ) {
+    throw whyMissing(first, 'list of posts');
+  }
+  const posts = readListPage(first, platform, visit.now);
+  let latest = first;
+  return {
+    posts,
+    fingerprint: fingerprintOf(answer.bytes, platform, posts),
+    async readPage(pageNo) {
+      if (pageNo === 1) {
+        return posts;
+      }
+      const previous = latest;
+      try {
+        latest = await parseInTurn(
+          await platform.fetchLaterPage(visit, first, pageNo),
+        );
+        return readListPage(latest, platform, visit.now);
+      } catch (error) {
+        const failure = asSourceError(error);
+        // Some sites answer with an error past their last page.
+        if (
+          ['removed', 'notUnderstood'].includes(failure.reason) &&
+          !isPassing(failure) &&
+          !offersPage(previous, pageNo)
+        ) {
+          return [];
+        }
+        throw failure;
+      }
+    },
+  };
+}

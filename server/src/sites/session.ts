@@ -1,0 +1,48 @@
+import { LRUCache } from 'lru-cache';
+import { CookieJar } from 'tough-cookie';
+import { yieldToEventLoop } from '../util/waiting';
+import type { Answer, Fetch, PageRequest } from './http/types';
+import { parsePage, type Page } from './pages/page';
+
+const MOST_SESSIONS = 30_000;
+
+/** What a visitor's browser holds between requests. */
+interface Session {
+  cookies: CookieJar;
+  /** The hidden fields of the board's page, where its list and posts are asked for with them. */
+  boardForm?: Record<string, string>;
+}
+
+export type Sessions = LRUCache<string, Session>;
+
+/** One for each board, by its locator: a site may remember which board its visitor opened last. */
+export function createSessions(): Sessions {
+  return new LRUCache({ max: MOST_SESSIONS, memoMethod: newSession });
+}
+
+function newSession(): Session {
+  return { cookies: new CookieJar() };
+}
+
+/** Lets waiting calls go first, since a page takes milliseconds to parse. */
+export async function parseInTurn(answer: Answer): Promise<Page> {
+  await yieldToEventLoop();
+  return parsePage(answer);
+}
+
+/** Requests that are made in one session. */
+export class Visit {
+  constructor(
+    private readonly send: Fetch,
+    readonly now: number,
+    readonly session = newSession(),
+  ) {}
+
+  fetch(request: PageRequest, maxBytes?: number): Promise<Answer> {
+    return this.send({ ...request, cookies: this.session.cookies }, maxBytes);
+  }
+
+  open(request: PageRequest): Promise<Page> {
+    return this.fetch(request).then(parseInTurn);
+  }
+}
