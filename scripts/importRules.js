@@ -20,7 +20,7 @@ const SERVER = {
     meals: [...PLUMBING, 'directory', 'menus'],
     boards: [...PLUMBING, 'directory', 'menus'],
     attachments: [...PLUMBING, 'files', 'convert', 'documents', 'boards'],
-    notices: [...PLUMBING, 'boards', 'documents', 'attachments'],
+    notices: [...PLUMBING, 'boards', 'documents', 'convert', 'attachments'],
     polling: [
       ...PLUMBING,
       'directory',
