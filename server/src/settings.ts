@@ -22,6 +22,8 @@ const settingsSchema = z.object({
       'must be a SQLite file’s path or start with postgres://',
     )
     .default('notice-board.sqlite'),
+  FILES_FOLDER: z.string().optional(),
+  FILES_QUOTA_MB: z.coerce.number().positive().default(5000),
   POLL_INTERVAL_SECONDS: z.coerce.number().min(1).default(600),
   SOURCE_REQUESTS_PER_SECOND: z.coerce.number().positive().default(20),
   SOURCE_TIMEOUT_SECONDS: z.coerce.number().positive().max(600).default(15),

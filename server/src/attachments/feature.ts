@@ -1,27 +1,46 @@
-import { idParamsSchema } from '@notice-board/contract';
-import { fileTypeFromBuffer } from 'file-type';
-import { LRUCache } from 'lru-cache';
+import {
+  attachmentContentSchema,
+  HOUR,
+  idParamsSchema,
+  idSchema,
+  noticeDetailQuerySchema,
+  SECOND,
+} from '@notice-board/contract';
+import type { FastifyReply } from 'fastify';
 import type { Context, Feature } from '../context';
-import { ApiError } from '../http/errors';
-import { SourceError } from '../sites/errors';
+import type { OpenFile } from '../files/fileStore';
+import { Conversions } from './conversions';
+import { AttachmentFetcher } from './fetcher';
+import { AttachmentQueue } from './queue';
+import { AttachmentServing } from './serving';
 
-const MEGABYTE = 1024 * 1024;
-const MOST_PICTURE_BYTES = 15 * MEGABYTE;
-// No SVG, which can carry scripts.
-const RASTER_TYPES = ['png', 'apng', 'jpg', 'gif', 'webp', 'bmp'];
+function sendPicture(
+  reply: FastifyReply,
+  { stream, size }: OpenFile,
+): FastifyReply {
+  return reply
+    .type('image/jpeg')
+    .headers({
+      'content-length': size,
+      'cache-control': 'private, max-age=2592000',
+      'x-content-type-options': 'nosniff',
+    })
+    .send(stream);
+}
 
-export function attachmentsFeature({ db, sites }: Context): Feature {
-  // A whole class opens the same picture within minutes of a push.
-  const downloads = new LRUCache<string, Buffer>({
-    maxSize: 48 * MEGABYTE,
-    sizeCalculation: bytes => bytes.length + 1,
-    ignoreFetchAbort: true,
-    fetchMethod: async url => {
-      const bytes = await sites.readFile(url, MOST_PICTURE_BYTES);
-      await rasterTypeOf(bytes);
-      return bytes;
-    },
-  });
+export function attachmentsFeature(context: Context): Feature {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const conversions = new Conversions(context);
+  const fetcher = new AttachmentFetcher(context, conversions, signal);
+  const queue = new AttachmentQueue(context, fetcher, signal);
+  const serving = new AttachmentServing(
+    context,
+    conversions,
+    fetcher,
+    queue,
+    signal,
+  );
 
   return {
     // An image view sends no device id, so the unguessable address is the permission.
@@ -34,31 +53,45 @@ export function attachmentsFeature({ db, sites }: Context): Feature {
             params: idParamsSchema,
           },
         },
-        async ({ params }, reply) => {
-          const picture = await db
-            .selectFrom('pictures')
-            .select(['url', 'bytes'])
-            .where('token', '=', params.id)
-            .executeTakeFirstOrThrow(() => new ApiError('not_found'));
-          const bytes =
-            picture.bytes ?? (await downloads.forceFetch(picture.url ?? ''));
-          return reply
-            .type(await rasterTypeOf(bytes))
-            .headers({
-              'cache-control': 'private, max-age=2592000',
-              'x-content-type-options': 'nosniff',
-            })
-            .send(bytes);
+        async ({ params }, reply) =>
+          sendPicture(reply, await serving.picture(params.id)),
+      );
+      api.get(
+        '/pictures/:id/:part',
+        {
+          schema: {
+            summary: 'A strip of a picture, or a letter’s picture or page',
+            params: idParamsSchema.extend({ part: idSchema }),
+          },
         },
+        async ({ params }, reply) =>
+          sendPicture(reply, await serving.picture(params.id, params.part)),
       );
     },
+    deviceRoutes: api => {
+      api.get(
+        '/attachments/:id',
+        {
+          schema: {
+            summary: 'What a followed notice’s file says',
+            params: idParamsSchema,
+            querystring: noticeDetailQuerySchema,
+            response: { 200: attachmentContentSchema },
+          },
+        },
+        ({ device, params, query }) =>
+          serving.letter(params.id, device.key, query.wait * SECOND),
+      );
+    },
+    jobs: [
+      {
+        name: 'attachments',
+        everyMs: SECOND / 4,
+        overlaps: true,
+        run: () => queue.run(),
+      },
+      { name: 'sweep-files', everyMs: HOUR, run: () => conversions.sweep() },
+    ],
+    stop: () => stopping.abort(),
   };
-}
-
-async function rasterTypeOf(bytes: Buffer): Promise<string> {
-  const type = await fileTypeFromBuffer(bytes);
-  if (!type || !RASTER_TYPES.includes(type.ext)) {
-    throw new SourceError('notUnderstood', 'The file is not a raster picture.');
-  }
-  return type.mime;
 }

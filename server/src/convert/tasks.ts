@@ -1,3 +1,4 @@
+import type { cleanPost } from './cleanPost';
 import type { Letter, PreparedPicture } from './types';
 
 /** What a worker can do. Each task loads only its own code. */
@@ -7,6 +8,12 @@ export const tasks = {
 
   preparePicture: async (bytes: Uint8Array): Promise<PreparedPicture> =>
     (await import('./pictures/prepare')).preparePicture(bytes),
+
+  wholePicture: async (bytes: Uint8Array): Promise<Uint8Array> =>
+    (await import('./pictures/whole')).wholePicture(bytes),
+
+  cleanPost: (async (...inputs) =>
+    (await import('./cleanPost')).cleanPost(...inputs)) as typeof cleanPost,
 };
 
 export type Tasks = typeof tasks;

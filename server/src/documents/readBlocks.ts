@@ -26,7 +26,7 @@ const EMBEDS = ['iframe', 'video', 'audio', 'embed'];
 
 export interface BodyOrigin {
   postUrl: string;
-  /** Gives the address under which a picture is shown, from its web address or data URL. */
+  /** Gives the address under which a picture is items, from its web address or data URL. */
   pictureAddress(source: string): string;
 }
 
@@ -87,7 +87,7 @@ function pourList(list: Element, flow: Flow, place: Place): void {
   const lead: AnyNode[] = [];
   const items: { element: Element; nodes: AnyNode[] }[] = [];
   for (const child of list.children) {
-    if (isTag(child) && child.name === 'li') {
+    if (isTag(child) && child.name === 'li' && !isHidden(child)) {
       items.push({ element: child, nodes: [] });
     }
     // Editors put a sub-list beside its item, not inside it.
@@ -96,12 +96,11 @@ function pourList(list: Element, flow: Flow, place: Place): void {
   flow.endLine();
   lead.forEach(node => pour(node, flow, place));
   flow.endLine();
-  const shown = items.filter(({ element }) => !isHidden(element));
   const numbering = numberItems(
     list,
-    shown.map(item => item.element),
+    items.map(item => item.element),
   );
-  const filled = shown
+  const filled = items
     .map(({ nodes }, index) => ({
       blocks: blocksOf(nodes, place),
       marker: numbering?.markers[index] ?? '',

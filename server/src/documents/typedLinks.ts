@@ -21,6 +21,8 @@ const ADDRESS_GOES_ON =
 const PARTICLE =
   /^(에서|으로|를|입니|또는|참[고조]하|접속하)|^(에|로|을|은|는|이|가|와|과|의|도|및|이?나|이며|이고|참고|참조|접속|클릭|바로가기)$/;
 const CLOSING_PARTICLE = /(에서|으로|입니다|를)$/;
+// As in `1.forms.gle/a` and `설문:forms.gle/a`.
+const LEAD_IN = /(?<=^| )(\d\d?\.|[:.-])(?=[a-z])/g;
 // Without a path, `plan.ai` or `Mr.Li` is more likely a file or a name.
 const SURE_HOST = /^www\.|^[\w.-]+\.[a-z]+\/|\.(kr|com|net|org)$/;
 
@@ -70,7 +72,7 @@ function masked(word: string): string {
       hasEnded = length < hangul.length;
       return 'x'.repeat(length).padEnd(hangul.length);
     })
-    .replace(/^\d\d?\.(?=[a-z])/, number => ' '.repeat(number.length));
+    .replace(LEAD_IN, lead => ' '.repeat(lead.length));
 }
 
 function addressesIn(text: string): TypedLink[] {

@@ -6,43 +6,33 @@ import {
 } from '@notice-board/contract';
 import { pick } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
+import { presentAttachments } from '../attachments/present';
 import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import { ApiError } from '../http/errors';
 
 const COLUMNS = noticeSchema
   .keyof()
-  .exclude([
-    'preview',
-    'links',
-    'bodyTooLarge',
-    'order',
-    'hasUnlistedFiles',
-    'version',
-    'contentKey',
-    'earlier',
-  ]).options;
+  .exclude(['links', 'order', 'attachments']).options;
 const CURSOR = /^([\d-]+)\.([\w-]+)$/;
 
-function toNotice(
-  row: Pick<NoticeRow, (typeof COLUMNS)[number] | 'sortKey'>,
-): Notice {
-  return {
+async function toNotices(
+  db: Db,
+  rows: Pick<NoticeRow, (typeof COLUMNS)[number] | 'sortKey'>[],
+): Promise<Notice[]> {
+  const shown = await presentAttachments(db, rows);
+  return rows.map(row => ({
     ...pick(row, COLUMNS),
-    preview: '',
-    links: [],
-    bodyTooLarge: false,
+    ...shown(row),
+    bodyTooLarge: row.bodyTooLarge === 1,
     order: row.sortKey,
-    hasUnlistedFiles: false,
-    version: 1,
-    contentKey: '',
-    earlier: [],
-    attachments: JSON.parse(row.attachments),
+    hasUnlistedFiles: row.hasUnlistedFiles === 1,
+    earlier: JSON.parse(row.earlier),
     bodyPending: row.bodyPending === 1,
     pinned: row.pinned === 1,
     edited: row.edited === 1,
     withdrawn: row.withdrawn === 1,
-  };
+  }));
 }
 
 const notFound = (): ApiError => new ApiError('not_found');
@@ -70,14 +60,15 @@ export async function findFollowedNotice(
     .selectFrom('subscriptions')
     .select('boardId')
     .where('deviceKey', '=', deviceKey);
-  return toNotice(
+  const [notice] = await toNotices(db, [
     await db
       .selectFrom('notices')
       .select([...COLUMNS, 'sortKey'])
       .where('id', '=', id)
       .where('boardId', 'in', followed)
       .executeTakeFirstOrThrow(notFound),
-  );
+  ]);
+  return notice as Notice;
 }
 
 /**
@@ -119,7 +110,7 @@ export async function readNoticePage(
   const page = rows.slice(0, limit);
   const last = page.at(-1);
   return {
-    items: page.map(toNotice),
+    items: await toNotices(db, page),
     nextCursor:
       last && (rows.length > limit || floor)
         ? `${last.sortKey}.${last.id}`

@@ -1,13 +1,20 @@
 import { postedDate } from '@notice-board/contract';
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
-import { storePictures } from '../attachments/pictures';
+import { SourceError } from '../sites/errors';
+import { within } from '../util/waiting';
 import { shortHash } from '../util/shortHash';
 import type { ListedPost, SiteReader } from '../sites/types';
-import { forgetPostIds } from '../boards/store';
-import { fullTitle, NO_BODY, readContents, type Content } from './content';
+import { forgetPostIds, locationOf } from '../boards/store';
+import {
+  fullTitle,
+  NO_CONTENT,
+  readContent,
+  storeContent,
+  type Content,
+} from './content';
 import {
   matchPosts,
   noticesNear,
@@ -34,21 +41,48 @@ export interface Stored {
   changed: boolean;
 }
 
+/** The contents that could be read soon, by post id. The rest are read later. */
+async function readContents(
+  context: Context,
+  reader: SiteReader,
+  board: BoardRow,
+  posts: ListedPost[],
+): Promise<Map<string, Content>> {
+  const waiting = [...posts];
+  const contents = new Map<string, Content>();
+  const work = async (): Promise<void> => {
+    for (let post = waiting.shift(); post; post = waiting.shift()) {
+      const content = await readContent(
+        context,
+        reader,
+        locationOf(board) as never,
+        post,
+      );
+      if (!(content instanceof SourceError)) {
+        contents.set(post.sourcePostId, content);
+      }
+    }
+  };
+  await within(4000, Promise.all(range(4).map(work)));
+  waiting.length = 0;
+  return new Map(contents);
+}
+
 /** The slow part of storing posts, which is done before the transaction. */
 export async function readUnstored(
-  { db, log }: Context,
+  context: Context,
   reader: SiteReader,
   board: BoardRow,
   listing: Listing,
 ): Promise<FetchedPosts> {
   const { fresh } = matchPosts(
     listing,
-    await noticesNear(db, board.id, listing.posts),
+    await noticesNear(context.db, board.id, listing.posts),
     board.completeDownTo,
   );
   return {
     ...listing,
-    contents: await readContents(reader, log, fresh.reverse()),
+    contents: await readContents(context, reader, board, fresh.reverse()),
   };
 }
 
@@ -60,14 +94,7 @@ function rowOf(
 ): NoticeRow {
   const { sourcePostId, title, postedAt, url } = post;
   const storedAt = context.clock.now();
-  const columns = content?.columns ?? {
-    ...NO_BODY,
-    postedAt,
-    pageTitle: '',
-    author: '',
-    pictureSalt: '',
-    bodyPending: 1,
-  };
+  const columns = { ...NO_CONTENT, postedAt, ...content?.columns };
   return {
     ...columns,
     id: shortHash(boardId, sourcePostId, postedDate(postedAt), title),
@@ -160,7 +187,10 @@ export async function storePosts(
     added.push(...part.filter(row => inserted.some(({ id }) => id === row.id)));
   }
   for (const { id, sourcePostId } of added) {
-    await storePictures(trx, id, contents.get(sourcePostId)?.pictures);
+    const content = contents.get(sourcePostId);
+    if (content) {
+      await storeContent(trx, context, id, content);
+    }
   }
   const listed = new Set(known.values());
   return {

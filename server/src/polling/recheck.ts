@@ -1,50 +1,32 @@
-import type { Attachment } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { NoticeRow } from '../db/tables/notices';
-import { replacePictures } from '../attachments/pictures';
 import { asSourceError, SourceError } from '../sites/errors';
-import { changeBoard, updateBoard } from '../boards/store';
+import { changeBoard, locationOf, updateBoard } from '../boards/store';
 import {
   fullTitle,
-  NO_BODY,
+  NO_CONTENT,
+  eraseContent,
+  storeContent,
   readContent,
   type Content,
 } from '../notices/content';
 import { nextCheck } from './schedule';
 
-/** What a parent would call the notice's content. Addresses and markup can change by themselves. */
-function wording({
-  pageTitle,
-  bodyText,
-  bodyHtml,
-  attachments,
-}: Content['columns']): string {
-  const fileNames = (JSON.parse(attachments) as Attachment[]).map(
-    file => file.name,
-  );
-  return JSON.stringify([
-    pageTitle,
-    bodyText,
-    bodyHtml.match(/<s>.*?<\/s>|<img src="[^"]*"/g),
-    fileNames,
-  ]);
-}
-
 function changesFrom(
-  { columns }: Content,
+  { columns, earlier }: Content,
   notice: NoticeRow,
-): Partial<NoticeRow> | undefined {
-  if (notice.bodyPending) {
-    return { ...columns, title: fullTitle(notice.title, columns.pageTitle) };
-  }
-  const keys = Object.keys(columns) as (keyof typeof columns)[];
-  if (keys.every(key => columns[key] === notice[key])) {
-    return undefined;
-  }
+): Partial<NoticeRow> {
   return {
     ...columns,
-    ...(notice.title === notice.pageTitle && { title: columns.pageTitle }),
-    ...(wording(columns) !== wording(notice) && { edited: 1 }),
+    title:
+      notice.title === notice.pageTitle
+        ? columns.pageTitle
+        : fullTitle(notice.title, columns.pageTitle),
+    ...(earlier && {
+      edited: 1,
+      version: notice.version + 1,
+      earlier: JSON.stringify([earlier, ...JSON.parse(notice.earlier)]),
+    }),
   };
 }
 
@@ -70,29 +52,30 @@ export async function recheckNotice(
   context: Context,
   id: string,
 ): Promise<void> {
-  const { db, sites, log } = context;
+  const { db, sites } = context;
   const notice = await db
     .selectFrom('notices')
     .innerJoin('boards', 'boards.id', 'notices.boardId')
     .selectAll('notices')
-    .select(['boardKey', 'locator'])
+    .select(['platform', 'locator', 'publicUrl'])
     .where('notices.id', '=', id)
     .executeTakeFirst();
   if (!notice) {
     return;
   }
   const read = await readContent(
+    context,
     sites.background,
-    log,
-    { url: notice.sourceUrl, postedAt: notice.postedAt },
-    notice.pictureSalt,
+    locationOf(notice) as never,
+    { ...notice, url: notice.sourceUrl },
+    notice,
   );
   const content = read instanceof SourceError ? undefined : read;
   const withdrawn =
     read instanceof SourceError &&
     (await isDeleted(context, read, notice.locator, notice.sourcePostId));
   const changes = withdrawn
-    ? { ...NO_BODY, withdrawn: 1, bodyPending: 0, pinned: 0 }
+    ? { ...NO_CONTENT, withdrawn: 1, bodyPending: 0, pinned: 0 }
     : content && changesFrom(content, notice);
   const checkAt = withdrawn
     ? null
@@ -107,8 +90,12 @@ export async function recheckNotice(
       .where('currentPostId', '=', notice.sourcePostId)
       .executeTakeFirst();
     if (changes && numUpdatedRows > 0) {
-      await replacePictures(trx, id, content?.pictures);
-      await updateBoard(trx, board, { revision: board.revision + 1 });
+      await (content
+        ? storeContent(trx, context, id, content)
+        : eraseContent(trx, id));
+      await updateBoard(trx, board, {
+        revision: board.revision + Number(content?.changed ?? true),
+      });
     }
   });
 }

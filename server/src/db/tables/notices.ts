@@ -3,6 +3,7 @@ import type {
   BoardSummary,
   UnavailableReason,
 } from '@notice-board/contract';
+import type { ContentColumns } from './attachments';
 
 export interface BoardRow {
   /** Stays the same wherever the school moves the board. */
@@ -36,7 +37,7 @@ export interface BoardRow {
   completeDownTo: string;
 }
 
-export interface NoticeRow {
+export interface NoticeRow extends ContentColumns {
   id: string;
   boardId: string;
   sourcePostId: string;
@@ -54,20 +55,10 @@ export interface NoticeRow {
   /** The board's revision at its last change. */
   revision: number;
   withdrawn: number;
-  bodyPending: number;
   storedAt: number;
   /** When its own page is next read. */
   checkAt: number | null;
   sourceUrl: string;
-  /** The title on its own page, which tells an edit from a list that shortens titles. */
-  pageTitle: string;
-  author: string;
-  /** Makes the addresses of its pictures unguessable. */
-  pictureSalt: string;
-  /** JSON. */
-  attachments: string;
-  bodyText: string;
-  bodyHtml: string;
 }
 
 export interface NoticeTables {

@@ -1,0 +1,159 @@
+import type { UnreadableReason } from '@notice-board/contract';
+import { changeBoard, locationOf, markNoticesChanged } from '../boards/store';
+import type { Context } from '../context';
+import { UnreadableFile } from '../convert/unreadable';
+import type { AttachmentRow } from '../db/tables/attachments';
+import type { Demand } from '../sites/budget/demand';
+import { asSourceError, SourceError } from '../sites/errors';
+import type { Conversions } from './conversions';
+import { download, type Download } from './download';
+import { writeNoticeTexts } from './noticeTexts';
+import { nextRetry } from './requests';
+
+// Until then a site that is down leaves the file pending, since most such failures pass.
+const FAILURES_BEFORE_TELLING = 3;
+
+function reasonOf({ reason, tooLarge }: SourceError): UnreadableReason {
+  if (tooLarge) {
+    return 'tooLarge';
+  }
+  return reason === 'removed' || reason === 'loginNeeded' || reason === 'robots'
+    ? reason
+    : 'siteDown';
+}
+
+/** Takes an attachment from pending to ready or unreadable. */
+export class AttachmentFetcher {
+  constructor(
+    private readonly context: Context,
+    private readonly conversions: Conversions,
+    private readonly stopping: AbortSignal,
+  ) {}
+
+  async fetch(
+    row: AttachmentRow,
+    demand: Demand,
+    parentWaits: boolean,
+  ): Promise<void> {
+    const file = await this.originalOf(row, demand).catch(asSourceError);
+    // A request that our own shutdown cut off says nothing of the site.
+    if (!this.stopping.aborted) {
+      await this.record(
+        row,
+        file instanceof SourceError
+          ? this.afterFailure(row, file)
+          : await this.convert(file, parentWaits),
+      );
+    }
+  }
+
+  async originalOf(
+    { id, noticeId, url, digest }: AttachmentRow,
+    demand: Demand,
+  ): Promise<Download> {
+    const { db, sites } = this.context;
+    const gone = (): SourceError =>
+      new SourceError('removed', 'The notice is no longer stored.');
+    if (!url && digest) {
+      const { bytes } = await db
+        .selectFrom('pastedPictures')
+        .select('bytes')
+        .where('attachmentId', '=', id)
+        .executeTakeFirstOrThrow(gone);
+      return { bytes, digest, validator: null };
+    }
+    const place = await db
+      .selectFrom('notices')
+      .innerJoin('boards', 'boards.id', 'notices.boardId')
+      .select(['sourceUrl', 'platform', 'locator', 'publicUrl'])
+      .where('notices.id', '=', noticeId)
+      .executeTakeFirstOrThrow(gone);
+    return download(
+      {
+        reader: sites.reader(demand),
+        location: locationOf(place) as never,
+        postUrl: place.sourceUrl,
+      },
+      url,
+    );
+  }
+
+  private afterFailure(
+    row: AttachmentRow,
+    error: SourceError,
+  ): Partial<AttachmentRow> {
+    const reason = reasonOf(error);
+    if (reason === 'tooLarge') {
+      return { status: 'unreadable', reason };
+    }
+    const failures = row.failures + 1;
+    const retryAt = nextRetry(this.context, failures);
+    return {
+      failures,
+      fetchAt: retryAt && Math.max(retryAt, error.retryAt ?? 0),
+      ...((reason !== 'siteDown' || failures >= FAILURES_BEFORE_TELLING) && {
+        status: 'unreadable',
+        reason,
+      }),
+    };
+  }
+
+  private async convert(
+    file: Download,
+    parentWaits: boolean,
+  ): Promise<Partial<AttachmentRow>> {
+    const had = {
+      digest: file.digest,
+      validator: file.validator,
+      size: file.bytes.length,
+    };
+    try {
+      await this.conversions.ensure(file, parentWaits);
+      return { ...had, status: 'ready', reason: null };
+    } catch (error) {
+      if (error instanceof UnreadableFile) {
+        return { ...had, status: 'unreadable', reason: error.reason };
+      }
+      throw error;
+    }
+  }
+
+  /** Phones learn of it by the board's revision. The notice's version stays, as it is no correction. */
+  private async record(
+    row: AttachmentRow,
+    outcome: Partial<AttachmentRow>,
+  ): Promise<void> {
+    const { context } = this;
+    const notice = await context.db
+      .selectFrom('notices')
+      .select('boardId')
+      .where('id', '=', row.noticeId)
+      .executeTakeFirst();
+    if (!notice) {
+      return;
+    }
+    await changeBoard(context, notice.boardId, async (trx, board) => {
+      const updated = await trx
+        .updateTable('attachments')
+        .set({
+          checkedAt: context.clock.now(),
+          failures: 0,
+          fetchAt: null,
+          wantedBy: null,
+          ...outcome,
+        })
+        .where('id', '=', row.id)
+        // Another process may have been quicker.
+        .where('status', '!=', 'ready')
+        .returning(['status', 'reason'])
+        .executeTakeFirst();
+      if (
+        updated &&
+        (updated.status !== row.status || updated.reason !== row.reason)
+      ) {
+        await writeNoticeTexts(trx, row.noticeId);
+        await markNoticesChanged(trx, context, board, [row.noticeId]);
+      }
+    });
+  }
+}

@@ -1,0 +1,93 @@
+import { SECOND } from '@notice-board/contract';
+import { sortBy } from 'es-toolkit';
+import type { Context } from '../context';
+import type { AttachmentRow } from '../db/tables/attachments';
+import { asSourceError } from '../sites/errors';
+import { download, downloadIfChanged, type FileOrigin } from './download';
+import type { Match } from './match';
+
+// An album is gone through in turns, over several reads of its post.
+const MOST_CHECKS_PER_READ = 6;
+const LIGHT_BYTES = 256 * 1024;
+// In poll intervals: just under the hour at which a new post is read again.
+const HEAVY_FILE_GAP = 5;
+
+type Timing = Pick<Context, 'clock' | 'settings'>;
+type StoredMatch = Match & { stored: AttachmentRow };
+
+/** A file that nobody has seen needs no check, and one that must be downloaded whole is checked less often. */
+function isDue(
+  { clock, settings }: Timing,
+  { stored, isReplaced }: StoredMatch,
+): boolean {
+  const isCheap = stored.validator !== null || stored.size <= LIGHT_BYTES;
+  const gap = isCheap
+    ? 0
+    : HEAVY_FILE_GAP * settings.POLL_INTERVAL_SECONDS * SECOND;
+  return (
+    isReplaced ||
+    (stored.digest !== null && clock.now() - stored.checkedAt >= gap)
+  );
+}
+
+async function compareBytes(
+  { clock }: Timing,
+  origin: FileOrigin,
+  { source, stored, isReplaced: hasMoved }: StoredMatch,
+): Promise<Partial<Match>> {
+  const digest = stored.digest ?? (await download(origin, stored.url)).digest;
+  const file = await downloadIfChanged(
+    origin,
+    source.url,
+    hasMoved ? null : stored.validator,
+  );
+  // A visitor counter, or a download that broke off, does not give the same bytes twice.
+  if (
+    file &&
+    file.digest !== digest &&
+    file.digest === (await download(origin, source.url)).digest
+  ) {
+    return { isReplaced: true, newDigest: hasMoved ? undefined : file.digest };
+  }
+  return file?.digest === digest
+    ? {
+        isReplaced: false,
+        checked: { checkedAt: clock.now(), validator: file.validator },
+      }
+    : {};
+}
+
+/** Asks the site whether stored files are still the same. Where it does not tell, the address decides. */
+export async function recheckAttachments(
+  context: Timing,
+  origin: FileOrigin,
+  matches: Match[],
+): Promise<Match[]> {
+  const checked = matches.map(match => ({ ...match }));
+  const due = checked
+    .filter((match): match is StoredMatch =>
+      Boolean(match.stored?.url && match.source.url),
+    )
+    .filter(match => isDue(context, match));
+  const inTurn = sortBy(due, [
+    ({ stored, isReplaced }) => (isReplaced ? -1 : stored.checkedAt),
+  ]);
+  const downHosts = new Set<string>();
+  for (const match of inTurn.slice(0, MOST_CHECKS_PER_READ)) {
+    const { host, validator } = match.stored;
+    match.checked = { checkedAt: context.clock.now(), validator };
+    try {
+      if (!downHosts.has(host)) {
+        Object.assign(match, await compareBytes(context, origin, match));
+      }
+    } catch (error) {
+      const { reason, tooLarge } = asSourceError(error);
+      // We once had all of it, so a file that is now too large is another.
+      match.isReplaced ||= tooLarge;
+      if (reason === 'siteDown') {
+        downHosts.add(host);
+      }
+    }
+  }
+  return checked;
+}

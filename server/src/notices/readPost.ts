@@ -1,0 +1,89 @@
+import type { Context } from '../context';
+import {
+  cleanPost,
+  type CleanedPost,
+  type UnreadPost,
+} from '../convert/cleanPost';
+import { UnreadableFile } from '../convert/unreadable';
+import { SourceError } from '../sites/errors';
+import type { BoardLocation, PostAddress, SiteReader } from '../sites/types';
+import { yieldToEventLoop } from '../util/waiting';
+
+// A school's page has about 100 KB and 2,500 tags. A much larger one would keep other calls waiting.
+const MAIN_THREAD = { bytes: 200_000, tags: 5000 };
+const BYTES_OF_START = 500_000;
+const PAGE_END = Buffer.from('</html>');
+
+const NOTHING_OF_IT: CleanedPost = {
+  title: '',
+  author: '',
+  postedAt: '',
+  html: '',
+  text: '',
+  isCut: true,
+  sourceKey: '',
+  pictures: [],
+  attachments: [],
+  hasUnlistedFiles: false,
+};
+
+function isLight(page: Buffer): boolean {
+  return (
+    page.length <= MAIN_THREAD.bytes &&
+    page.toString('latin1').split('<').length <= MAIN_THREAD.tags
+  );
+}
+
+/** For a `catch` that expects a page to be past one of our limits. */
+function ignoreTooLarge(error: unknown): undefined {
+  if (
+    error instanceof UnreadableFile ||
+    (error instanceof SourceError && error.tooLarge)
+  ) {
+    return undefined;
+  }
+  throw error;
+}
+
+/** A post that is too large is read as far as it can be, since reading it again would not help. */
+export async function readCleanedPost(
+  { converter, clock }: Context,
+  reader: SiteReader,
+  location: BoardLocation,
+  address: PostAddress,
+): Promise<CleanedPost> {
+  const answer = await reader
+    .fetchPost(location, address)
+    .catch(ignoreTooLarge);
+  if (!answer) {
+    return NOTHING_OF_IT;
+  }
+  const clean = async (bytes: Buffer): Promise<CleanedPost> => {
+    const inputs: Parameters<typeof cleanPost> = [
+      location,
+      address,
+      { ...answer, bytes },
+      clock.now(),
+    ];
+    const post: CleanedPost | UnreadPost = await (isLight(bytes)
+      ? yieldToEventLoop().then(() => cleanPost(...inputs))
+      : converter.run('cleanPost', inputs, { parentWaits: true }));
+    if ('failure' in post) {
+      const { reason, message, tooLarge } = post.failure;
+      throw new SourceError(reason, message, { tooLarge });
+    }
+    return post;
+  };
+  const whole = await clean(answer.bytes).catch(ignoreTooLarge);
+  if (whole) {
+    return whole;
+  }
+  const start = answer.bytes.subarray(
+    0,
+    answer.bytes.lastIndexOf('<', BYTES_OF_START),
+  );
+  const post = await clean(Buffer.concat([start, PAGE_END])).catch(
+    ignoreTooLarge,
+  );
+  return { ...(post ?? NOTHING_OF_IT), isCut: true };
+}
