@@ -1,28 +1,71 @@
-import { toHtml } from '../documents/toHtml';
-import { preparePicture } from './pictures/prepare';
-import type { Letter } from './types';
+import { writeBlocks } from '../documents/write';
+import { formatOf, type Format } from './formatOf';
+import { Gallery } from './gallery';
+import { readHangul } from './hangul/readHangul';
+import { setLetterheadAside } from './layout/letterhead';
+import { lettersOf } from './layout/parts';
+import { reflow } from './layout/reflow';
+import type { Content, Letter } from './types';
+import { UnreadableFile } from './unreadable';
 
-export async function readLetter(
-  bytes: Uint8Array,
-  picturePrefix: string,
-): Promise<Letter> {
-  const { strips, links } = await preparePicture(bytes);
+async function readPicture(bytes: Buffer, gallery: Gallery): Promise<Content> {
+  const prepared = await (
+    await import('./pictures/prepare')
+  ).preparePicture(bytes);
+  const { html, text } = writeBlocks([
+    { type: 'picture', ...gallery.add(prepared) },
+  ]);
   return {
     kind: 'image',
-    html: toHtml(
-      strips.map(({ width, height }, index) => ({
-        type: 'picture',
-        address: picturePrefix + index,
-        alt: '',
-        width,
-        height,
-      })),
-    ),
-    text: '',
+    html,
+    text,
     pageCount: 1,
-    links,
-    pictures: strips,
+    pages: [],
+    pagesLead: false,
+    whole: prepared.whole,
+  };
+}
+
+async function readWritten(
+  bytes: Buffer,
+  format: Format,
+  gallery: Gallery,
+): Promise<Content> {
+  const printed = await readHangul(bytes, format);
+  const letter = setLetterheadAside(printed);
+  const { html, text, isCut } = reflow(
+    letter,
+    await gallery.addFigures(letter),
+  );
+  if (isCut) {
+    throw new UnreadableFile('tooLarge', 'The letter is too long for a phone.');
+  }
+  if (gallery.strips.length === 0 && !lettersOf(letter.body)) {
+    throw new UnreadableFile(
+      'empty',
+      'The letter has no text, and no picture that can be shown.',
+    );
+  }
+  return {
+    kind: format === 'hwpx' ? 'hwpx' : 'hwp',
+    html,
+    text,
+    pageCount: printed.pageCount,
     pages: [],
     pagesLead: false,
   };
+}
+
+export async function readLetter(
+  file: Uint8Array,
+  picturePrefix: string,
+): Promise<Letter> {
+  const bytes = Buffer.from(file.buffer, file.byteOffset, file.length);
+  const format = await formatOf(bytes);
+  const gallery = new Gallery(picturePrefix);
+  const content =
+    format === 'image'
+      ? await readPicture(bytes, gallery)
+      : await readWritten(bytes, format, gallery);
+  return { ...content, links: [...gallery.links], pictures: gallery.strips };
 }

@@ -8,23 +8,38 @@ export interface Strip {
 export interface PreparedPicture {
   /** From top to bottom. */
   strips: Strip[];
+  /** All of it, smaller, if it was cut. */
+  whole?: Strip;
   /** The web addresses in its QR codes. */
   links: string[];
 }
 
 export type FileKind = 'hwp' | 'hwpx' | 'pdf' | 'image';
 
-export interface Letter {
+export interface Content {
   kind: FileKind;
   html: string;
   text: string;
   pageCount: number;
-  /** The web addresses in its QR codes. */
-  links: string[];
-  /** `html` shows each at the caller's prefix followed by its index. */
-  pictures: Strip[];
   /** Only a PDF has them. */
   pages: Strip[];
   /** Reflow would scramble a table, or the pages are scans. */
   pagesLead: boolean;
+  /** All of a picture file, smaller, if it was cut. */
+  whole?: Strip;
+}
+
+export interface Letter extends Content {
+  /** The web addresses in its QR codes. */
+  links: string[];
+  /** `html` shows each at the caller's prefix followed by its index. */
+  pictures: Strip[];
+}
+
+/** Measured from the top left corner. */
+export interface Area {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
 }

@@ -16,3 +16,15 @@ export const overBytes = (part: string, limit: number): UnreadableFile =>
 
 export const lockedFile = (): UnreadableFile =>
   new UnreadableFile('locked', 'The file is locked with a password or DRM.');
+
+export const unknownFormat = (): UnreadableFile =>
+  new UnreadableFile(
+    'unknownFormat',
+    'The file is not HWP, HWPX, PDF or a picture.',
+  );
+
+export const tooIntricate = (): UnreadableFile =>
+  new UnreadableFile(
+    'tooLarge',
+    'The letter has too many parts, or nests them too deep.',
+  );

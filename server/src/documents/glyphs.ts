@@ -16,6 +16,22 @@ const PRIVATE_GLYPHS = new Map([
   ...run(0xf081, '①②③④⑤⑥⑦⑧⑨⑩'),
   ...run(0xf02b1, '①②③④⑤⑥⑦⑧⑨'),
   ...run(0xf0854, '『』'),
+  ...run(0xf020, ' ✎✂✂'),
+  ...run(0xf070, '□❑❒'),
+  ...run(0xf08c, '❶❷❸❹❺❻❼❽❾❿'),
+  ...run(0xf0a1, '○'),
+  ...run(0xf0a7, '▪□'),
+  ...run(0xf003b, '↓'),
+  ...run(0xf0095, '〒'),
+  ...run(0xf0288, '⓪①②③④⑤⑥⑦⑧⑨'),
+  ...run(0xf02fb, '▸►'),
+  ...run(0xf03c5, '□'),
+  ...run(0xf03da, '□'),
+  ...run(0xf080f, '━'),
+  ...run(0xf081a, '─'),
+  ...run(0xf081c, '┈'),
+  [0xf00e1, '(인)'],
+  [0xf012b, '(인)'],
 ]);
 
 export function withCommonGlyphs(text: string): string {
@@ -24,6 +40,6 @@ export function withCommonGlyphs(text: string): string {
       /\p{Co}/gu,
       glyph => PRIVATE_GLYPHS.get(glyph.codePointAt(0) ?? 0) ?? '•',
     )
-    .replace(/(?!\s)\p{Cc}|[\u200b\ufeff]/gu, '')
+    .replace(/(?!\s)\p{Cc}|[\u200b\ufeff\ufffe\uffff]/gu, '')
     .normalize('NFC');
 }

@@ -1,19 +1,9 @@
 import { decode as decodeBmp } from 'bmp-ts';
-import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
+import { pictureTypeOf } from '../formatOf';
 import { MOST_PIXELS } from '../limits';
-import { UnreadableFile } from '../unreadable';
-
-// No SVG, which can carry scripts and name other files.
-export const PICTURE_TYPES = [
-  'jpg',
-  'png',
-  'apng',
-  'gif',
-  'webp',
-  'bmp',
-  'tif',
-];
+import type { Area } from '../types';
+import { unknownFormat, UnreadableFile } from '../unreadable';
 
 // Each picture is seen once, and the other cores belong to the API.
 sharp.cache(false);
@@ -40,36 +30,68 @@ function openBmp(bytes: Uint8Array): Sharp {
   return fromPixels(pixels);
 }
 
-/** Upright, on white, at the share of its size that `scaleFor` asks for. */
-export async function decodePicture(
-  bytes: Uint8Array,
-  scaleFor: (width: number, height: number) => number,
-): Promise<Pixels> {
-  const type = (await fileTypeFromBuffer(bytes))?.ext ?? '';
-  if (!PICTURE_TYPES.includes(type)) {
-    throw new UnreadableFile('unknownFormat', 'The file is not a picture.');
-  }
-  const picture =
-    type === 'bmp'
-      ? openBmp(bytes)
-      : sharp(bytes, { limitInputPixels: false, failOn: 'truncated' });
-  const { width, height } = (await picture.metadata()).autoOrient;
-  if (width * height > MOST_PIXELS) {
-    throw new UnreadableFile(
-      'tooLarge',
-      `The picture has over ${MOST_PIXELS / 1e6} million pixels.`,
-    );
-  }
-  const scale = scaleFor(width, height);
+/** How a letter shows a picture. */
+export interface View {
+  /** In shares of its width and height. */
+  crop?: Area;
+  /** Clockwise, in degrees. */
+  turn?: number;
+}
+
+const WHOLE: Area = { left: 0, top: 0, right: 1, bottom: 1 };
+
+export async function toPixels(picture: Sharp): Promise<Pixels> {
   const { data, info } = await picture
-    .autoOrient()
-    .flatten({ background: 'white' })
-    .resize(Math.ceil(width * scale), Math.ceil(height * scale), {
-      fit: 'fill',
-    })
     .toColourspace('srgb')
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
+}
+
+/** Upright, on white, at the share of its size that `scaleFor` asks for. */
+export async function decodePicture(
+  bytes: Uint8Array,
+  { crop = WHOLE, turn = 0 }: View,
+  scaleFor: (width: number, height: number) => number,
+): Promise<Pixels> {
+  const type = await pictureTypeOf(bytes);
+  if (!type) {
+    throw unknownFormat();
+  }
+  const picture =
+    type === 'bmp'
+      ? openBmp(bytes)
+      : sharp(bytes, {
+          limitInputPixels: false,
+          failOn: 'truncated',
+          autoOrient: true,
+        });
+  const whole = (await picture.metadata()).autoOrient;
+  if (whole.width * whole.height > MOST_PIXELS) {
+    throw new UnreadableFile(
+      'tooLarge',
+      `The picture has over ${MOST_PIXELS / 1e6} million pixels.`,
+    );
+  }
+  const left = Math.floor(crop.left * whole.width);
+  const top = Math.floor(crop.top * whole.height);
+  const width = Math.ceil(crop.right * whole.width) - left;
+  const height = Math.ceil(crop.bottom * whole.height) - top;
+  // An uncropped JPEG is shrunk while it is decoded.
+  if (width < whole.width || height < whole.height) {
+    picture.extract({ left, top, width, height });
+  }
+  const scale = scaleFor(width, height);
+  const pixels = await toPixels(
+    picture
+      .flatten({ background: 'white' })
+      .resize(Math.round(width * scale) || 1, Math.round(height * scale) || 1, {
+        fit: 'fill',
+      }),
+  );
+  const quarterTurns = Math.round(turn / 90) % 4;
+  return quarterTurns
+    ? toPixels(fromPixels(pixels).rotate(90 * quarterTurns))
+    : pixels;
 }

@@ -1,19 +1,29 @@
 import type { PreparedPicture } from '../types';
-import { decodePicture } from './decode';
+import { decodePicture, type Pixels, type View } from './decode';
 import { qrLinks } from './qrLinks';
-import { cutIntoStrips, phoneScale } from './strips';
+import { cutIntoStrips, inOnePiece, phoneScale } from './strips';
 
 const WIDEST = 1600;
 
-export async function preparePicture(
-  bytes: Uint8Array,
-): Promise<PreparedPicture> {
-  const pixels = await decodePicture(bytes, (width, height) =>
-    Math.min(1, phoneScale(width, height, WIDEST)),
-  );
+export async function preparePixels(pixels: Pixels): Promise<PreparedPicture> {
   const [strips, links] = await Promise.all([
     cutIntoStrips(pixels),
     qrLinks(pixels),
   ]);
-  return { strips, links };
+  return {
+    strips,
+    links,
+    whole: strips.length > 1 ? await inOnePiece(pixels) : undefined,
+  };
+}
+
+export async function preparePicture(
+  bytes: Uint8Array,
+  view: View = {},
+): Promise<PreparedPicture> {
+  return preparePixels(
+    await decodePicture(bytes, view, (width, height) =>
+      Math.min(1, phoneScale(width, height, WIDEST)),
+    ),
+  );
 }

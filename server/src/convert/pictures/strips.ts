@@ -1,3 +1,4 @@
+import type { Sharp } from 'sharp';
 import type { Strip } from '../types';
 import { fromPixels, type Pixels } from './decode';
 
@@ -28,21 +29,29 @@ export function rowsOf(
   return { data: rows, width, height: rows.length / width / 4 };
 }
 
+async function encode(picture: Sharp): Promise<Strip> {
+  const { data, info } = await picture
+    .removeAlpha()
+    .jpeg({ quality: 80 })
+    .toBuffer({ resolveWithObject: true });
+  return { bytes: data, width: info.width, height: info.height };
+}
+
+export const inOnePiece = (pixels: Pixels): Promise<Strip> =>
+  encode(
+    fromPixels(pixels).resize({
+      height: 2 * LONGEST_SIDE,
+      withoutEnlargement: true,
+    }),
+  );
+
 export async function cutIntoStrips(pixels: Pixels): Promise<Strip[]> {
   const step = Math.ceil(
     pixels.height / Math.ceil(pixels.height / LONGEST_SIDE),
   );
   const strips: Strip[] = [];
   for (let top = 0; top < pixels.height; top += step) {
-    const part = rowsOf(pixels, top, step);
-    strips.push({
-      bytes: await fromPixels(part)
-        .removeAlpha()
-        .jpeg({ quality: 80 })
-        .toBuffer(),
-      width: part.width,
-      height: part.height,
-    });
+    strips.push(await encode(fromPixels(rowsOf(pixels, top, step))));
   }
   return strips;
 }

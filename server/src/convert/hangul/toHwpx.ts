@@ -1,0 +1,14 @@
+import { HwpDocument, initSync } from '@rhwp/core';
+import { readWasm } from '../wasm';
+
+initSync({ module: readWasm('@rhwp/core/rhwp_bg.wasm') });
+
+/** For the rare HWP 3 and distribution copies. rhwp lays out every page first, which makes it too slow for the rest. */
+export function toHwpx(bytes: Uint8Array): Uint8Array {
+  const document = new HwpDocument(bytes);
+  try {
+    return document.exportHwpx();
+  } finally {
+    document.free();
+  }
+}

@@ -1,0 +1,122 @@
+import { partition, takeWhile, uniqBy } from 'es-toolkit';
+import { bandsOf } from './grids';
+import {
+  figuresOf,
+  gridOf,
+  inOneLine,
+  isBlank,
+  isFilled,
+  lettersOf,
+  paragraphOf,
+  paragraphsOf,
+  usualSize,
+  type Figure,
+  type Part,
+  type PrintedLetter,
+} from './parts';
+
+// These match text without spaces.
+const MASTHEAD =
+  /^\P{L}*(.{0,12}(학교|유치원))?.{0,4}(가정통신문?|교육통신|학교통신|통신문)\P{L}*$/u;
+const IMPRINT =
+  /제[\d\-–—~]+호|발행[처일인]|(교무실|행정실|FAX|팩스|TEL)\P{L}{0,3}\d|(홈페이지|누리집):?(http|www)|담당(자|부서)?:/iu;
+const MOTTO = /교훈|校訓|원훈|교육목표|비전|(학교|유치원)$/;
+const SENTENCE = /니다|니까|세요/;
+const LONGEST_ROW = 200;
+const LARGEST_CREST = 130;
+const SHORTEST_TITLE = 6;
+const TITLE_SCALE = 1.15;
+
+/** What stands together in a letterhead: a cell, or a line. */
+type Field = Part[];
+
+const isCrest = ({ width, height }: Figure): boolean =>
+  Math.max(width, height) <= LARGEST_CREST;
+
+function isLetterheadRow(fields: Field[], isFirst: boolean): boolean {
+  const parts = fields.flat();
+  const letters = lettersOf(parts);
+  if (letters.length > LONGEST_ROW) {
+    return false;
+  }
+  return (
+    parts.every(isBlank) ||
+    paragraphsOf(parts).some(line => MASTHEAD.test(lettersOf([line]))) ||
+    (!SENTENCE.test(letters) &&
+      (IMPRINT.test(letters) || (isFirst && figuresOf(parts).some(isCrest))))
+  );
+}
+
+/** Moves the leading rows that are letterhead into `fields`, and gives the rest. */
+function cutLetterhead(parts: Part[], fields: Field[]): Part[] {
+  const take = (row: Field[]): boolean => {
+    const isTaken = isLetterheadRow(row, fields.length === 0);
+    if (isTaken) {
+      fields.push(...row.filter(field => !field.every(isBlank)));
+    }
+    return isTaken;
+  };
+  for (const [index, part] of parts.entries()) {
+    if (part.type !== 'grid') {
+      if (!take([[part]])) {
+        return parts.slice(index);
+      }
+      continue;
+    }
+    const bands = bandsOf(part.cells);
+    const taken = takeWhile(bands, band => take(band.map(cell => cell.parts)));
+    const [band, ...below] = bands.slice(taken.length);
+    if (band) {
+      // A frame around the page holds the letterhead too.
+      const isFrame = band.filter(isFilled).length === 1;
+      const rest = band.map(cell =>
+        isFrame ? { ...cell, parts: cutLetterhead(cell.parts, fields) } : cell,
+      );
+      return [gridOf([rest, ...below].flat()), ...parts.slice(index + 1)];
+    }
+  }
+  return [];
+}
+
+export interface SortedLetter {
+  body: Part[];
+  /** The letterhead's words, which follow the letter so that its title comes first. */
+  imprint: Part[];
+  crests: Figure[];
+}
+
+export function setLetterheadAside({
+  parts,
+  margins,
+}: PrintedLetter): SortedLetter {
+  const fields: Field[] = [];
+  const rest = cutLetterhead(parts, fields);
+  if (rest.every(isBlank)) {
+    return { body: parts, imprint: margins, crests: [] };
+  }
+  const notes = cutLetterhead(margins, fields);
+  const titleSize = usualSize(rest) * TITLE_SCALE;
+  const [titles, others] = partition(uniqBy(fields, lettersOf), field => {
+    const letters = lettersOf(field);
+    return (
+      letters.length >= SHORTEST_TITLE &&
+      ![MASTHEAD, IMPRINT, MOTTO].some(words => words.test(letters)) &&
+      (usualSize(field) >= titleSize || /안내|알림/.test(letters))
+    );
+  });
+  const [crests, banners] = partition(figuresOf(fields.flat()), isCrest);
+  const line = (field: Field): Part =>
+    paragraphOf(
+      inOneLine(field)
+        .filter(span => !span.icon)
+        .map(span => ({
+          ...span,
+          format: { href: span.format.href, strike: span.format.strike },
+        })),
+    );
+  return {
+    body: [...paragraphsOf(titles.flat()), ...rest],
+    imprint: [...notes, ...banners, ...others.map(line)],
+    crests,
+  };
+}

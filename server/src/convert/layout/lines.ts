@@ -1,0 +1,69 @@
+import { sumBy } from 'es-toolkit';
+import { wordsOf, type Paragraph, type Part, type Span } from './parts';
+
+const MARKER =
+  /^\s*(\(?(\d{1,2}|[가나다라마바사아자차카타파하ㄱ-ㅎa-zA-Z])\)|(\d{1,2}|[가나다라마바사아자차카타파하ㄱ-ㅎa-zA-ZⅠ-Ⅻ])\.(?! ?\d{1,2}\.)|[-–―*※·ㆍ•∙‣⁃ㅇ→⇒\p{So}\p{No}])/u;
+const LABEL = /^[^:：.]{1,14}[:：](?!\/\/|\d\d)/;
+// Particles and connectives, after which a sentence has to go on.
+const UNFINISHED = /([은는을를의에와과로고며여서및,]|[위대관통]한|[하되]도록)$/;
+
+/** It begins with a number or a bullet. */
+export const isItem = ({ spans }: Paragraph): boolean =>
+  Boolean(spans[0]?.icon) || MARKER.test(wordsOf(spans));
+
+/** It begins as a line of its own does: with a number, a bullet or a label. */
+export const beginsAnew = (line: Paragraph): boolean =>
+  isItem(line) || LABEL.test(wordsOf(line.spans).replace(/\s+/g, ''));
+
+/** An estimate: Hangul is as wide as it is high, and most else half as wide. */
+export const printedWidth = (spans: Span[]): number =>
+  sumBy(
+    spans,
+    ({ text, size }) =>
+      (size * (text.length + text.replace(/[ -\u10ff]+/g, '').length)) / 2,
+  );
+
+/** Where its first word stands, whether a margin or spaces put it there. */
+export function startOf({ indent, spans }: Paragraph): number {
+  const spaces =
+    /^\s*/.exec(wordsOf(spans))?.[0].replaceAll('\t', '    ') ?? '';
+  return indent + (spaces.length * (spans[0]?.size ?? 0)) / 2;
+}
+
+function goesOn(above: Paragraph, line: Paragraph): boolean {
+  return (
+    Boolean(above.fillsLine) &&
+    !above.align &&
+    !line.align &&
+    UNFINISHED.test(wordsOf(above.spans).trimEnd().slice(-3)) &&
+    wordsOf(line.spans).trim() !== '' &&
+    !beginsAnew(line)
+  );
+}
+
+/** Joins the sentences that a writer broke at the paper's edge. */
+export function rejoinBrokenLines(parts: Part[]): Part[] {
+  const joined: Part[] = [];
+  parts.forEach((part, index) => {
+    const [above, open] = [parts[index - 1], joined.at(-1)];
+    if (part.type !== 'paragraph') {
+      joined.push(part);
+    } else if (
+      above?.type === 'paragraph' &&
+      open?.type === 'paragraph' &&
+      goesOn(above, part)
+    ) {
+      const first = part.spans.findIndex(span => span.text.trim());
+      open.spans.push(
+        ...part.spans
+          .slice(first)
+          .map((span, place) =>
+            place === 0 ? { ...span, text: ` ${span.text.trimStart()}` } : span,
+          ),
+      );
+    } else {
+      joined.push({ ...part, spans: [...part.spans] });
+    }
+  });
+  return joined;
+}

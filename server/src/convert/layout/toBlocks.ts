@@ -1,0 +1,141 @@
+import type { Block, Picture } from '../../documents/blocks';
+import { Flow } from '../../documents/flow';
+import { rowsOf } from './grids';
+import { isItem, rejoinBrokenLines, startOf } from './lines';
+import {
+  isBlank,
+  lettersOf,
+  usualSize,
+  type Figure,
+  type Grid,
+  type Paragraph,
+  type Part,
+} from './parts';
+import { closeUp, NO_BREAK, ruleWords } from './spacing';
+
+const HEADING_SCALE = 1.2;
+const LONGEST_HEADING = 60;
+const SIGNATURE = /^[\d.년월일]+$|(학교|원)장(귀하|[[(].*)?$/;
+// On a phone this is over two lines, and needs air before the next.
+const SHORTEST_PASSAGE = 50;
+const INDENT_STEP = 4;
+// Spaces that push a line this far set it to the right.
+const FAR_RIGHT = 200;
+const SMALLEST_MISSED_PICTURE = 60;
+const MISSED_PICTURE = '[그림은 원본 파일에서 볼 수 있어요]';
+
+interface Setting {
+  pictures: Map<Figure, Picture>;
+  /** The size of the running text. Without it nothing is a heading. */
+  textSize?: number;
+}
+
+function isHeading(
+  line: Paragraph,
+  letters: string,
+  { textSize }: Setting,
+): boolean {
+  return (
+    textSize !== undefined &&
+    letters.length <= LONGEST_HEADING &&
+    usualSize([line]) >= textSize * HEADING_SCALE &&
+    !SIGNATURE.test(letters) &&
+    !/니다|니까|[:：]/.test(letters)
+  );
+}
+
+/** Turns the page's indents into levels, since a phone has room for only a little of each. */
+class Outline {
+  private starts: number[] = [];
+
+  levelOf(line: Paragraph): number {
+    const start = startOf(line);
+    const outer = this.starts.filter(other => other <= start - INDENT_STEP);
+    this.starts = isItem(line) ? [...outer, start] : outer;
+    return outer.length;
+  }
+
+  end(): void {
+    this.starts = [];
+  }
+}
+
+function pourParagraph(
+  line: Paragraph,
+  flow: Flow,
+  outline: Outline,
+  setting: Setting,
+): void {
+  const letters = lettersOf([line]);
+  const heading = isHeading(line, letters, setting) || undefined;
+  const align =
+    line.align ?? (startOf(line) >= FAR_RIGHT ? 'right' : undefined);
+  const isPassage =
+    letters.length >= SHORTEST_PASSAGE && !isItem(line) && !align;
+  if (heading || align || isPassage) {
+    outline.end();
+  }
+  const level = heading || align ? 0 : outline.levelOf(line);
+  if (isPassage) {
+    flow.breakLine();
+  }
+  flow.addText(NO_BREAK.repeat(2 * level), {});
+  for (const span of closeUp(line.spans)) {
+    const format = { ...span.format, align, heading };
+    const icon = span.icon && setting.pictures.get(span.icon);
+    if (icon) {
+      flow.addIcon(icon, format);
+    }
+    flow.addText(span.text, format);
+  }
+  flow.endLine();
+  if (isPassage) {
+    flow.breakLine();
+  }
+}
+
+function pourFigure(figure: Figure, flow: Flow, { pictures }: Setting): void {
+  const picture = pictures.get(figure);
+  if (picture) {
+    flow.addBlock({ type: 'picture', ...picture });
+  } else if (Math.min(figure.width, figure.height) >= SMALLEST_MISSED_PICTURE) {
+    flow.addText(MISSED_PICTURE, { align: 'center' });
+    flow.endLine();
+  }
+}
+
+const tableOf = ({ cells }: Grid, { pictures }: Setting): Block => ({
+  type: 'table',
+  rows: rowsOf(cells).map(row =>
+    row.map(({ colspan, rowspan, shade, parts }) => ({
+      header: false,
+      colspan,
+      rowspan,
+      shade,
+      blocks: toBlocks(parts, { pictures }),
+    })),
+  ),
+});
+
+export function toBlocks(parts: Part[], setting: Setting): Block[] {
+  const flow = new Flow();
+  const outline = new Outline();
+  for (const part of rejoinBrokenLines(parts)) {
+    const rule = part.type === 'paragraph' ? ruleWords(part.spans) : undefined;
+    if (isBlank(part)) {
+      flow.breakLine();
+    } else if (part.type === 'grid') {
+      flow.addBlock(tableOf(part, setting));
+    } else if (part.type === 'figure') {
+      pourFigure(part, flow, setting);
+    } else if (rule === undefined) {
+      pourParagraph(part, flow, outline, setting);
+    } else {
+      flow.addBlock({ type: 'rule' });
+      flow.addText(rule, { align: 'center' });
+      flow.endLine();
+      flow.breakLine();
+    }
+  }
+  return flow.finish();
+}

@@ -1,0 +1,143 @@
+import { bandsOf, isBlankToFill, rowsOf, withoutSpacers } from './grids';
+import {
+  BLANK_LINE,
+  boxOf,
+  figuresOf,
+  gridOf,
+  inOneLine,
+  isBlank,
+  isFilled,
+  lettersOf,
+  paragraphOf,
+  paragraphsOf,
+  type GridCell,
+  type Part,
+} from './parts';
+
+// Lengths count letters without spaces.
+const LONGEST_TITLE = 70;
+const LONGEST_LABEL = 20;
+const SHORTEST_PROSE = 120;
+// A frame around more than a screen or two only narrows it.
+const LONGEST_FRAMED = 400;
+const SECTION_NUMBER =
+  /^([\dⅠ-Ⅻ①-⑳IVX]{1,3}\.?|[^\p{L}\d]|[<[]?(붙임|서식|참고|별첨|별지)\d*[>\]]?)$/u;
+
+const partsOf = (cells: GridCell[]): Part[] =>
+  cells.flatMap(cell => cell.parts);
+const lengthOf = (cell: GridCell): number => lettersOf(cell.parts).length;
+const holdsGrid = (cell: GridCell): boolean =>
+  cell.parts.some(part => part.type === 'grid');
+const isProse = (cell: GridCell): boolean =>
+  holdsGrid(cell) || lengthOf(cell) >= SHORTEST_PROSE;
+
+/** One cell under the other, in a frame where the page set a short passage apart. */
+function stacked(cells: GridCell[]): Part[] {
+  const parts = cells.flatMap(cell => [...cell.parts, BLANK_LINE]);
+  const { length } = lettersOf(parts);
+  const isTitle =
+    length <= LONGEST_TITLE &&
+    paragraphsOf(parts).filter(line => !isBlank(line)).length <= 2;
+  const frame = cells.find(cell => cell.ruled);
+  return frame && !isTitle && length <= LONGEST_FRAMED && !cells.some(holdsGrid)
+    ? [
+        boxOf({
+          ...frame,
+          parts,
+          shade: cells.length === 1 ? frame.shade : undefined,
+        }),
+      ]
+    : [BLANK_LINE, ...parts];
+}
+
+/** Whether the cells say anything by standing beside or under each other. */
+function isTable(cells: GridCell[]): boolean {
+  const filled = cells.filter(isFilled);
+  const rows = rowsOf(
+    cells.filter(cell => lengthOf(cell) > 0 || isBlankToFill(cell)),
+  );
+  const wideRows = rows.filter(row => row.length > 1);
+  const [label] = filled;
+  const hasSideLabel =
+    label && label.rowspan > 1 && rows.length > 1 && lengthOf(label) > 0;
+  if (!label || filled.length < 2 || wideRows.length === 0) {
+    return false;
+  }
+  // A newsletter's columns, or a passage beside a picture with its caption.
+  const areColumns = wideRows.every(
+    ([first, ...others]) =>
+      first &&
+      lengthOf(first) > LONGEST_LABEL &&
+      ((wideRows.length === 1 && !hasSideLabel) ||
+        [first, ...others].some(isProse)),
+  );
+  return !areColumns;
+}
+
+function unwrapPiece(piece: GridCell[]): Part[] {
+  const cells = withoutSpacers(piece);
+  const filled = cells.filter(isFilled);
+  const [first, second] = filled;
+  if (
+    filled.length === 2 &&
+    first &&
+    second &&
+    first.row === second.row &&
+    SECTION_NUMBER.test(lettersOf(first.parts)) &&
+    lengthOf(second) <= LONGEST_TITLE &&
+    !holdsGrid(second) &&
+    figuresOf(partsOf(filled)).length === 0
+  ) {
+    return [BLANK_LINE, paragraphOf(inOneLine(partsOf(filled))), BLANK_LINE];
+  }
+  return isTable(cells) ? [gridOf(cells)] : stacked(filled);
+}
+
+const columnsOf = (band: GridCell[] | undefined): string =>
+  [...new Set(band?.map(cell => cell.column))].sort().join();
+
+/** Cuts out the rows that run across the whole grid: titles, passages and notes. One that divides a table's like rows stays. */
+function piecesOf(cells: GridCell[]): GridCell[][] {
+  const bands = bandsOf(cells);
+  const runs: GridCell[][][] = [];
+  bands.forEach((band, index) => {
+    if (
+      index === 0 ||
+      (band.length === 1) !== (bands[index - 1]?.length === 1)
+    ) {
+      runs.push([]);
+    }
+    runs.at(-1)?.push(band);
+  });
+  const isDivider = (index: number): boolean => {
+    const [above, run, below] = [runs[index - 1], runs[index], runs[index + 1]];
+    return Boolean(
+      above &&
+      below &&
+      run?.[0]?.length === 1 &&
+      !run.flat().some(holdsGrid) &&
+      columnsOf(above.at(-1)) === columnsOf(below[0]),
+    );
+  };
+  const pieces: GridCell[][][] = [];
+  runs.forEach((run, index) => {
+    if (!isDivider(index) && !isDivider(index - 1)) {
+      pieces.push([]);
+    }
+    pieces.at(-1)?.push(run.flat());
+  });
+  return pieces.map(piece => piece.flat());
+}
+
+/** Replaces the grids that only lay out the page by what they hold. */
+export function unwrap(parts: Part[]): Part[] {
+  return parts.flatMap(part =>
+    part.type === 'grid'
+      ? piecesOf(
+          withoutSpacers(
+            part.cells.map(cell => ({ ...cell, parts: unwrap(cell.parts) })),
+          ),
+        ).flatMap(unwrapPiece)
+      : part,
+  );
+}
