@@ -54,6 +54,15 @@ program
   });
 
 program
+  .command('read-file <file>')
+  .description('print as JSON what an HWP, HWPX, PDF or picture holds')
+  .option('--pages <dir>', 'save its pages and pictures there')
+  .action(async (file: string, { pages }: { pages?: string }) => {
+    const { readFile } = await import('./readFile');
+    console.log(JSON.stringify(await readFile(file, pages), null, 2));
+  });
+
+program
   .command('backup <file>')
   .description(
     'write a consistent copy of the SQLite database, even while it runs',

@@ -57,7 +57,7 @@ export function selectDuePushes(
       id: row.noticeId,
       title: `${labels.join(', ')} · ${BOARD_KIND_NAMES[row.locale][row.kind]}`,
       body: bodies.memo(row.title),
-      preview: '',
+      preview: row.preview,
       data: { noticeId: row.noticeId, studentId },
     }));
   const unwanted = rows.map(row => row.noticeId).filter(id => !wanted.has(id));

@@ -12,6 +12,7 @@ export interface PendingPushRow extends QuietColumns, FilterColumns {
   noticeId: string;
   queuedAt: number;
   title: string;
+  preview: string;
   kind: BoardKind;
   /** Both null when no student follows the board with push on. */
   studentId: string | null;
@@ -44,6 +45,7 @@ function pendingQuery(
       'pushes.noticeId',
       'pushes.queuedAt',
       'notices.title',
+      'notices.preview',
       'boards.kind',
       'subscriptions.studentId',
       'students.label',
