@@ -1,6 +1,12 @@
 import { seoulDate, type SeoulDate } from '@notice-board/contract';
 import type { Fault } from './faults';
 
+export interface PostFile {
+  name: string;
+  bytes: Uint8Array;
+  fault?: Fault;
+}
+
 export interface Post {
   id: number;
   title: string;
@@ -8,7 +14,8 @@ export interface Post {
   body: string;
   author: string;
   date: SeoulDate;
-  files: string[];
+  /** A bare name stands for a short text file. */
+  files: (string | PostFile)[];
   pinned: boolean;
   fault?: Fault;
 }

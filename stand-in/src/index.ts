@@ -1,5 +1,5 @@
-export type { Board } from './board';
+export type { Board, Post, PostFile } from './board';
 export { startProvince, type Province } from './province';
 export { SAMPLES, typedBody } from './samples/posts';
 export { numberedClasses } from './samples/schools';
-export { SKINS, type School } from './school';
+export { PLATFORM_NAMES, SKINS, type School } from './school';

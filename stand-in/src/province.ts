@@ -12,16 +12,20 @@ import { mapValues, once as memoized } from 'es-toolkit';
 import iconv from 'iconv-lite';
 import type { Board, Calendar } from './board';
 import { directoryFiles, REGION_CODE } from './directory';
-import { FAULTS } from './faults';
+import { FAULTS, type Fault } from './faults';
+import { downloadHeaders, fileAt, sendFile } from './files';
 import { drawPicture } from './samples/picture';
 import { fillSchool, SCHOOL_PLANS } from './samples/schools';
 import { School, type SchoolPlan } from './school';
+import { boardCnts, boardCntsIncheon } from './sites/boardCnts';
+import { dggb, dggbSchoolNumber } from './sites/dggb';
+import { ENTRANCES } from './sites/entrances';
 import { ntt } from './sites/ntt';
-import { wholePage } from './sites/pages';
+import { wholePage, type Reply, type SiteRequest } from './sites/pages';
 import { usm } from './sites/usm';
 import { postAsTeacher, TEACHER_PATH, teacherPage } from './teacherPage';
 
-const PLATFORMS = { usm, ntt };
+const PLATFORMS = { usm, ntt, boardCnts, boardCntsIncheon, dggb };
 const picture = memoized(drawPicture);
 
 interface Options {
@@ -37,6 +41,20 @@ function send(
   response.writeHead(200, { 'content-type': type }).end(body);
 }
 
+function replyOf(school: School, request: SiteRequest): Reply {
+  const platform = PLATFORMS[school.platform];
+  if (school.fault) {
+    return { fault: school.fault };
+  }
+  return /^\/school\d+(\/sso\/.*)?$/.test(request.url.pathname)
+    ? ENTRANCES[school.entrance](
+        school,
+        platform.menuAddresses(school).home,
+        request,
+      )
+    : platform.answer(school, request);
+}
+
 /** Made-up schools on one loopback server, as an education office hosts its real ones. */
 export class Province {
   readonly regionCode = REGION_CODE;
@@ -47,7 +65,9 @@ export class Province {
   /** Menu markup that every page carries, to give it a real page's weight. */
   ballast = '';
   onRequest?: (request: IncomingMessage) => void;
-  private readonly bySite = new Map<string, School>();
+  /** By path, under /files/. Any other path there gives one drawing. */
+  readonly pictures = new Map<string, Uint8Array | Fault>();
+  private readonly all: School[] = [];
   private readonly calendar: Calendar;
 
   constructor(
@@ -69,11 +89,11 @@ export class Province {
   addSchool(plan: SchoolPlan, postsPerBoard = 0): School {
     const school = new School(
       plan,
-      this.bySite.size + 1,
+      this.all.length + 1,
       this.url,
       this.calendar,
     );
-    this.bySite.set(school.site, school);
+    this.all.push(school);
     return fillSchool(school, seoulDate(this.calendar.now()), postsPerBoard);
   }
 
@@ -89,7 +109,7 @@ export class Province {
   }
 
   directoryFiles(): Buffer[] {
-    return directoryFiles([...this.bySite.values()]);
+    return directoryFiles(this.all);
   }
 
   async close(): Promise<void> {
@@ -106,7 +126,6 @@ export class Province {
     const form = new URLSearchParams(
       request.method === 'POST' ? await text(request) : '',
     );
-    const school = this.bySite.get(/school\d+/.exec(url.pathname)?.[0] ?? '');
     if (url.pathname === '/robots.txt') {
       return send(response, 'text/plain', this.robots);
     }
@@ -114,37 +133,42 @@ export class Province {
       return this.answerTeacher(url, form, response);
     }
     if (url.pathname.startsWith('/files/')) {
-      return send(response, 'image/png', picture());
+      const bytes =
+        this.pictures.get(url.pathname.replace(/;.*/, '')) ?? picture();
+      return typeof bytes === 'string'
+        ? FAULTS[bytes](response)
+        : sendFile(response, bytes, { 'content-type': 'image/png' });
     }
-    if (/fileDownload|^\/upload\//i.test(url.pathname)) {
-      return send(
-        response,
-        'text/plain; charset=utf-8',
-        '가상의 학교가 올린 첨부파일입니다.',
-      );
+    const file = fileAt(url, this.all);
+    if (file !== undefined) {
+      return file && !file.fault
+        ? sendFile(response, file.bytes, downloadHeaders(file.name))
+        : FAULTS[file?.fault ?? 'gone'](response);
     }
+    const asked = { url, form, cookie: request.headers.cookie ?? '' };
+    const number = /school(\d+)/.exec(url.href)?.[1] ?? dggbSchoolNumber(asked);
+    const school = this.all[Number(number) - 1];
     return school
-      ? this.answerSchool(school, url, form, response)
+      ? this.answerSchool(school, asked, response)
       : FAULTS.gone(response);
   }
 
   private answerSchool(
     school: School,
-    url: URL,
-    form: URLSearchParams,
+    request: SiteRequest,
     response: ServerResponse,
   ): unknown {
-    const platform = PLATFORMS[school.platform];
-    const content = school.fault
-      ? { fault: school.fault }
-      : platform.answer(school, url, form);
-    if ('fault' in content) {
-      return FAULTS[content.fault](response);
+    const reply = replyOf(school, request);
+    if ('fault' in reply) {
+      return FAULTS[reply.fault](response, reply.listAddress);
     }
-    const isStub = url.pathname === `/${school.site}`;
-    const html = isStub
-      ? `<script>location.href="${platform.menuAddresses(school).home}";</script>`
-      : wholePage(platform, school, content, this.ballast);
+    if (reply.setCookie) {
+      response.setHeader('set-cookie', reply.setCookie);
+    }
+    const html =
+      'whole' in reply
+        ? reply.whole
+        : wholePage(PLATFORMS[school.platform], school, reply, this.ballast);
     return send(
       response,
       `text/html; charset=${school.encoding}`,
@@ -157,7 +181,7 @@ export class Province {
     form: URLSearchParams,
     response: ServerResponse,
   ): unknown {
-    const schools = [...this.bySite.values()];
+    const schools = this.all;
     if (form.size > 0) {
       const board = postAsTeacher(schools, form);
       return board

@@ -3,23 +3,38 @@ import {
   type SchoolType,
   type SeoulDate,
 } from '@notice-board/contract';
+import { range } from 'es-toolkit';
 import { Board, type Calendar } from './board';
 import type { Fault } from './faults';
 import { usualMeals, type DayMeals } from './samples/meals';
+import type { ENTRANCES } from './sites/entrances';
 
 /** The documented markup; bare tables without class names; and lists of cards. */
 export const SKINS = ['classic', 'plain', 'cards'] as const;
 export type Skin = (typeof SKINS)[number];
 
+export const PLATFORM_NAMES = [
+  'usm',
+  'ntt',
+  'boardCnts',
+  'boardCntsIncheon',
+  'dggb',
+] as const;
+type PlatformName = (typeof PLATFORM_NAMES)[number];
+
+export const WEEKLY_PLANS = '주간학습안내';
+
 export interface SchoolPlan {
   name: string;
   type: SchoolType;
-  platform?: 'usm' | 'ntt';
+  platform?: PlatformName;
   skin?: Skin;
   district?: string;
   phone?: string;
   /** The labels of the classes under each heading. */
   classes?: Record<string, string[]>;
+  /** One board whose titles name the grade, or a board labelled `3학년` for each. */
+  weeklyPlans?: 'oneBoard' | 'byGrade';
 }
 
 export interface ClassPage {
@@ -35,7 +50,7 @@ export interface ClassPage {
 export class School {
   readonly name: string;
   readonly type: SchoolType;
-  readonly platform: 'usm' | 'ntt';
+  readonly platform: PlatformName;
   readonly id: string;
   readonly site: string;
   readonly phone: string;
@@ -43,7 +58,16 @@ export class School {
   readonly homepageUrl: string;
   skin: Skin;
   encoding: 'utf-8' | 'euc-kr' = 'utf-8';
+  entrance: keyof typeof ENTRANCES = 'script';
+  /** For ntt: a table of the week, or a calendar with these words for breakfast, lunch and dinner. */
+  mealCalendarLabels?: string[];
+  /** For ntt: a class's address has no year, and passes to the next year's class. */
+  reusesClassAddresses = false;
+  /** For dggb: the board that each visitor opened last. Clear it to end their sessions. */
+  readonly sessions = new Map<string, number>();
   fault?: Fault;
+  /** What the address of a deleted post answers, in place of a page that says so. */
+  deletedPostFault?: Fault;
   /** The decoys come first, as they may on a real site. */
   boards: Board[];
   classes: ClassPage[] = [];
@@ -51,7 +75,7 @@ export class School {
 
   constructor(
     private readonly plan: SchoolPlan,
-    number: number,
+    readonly number: number,
     origin: string,
     private readonly calendar: Calendar,
   ) {
@@ -74,6 +98,10 @@ export class School {
       '가정통신문',
       '가정통신문 2020 이전',
       '급식소식',
+      ...(plan.weeklyPlans === 'oneBoard' ? [WEEKLY_PLANS] : []),
+      ...(plan.weeklyPlans === 'byGrade'
+        ? range(1, 7).map(grade => `${grade}학년`)
+        : []),
     ].map(label => new Board(label, calendar));
     this.mealsOn = date => usualMeals(date, this.type === 'high');
     this.openSchoolYear(schoolYearAt(calendar.now()));

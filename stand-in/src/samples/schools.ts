@@ -1,7 +1,7 @@
-import { followsClass, type SeoulDate } from '@notice-board/contract';
+import { addDays, weekStart, type SeoulDate } from '@notice-board/contract';
 import { range } from 'es-toolkit';
-import type { School, SchoolPlan } from '../school';
-import { fillBoard, SAMPLES } from './posts';
+import { WEEKLY_PLANS, type School, type SchoolPlan } from '../school';
+import { fillBoard, SAMPLES, typedBody } from './posts';
 
 export function numberedClasses(
   grades: number,
@@ -23,6 +23,7 @@ export const SCHOOL_PLANS = {
     name: '가람초등학교',
     type: 'elementary',
     classes: { 병설유치원: ['햇살반', '새싹반'], ...numberedClasses(6, 3) },
+    weeklyPlans: 'oneBoard',
   },
   nttElementary: {
     name: '누리초등학교',
@@ -30,6 +31,7 @@ export const SCHOOL_PLANS = {
     platform: 'ntt',
     district: '누리군',
     classes: numberedClasses(6, 2, false),
+    weeklyPlans: 'byGrade',
   },
   kindergarten: {
     name: '도담유치원',
@@ -62,7 +64,42 @@ export const SCHOOL_PLANS = {
     platform: 'ntt',
     skin: 'plain',
   },
+  classlessElementary: {
+    name: '솔내초등학교',
+    type: 'elementary',
+    platform: 'ntt',
+    weeklyPlans: 'oneBoard',
+  },
+  boardCntsMiddle: {
+    name: '산마루중학교',
+    type: 'middle',
+    platform: 'boardCnts',
+  },
+  boardCntsElementary: {
+    name: '갯마을초등학교',
+    type: 'elementary',
+    platform: 'boardCntsIncheon',
+    weeklyPlans: 'byGrade',
+  },
+  dggbMiddle: { name: '여울중학교', type: 'middle', platform: 'dggb' },
 } satisfies Record<string, SchoolPlan>;
+
+/** This week's plan for each grade, posted on the Friday before. */
+function postWeeklyPlans({ boards }: School, today: SeoulDate): void {
+  const sunday = weekStart(today);
+  const [month, day] = addDays(sunday, 1).split('-').slice(1).map(Number);
+  for (const grade of range(1, 7)) {
+    boards
+      .find(({ label }) => [WEEKLY_PLANS, `${grade}학년`].includes(label))
+      ?.post({
+        title: `${grade}학년 ${month}월 ${day}일 주간학습안내`,
+        body: typedBody(
+          '월: 국어, 수학, 체육\n화: 과학, 음악 (리코더)\n수: 국어, 미술 (색연필)\n목: 수학, 사회\n금: 창의적 체험활동',
+        ),
+        date: addDays(sunday, -2),
+      });
+  }
+}
 
 export function fillSchool(
   school: School,
@@ -85,19 +122,20 @@ export function fillSchool(
     }
     pupilsWriting?.post({ title: '나의 꿈 이야기', author: '박하늘' });
   }
-  if (!followsClass(school.type)) {
-    fillBoard(
-      school.board('공지사항'),
-      SAMPLES.schoolNotices,
-      today,
-      postsPerBoard,
-    );
-    fillBoard(
-      school.board('가정통신문'),
-      SAMPLES.homeLetters,
-      today,
-      postsPerBoard,
-    );
+  fillBoard(
+    school.board('공지사항'),
+    SAMPLES.schoolNotices,
+    today,
+    postsPerBoard,
+  );
+  fillBoard(
+    school.board('가정통신문'),
+    SAMPLES.homeLetters,
+    today,
+    postsPerBoard,
+  );
+  if (postsPerBoard > 0) {
+    postWeeklyPlans(school, today);
   }
   return school;
 }

@@ -1,29 +1,32 @@
-import { weekFrom, weekStart } from '@notice-board/contract';
+import { addDays, weekFrom, weekStart } from '@notice-board/contract';
 import { escapeUTF8 } from 'entities';
+import { keyedFiles } from '../files';
 import type { ClassPage, School } from '../school';
 import {
   classesPage,
   listPage,
   postPage,
+  type ClassSite,
   type Content,
   type Place,
+  type Reply,
   type SitePlatform,
 } from './pages';
 import { boardTable, each, link } from './skins';
 
-const classIdOf = ({ year, code }: ClassPage): string =>
-  `${year}${code.slice(-4)}`;
+const classIdOf = (school: School, { year, code }: ClassPage): string =>
+  `${school.reusesClassAddresses ? 7 : year}${code.slice(-4)}`;
 
 function boardAddress(
   { school, board, classPage }: Place,
   view: 'List' | 'Info',
 ): string {
-  return `/${school.site}/na/ntt/selectNtt${view}.do?${classPage ? `clasHmpgId=${classIdOf(classPage)}&clasTmplatId=7` : `mi=1${board.id}`}&bbsId=${board.id}`;
+  return `/${school.site}/na/ntt/selectNtt${view}.do?${classPage ? `clasHmpgId=${classIdOf(school, classPage)}&clasTmplatId=7` : `mi=1${board.id}`}&bbsId=${board.id}`;
 }
 
-function classHome(classPage: ClassPage): Content {
+function classHome(school: School, classPage: ClassPage): Content {
   const fields = {
-    clasHmpgId: classIdOf(classPage),
+    clasHmpgId: classIdOf(school, classPage),
     clasTmplatId: '7',
     clasAccesAt: classPage.membersOnly ? 'N' : 'Y',
   };
@@ -51,6 +54,37 @@ function mealPage(school: School, date: string): Content {
   };
 }
 
+function mealCalendarItems(school: School, form: URLSearchParams): Reply {
+  const dateIn = (field: string): string =>
+    form.get(field)?.replaceAll('/', '-') ?? '';
+  const slot = school.mealCalendarLabels?.indexOf(form.get('dietTy') ?? '');
+  const label = ['조식', '중식', '석식'][slot ?? -1] ?? '';
+  const items: object[] = [{ resultAt: 'Y' }];
+  for (
+    let day = dateIn('monthFirst');
+    day <= dateIn('monthEnmt');
+    day = addDays(day, 1)
+  ) {
+    const meal = school.mealsOn(day)[label];
+    items.push({
+      dietSeq: meal ? String(items.length) : 'holiday',
+      dietDate: day.replaceAll('-', '/'),
+      dietCn: meal?.lines.join('\n') ?? '휴업일',
+      dietCal: String(meal?.kcal ?? ''),
+    });
+  }
+  return { whole: JSON.stringify(items) };
+}
+
+const classes: ClassSite = {
+  menuLabel: '사이버학급홈',
+  listAddress: ({ site }) => `/${site}/cv/clashmpg/selectChViewList.do?mi=8`,
+  homeAddress: (school, page) =>
+    `/${school.site}/cv/clashmpg/selectCvHmpgInfo.do?clasHmpgId=${classIdOf(school, page)}${school.reusesClassAddresses ? '' : `&srchClasYear=${page.year}`}`,
+  menuItem: ({ board }) =>
+    `<a href="javascript:" data-id="${board.id}">${board.label}</a>`,
+};
+
 export const ntt: SitePlatform = {
   classicSkin: {
     list: rows =>
@@ -69,15 +103,11 @@ export const ntt: SitePlatform = {
   },
   spellDate: date => date.replaceAll('-', '.'),
   listAddress: place => boardAddress(place, 'List'),
-  classAddress: ({ site }, page) =>
-    `/${site}/cv/clashmpg/selectCvHmpgInfo.do?clasHmpgId=${classIdOf(page)}&srchClasYear=${page.year}`,
-  menuAddresses: ({ site }) => ({
+  classes,
+  menuAddresses: ({ site, mealCalendarLabels }) => ({
     home: `/${site}/main.do`,
-    classes: `/${site}/cv/clashmpg/selectCvHmpgList.do`,
-    meals: `/${site}/ad/fm/foodmenu/selectFoodMenuView.do?mi=9`,
+    meals: `/${site}/${mealCalendarLabels ? 'dv/dietView/selectDietCalendarView' : 'ad/fm/foodmenu/selectFoodMenuView'}.do?mi=9`,
   }),
-  classMenuItem: ({ board }) =>
-    `<a href="javascript:" data-id="${board.id}">${board.label}</a>`,
 
   postLink: (place, { id }, inside) =>
     place.school.skin === 'plain'
@@ -91,23 +121,21 @@ export const ntt: SitePlatform = {
     <input type="hidden" name="currPage" value="1"><input type="hidden" name="bbsId" value="${board.id}">
     ${each(pageNumbers, pageNo => `<a href="javascript:" onclick="goPaging(${pageNo})">${pageNo}</a>`)}</form>`,
 
-  files: ({ school: { site, skin } }, post) =>
-    each(post.files, (name, index) => {
-      const nameAndPath = `"${escapeUTF8(name)}", "/upload/${site}/${post.id}-${index}"`;
+  files: (place, post) =>
+    each(keyedFiles(place, post), ({ name, key }, index) => {
+      const { site, skin } = place.school;
+      const nameAndPath = `"${escapeUTF8(name)}", "/upload/${site}/${key}"`;
       return {
         classic: `<script>\n// uploader.fileAttachAddTxt("name", "/path");\nuploader.fileAttachAddTxt(${nameAndPath}, "1536");</script>`,
         cards: `<script>uploader.AddUploadedFile('${index}', ${nameAndPath}, '1536');</script>`,
-        plain: link(
-          `/common/nttFileDownload.do?fileKey=${post.id}-${index}`,
-          name,
-        ),
+        plain: link(`/common/nttFileDownload.do?fileKey=${key}`, name),
       }[skin];
     }),
 
-  answer(school, { pathname, searchParams }, form) {
+  answer(school, { url: { pathname, searchParams }, form }) {
     const boardId = Number(form.get('bbsId') ?? searchParams.get('bbsId'));
     const classPage = school.classes.find(
-      page => classIdOf(page) === searchParams.get('clasHmpgId'),
+      page => classIdOf(school, page) === searchParams.get('clasHmpgId'),
     );
     switch (pathname.split('/').at(-1)) {
       case 'selectNttList.do':
@@ -124,14 +152,23 @@ export const ntt: SitePlatform = {
           boardId,
           Number(searchParams.get('nttSn')),
         );
-      case 'selectCvHmpgList.do':
-        return classesPage(ntt, school);
+      case 'selectChViewList.do':
+        return classesPage(classes, school);
       case 'selectCvHmpgInfo.do':
-        return classPage ? classHome(classPage) : { fault: 'gone' };
+        return classPage ? classHome(school, classPage) : { fault: 'gone' };
       case 'selectFoodMenuView.do':
         return form.has('schDt')
           ? mealPage(school, form.get('schDt') ?? '')
           : { html: '<p>날짜를 고르세요.</p>' };
+      case 'selectDietCalendarView.do':
+        return {
+          html: each(
+            school.mealCalendarLabels ?? [],
+            label => `<button>${label}</button>`,
+          ),
+        };
+      case 'selectDvList.do':
+        return mealCalendarItems(school, form);
       default:
         return { html: '<p>배움이 즐거운 학교</p>' };
     }

@@ -1,8 +1,8 @@
 import { escapeUTF8 } from 'entities';
-import { groupBy, range } from 'es-toolkit';
+import { groupBy, partition, range } from 'es-toolkit';
 import { POSTS_PER_PAGE, type Board, type Post } from '../board';
 import type { Fault } from '../faults';
-import type { ClassPage, School } from '../school';
+import { WEEKLY_PLANS, type ClassPage, type School } from '../school';
 import { each, link, OTHER_SKINS, type BoardSkin } from './skins';
 
 export interface Place {
@@ -11,25 +11,38 @@ export interface Place {
   classPage?: ClassPage;
 }
 
-/** What a platform's site answers: the content of a page, or a fault. */
+export interface SiteRequest {
+  url: URL;
+  form: URLSearchParams;
+  cookie: string;
+}
+
+/** What stands between a page's menus, or a fault in its place. */
 export type Content =
-  { html: string; classPage?: ClassPage } | { fault: Fault };
+  | { html: string; classPage?: ClassPage }
+  | { fault: Fault; listAddress?: string };
+
+/** `whole` is sent without the site's menus. */
+export type Reply = (Content | { whole: string }) & { setCookie?: string };
+
+export interface ClassSite {
+  menuLabel: string;
+  listAddress(school: School): string;
+  homeAddress(school: School, classPage: ClassPage): string;
+  menuItem(place: Place): string;
+}
 
 export interface SitePlatform {
   classicSkin: BoardSkin;
+  classes?: ClassSite;
   spellDate(date: string): string;
+  listedTitle?(title: string): string;
   listAddress(place: Place): string;
-  classAddress(school: School, classPage: ClassPage): string;
-  menuAddresses(school: School): {
-    home: string;
-    classes: string;
-    meals: string;
-  };
-  classMenuItem(place: Place): string;
+  menuAddresses(school: School): { home: string; meals: string };
   postLink(place: Place, post: Post, inside: string): string;
   pager(place: Place, pageNumbers: number[]): string;
   files(place: Place, post: Post): string;
-  answer(school: School, url: URL, form: URLSearchParams): Content;
+  answer(school: School, request: SiteRequest): Reply;
 }
 
 let views = 0;
@@ -57,7 +70,7 @@ export function listPage(
     link: platform.postLink(
       place,
       post,
-      escapeUTF8(post.title) +
+      escapeUTF8(platform.listedTitle?.(post.title) ?? post.title) +
         (post === board.posts[0] ? ' <span class="badge">새글</span>' : ''),
     ),
     author: escapeUTF8(post.author),
@@ -82,10 +95,17 @@ export function postPage(
 ): Content {
   const found = school.boardWithId(boardId);
   const post = found?.board.posts.find(({ id }) => id === postId);
-  if (!found || !post) {
-    return found ? { html: '<p>삭제된 게시물입니다.</p>' } : { fault: 'gone' };
+  if (!found) {
+    return { fault: 'gone' };
   }
   const place = { school, ...found };
+  const listAddress = platform.listAddress(place);
+  const fault = post ? post.fault : school.deletedPostFault;
+  if (fault || !post) {
+    return fault
+      ? { fault, listAddress }
+      : { html: '<p>삭제된 게시물입니다.</p>' };
+  }
   const view = {
     title: escapeUTF8(post.title),
     author: escapeUTF8(post.author),
@@ -94,22 +114,28 @@ export function postPage(
     views: ++views % 1000,
     files: platform.files(place, post),
   };
-  const ending = `<ul><li><span>이전글</span> 이전글이 없습니다.</li></ul><p>${link(platform.listAddress(place), '목록')}</p>`;
-  return post.fault
-    ? { fault: post.fault }
-    : {
-        classPage: found.classPage,
-        html: skinOf(platform, school).post(view) + ending,
-      };
+  const ending = `<ul><li><span>이전글</span> 이전글이 없습니다.</li></ul><p>${link(listAddress, '목록')}</p>`;
+  return {
+    classPage: found.classPage,
+    html: skinOf(platform, school).post(view) + ending,
+  };
 }
 
-export function classesPage(platform: SitePlatform, school: School): Content {
-  const groups = Object.entries(groupBy(school.classes, page => page.heading));
+export function classesPage(site: ClassSite, school: School): Content {
+  const groups = Object.entries(
+    groupBy(
+      school.classes.filter(
+        ({ year }) =>
+          !school.reusesClassAddresses || year === school.classes[0]?.year,
+      ),
+      page => page.heading,
+    ),
+  );
   return {
     html: each(
       groups,
       ([heading, pages]) =>
-        `<h3>${heading}</h3><ul>${each(pages, page => `<li>${link(platform.classAddress(school, page), page.label)}</li>`)}</ul>`,
+        `<h3>${heading}</h3><ul>${each(pages, page => `<li>${link(site.homeAddress(school, page), page.label)}</li>`)}</ul>`,
     ),
   };
 }
@@ -121,9 +147,28 @@ function classHeader(
 ): string {
   const menu = each(
     classPage.boards.toReversed(),
-    board => `<li>${platform.classMenuItem({ school, board, classPage })}</li>`,
+    board =>
+      `<li>${platform.classes?.menuItem({ school, board, classPage })}</li>`,
   );
   return `<div><h1>${classPage.label}</h1><p>서로 아끼고 함께 자라는 우리 반</p><p>선생님 : 김** 학생수 : 22명</p><ul>${menu}</ul></div>`;
+}
+
+function boardMenu(platform: SitePlatform, school: School): string {
+  const item = (board: Board, label = board.label, below = ''): string =>
+    `<li>${link(platform.listAddress({ school, board }), label)}${below}</li>`;
+  const [grades, others] = partition(school.boards, ({ label }) =>
+    /^\d학년$/.test(label),
+  );
+  return (
+    each(others, board => item(board)) +
+    (grades[0]
+      ? item(
+          grades[0],
+          WEEKLY_PLANS,
+          `<ul>${each(grades, board => item(board))}</ul>`,
+        )
+      : '')
+  );
 }
 
 /** Wraps content in the site's menus. Real pages weigh about 100 KB, nearly all of it such `ballast`. */
@@ -133,16 +178,12 @@ export function wholePage(
   { html, classPage }: Extract<Content, { html: string }>,
   ballast: string,
 ): string {
-  const { classes, meals } = platform.menuAddresses(school);
-  const boards = each(
-    school.boards,
-    board =>
-      `<li>${link(platform.listAddress({ school, board }), board.label)}</li>`,
-  );
+  const { classes } = platform;
+  const { meals } = platform.menuAddresses(school);
   return `<!DOCTYPE html><html lang="ko"><head><meta charset="${school.encoding}"><title>${school.name}</title>
     <script>function guard() { alert('게시판 접근 권한이 없습니다. 삭제된 게시물입니다.'); }</script></head>
-    <body><div id="top"><strong>${school.name}</strong><ul><li><a href="#">알림마당</a><ul>${boards}</ul></li>
-    <li>${link(meals, '오늘의 식단')}</li>${school.classes.length > 0 ? `<li>${link(classes, '학급홈페이지')}</li>` : ''}${ballast}</ul></div>
+    <body><div id="top"><strong>${school.name}</strong><ul><li><a href="#">알림마당</a><ul>${boardMenu(platform, school)}</ul></li>
+    <li>${link(meals, '오늘의 식단')}</li>${classes && school.classes.length > 0 ? `<li>${link(classes.listAddress(school), classes.menuLabel)}</li>` : ''}${ballast}</ul></div>
     <div id="content">${classPage ? classHeader(platform, school, classPage) : ''}${html}</div>
     <div id="footer">${school.address} 전화 ${school.phone}</div></body></html>`;
 }

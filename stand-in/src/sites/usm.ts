@@ -1,9 +1,12 @@
 import { escapeUTF8 } from 'entities';
+import { keyedFiles } from '../files';
 import type { School } from '../school';
+import { monthCalendar } from './calendar';
 import {
   classesPage,
   listPage,
   postPage,
+  type ClassSite,
   type Content,
   type Place,
   type SitePlatform,
@@ -22,18 +25,37 @@ function boardPath(
     : `/${school.site}/M${board.id}/${view}`;
 }
 
-function mealPage(school: School, ymd: string): Content {
-  const meals = Object.entries(
-    school.mealsOn(ymd.replace(/(\d{4})(\d\d)/, '$1-$2-')),
+function mealLists(school: School, date: string): string[] {
+  return Object.entries(school.mealsOn(date)).map(
+    ([label, { lines, kcal }]) => {
+      const energy = kcal
+        ? ['*에너지/단백질/칼슘/철', `${kcal}/24.1/180.3/3.2`]
+        : [];
+      return `<dl><dt>${label}</dt><dd class="tch-lnc"><ul>${each([...lines, ...energy], line => `<li>${escapeUTF8(line)}</li>`)}</ul></dd></dl>`;
+    },
   );
-  const items = each(meals, ([label, { lines, kcal }]) => {
-    const energy = kcal
-      ? ['*에너지/단백질/칼슘/철', `${kcal}/24.1/180.3/3.2`]
-      : [];
-    return `<li class="tch-lnc-wrap"><dl><dt>${label}</dt><dd class="tch-lnc"><ul>${each([...lines, ...energy], line => `<li>${escapeUTF8(line)}</li>`)}</ul></dd></dl></li>`;
-  });
-  return { html: `<ul>${items || '<li>식단이 없습니다.</li>'}</ul>` };
 }
+
+function mealPage(school: School, ymd: string): Content {
+  const date = ymd.replace(/(\d{4})(\d\d)/, '$1-$2-');
+  const items = each(
+    mealLists(school, date),
+    list => `<li class="tch-lnc-wrap">${list}</li>`,
+  );
+  const calendar = monthCalendar(date.slice(0, 'YYYY-MM'.length), day =>
+    mealLists(school, day).join(''),
+  );
+  return {
+    html: `<ul>${items || '<li>식단이 없습니다.</li>'}</ul>${calendar}`,
+  };
+}
+
+const classes: ClassSite = {
+  menuLabel: '학급홈페이지',
+  listAddress: ({ site }) => `/${site}/${CLASSES_MENU}/`,
+  homeAddress: ({ site }, { year, code }) => `/_class/${site}/${year}/${code}`,
+  menuItem: place => link(boardPath(place, 'list'), place.board.label),
+};
 
 export const usm: SitePlatform = {
   classicSkin: {
@@ -53,28 +75,26 @@ export const usm: SitePlatform = {
   },
   spellDate: date => date.slice(2).replaceAll('-', '.'),
   listAddress: place => boardPath(place, 'list'),
-  classAddress: ({ site }, { year, code }) => `/_class/${site}/${year}/${code}`,
+  classes,
   menuAddresses: ({ site }) => ({
     home: `/${site}/index.do`,
-    classes: `/${site}/${CLASSES_MENU}/`,
     meals: `/${site}/${MEALS_MENU}/index.do`,
   }),
-  classMenuItem: place => link(boardPath(place, 'list'), place.board.label),
   postLink: (place, post, inside) =>
     `<a href="${boardPath(place, 'view')}/${post.id}?s_idx=1">${inside}</a>`,
   pager: (place, pageNumbers) =>
     `<p>${each(pageNumbers, pageNo => link(`${boardPath(place, 'list')}?s_idx=${pageNo}`, String(pageNo)))}</p>`,
-  files: ({ school, board }, post) =>
-    each(post.files, (name, index) =>
+  files: (place, post) =>
+    each(keyedFiles(place, post), ({ name, key }) =>
       link(
-        `/_cmm/fileDownload/${school.site}/M${board.id}/${`${post.id}${index}`.padStart(32, '0')}`,
+        `/_cmm/fileDownload/${place.school.site}/M${place.board.id}/${key}`,
         `${name} (1.5KB) (다운횟수:28)`,
       ),
     ),
 
-  answer(school, { pathname, searchParams }) {
+  answer(school, { url: { pathname, searchParams } }) {
     const classPage = school.classes.find(
-      page => pathname === usm.classAddress(school, page),
+      page => pathname === classes.homeAddress(school, page),
     );
     const [, boardId, postId] =
       /\/(?:M|G\d+\/)(\d+)(?:\/list|(?:\/view)?\/(\d+))?$/.exec(pathname) ?? [];
@@ -94,10 +114,10 @@ export const usm: SitePlatform = {
           );
     }
     if (pathname.includes(MEALS_MENU)) {
-      return mealPage(school, searchParams.get('ymd') ?? '');
+      return mealPage(school, searchParams.get('ymd') ?? '20260101');
     }
     return pathname.includes(CLASSES_MENU)
-      ? classesPage(usm, school)
+      ? classesPage(classes, school)
       : { html: '<p>꿈이 자라는 행복한 학교</p>' };
   },
 };

@@ -13,7 +13,7 @@ import { COURSE_HEADING, describeClass, GRADE_HEADING } from './classLabel';
 import { isRestricted, menuAddresses, ownLinks } from './menus';
 
 const CLASS_MENU =
-  /^(우리)?(학급|반별|학년|우리반)별?(홈페이지|홈피|홈|마당|누리집|이야기|소식|목록|안내|방)?$/;
+  /^(우리|사이버)?(학급|반별|학년|우리반)별?(홈페이지|홈피|홈|마당|누리집|이야기|소식|목록|안내|방)?$/;
 const CLASS_TAB = new RegExp(
   [CLASS_MENU, GRADE_HEADING, COURSE_HEADING]
     .map(form => form.source)
