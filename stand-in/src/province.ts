@@ -23,7 +23,7 @@ import { ENTRANCES } from './sites/entrances';
 import { ntt } from './sites/ntt';
 import { wholePage, type Reply, type SiteRequest } from './sites/pages';
 import { usm } from './sites/usm';
-import { postAsTeacher, TEACHER_PATH, teacherPage } from './teacherPage';
+import { answerTeacher, TEACHER_PATH } from './teacher';
 
 const PLATFORMS = { usm, ntt, boardCnts, boardCntsIncheon, dggb };
 const picture = memoized(drawPicture);
@@ -123,14 +123,19 @@ export class Province {
   ): Promise<unknown> {
     this.onRequest?.(request);
     const url = new URL(request.url ?? '/', this.url);
+    if (url.pathname === TEACHER_PATH) {
+      return answerTeacher(
+        this.all,
+        this.schools.elementary.board('3학년 2반'),
+        request,
+        response,
+      );
+    }
     const form = new URLSearchParams(
       request.method === 'POST' ? await text(request) : '',
     );
     if (url.pathname === '/robots.txt') {
       return send(response, 'text/plain', this.robots);
-    }
-    if (url.pathname === TEACHER_PATH) {
-      return this.answerTeacher(url, form, response);
     }
     if (url.pathname.startsWith('/files/')) {
       const bytes =
@@ -173,32 +178,6 @@ export class Province {
       response,
       `text/html; charset=${school.encoding}`,
       iconv.encode(html, school.encoding),
-    );
-  }
-
-  private answerTeacher(
-    url: URL,
-    form: URLSearchParams,
-    response: ServerResponse,
-  ): unknown {
-    const schools = this.all;
-    if (form.size > 0) {
-      const board = postAsTeacher(schools, form);
-      return board
-        ? response
-            .writeHead(303, { location: `${TEACHER_PATH}?posted=${board.id}` })
-            .end()
-        : response.writeHead(400).end('Choose a board and type a title.');
-    }
-    const posted = url.searchParams.get('posted');
-    return send(
-      response,
-      'text/html; charset=utf-8',
-      teacherPage(
-        schools,
-        Number(posted ?? this.schools.elementary.board('3학년 2반').id),
-        posted !== null,
-      ),
     );
   }
 }
