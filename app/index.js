@@ -3,7 +3,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
-import { registerBackgroundTasks } from './src/services/push/backgroundTasks';
+import { registerBackgroundTasks } from './src/sync/push/backgroundTasks';
 
 registerBackgroundTasks();
 AppRegistry.registerComponent(name, () => App);

@@ -14,8 +14,9 @@ import { themedStyles } from './hooks/usePalette';
 import { usePushAlerts } from './hooks/usePushAlerts';
 import { AppStack } from './navigation/AppStack';
 import type { PushGateway } from './services/push/gateway';
-import { phoneGateway } from './services/push/phoneGateway';
-import { loadStore, store } from './store';
+import { store } from './store';
+import { phoneGateway } from './sync/push/phoneGateway';
+import { startStore } from './sync/start';
 
 interface AppProps {
   gateway: PushGateway;
@@ -32,7 +33,7 @@ function LoadedApp({ gateway }: AppProps): ReactElement {
   const [isNavigable, setNavigable] = useState(false);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    loadStore().then(() => setLoaded(true), showBoundary);
+    startStore().then(() => setLoaded(true), showBoundary);
   }, [showBoundary]);
 
   return (

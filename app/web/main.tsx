@@ -3,6 +3,9 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { currentLocale } from '../src/i18n';
+import { notifier } from '../src/services/push/notifier';
+import { reportTap } from '../src/sync/push/taps';
 
+notifier.watchTaps(reportTap);
 document.documentElement.lang = currentLocale();
 createRoot(document.getElementById('root')!).render(<App />);

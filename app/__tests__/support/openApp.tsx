@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   act,
   configure,
@@ -7,8 +8,9 @@ import {
 } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createLocalGateway } from '../../src/services/push/localGateway';
-import { loadStore, stateReplaced, store } from '../../src/store';
+import { stateReplaced, store } from '../../src/store';
 import { backend } from '../../src/sync/backend';
+import { startStore } from '../../src/sync/start';
 import { installStandInApi } from './standInApi';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -26,8 +28,10 @@ afterAll(() => {
 
 export async function freshInstall() {
   jest.clearAllMocks();
-  await loadStore();
-  store.dispatch(stateReplaced({}));
+  await startStore();
+  store.dispatch(
+    stateReplaced({ device: { id: randomUUID(), erasedIds: [] } }),
+  );
   store.dispatch(backend.util.resetApiState());
   return installStandInApi();
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_QUIET_HOURS } from '@notice-board/contract';
 import { AxiosError } from 'axios';
 import { httpClient } from '../../src/services/http';
 
@@ -10,9 +11,25 @@ export const NOTICE = {
   bodyHtml: '<p><b>준비물</b> 줄자 &lt;9회&gt;</p>',
   bodyText: '준비물 줄자 <9회>',
   bodyPending: false,
+  bodyTooLarge: false,
+  preview: '준비물 줄자 <9회>',
+  links: [],
+  order: '2026-05-13-0001',
+  version: 1,
+  contentKey: 'k1',
+  earlier: [],
+  hasUnlistedFiles: false,
   author: '김**',
   postedAt: '2026-05-13',
-  attachments: [{ name: '안내.hwp', url: 'https://school.test/file' }],
+  attachments: [
+    {
+      id: 'a1',
+      name: '안내.hwp',
+      url: 'https://school.test/file',
+      status: 'unreadable',
+      reason: 'locked',
+    },
+  ],
   pinned: false,
   edited: false,
   withdrawn: false,
@@ -51,15 +68,24 @@ export const STUDENT = {
       revision: 1,
       newestNotice: NOTICE,
       recentNoticeIds: ['n1'],
+      recentNotices: [NOTICE],
+      mutedWords: [],
+      extra: false,
+      onlyGrade: null,
+      followedAt: '2026-05-13T00:00:00Z',
     },
   ],
 };
 
 const FAULTS = {
-  timeout: undefined,
   401: { status: 401, data: { code: 'unknown_device', message: 'Unknown.' } },
   404: { status: 404, data: { code: 'not_found', message: 'Not found.' } },
   429: { status: 429, data: { code: 'rate_limited', message: 'Slow down.' } },
+  queued: {
+    status: 429,
+    headers: { 'retry-after': '0.01' },
+    data: { code: 'queued', message: 'In line.' },
+  },
   409: {
     status: 409,
     data: {
@@ -73,18 +99,48 @@ const FAULTS = {
   },
 };
 
-/** Answers the app's calls with fixed pages. `faults` injects a timeout or a status by call, or for `all`. `pages` replaces answers. */
+const lastPart = url => url.split('/').at(-1);
+
+/** Answers the app's calls with fixed pages. `faults` injects a timeout, a status or a whole response by call, or for `all`. `pages` replaces answers. */
 export function installStandInApi() {
   const api = {
     students: [STUDENT],
+    device: { pushToken: null, locale: 'en', quietHours: DEFAULT_QUIET_HOURS },
     pushes: [],
     faults: {},
     pages: {},
     calls: [],
   };
+  const save = ({ alerts: _alerts, followedAt: _followedAt, ...form }) => {
+    const student = {
+      ...STUDENT,
+      ...api.students.find(({ id }) => id === form.id),
+      ...form,
+    };
+    api.students = [
+      ...api.students.filter(({ id }) => id !== form.id),
+      student,
+    ];
+    return student;
+  };
   const pages = {
-    'GET /students': () => ({ items: api.students }),
-    'POST /students': student => ({ ...STUDENT, ...student }),
+    'POST /devices': body => (api.device = { ...api.device, ...body }),
+    'PUT /devices/me/quiet-hours': quietHours =>
+      (api.device = { ...api.device, quietHours }),
+    'DELETE /devices/me': () => (api.students = []),
+    'GET /students': () => ({ items: api.students, device: api.device }),
+    'POST /students': save,
+    'PUT /students/*': save,
+    'DELETE /students/*': (_body, { url }) =>
+      (api.students = api.students.filter(({ id }) => id !== lastPart(url))),
+    'PATCH /subscriptions/*': (body, { url }) =>
+      (api.students = api.students.map(student => ({
+        ...student,
+        subscriptions: student.subscriptions.map(board =>
+          board.id === lastPart(url) ? { ...board, ...body } : board,
+        ),
+      }))),
+    'GET /notices/*': (_body, { url }) => ({ ...NOTICE, id: lastPart(url) }),
     'GET /boards/b1/notices': () => ({ items: [NOTICE] }),
     'GET /schools/e1/meals': () => ({
       items: [],
@@ -102,7 +158,12 @@ export function installStandInApi() {
   httpClient.defaults.adapter = async config => {
     const call = `${config.method.toUpperCase()} ${config.url}`;
     const body = config.data && JSON.parse(config.data);
-    api.calls.push({ call, body, deviceId: config.headers['x-device-id'] });
+    api.calls.push({
+      call,
+      body,
+      params: config.params,
+      deviceId: config.headers['x-device-id'],
+    });
     const planned = api.faults[call] ?? api.faults.all;
     const fault = Array.isArray(planned) ? planned.shift() : planned;
     if (fault) {
@@ -111,17 +172,18 @@ export function installStandInApi() {
         undefined,
         config,
         undefined,
-        FAULTS[fault],
+        fault === 'timeout'
+          ? undefined
+          : { headers: {}, ...(FAULTS[fault] ?? fault) },
       );
     }
-    const usual = call.startsWith('GET /notices/')
-      ? { ...NOTICE, id: call.split('/').at(-1) }
-      : {};
+    const page =
+      api.pages[call] ?? pages[call] ?? pages[call.replace(/[^/]*$/, '*')];
     return {
       status: 200,
       headers: {},
       config,
-      data: (await (api.pages[call] ?? pages[call])?.(body, config)) ?? usual,
+      data: JSON.stringify((await page?.(body, config)) ?? {}),
     };
   };
   return api;

@@ -7,21 +7,22 @@ import {
   tidyAlertBanners,
 } from '../services/alertBanners';
 import { nowAndOnResume } from '../services/lifecycle';
-import {
-  matchService,
-  selectWantsService,
-} from '../services/push/backgroundRunners';
 import type { PushGateway } from '../services/push/gateway';
 import { tidyTray } from '../services/push/tray';
 import { store, useAppSelector } from '../store';
-import { selectStudent, selectStudents } from '../store/selectors';
+import { selectStudents } from '../store/selectors';
 import { settings } from '../store/settings';
+import { selectIsAlertWanted } from '../store/unread';
+import {
+  matchService,
+  selectWantsService,
+} from '../sync/push/backgroundRunners';
 
 /** Takes away the alerts for notices that were read and students that were deleted. */
 function tidyAlerts(): void {
   const state = store.getState();
-  const isWanted = ({ noticeId, studentId }: PushPayload['data']): boolean =>
-    !state.readMarks[noticeId] && Boolean(selectStudent(state, studentId));
+  const isWanted = (target: PushPayload['data']): boolean =>
+    selectIsAlertWanted(state, target);
   tidyAlertBanners(isWanted);
   tidyTray(isWanted).catch(noop);
 }
@@ -31,7 +32,7 @@ async function checkPermission(gateway: PushGateway): Promise<void> {
   const before = store.getState().settings.pushToken;
   const pushToken = await gateway.register({ prompt: before === undefined });
   if (pushToken !== before) {
-    store.dispatch(settings.actions.changed({ pushToken }));
+    store.dispatch(settings.actions.permissionAnswered(pushToken));
   }
 }
 

@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import type { RefreshState } from '../components/shared/Refresh';
-import { failureOf } from '../services/http';
-import { useAppDispatch } from '../store';
-import { backend, IN_BACKGROUND } from '../sync/backend';
+import { ENDPOINTS } from '../services/endpoints';
+import { NO_ANSWER } from '../services/http';
+import { callBackend } from '../sync/callBackend';
+import { syncFamily } from '../sync/syncFamily';
+
+export interface RefreshState {
+  refreshing: boolean;
+  onRefresh: () => void;
+}
 
 /** Has the server read all the boards now, then reloads them. */
 export function useRefresh(): RefreshState {
-  const dispatch = useAppDispatch();
   const [refreshing, setRefreshing] = useState(false);
-  const { pollBoards, students } = backend.endpoints;
 
   async function onRefresh(): Promise<void> {
     setRefreshing(true);
-    const { error } = await dispatch(
-      pollBoards.initiate(undefined, { track: false }),
-    );
-    if (!failureOf(error)?.offline) {
-      await dispatch(students.initiate(undefined, IN_BACKGROUND));
+    if ((await callBackend(ENDPOINTS.pollBoards())) !== NO_ANSWER) {
+      await syncFamily();
     }
     setRefreshing(false);
   }

@@ -1,13 +1,12 @@
 import {
   DEVICE_ID_HEADER,
-  errorBodySchema,
   SECOND,
   type ErrorBody,
 } from '@notice-board/contract';
 import axios, { type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 import { currentLocale } from '../i18n';
 import { BACKEND_URL } from './backendUrl';
-import { deviceId } from './identity';
 
 export const SLOW_CALL = 15 * SECOND;
 
@@ -18,37 +17,63 @@ export const httpClient = axios.create({
   adapter: 'xhr',
 });
 
-export type Call = Pick<
+export interface Call extends Pick<
   AxiosRequestConfig,
   'url' | 'method' | 'params' | 'data' | 'timeout' | 'signal'
->;
+> {
+  /** Getting no answer is this call's own failure, and does not put the app offline. */
+  failsAlone?: boolean;
+}
 
-/** `offline` means no network, a timeout or a 5xx. Anything else is the server's refusal. */
-export type Failure = { offline: boolean } & Partial<ErrorBody>;
+// A newer server may give a code or a reason that this app does not know.
+const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  reason: z.string().optional().catch(undefined),
+});
+
+export interface Failure extends Partial<ErrorBody> {
+  /** No network, a timeout or a 5xx. Anything else is the server's refusal. */
+  offline: boolean;
+  /** Missing when no answer came. */
+  status?: number;
+  retryAfterMs?: number;
+}
 
 export type Outcome<Data> =
   { data: Data; error?: undefined } | { error: Failure; data?: undefined };
 
-export async function send<Data>(call: Call): Promise<Outcome<Data>> {
+export const NO_ANSWER: Outcome<never> = { error: { offline: true } };
+
+export async function send<Data>(
+  call: Call,
+  deviceId: string,
+): Promise<Outcome<Data>> {
   try {
     const { data, status } = await httpClient.request<Data>({
       ...call,
       headers: {
-        [DEVICE_ID_HEADER]: await deviceId(),
+        [DEVICE_ID_HEADER]: deviceId,
         'accept-language': currentLocale(),
       },
     });
     // A Wi-Fi sign-in page answers 200 too.
-    return status === 204 || typeof data === 'object'
-      ? { data }
-      : { error: { offline: true } };
+    return status === 204 || typeof data === 'object' ? { data } : NO_ANSWER;
   } catch (error) {
     const response = axios.isAxiosError(error) ? error.response : undefined;
-    const refusal =
-      response && response.status < 500
-        ? errorBodySchema.safeParse(response.data).data
-        : undefined;
-    return { error: { offline: !refusal, ...refusal } };
+    if (!response) {
+      return NO_ANSWER;
+    }
+    const { status, data, headers } = response;
+    const body = errorBodySchema.safeParse(data).data as ErrorBody | undefined;
+    return {
+      error: {
+        ...body,
+        status,
+        offline: !body || status >= 500,
+        retryAfterMs: Number(headers['retry-after']) * SECOND || undefined,
+      },
+    };
   }
 }
 

@@ -1,31 +1,37 @@
 import type { List, MealList, Notice, Student } from '@notice-board/contract';
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { isEqual, pickBy, union } from 'es-toolkit';
-import { z } from 'zod';
+import { homeAnswered } from './homeAnswered';
 
 const MOST_MEAL_WEEKS = 60;
 
-const pageSchema = z.object({
-  ids: z.array(z.string()),
-  nextCursor: z.string().optional(),
-});
-export const firstPageSchema = pageSchema.extend({ revision: z.number() });
+interface Rows {
+  ids: string[];
+  nextCursor?: string;
+}
 
-export interface CachedBoard extends z.infer<typeof pageSchema> {
+export interface CachedBoard extends Rows {
   /** The part that is stored on the phone. */
-  firstPage: z.infer<typeof firstPageSchema>;
+  firstPage: Rows;
 }
 
 export interface Cache {
   notices: Record<string, Notice>;
   boards: Record<string, CachedBoard>;
+  /** By board: none of its notices here is older than this revision. */
+  revisions: Record<string, number>;
   meals: Record<string, MealList>;
 }
 
 export const mealKey = (schoolId: string, sunday: string): string =>
   `${schoolId}/${sunday}`;
 
-const initialState: Cache = { notices: {}, boards: {}, meals: {} };
+const initialState: Cache = {
+  notices: {},
+  boards: {},
+  revisions: {},
+  meals: {},
+};
 
 /** An unchanged notice keeps its identity, so that it is neither drawn nor stored again. */
 function keep(state: Cache, notices: Notice[]): string[] {
@@ -55,10 +61,9 @@ export const cache = createSlice({
     firstPageFetched(
       state,
       {
-        payload: { boardId, revision, page, recentIds },
+        payload: { boardId, page, recentIds },
       }: PayloadAction<{
         boardId: string;
-        revision: number;
         page: List<Notice>;
         recentIds: string[];
       }>,
@@ -66,7 +71,6 @@ export const cache = createSlice({
       const firstPage = {
         ids: keep(state, page.items),
         nextCursor: page.nextCursor,
-        revision,
       };
       const before = state.boards[boardId];
       const join = before?.ids.indexOf(firstPage.ids.at(-1) ?? '') ?? -1;
@@ -88,6 +92,16 @@ export const cache = createSlice({
         board.nextCursor = page.nextCursor;
       }
     },
+    /** The server no longer knows where the loaded pages end. */
+    rowsDropped(state, { payload: boardId }: PayloadAction<string>) {
+      delete state.boards[boardId];
+    },
+    mendedTo(
+      state,
+      { payload }: PayloadAction<{ boardId: string; revision: number }>,
+    ) {
+      state.revisions[payload.boardId] = payload.revision;
+    },
     mealsFetched(
       state,
       {
@@ -106,18 +120,26 @@ export const cache = createSlice({
           student.subscriptions.map(({ boardId }) => boardId),
         ),
       );
-      return {
+      const isFollowed = (_value: unknown, id: string): boolean =>
+        boardIds.has(id);
+      const narrowed = {
         notices: pickBy(state.notices, notice => boardIds.has(notice.boardId)),
-        boards: pickBy(state.boards, (_board, boardId) =>
-          boardIds.has(boardId),
-        ),
+        boards: pickBy(state.boards, isFollowed),
+        revisions: pickBy(state.revisions, isFollowed),
         meals: pickBy(state.meals, (_week, key) =>
           students.some(student =>
             key.startsWith(mealKey(student.schoolId, '')),
           ),
         ),
       } as Cache;
+      return isEqual(narrowed, state) ? state : narrowed;
     },
-    cleared: () => initialState,
+    cleared: ({ revisions }) => ({ ...initialState, revisions }),
   },
+  extraReducers: builder =>
+    builder.addCase(homeAnswered, (state, { payload }) => {
+      for (const board of payload.items.flatMap(item => item.subscriptions)) {
+        state.revisions[board.boardId] ??= board.revision;
+      }
+    }),
 });

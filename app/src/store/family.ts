@@ -1,78 +1,100 @@
-import {
-  studentSchema,
-  type Student,
-  type UnavailableReason,
-} from '@notice-board/contract';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import type { AlertChoice, BoardKind, Student } from '@notice-board/contract';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { isEqual, omit, pick, union, uniqBy } from 'es-toolkit';
+import { childOf, isSamePlace, type Child, type FollowedBoard } from './child';
+import { homeAnswered } from './homeAnswered';
 
-export const familySchema = z.object({
-  students: z.array(studentSchema),
-  /** Of the students that the server has forgotten, and that are still to be saved again. */
-  unrestoredIds: z.array(z.string()),
-  lastRefresh: z.number().nullable(),
-});
+export interface Family {
+  children: Record<string, Child>;
+  /** By child. */
+  boards: Record<string, FollowedBoard[]>;
+  deletedIds: string[];
+}
 
-const initialState: z.infer<typeof familySchema> = {
-  students: [],
-  unrestoredIds: [],
-  lastRefresh: null,
+type AlertChange = Partial<AlertChoice> & {
+  studentId: string;
+  kind: BoardKind;
 };
+
+const initialState: Family = { children: {}, boards: {}, deletedIds: [] };
+
+/** What is unchanged keeps its identity, so that it is neither drawn nor stored again. */
+const unlessEqual = <Value>(before: Value | undefined, now: Value): Value =>
+  isEqual(before, now) ? (before as Value) : now;
+
+function put(draft: Family, child: Child, { subscriptions }: Student): void {
+  const { children, boards } = current(draft);
+  const before = boards[child.id] ?? [];
+  const chosen = uniqBy(
+    [
+      ...subscriptions.map(board => omit(board, ['recentNoticeIds'])),
+      ...before.filter(board => board.extra),
+    ].filter(
+      ({ extra, boardId }) => !extra || child.extraBoardIds.includes(boardId),
+    ),
+    board => board.boardId,
+  );
+  draft.children[child.id] = unlessEqual(children[child.id], child);
+  draft.boards[child.id] = unlessEqual(
+    before,
+    chosen.map((board, index) => unlessEqual(before[index], board)),
+  );
+}
+
+/** The student as the server describes it, under the switches that the phone holds. */
+function merged(draft: Family, student: Student): Child {
+  const { children } = current(draft);
+  const own = children[student.id];
+  const last = Math.max(-1, ...Object.values(children).map(c => c.position));
+  const told = childOf(student, own?.position ?? last + 1);
+  return { ...own, ...told, alerts: { ...told.alerts, ...own?.alerts } };
+}
+
+/** Takes in a student that the phone does not know. Of one that it knows, the server decides no choice. */
+function learn(draft: Family, student: Student): void {
+  const own = current(draft).children[student.id];
+  const told = merged(draft, student);
+  if (!own) {
+    put(draft, told, student);
+  } else if (isSamePlace(own, student)) {
+    const choices = pick(own, ['label', 'extraBoardIds']);
+    const followedAt = { ...own.followedAt, ...told.followedAt };
+    put(draft, { ...told, ...choices, followedAt }, student);
+  }
+}
 
 export const family = createSlice({
   name: 'family',
   initialState,
   reducers: {
-    fetched(
-      state,
-      {
-        payload: { students, at },
-      }: PayloadAction<{ students: Student[]; at: number }>,
-    ) {
-      const isUnrestored = (student: Student): boolean =>
-        state.unrestoredIds.includes(student.id);
-      state.students = [
-        ...students.filter(student => !isUnrestored(student)),
-        ...state.students.filter(isUnrestored),
-      ];
-      state.lastRefresh = at;
-    },
+    /** The server accepted the parent's form. */
     saved(state, { payload: student }: PayloadAction<Student>) {
-      const place = state.students.findIndex(({ id }) => id === student.id);
-      state.students[place < 0 ? state.students.length : place] = student;
-      state.unrestoredIds = state.unrestoredIds.filter(id => id !== student.id);
-    },
-    deleted(state, { payload: studentId }: PayloadAction<string>) {
-      state.students = state.students.filter(({ id }) => id !== studentId);
-      state.unrestoredIds = state.unrestoredIds.filter(id => id !== studentId);
-    },
-    pushSwitched(
-      state,
-      {
-        payload: { id, pushEnabled },
-      }: PayloadAction<{ id: string; pushEnabled: boolean }>,
-    ) {
-      const subscription = state.students
-        .flatMap(student => student.subscriptions)
-        .find(candidate => candidate.id === id);
-      if (subscription) {
-        subscription.pushEnabled = pushEnabled;
+      if (!state.deletedIds.includes(student.id)) {
+        put(state, merged(state, student), student);
       }
     },
-    forgottenByServer(state) {
-      state.unrestoredIds = state.students.map(({ id }) => id);
+    deleted(state, { payload: id }: PayloadAction<string>) {
+      delete state.children[id];
+      delete state.boards[id];
+      state.deletedIds = union(state.deletedIds, [id]);
     },
-    restoreRefused(
-      state,
-      {
-        payload: { id, reason },
-      }: PayloadAction<{ id: string; reason: UnavailableReason }>,
-    ) {
-      state.students
-        .find(student => student.id === id)
-        ?.subscriptions.forEach(subscription =>
-          Object.assign(subscription, { status: 'unavailable', reason }),
-        );
+    alertsChanged(state, { payload }: PayloadAction<AlertChange>) {
+      const alerts = state.children[payload.studentId]?.alerts ?? {};
+      const before = alerts[payload.kind];
+      alerts[payload.kind] = {
+        ...before,
+        pushEnabled: payload.pushEnabled ?? before?.pushEnabled ?? true,
+        mutedWords:
+          payload.mutedWords?.map(word => word.trim().normalize('NFC')) ??
+          before?.mutedWords ??
+          [],
+      };
     },
   },
+  extraReducers: builder =>
+    builder.addCase(homeAnswered, (state, { payload }) => {
+      payload.items
+        .filter(({ id }) => !state.deletedIds.includes(id))
+        .forEach(student => learn(state, student));
+    }),
 });

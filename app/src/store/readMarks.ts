@@ -1,38 +1,91 @@
+import { isReadAs, type Notice } from '@notice-board/contract';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { groupBy, pick } from 'es-toolkit';
+import { shardOf } from '../storage/familyFormat';
+import { cache } from './cache';
 
-// As many as 30 boards can count as unread, and under Android's 2 MB for one stored value.
-const MOST_MARKS = 30_000;
+// All shards together hold more than 30 boards can count as unread.
+const MOST_MARKS_IN_A_SHARD = 1200;
 
-/** When each notice was read, by its id. */
-export const readMarksSchema = z.record(z.string(), z.number());
-export type ReadMarks = z.infer<typeof readMarksSchema>;
+export type NoticeContent = Pick<Notice, 'id' | 'version' | 'contentKey'>;
+type MarkedUnread = NoticeContent & Pick<Notice, 'boardId' | 'order'>;
+
+export interface ReadMarks {
+  shards: Record<
+    string,
+    Record<string, { contentKey: string; readAt: number }>
+  >;
+  /** These count as unread however old they are, and whatever mark they have. */
+  markedUnread: MarkedUnread[];
+  [bridge: string]: unknown;
+}
+
+/** The content key that was read. Undefined for a notice that was never read. */
+export const markedKeyOf = (marks: ReadMarks, id: string): string | undefined =>
+  marks.shards[shardOf(id)]?.[id]?.contentKey;
+
+/** A body that is not known yet must not replace the key of the one that was read. */
+function needsMark(marks: ReadMarks, notice: NoticeContent): boolean {
+  const markedKey = markedKeyOf(marks, notice.id);
+  return notice.contentKey
+    ? markedKey !== notice.contentKey
+    : !isReadAs(markedKey, notice);
+}
+
+function unmark(state: ReadMarks, notices: readonly { id: string }[]): void {
+  const ids = new Set(notices.map(({ id }) => id));
+  if (state.markedUnread.some(({ id }) => ids.has(id))) {
+    state.markedUnread = state.markedUnread.filter(({ id }) => !ids.has(id));
+  }
+}
+
+const initialState: ReadMarks = { shards: {}, markedUnread: [] };
 
 export const readMarks = createSlice({
   name: 'readMarks',
-  initialState: {} as ReadMarks,
+  initialState,
   reducers: {
-    marked: {
-      prepare: (ids: readonly string[]) => ({
-        payload: { ids, at: Date.now() },
+    read: {
+      prepare: (notices: readonly NoticeContent[]) => ({
+        payload: { notices, readAt: Date.now() },
       }),
       reducer(
         state,
         {
-          payload: { ids, at },
-        }: PayloadAction<{ ids: readonly string[]; at: number }>,
+          payload: { notices, readAt },
+        }: PayloadAction<{ notices: readonly NoticeContent[]; readAt: number }>,
       ) {
-        const unmarked = ids
-          .filter(id => !state[id])
-          .map(id => [id, at] as const);
-        return unmarked.length > 0
-          ? Object.fromEntries(
-              [...Object.entries(original(state) ?? {}), ...unmarked].slice(
-                -MOST_MARKS,
-              ),
-            )
-          : state;
+        const marks = original(state) ?? initialState;
+        const unmarked = notices.filter(notice => needsMark(marks, notice));
+        for (const [shard, added] of Object.entries(
+          groupBy(unmarked, ({ id }) => shardOf(id)),
+        )) {
+          state.shards[shard] = Object.fromEntries(
+            [
+              ...Object.entries(marks.shards[shard] ?? {}),
+              ...added.map(({ id, contentKey }) => [
+                id,
+                { contentKey, readAt },
+              ]),
+            ].slice(-MOST_MARKS_IN_A_SHARD),
+          );
+        }
+        unmark(state, notices);
       },
     },
+    marked(_state, _action: PayloadAction<string[]>) {},
+    unread(state, { payload: notice }: PayloadAction<MarkedUnread>) {
+      unmark(state, [notice]);
+      state.markedUnread.push(
+        pick(notice, ['id', 'boardId', 'version', 'contentKey', 'order']),
+      );
+    },
   },
+  extraReducers: builder =>
+    builder.addCase(cache.actions.noticesFetched, (state, { payload }) =>
+      unmark(
+        state,
+        payload.filter(notice => notice.withdrawn),
+      ),
+    ),
 });

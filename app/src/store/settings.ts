@@ -1,36 +1,42 @@
-import { DEFAULT_QUIET_HOURS, quietHoursSchema } from '@notice-board/contract';
+import type { QuietHours } from '@notice-board/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { family } from './family';
+import { pick, union } from 'es-toolkit';
+import { homeAnswered } from './homeAnswered';
 
-const quietTimesSchema = quietHoursSchema.omit({ timeZone: true });
+export type QuietTimes = Omit<QuietHours, 'timeZone'>;
 
-export const settingsSchema = z.object({
-  quiet: quietTimesSchema,
-  backgroundService: z.boolean(),
-  /** Null after a refusal, and missing until the parent has been asked. */
-  pushToken: z.string().nullish(),
-  /** What the server last accepted, as JSON. Anything that differs is sent again. */
-  sentQuietHours: z.string().optional(),
-  sentRegistration: z.string().optional(),
-});
-export type Settings = z.infer<typeof settingsSchema>;
+export interface Settings {
+  quiet?: QuietTimes;
+  backgroundService: boolean;
+  pushToken?: string | null;
+  dismissedOffers: string[];
+}
 
-const initialState: Settings = {
-  quiet: quietTimesSchema.parse(DEFAULT_QUIET_HOURS),
-  backgroundService: true,
-};
+export const quietTimesOf = (hours: QuietTimes): QuietTimes =>
+  pick(hours, ['enabled', 'start', 'end']);
+
+const initialState: Settings = { backgroundService: true, dismissedOffers: [] };
 
 export const settings = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    changed: (state, { payload }: PayloadAction<Partial<Settings>>) =>
-      Object.assign(state, payload),
+    quietTimesChosen(state, { payload }: PayloadAction<QuietTimes>) {
+      state.quiet = payload;
+    },
+    permissionAnswered(state, { payload }: PayloadAction<string | null>) {
+      state.pushToken = payload;
+    },
+    serviceSwitched(state, { payload }: PayloadAction<boolean>) {
+      state.backgroundService = payload;
+    },
+    offerDismissed(state, { payload: key }: PayloadAction<string>) {
+      state.dismissedOffers = union(state.dismissedOffers, [key]);
+    },
   },
+  // Where the stored hours were unreadable, the default must not replace the server's copy of them.
   extraReducers: builder =>
-    builder.addCase(family.actions.forgottenByServer, state => ({
-      ...state,
-      sentQuietHours: undefined,
-    })),
+    builder.addCase(homeAnswered, (state, { payload }) => {
+      state.quiet ??= quietTimesOf(payload.device.quietHours);
+    }),
 });

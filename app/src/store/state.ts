@@ -1,27 +1,26 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices } from '@reduxjs/toolkit';
+import { alertLog } from './alertLog';
 import { cache } from './cache';
 import { connection } from './connection';
+import { device } from './device';
 import { family } from './family';
+import { keptNotices } from './keptNotices';
 import { readMarks } from './readMarks';
+import { serverCopy } from './serverCopy';
 import { settings } from './settings';
+import { storageHealth } from './storageHealth';
 
-export const REDUCERS = {
-  cache: cache.reducer,
-  connection: connection.reducer,
-  family: family.reducer,
-  readMarks: readMarks.reducer,
-  settings: settings.reducer,
-};
+export const slices = combineSlices(
+  alertLog,
+  cache,
+  connection,
+  device,
+  family,
+  keptNotices,
+  readMarks,
+  serverCopy,
+  settings,
+  storageHealth,
+);
 
-/** The app's state, less RTK Query's own records. */
-export type State = {
-  [Name in keyof typeof REDUCERS]: ReturnType<(typeof REDUCERS)[Name]>;
-};
-
-export interface StoreAccess {
-  dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;
-  getState(): unknown;
-}
-
-export const stateOf = (access: StoreAccess): State =>
-  access.getState() as State;
+export type State = ReturnType<typeof slices>;

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sortBy, uniqBy } from 'es-toolkit';
-import { selectStudents, selectUnreadIds } from './selectors';
+import { selectStudents } from './selectors';
 import type { State } from './state';
+import { selectUnreadNotices } from './unread';
 
 export interface QueuedNotice {
   noticeId: string;
@@ -12,22 +13,18 @@ export interface QueuedNotice {
 
 /** The family's unread notices, oldest first. One that siblings share stands once, under the first of them. */
 export const selectUnreadQueue = createSelector(
-  [(state: State) => state.family, (state: State) => state.readMarks],
-  (family, readMarks): QueuedNotice[] => {
-    const state = { family, readMarks } as State;
-    const queue = selectStudents(state).flatMap(student => {
-      const unread = new Set(selectUnreadIds(state, student.subscriptions));
-      return student.subscriptions.flatMap(({ boardId, recentNotices }) =>
-        recentNotices
-          .filter(({ id }) => unread.has(id))
-          .map(({ id, order }) => ({
-            noticeId: id,
-            studentId: student.id,
-            boardId,
-            order,
-          })),
-      );
-    });
+  [selectStudents, (state: State) => state.readMarks],
+  (students, readMarks): QueuedNotice[] => {
+    const queue = students.flatMap(student =>
+      student.subscriptions.flatMap(board =>
+        selectUnreadNotices({ readMarks }, [board]).map(({ id, order }) => ({
+          noticeId: id,
+          studentId: student.id,
+          boardId: board.boardId,
+          order,
+        })),
+      ),
+    );
     return sortBy(
       uniqBy(queue, ({ noticeId }) => noticeId),
       ['order'],

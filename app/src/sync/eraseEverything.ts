@@ -1,22 +1,25 @@
-import { send, type Failure } from '../services/http';
-import { discardDeviceId } from '../services/identity';
-import { durableStorage } from '../services/storage';
+import { v4 as randomUuid } from 'uuid';
 import { stateReplaced, store } from '../store';
-import { withoutRegistering } from './callBackend';
-import { withFamilyLock } from './familyLock';
+import { device } from '../store/device';
+import { clearOtherCaches } from '../store/otherCaches';
+import { removeAllElse, writeDurableState } from '../store/persistence';
+import { backend } from './backend';
 
-async function erase(): Promise<Failure | undefined> {
-  const { error } = await send({ url: '/devices/me', method: 'DELETE' });
-  if (error && error.code !== 'unknown_device') {
-    return error;
+/** The device gets its new id last, so a wipe that was cut short is made again at the next start. */
+export async function finishWipe(): Promise<void> {
+  const { device: identity } = store.getState();
+  if (identity.erasedIds.includes(identity.id)) {
+    store.dispatch(stateReplaced({ device: identity }));
+    store.dispatch(backend.util.resetApiState());
+    await Promise.all([removeAllElse(), clearOtherCaches()]);
+    store.dispatch(device.actions.named(randomUuid()));
+    await writeDurableState();
   }
-  await durableStorage.clear();
-  await discardDeviceId();
-  store.dispatch(stateReplaced({}));
-  return undefined;
 }
 
-/** Erases the device on the server, and only then on the phone. Gives the failure if the server was not told. */
-export function eraseEverything(): Promise<Failure | undefined> {
-  return withFamilyLock(() => withoutRegistering(erase));
+/** Wipes the phone, which keeps only the old id until `syncFamily` has erased it on the server. Rejects when storage fails. */
+export async function eraseEverything(): Promise<void> {
+  store.dispatch(device.actions.erasureBegun());
+  await writeDurableState();
+  await finishWipe();
 }

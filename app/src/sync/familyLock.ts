@@ -1,4 +1,4 @@
 import { oneAtATime } from '../utils/oneAtATime';
 
-/** Changes to the students take turns, or a restore could undo an edit or a deletion. */
+/** Saves and mending take turns, or mending could undo a save that the phone has yet to record. */
 export const withFamilyLock = oneAtATime();

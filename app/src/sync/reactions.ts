@@ -1,36 +1,47 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
-import { backend, IN_BACKGROUND } from './backend';
+import { noop } from 'es-toolkit';
+import { store } from '../store';
 import { cache } from '../store/cache';
-import { sendSettings } from './catchUp';
 import { family } from '../store/family';
+import { homeAnswered } from '../store/homeAnswered';
+import { keptNotices, selectKeptNotices } from '../store/keptNotices';
+import { selectStudents, selectSubscriptions } from '../store/selectors';
 import { settings } from '../store/settings';
-import { stateOf } from '../store/state';
+import type { State } from '../store/state';
+import { backend, IN_BACKGROUND } from './backend';
+import { fetchNotice } from './fetchNotices';
+import { matchReminders } from './reminders';
+import { syncFamily } from './syncFamily';
 
-export const reactions = createListenerMiddleware();
+export const reactions = createListenerMiddleware<State>();
 
 reactions.startListening({
   matcher: isAnyOf(
-    family.actions.fetched,
-    family.actions.saved,
     family.actions.deleted,
+    family.actions.alertsChanged,
+    settings.actions.quietTimesChosen,
+    settings.actions.permissionAnswered,
   ),
-  effect: (_action, access) => {
-    access.dispatch(cache.actions.narrowedTo(stateOf(access).family.students));
+  effect: syncFamily,
+});
+
+reactions.startListening({
+  matcher: isAnyOf(homeAnswered, family.actions.saved, family.actions.deleted),
+  effect: () => {
+    store.dispatch(cache.actions.narrowedTo(selectStudents(store.getState())));
   },
 });
 
 // Each board's newest notices are on the phone before they are opened.
 reactions.startListening({
-  actionCreator: family.actions.fetched,
-  effect: ({ payload: { students } }, access) => {
-    for (const { boardId, revision, status } of students.flatMap(
-      student => student.subscriptions,
-    )) {
-      if (
-        status !== 'pending' &&
-        stateOf(access).cache.boards[boardId]?.firstPage.revision !== revision
-      ) {
-        access.dispatch(
+  actionCreator: homeAnswered,
+  effect: () => {
+    const state = store.getState();
+    const { boards, revisions } = state.cache;
+    for (const { boardId, revision, status } of selectSubscriptions(state)) {
+      const isCurrent = boards[boardId] && revisions[boardId] === revision;
+      if (status !== 'pending' && !isCurrent) {
+        store.dispatch(
           backend.endpoints.firstPage.initiate(
             { boardId, revision },
             IN_BACKGROUND,
@@ -41,20 +52,52 @@ reactions.startListening({
   },
 });
 
+// A kept notice outlasts the cache, so it keeps its own account of the board's changes.
 reactions.startListening({
-  predicate: action =>
-    family.actions.fetched.match(action) ||
-    (settings.actions.changed.match(action) &&
-      ('quiet' in action.payload || 'pushToken' in action.payload)),
-  effect: (_action, access) => sendSettings(access),
+  actionCreator: homeAnswered,
+  effect: async () => {
+    const state = store.getState();
+    for (const { notice, revision: checked } of selectKeptNotices(state)) {
+      const revision = selectSubscriptions(state).find(
+        board => board.boardId === notice.boardId,
+      )?.revision;
+      if (
+        revision !== undefined &&
+        revision !== checked &&
+        !(await fetchNotice(notice.id)).error
+      ) {
+        store.dispatch(
+          keptNotices.actions.checked({ noticeId: notice.id, revision }),
+        );
+      }
+    }
+  },
 });
 
-// Whichever call learnt that the server forgot the device, fetching the students restores them.
+// A deleted child's kept notices go with it, unless a sibling follows their board.
 reactions.startListening({
-  actionCreator: family.actions.forgottenByServer,
-  effect: (_action, access) => {
-    access.dispatch(
-      backend.endpoints.students.initiate(undefined, IN_BACKGROUND),
-    );
+  actionCreator: family.actions.deleted,
+  effect: ({ payload: deletedId }) => {
+    const state = store.getState();
+    for (const kept of selectKeptNotices(state).filter(
+      ({ studentId }) => studentId === deletedId,
+    )) {
+      const sibling = selectStudents(state).find(({ subscriptions }) =>
+        subscriptions.some(board => board.boardId === kept.notice.boardId),
+      );
+      store.dispatch(
+        sibling
+          ? keptNotices.actions.restored({ ...kept, studentId: sibling.id })
+          : keptNotices.actions.done(kept.notice.id),
+      );
+    }
   },
+});
+
+reactions.startListening({
+  predicate: (_action, now, before) =>
+    now.keptNotices !== before.keptNotices ||
+    now.family.children !== before.family.children ||
+    now.settings.pushToken !== before.settings.pushToken,
+  effect: () => matchReminders().catch(noop),
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store';
-import { selectIsOffline } from '../../store/selectors';
+import { selectIsOffline, selectLastRefresh } from '../../store/selectors';
 import { formatUpdatedAt } from '../../utils/formatDate';
 import { Callout } from '../common/Callout';
 
@@ -10,7 +10,7 @@ import { Callout } from '../common/Callout';
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const lastRefresh = useAppSelector(state => state.family.lastRefresh);
+  const lastRefresh = useAppSelector(selectLastRefresh);
   // Redraws at midnight, when the time gains its date.
   useToday();
   if (!isOffline) {

@@ -21,7 +21,7 @@ export function WeekMenu({
 }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const { week, failure, isFetching, retry } = useMealWeek(schoolId, sunday);
+  const { week, failure, retry } = useMealWeek(schoolId, sunday);
   if (!week) {
     return failure ? (
       <LoadFailure {...failure} title={t('meals.failed')} onRetry={retry} />
@@ -29,8 +29,7 @@ export function WeekMenu({
       <LoadingRows height={120} />
     );
   }
-  const isStale =
-    !isOffline && !isFetching && Date.parse(week.expiresAt) <= Date.now();
+  const isStale = !isOffline && Date.parse(week.expiresAt) <= Date.now();
   const legend = t('meals.legend')
     .split(',')
     .map((name, index) => `${index + 1}\u00a0${name}`);

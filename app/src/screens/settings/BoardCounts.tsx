@@ -5,13 +5,12 @@ import { AppText } from '../../components/common/AppText';
 import { CORNERS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
-import { useAppSelector } from '../../store';
-import { selectStudents } from '../../store/selectors';
+import type { SettingsState } from './useSettings';
 
-export function BoardCounts(): ReactElement {
+export function BoardCounts({ students }: SettingsState): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const usage = boardUsage(useAppSelector(selectStudents));
+  const usage = boardUsage(students);
   return (
     <View style={styles.card}>
       {(['classBoards', 'schoolBoards'] as const).map(kind => (

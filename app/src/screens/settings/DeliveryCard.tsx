@@ -32,7 +32,7 @@ function AndroidDelivery(): ReactElement {
         hint={t('push.serviceHint')}
         value={isServiceOn}
         onValueChange={backgroundService =>
-          dispatch(settings.actions.changed({ backgroundService }))
+          dispatch(settings.actions.serviceSwitched(backgroundService))
         }
       />
       {isOptimised && (

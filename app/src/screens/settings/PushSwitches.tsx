@@ -1,54 +1,19 @@
-import type { Subscription } from '@notice-board/contract';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { Labelled } from '../../components/common/Labelled';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { TitledCard } from '../../components/common/TitledCard';
-import { postToast } from '../../services/toasts';
+import { RefusalNote } from '../../components/shared/RefusalNote';
+import { UnsentNote } from '../../components/shared/UnsentNote';
 import { useTranslation } from '../../i18n';
-import { useAppSelector } from '../../store';
-import { backend } from '../../sync/backend';
-import { selectIsOffline, selectStudents } from '../../store/selectors';
-import { explain, placeOf } from '../../utils/describe';
+import { boardName, placeOf } from '../../utils/describe';
+import type { SettingsState } from './useSettings';
 
-function BoardSwitch({
-  name,
-  board: { id, kind, pushEnabled },
-}: {
-  name: string;
-  board: Subscription;
-}): ReactElement {
+export function PushSwitches({
+  students,
+  switchPush,
+}: SettingsState): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useAppSelector(selectIsOffline);
-  const [switchPush, { isLoading, originalArgs }] =
-    backend.useSwitchPushMutation();
-  const board = t(`common.boardKind.${kind}`);
-
-  async function save(value: boolean): Promise<void> {
-    const { error } = await switchPush({ id, pushEnabled: value });
-    if (error) {
-      postToast({
-        tone: 'danger',
-        title: t('settings.pushFailed'),
-        message: explain(error),
-      });
-    }
-  }
-  return (
-    <SwitchRow
-      label={board}
-      spokenLabel={t('settings.boardPush', { name, board })}
-      value={isLoading && originalArgs ? originalArgs.pushEnabled : pushEnabled}
-      disabled={isOffline}
-      onValueChange={value => !isLoading && save(value)}
-    />
-  );
-}
-
-export function PushSwitches(): ReactElement {
-  const { t } = useTranslation();
-  const students = useAppSelector(selectStudents);
-  const isOffline = useAppSelector(selectIsOffline);
   return (
     <TitledCard icon="notifications-outline" title={t('settings.students')}>
       {students.map(student => (
@@ -56,19 +21,31 @@ export function PushSwitches(): ReactElement {
           key={student.id}
           label={`${student.label} · ${placeOf(student)}`}
         >
-          {student.subscriptions.map(board => (
-            <BoardSwitch key={board.id} name={student.label} board={board} />
-          ))}
+          {student.subscriptions.map(
+            ({ boardId, kind, pushEnabled, mutedWords }) => (
+              <SwitchRow
+                key={boardId}
+                label={boardName(kind)}
+                spokenLabel={t('settings.boardPush', {
+                  name: student.label,
+                  board: boardName(kind),
+                })}
+                hint={
+                  mutedWords.length > 0
+                    ? t('settings.mutedWords', { words: mutedWords.join(', ') })
+                    : undefined
+                }
+                value={pushEnabled}
+                onValueChange={value => switchPush(student.id, kind, value)}
+              />
+            ),
+          )}
+          <UnsentNote subject={`child/${student.id}`} />
+          <RefusalNote subject={`child/${student.id}`} />
         </Labelled>
       ))}
-      {(students.length === 0 || isOffline) && (
-        <AppText color="secondary">
-          {t(
-            students.length === 0
-              ? 'settings.noStudents'
-              : 'settings.pushNeedsConnection',
-          )}
-        </AppText>
+      {students.length === 0 && (
+        <AppText color="secondary">{t('settings.noStudents')}</AppText>
       )}
     </TitledCard>
   );

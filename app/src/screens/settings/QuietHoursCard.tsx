@@ -4,25 +4,19 @@ import { Callout } from '../../components/common/Callout';
 import { Inline } from '../../components/common/Inline';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { TitledCard } from '../../components/common/TitledCard';
+import { DateTimeField } from '../../components/modals/DateTimeField';
+import { UnsentNote } from '../../components/shared/UnsentNote';
 import { SPACE } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useTranslation } from '../../i18n';
-import { useAppDispatch, useAppSelector } from '../../store';
-import { selectQuietHoursUnsent } from '../../sync/catchUp';
-import { selectIsOffline } from '../../store/selectors';
-import { settings } from '../../store/settings';
-import { TimeField } from './TimeField';
+import type { SettingsState } from './useSettings';
 
-export function QuietHoursCard(): ReactElement {
+export function QuietHoursCard({
+  quiet,
+  changeQuiet: change,
+}: SettingsState): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const quiet = useAppSelector(state => state.settings.quiet);
-  const isWaiting = useAppSelector(
-    state => selectIsOffline(state) && selectQuietHoursUnsent(state),
-  );
   const field = useLargeText() ? styles.stacked : styles.half;
-  const change = (changes: Partial<typeof quiet>): unknown =>
-    dispatch(settings.actions.changed({ quiet: { ...quiet, ...changes } }));
 
   return (
     <TitledCard icon="moon-outline" title={t('settings.quietSection')}>
@@ -35,14 +29,16 @@ export function QuietHoursCard(): ReactElement {
       {quiet.enabled && (
         <Inline wrap gap={SPACE.gap}>
           <View style={field}>
-            <TimeField
+            <DateTimeField
+              mode="time"
               label={t('settings.quietStart')}
               value={quiet.start}
               onChange={start => change({ start })}
             />
           </View>
           <View style={field}>
-            <TimeField
+            <DateTimeField
+              mode="time"
               label={t('settings.quietEnd')}
               value={quiet.end}
               onChange={end => change({ end })}
@@ -53,7 +49,7 @@ export function QuietHoursCard(): ReactElement {
       {quiet.enabled && quiet.start === quiet.end && (
         <Callout tone="warning" title={t('settings.quietEmpty')} />
       )}
-      {isWaiting && <Callout title={t('settings.quietUnsynced')} />}
+      <UnsentNote subject="quietHours" />
     </TitledCard>
   );
 }

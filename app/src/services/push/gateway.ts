@@ -1,6 +1,8 @@
-import type { PushPayload } from '@notice-board/contract';
+import type { Push, PushPayload } from '@notice-board/contract';
 
-export type PushHandler = (payload: PushPayload) => void;
+export type PushHandler = (
+  payload: PushPayload & Partial<Pick<Push, 'preview'>>,
+) => void;
 
 /** Subscribing gives the way to unsubscribe. */
 export interface PushGateway {
@@ -18,6 +20,6 @@ export class Handlers {
     return () => this.all.delete(handler);
   };
 
-  readonly fire = (payload: PushPayload): void =>
+  readonly fire: PushHandler = payload =>
     this.all.forEach(handler => handler(payload));
 }

@@ -1,11 +1,15 @@
 import type { Push } from '@notice-board/contract';
 import notifee, {
+  AlarmType,
   AndroidForegroundServiceType,
   AndroidGroupAlertBehavior,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
+  type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
 import { escape } from 'es-toolkit';
@@ -20,7 +24,8 @@ const SERVICE_CHANNEL = 'service';
 const isAndroid = (): boolean => Platform.OS === 'android';
 
 // Android reads a notification's texts as HTML.
-const asText = (text: string): string => (isAndroid() ? escape(text) : text);
+const asText = (text: string): string =>
+  isAndroid() ? escape(text).replace(/\n/g, '<br>') : text;
 
 // Without a press action, a tap does nothing on Android.
 const ANDROID_LOOK: NotificationAndroid = {
@@ -30,6 +35,22 @@ const ANDROID_LOOK: NotificationAndroid = {
   onlyAlertOnce: true,
   pressAction: { id: 'default' },
 };
+
+/** Android shows the preview when the alert is expanded. iOS has no such text, so it follows the body. */
+function contentOf({ id, title, body, preview, data }: Push): Notification {
+  const expanded = asText(preview ? `${body}\n${preview}` : body);
+  return {
+    id,
+    title: asText(title),
+    body: isAndroid() ? asText(body) : expanded,
+    data: { ...data, title, body },
+    android: {
+      ...ANDROID_LOOK,
+      showTimestamp: true,
+      ...(preview && { style: { type: AndroidStyle.BIGTEXT, text: expanded } }),
+    },
+  };
+}
 
 export const notifier: Notifier = {
   async isAllowed({ prompt }) {
@@ -48,17 +69,15 @@ export const notifier: Notifier = {
     );
   },
 
-  async show({ id, title, body, data }: Push, { aloud }) {
+  async show(push, { aloud }) {
+    const { data } = push;
+    const content = contentOf(push);
     await notifee.displayNotification({
-      id,
-      title: asText(title),
-      body: asText(body),
-      data: { ...data, title, body },
+      ...content,
       // Leaving the alert to a summary that leaves it to its children makes a notification silent.
       android: {
-        ...ANDROID_LOOK,
+        ...content.android,
         groupId: data.studentId,
-        showTimestamp: true,
         groupAlertBehavior: aloud
           ? AndroidGroupAlertBehavior.CHILDREN
           : AndroidGroupAlertBehavior.SUMMARY,
@@ -105,6 +124,33 @@ export const notifier: Notifier = {
   async remove(ids) {
     await Promise.all(ids.map(id => notifee.cancelDisplayedNotification(id)));
   },
+
+  async scheduleReminder(reminder) {
+    const content = contentOf(reminder);
+    await notifee.createTriggerNotification(
+      {
+        ...content,
+        data: { ...content.data, reminderId: reminder.id },
+        ios: { sound: 'default' },
+      },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: reminder.at,
+        // An inexact alarm needs no permission, and this kind still rings in Doze.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  },
+
+  async listReminderIds() {
+    const shown = await notifier.listShown();
+    return [
+      ...(await notifee.getTriggerNotificationIds()),
+      ...shown.filter(({ data }) => data?.reminderId).map(({ id }) => id),
+    ];
+  },
+
+  cancelReminder: id => notifee.cancelNotification(id),
 
   watchTaps(onTap) {
     const onEvent = async ({ type, detail }: Event): Promise<void> =>

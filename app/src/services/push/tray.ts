@@ -12,6 +12,11 @@ type Shown = Awaited<ReturnType<typeof notifier.listShown>>;
 
 const groupIdOf = (studentId: unknown): string => `group-${studentId}`;
 
+/** A reminder is for a notice that was read, and stays until that is ticked off. */
+async function listAlerts(): Promise<Shown> {
+  return (await notifier.listShown()).filter(({ data }) => !data?.reminderId);
+}
+
 function noticesAmong(shown: Shown): (Target & { id: string })[] {
   return shown.flatMap(({ id, data }) => {
     const target = pushPayloadSchema.shape.data.safeParse(data).data;
@@ -39,7 +44,7 @@ export async function addToTray(
   pushes: Push[],
   { aloud }: { aloud: boolean },
 ): Promise<void> {
-  const shown = await notifier.listShown();
+  const shown = await listAlerts();
   const entries = [
     ...noticesAmong(shown),
     ...pushes.map(({ id, data }) => ({ id, ...data })),
@@ -61,6 +66,6 @@ export async function addToTray(
 export async function tidyTray(
   isWanted: (target: Target) => boolean,
 ): Promise<void> {
-  const shown = await notifier.listShown();
+  const shown = await listAlerts();
   await keepOnly(shown, noticesAmong(shown).filter(isWanted));
 }

@@ -1,13 +1,14 @@
 import { pushPayloadSchema, type PushPayload } from '@notice-board/contract';
 import { noop } from 'es-toolkit';
-import { durableStorage } from '../storage';
-import { Handlers, type PushHandler } from './gateway';
-import { SeenIds } from './seenIds';
-import { notifier } from './notifier';
-import type { NotificationData } from './notifierTypes';
+import { Handlers, type PushHandler } from '../../services/push/gateway';
+import { notifier } from '../../services/push/notifier';
+import type { NotificationData } from '../../services/push/notifierTypes';
+import { store } from '../../store';
+import { alertLog } from '../../store/alertLog';
+import { writeDurableState } from '../../store/persistence';
+import { startStore } from '../start';
 
 const handlers = new Handlers();
-const opened = new SeenIds(durableStorage, 'v1/openedPushes');
 const waiting: PushPayload[] = [];
 let queue = Promise.resolve();
 
@@ -19,13 +20,13 @@ function handOn(): void {
 
 async function accept(data: NotificationData): Promise<void> {
   const payload = pushPayloadSchema.safeParse({ ...data, data }).data;
-  const fresh = await opened.unknownAmong(
-    payload ? [{ id: payload.data.noticeId }] : [],
-  );
-  if (payload && fresh.length > 0) {
+  await startStore();
+  const id = String(data?.reminderId ?? data?.noticeId);
+  if (payload && !store.getState().alertLog.openedPushes.includes(id)) {
     waiting.push(payload);
     handOn();
-    await opened.add(fresh);
+    store.dispatch(alertLog.actions.opened(id));
+    await writeDurableState();
   }
 }
 

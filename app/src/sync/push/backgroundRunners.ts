@@ -1,26 +1,35 @@
 import { AppState, Platform } from 'react-native';
-import { loadStore, store } from '../../store';
+import { notifier } from '../../services/push/notifier';
+import { store } from '../../store';
+import { writeDurableState } from '../../store/persistence';
+import {
+  selectHasUnsent,
+  selectIsFamilyUnknown,
+  selectStudents,
+} from '../../store/selectors';
 import type { State } from '../../store/state';
-import { notifier } from './notifier';
-import { keepListening, listener, syncOnce } from './phoneGateway';
+import { startStore } from '../start';
+import { syncFamily } from '../syncFamily';
+import { keepListening, listener, syncOnce } from './pushLoop';
 
 // From Android 12 only an app that is exempt from battery optimisation may start a service unseen.
 const FIRST_STRICT_API_LEVEL = 31;
 
 let endService: (() => void) | undefined;
 
-export function selectWantsService({ settings, family }: State): boolean {
+export function selectWantsService(state: State): boolean {
+  const { settings } = state;
   return (
     Platform.OS === 'android' &&
     settings.backgroundService &&
     Boolean(settings.pushToken) &&
-    family.students.length > 0
+    selectStudents(state).length > 0
   );
 }
 
 /** The foreground service's task. It lasts until the service is no longer wanted. */
 export async function runService(): Promise<void> {
-  await loadStore();
+  await startStore();
   if (!selectWantsService(store.getState())) {
     return notifier.stopService();
   }
@@ -49,9 +58,14 @@ export async function matchService(): Promise<void> {
 
 /** One wake-up that the system granted. Without permission nothing is taken, so nothing is lost. */
 export async function runBackgroundFetch(signal: AbortSignal): Promise<void> {
-  await loadStore();
+  await startStore();
+  const state = store.getState();
+  if (selectHasUnsent(state) || selectIsFamilyUnknown(state)) {
+    await syncFamily();
+    await writeDurableState();
+  }
   if (
-    store.getState().family.students.length === 0 ||
+    selectStudents(store.getState()).length === 0 ||
     !(await notifier.isAllowed({ prompt: false }))
   ) {
     return;

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import BackgroundFetch from 'react-native-background-fetch';
 import { runBackgroundFetch, runService } from './backgroundRunners';
-import { notifier } from './notifier';
+import { notifier } from '../../services/push/notifier';
 import { reportTap } from './taps';
 
 const SHORTEST_INTERVAL_MINUTES = 15;

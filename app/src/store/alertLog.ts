@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+// Far more than the pushes of the days for which a server, or its backup, may send one again.
+const MOST_IDS = 5000;
+
+type AlertLog = Record<'shownPushes' | 'openedPushes', readonly string[]>;
+
+const initialState: AlertLog = { shownPushes: [], openedPushes: [] };
+
+/** The latest alerts that were dealt with, so that none shows or opens twice. */
+export const alertLog = createSlice({
+  name: 'alertLog',
+  initialState,
+  reducers: {
+    shown(state, { payload: ids }: PayloadAction<string[]>) {
+      state.shownPushes = [...state.shownPushes, ...ids].slice(-MOST_IDS);
+    },
+    opened(state, { payload: id }: PayloadAction<string>) {
+      state.openedPushes = [...state.openedPushes, id].slice(-MOST_IDS);
+    },
+  },
+});

@@ -1,0 +1,50 @@
+import type {
+  AlertChoice,
+  BoardKind,
+  Student,
+  Subscription,
+} from '@notice-board/contract';
+import { isEqual, mapValues, keyBy, pick } from 'es-toolkit';
+
+/** A student as the parent chose it, with what the server last said of its school and class. */
+export interface Child extends Omit<Student, 'subscriptions'> {
+  position: number;
+  extraBoardIds: string[];
+  alerts: Partial<Record<BoardKind, AlertChoice>>;
+  followedAt: Partial<Record<BoardKind, string>>;
+}
+
+export type FollowedBoard = Omit<Subscription, 'recentNoticeIds'>;
+
+export const alertsOf = (board: AlertChoice): AlertChoice =>
+  pick(board, ['pushEnabled', 'mutedWords']);
+
+export const extraBoardIdsOf = ({ subscriptions }: Student): string[] =>
+  subscriptions.filter(board => board.extra).map(board => board.boardId);
+
+export function childOf(student: Student, position: number): Child {
+  const { subscriptions, ...facts } = student;
+  const byKind = keyBy(subscriptions, board => board.kind);
+  return {
+    ...facts,
+    position,
+    extraBoardIds: extraBoardIdsOf(student),
+    alerts: mapValues(byKind, alertsOf),
+    followedAt: mapValues(byKind, board => board.followedAt),
+  };
+}
+
+type Placed = Pick<Student, 'schoolId' | 'classId' | 'schoolYear' | 'grade'>;
+
+/** A class brings its own grade, and only a class has a school year. */
+export function placementOf({
+  schoolId,
+  classId,
+  schoolYear,
+  grade,
+}: Placed): Pick<Placed, 'schoolId'> & Partial<Placed> {
+  return classId ? { schoolId, classId, schoolYear } : { schoolId, grade };
+}
+
+export const isSamePlace = (one: Placed, other: Placed): boolean =>
+  isEqual(placementOf(one), placementOf(other));

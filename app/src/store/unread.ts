@@ -1,0 +1,61 @@
+import {
+  isReadAs,
+  type PushPayload,
+  type Subscription,
+} from '@notice-board/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import { uniqBy } from 'es-toolkit';
+import { markedKeyOf } from './readMarks';
+import { selectStudent, selectSubscriptions } from './selectors';
+import type { State } from './state';
+
+type Marked = Pick<State, 'readMarks'>;
+
+/** Newest first within each board. A board that siblings share counts once. */
+export function selectUnreadNotices(
+  { readMarks }: Marked,
+  subscriptions: readonly Subscription[],
+): Subscription['recentNotices'] {
+  const marked = new Set(readMarks.markedUnread.map(({ id }) => id));
+  return uniqBy(
+    subscriptions
+      .flatMap(board => board.recentNotices)
+      .filter(
+        notice =>
+          marked.has(notice.id) ||
+          !isReadAs(markedKeyOf(readMarks, notice.id), notice),
+      ),
+    ({ id }) => id,
+  );
+}
+
+export function selectUnreadIds(
+  state: Marked,
+  subscriptions: readonly Subscription[],
+): string[] {
+  return selectUnreadNotices(state, subscriptions).map(({ id }) => id);
+}
+
+const selectAllUnreadIds = createSelector(
+  [(state: State) => state.readMarks, selectSubscriptions],
+  (readMarks, boards) => new Set(selectUnreadIds({ readMarks }, boards)),
+);
+
+export const selectIsUnread = (state: State, noticeId: string): boolean =>
+  selectAllUnreadIds(state).has(noticeId);
+
+export const selectReadKey = (
+  state: State,
+  noticeId: string,
+): string | undefined => markedKeyOf(state.readMarks, noticeId);
+
+/** In any version: a correction makes a notice unread again, but it is never alerted twice. */
+export const selectWasRead = (state: State, noticeId: string): boolean =>
+  selectReadKey(state, noticeId) !== undefined;
+
+export const selectIsAlertWanted = (
+  state: State,
+  { noticeId, studentId }: PushPayload['data'],
+): boolean =>
+  !selectWasRead(state, noticeId) &&
+  selectStudent(state, studentId) !== undefined;

@@ -1,0 +1,93 @@
+import {
+  LIMITS,
+  type List,
+  type Notice,
+  type Subscription,
+} from '@notice-board/contract';
+import { ENDPOINTS } from '../services/endpoints';
+import type { Outcome } from '../services/http';
+import { store } from '../store';
+import { cache } from '../store/cache';
+import { selectNotice, selectRecentIds } from '../store/selectors';
+import { callBackend, type Asker } from './callBackend';
+
+export type BoardRevision = Pick<Subscription, 'boardId' | 'revision'>;
+
+/** Replaces the notices that the phone holds, wherever they are shown, with their corrections and withdrawals. */
+async function mendHeldNotices({
+  boardId,
+  revision,
+}: BoardRevision): Promise<void> {
+  const changedSince = store.getState().cache.revisions[boardId] ?? revision;
+  let cursor: string | undefined = changedSince < revision ? '' : undefined;
+  while (cursor !== undefined) {
+    const { data }: Outcome<List<Notice>> = await callBackend(
+      ENDPOINTS.boardNotices(boardId, {
+        changedSince,
+        cursor,
+        limit: LIMITS.noticePageMaxSize,
+      }),
+    );
+    if (!data) {
+      return;
+    }
+    const held = data.items.filter(({ id }) =>
+      selectNotice(store.getState(), id),
+    );
+    store.dispatch(cache.actions.noticesFetched(held));
+    cursor = data.nextCursor;
+  }
+  store.dispatch(cache.actions.mendedTo({ boardId, revision }));
+}
+
+export async function fetchFirstPage(
+  board: BoardRevision,
+  asker: Asker,
+): Promise<Outcome<null>> {
+  const { boardId } = board;
+  const { data: page, error } = await callBackend<List<Notice>>(
+    ENDPOINTS.boardNotices(boardId),
+    asker,
+  );
+  if (error) {
+    return { error };
+  }
+  const recentIds = selectRecentIds(store.getState(), boardId);
+  store.dispatch(cache.actions.firstPageFetched({ boardId, page, recentIds }));
+  await mendHeldNotices(board);
+  return { data: null };
+}
+
+export async function fetchLaterPage(
+  { boardId, cursor }: { boardId: string; cursor: string },
+  asker: Asker,
+): Promise<Outcome<null>> {
+  const { data: page, error } = await callBackend<List<Notice>>(
+    ENDPOINTS.boardNotices(boardId, { cursor }),
+    asker,
+  );
+  if (error && error.code !== 'invalid_request') {
+    return { error };
+  }
+  store.dispatch(
+    page
+      ? cache.actions.laterPageFetched({ boardId, cursor, page })
+      : cache.actions.rowsDropped(boardId),
+  );
+  return { data: null };
+}
+
+export async function fetchNotice(
+  id: string,
+  asker?: Asker,
+): Promise<Outcome<null>> {
+  const { data, error } = await callBackend<Notice>(
+    ENDPOINTS.notice(id),
+    asker,
+  );
+  if (error) {
+    return { error };
+  }
+  store.dispatch(cache.actions.noticesFetched([data]));
+  return { data: null };
+}

@@ -1,0 +1,122 @@
+import {
+  HOUR,
+  type List,
+  type Push,
+  type PushSync,
+} from '@notice-board/contract';
+import { AppState, Platform } from 'react-native';
+import { ENDPOINTS } from '../../services/endpoints';
+import { onNetworkChange, stopAll } from '../../services/lifecycle';
+import { Handlers } from '../../services/push/gateway';
+import { notifier } from '../../services/push/notifier';
+import { addToTray } from '../../services/push/tray';
+import { store } from '../../store';
+import { alertLog } from '../../store/alertLog';
+import { connection } from '../../store/connection';
+import { writeDurableState } from '../../store/persistence';
+import {
+  selectHasUnsent,
+  selectHoldsPushes,
+  selectLastRefresh,
+} from '../../store/selectors';
+import { selectWasRead } from '../../store/unread';
+import { Caller } from '../caller';
+import { fetchNotice } from '../fetchNotices';
+import { syncFamily } from '../syncFamily';
+import { Listener } from './listener';
+import { SyncRoutine } from './syncRoutine';
+
+const MOST_PREFETCHED = 60;
+
+export const messages = new Handlers();
+let prefetching: Promise<unknown> = Promise.resolve();
+
+/** So that a tap opens the notice at once, offline too. */
+async function prefetch(pushes: Push[]): Promise<void> {
+  await Promise.all(
+    pushes.slice(-MOST_PREFETCHED).map(push => fetchNotice(push.data.noticeId)),
+  );
+  await syncFamily();
+}
+
+/** A hidden browser tab counts as open, as nothing else would listen or alert for it. */
+export const isOpen = (state: string | null | undefined): boolean =>
+  state !== 'background' || Platform.OS === 'web';
+
+function refuseWhileBehind(): void {
+  if (selectHoldsPushes(store.getState())) {
+    throw new Error('The server lacks a change, so its pushes wait there.');
+  }
+}
+
+/** The parent's changes reach the server first, since it decides what is due. */
+async function askForPushes(
+  request: PushSync,
+  signal: AbortSignal,
+): Promise<Push[]> {
+  const state = store.getState();
+  const age = Date.now() - (selectLastRefresh(state) ?? 0);
+  if (!state.connection.isAnswered || selectHasUnsent(state) || age > HOUR) {
+    await syncFamily();
+  }
+  refuseWhileBehind();
+  const { data, error } = await new Caller().send<List<Push>>({
+    ...ENDPOINTS.pushSync(request),
+    signal,
+  });
+  if (error) {
+    // The server may come back from a backup.
+    if (!signal.aborted) {
+      store.dispatch(connection.actions.doubted());
+    }
+    throw error;
+  }
+  refuseWhileBehind();
+  return data.items;
+}
+
+async function show(pushes: Push[]): Promise<void> {
+  // Without permission the open app still shows its own alert.
+  if (await notifier.isAllowed({ prompt: false })) {
+    await addToTray(pushes, { aloud: AppState.currentState !== 'active' });
+  } else if (!isOpen(AppState.currentState)) {
+    throw new Error('Nothing can show the pushes, so they stay on the server.');
+  }
+  if (isOpen(AppState.currentState)) {
+    pushes.forEach(messages.fire);
+  }
+  prefetching = Promise.all([prefetching, prefetch(pushes)]).then(
+    () => undefined,
+  );
+}
+
+const routine = new SyncRoutine({
+  sync: askForPushes,
+  show,
+  isNews: ({ id, data }) =>
+    !store.getState().alertLog.shownPushes.includes(id) &&
+    !selectWasRead(store.getState(), data.noticeId),
+  recordShown(ids) {
+    store.dispatch(alertLog.actions.shown(ids));
+    return writeDurableState();
+  },
+});
+
+export const listener = new Listener(routine);
+
+/** Gives the way to stop. */
+export function keepListening(): () => void {
+  const reconnect = (): void => listener.reconnect();
+  reconnect();
+  return stopAll(listener.hold(), onNetworkChange(reconnect));
+}
+
+/** For a runner that has only moments. */
+export async function syncOnce(signal: AbortSignal): Promise<void> {
+  // With nobody listening, the server may have been restored unnoticed.
+  if (!listener.isListening) {
+    store.dispatch(connection.actions.doubted());
+  }
+  await routine.run(0, signal);
+  await prefetching;
+}
