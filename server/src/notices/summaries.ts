@@ -1,20 +1,25 @@
 import {
   addDays,
   LIMITS,
+  passesFilter,
   seoulDate,
   type BoardSummary,
 } from '@notice-board/contract';
+import { omit } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
+import { titleFilterOf, type FilterColumns } from '../db/titleFilter';
 
 const UNREAD_DAYS_BEFORE_FOLLOWING = 7;
+// The newest nearly always heads the card, so the second look is rare.
+const HEADLINE_LOOKS = [1, 200];
 
 type Summary = Pick<
   BoardSummary,
   'newestNotice' | 'recentNoticeIds' | 'recentNotices'
 >;
 
-export interface FollowedBoard {
+export interface FollowedBoard extends FilterColumns {
   boardId: string;
   revision: number;
   followedAt: number;
@@ -22,35 +27,43 @@ export interface FollowedBoard {
 
 async function readSummary(
   db: Db,
-  boardId: string,
+  board: FollowedBoard,
   since: string,
 ): Promise<Summary> {
+  const filter = titleFilterOf(board);
+  const isWanted = ({ title }: { title: string }): boolean =>
+    passesFilter(title, filter);
   const standing = db
     .selectFrom('notices')
-    .where('boardId', '=', boardId)
+    .select(['id', 'title', 'sortKey as order'])
+    .where('boardId', '=', board.boardId)
     .where('withdrawn', '=', 0)
     .orderBy('sortKey', 'desc');
-  const [newest, recent] = await Promise.all([
-    standing
-      .select(['id', 'title', 'postedAt', 'edited', 'sortKey as order'])
-      .limit(1)
-      .executeTakeFirst(),
-    standing
-      .select(['id', 'sortKey as order'])
+  const readNewest = async (): Promise<Summary['newestNotice']> => {
+    for (const count of HEADLINE_LOOKS) {
+      const newest = (
+        await standing
+          .select(['postedAt', 'preview', 'edited'])
+          .limit(count)
+          .execute()
+      ).find(isWanted);
+      if (newest) {
+        return { ...newest, edited: newest.edited === 1 };
+      }
+    }
+    return null;
+  };
+  const recent = (
+    await standing
+      .select(['version', 'contentKey'])
       .where('sortKey', '>=', since)
       .limit(LIMITS.recentNoticeIds)
-      .execute(),
-  ]);
+      .execute()
+  ).filter(isWanted);
   return {
-    newestNotice: newest
-      ? { ...newest, edited: newest.edited === 1, preview: '' }
-      : null,
-    recentNotices: recent.map(notice => ({
-      ...notice,
-      version: 1,
-      contentKey: '',
-    })),
+    newestNotice: await readNewest(),
     recentNoticeIds: recent.map(notice => notice.id),
+    recentNotices: recent.map(notice => omit(notice, ['title'])),
   };
 }
 
@@ -64,10 +77,12 @@ export function createSummaries(
     ignoreFetchAbort: true,
     fetchMethod: (_key, _stale, { context: read }) => read(),
   });
-  return ({ boardId, revision, followedAt }) => {
+  return board => {
+    const { boardId, revision, followedAt, onlyGrade, mutedWords } = board;
     const since = addDays(seoulDate(followedAt), -UNREAD_DAYS_BEFORE_FOLLOWING);
-    return summaries.forceFetch(`${boardId} ${revision} ${since}`, {
-      context: () => readSummary(db, boardId, since),
-    });
+    return summaries.forceFetch(
+      [boardId, revision, since, onlyGrade, mutedWords].join(' '),
+      { context: () => readSummary(db, board, since) },
+    );
   };
 }
