@@ -1,15 +1,66 @@
 import { randomInt } from 'node:crypto';
-import { DAY } from '@notice-board/contract';
+import { DAY, MINUTE } from '@notice-board/contract';
 import { chunk } from 'es-toolkit';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
-import type { Db } from '../db/database';
-import type { BoardRow } from '../db/tables/notices';
-import { shortHash } from '../util/shortHash';
+import type { Db, Tables } from '../db/database';
+import type { BoardProgress, BoardRow } from '../db/tables/notices';
 import { SourceError } from '../sites/errors';
-import type { BoardSource } from '../sites/types';
+import type { BoardLocation, PlatformName } from '../sites/types';
+import { intervals } from '../util/intervals';
+import type { Claim } from '../util/leasedJobRunner';
+import { shortHash } from '../util/shortHash';
 import type { BoardIdentity } from './lookUp';
 
+// Every change to a board's row is one of the transitions in this file.
+
 const IDS_PER_STATEMENT = 1000;
+const LEAST_GAP_BETWEEN_PULLS = 2 * MINUTE;
+const LONGEST_BACK_OFF_INTERVALS = 6;
+
+const NO_FAILURE = {
+  reason: null,
+  cause: null,
+  failingSince: null,
+  failures: 0,
+  retryAt: 0,
+};
+
+type BoardIds = SelectQueryBuilder<Tables, 'boards', { id: string }>;
+
+/** Leaves out the boards that another process is changing, so that a change to many waits for none. */
+function unlockedBoards({ db, hasRowLocks }: Context): BoardIds {
+  return db
+    .selectFrom('boards')
+    .select('id')
+    .$if(hasRowLocks, query => query.forUpdate().skipLocked());
+}
+
+async function update(
+  db: Db,
+  board: BoardRow,
+  changes: Partial<BoardRow>,
+): Promise<BoardRow> {
+  await db
+    .updateTable('boards')
+    .set(changes)
+    .where('id', '=', board.id)
+    .execute();
+  return { ...board, ...changes };
+}
+
+function updateAll(
+  { db }: Context,
+  ids: BoardIds,
+  changes: Partial<BoardRow>,
+): Promise<BoardRow[]> {
+  return db
+    .updateTable('boards')
+    .set(changes)
+    .where('id', 'in', ids)
+    .returningAll()
+    .execute();
+}
 
 /** The id that a board gets when it is first stored. One that is stored keeps its own. */
 export function boardIdOf({ boardKey, schoolId, kind }: BoardIdentity): string {
@@ -20,77 +71,47 @@ export function locationOf({
   platform,
   locator,
   publicUrl,
-}: Pick<BoardRow, 'platform' | 'locator' | 'publicUrl'>): Record<
-  'platform' | 'locator' | 'publicUrl',
-  string
-> {
+}: Pick<BoardRow, keyof BoardLocation>): BoardLocation {
   if (platform === null || locator === null || publicUrl === null) {
     throw new SourceError('removed', 'The board has not been found yet.');
   }
-  return { platform, locator, publicUrl };
+  return { platform: platform as PlatformName, locator, publicUrl };
+}
+
+export function boardWithId(db: Db, id: string): Promise<BoardRow | undefined> {
+  return db
+    .selectFrom('boards')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
 }
 
 /** Every change to a board, its followers or its notices takes this lock first. */
 export function lockBoards(
   trx: Db,
   { hasRowLocks }: Context,
-  boardKeys: string[],
+  values: string[],
+  by: 'boardKey' | 'id' = 'boardKey',
 ): Promise<BoardRow[]> {
   return trx
     .selectFrom('boards')
     .selectAll()
-    .where('boardKey', 'in', ['', ...boardKeys])
+    .where(by, 'in', ['', ...values])
     .orderBy('boardKey')
     .$if(hasRowLocks, query => query.forUpdate())
     .execute();
 }
 
-export async function updateBoard(
-  db: Db,
-  board: BoardRow,
-  changes: Partial<BoardRow>,
-): Promise<BoardRow> {
-  await db
-    .updateTable('boards')
-    .set(changes)
-    .where('boardKey', '=', board.boardKey)
-    .execute();
-  return { ...board, ...changes };
-}
-
 /** Runs a change under the board's lock, unless the board has been purged. */
 export function changeBoard<Result>(
-  { db, hasRowLocks }: Context,
+  context: Context,
   boardId: string,
   change: (trx: Db, board: BoardRow) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return db.transaction().execute(async trx => {
-    const board = await trx
-      .selectFrom('boards')
-      .selectAll()
-      .where('id', '=', boardId)
-      .$if(hasRowLocks, query => query.forUpdate())
-      .executeTakeFirst();
+  return context.db.transaction().execute(async trx => {
+    const [board] = await lockBoards(trx, context, [boardId], 'id');
     return board && change(trx, board);
   });
-}
-
-/** Raises a locked board's revision, so that phones fetch the notices again. It follows the clock, so a restore repeats none. */
-export async function markNoticesChanged(
-  trx: Db,
-  { clock }: Context,
-  board: BoardRow,
-  noticeIds: readonly string[],
-): Promise<void> {
-  const revision = Math.max(board.revision + 1, clock.now());
-  for (const ids of chunk(noticeIds, IDS_PER_STATEMENT)) {
-    await updateBoard(trx, board, { revision });
-    await trx
-      .updateTable('notices')
-      .set({ revision })
-      .where('id', 'in', ids)
-      .execute();
-  }
 }
 
 export async function createBoards(
@@ -98,60 +119,27 @@ export async function createBoards(
   { clock }: Context,
   boards: BoardIdentity[],
 ): Promise<void> {
-  // The revision starts at the time, so that a phone's copy from before a purge never looks current.
-  const fresh = {
-    host: '',
-    lookedUpAt: 0,
-    hurriedAt: 0,
-    status: 'pending',
-    failures: 0,
-    revision: clock.now(),
-    completeDownTo: '',
-  } as const;
   await trx
     .insertInto('boards')
     .values(
       boards.map(board => ({
-        ...board,
-        ...fresh,
         id: boardIdOf(board),
+        boardKey: board.boardKey,
+        schoolId: board.schoolId,
+        kind: board.kind,
+        classId: board.classId,
+        ...NO_FAILURE,
+        status: 'pending',
+        host: '',
+        lookedUpAt: 0,
+        hurriedAt: 0,
+        leasedUntil: 0,
+        polledUpTo: 0,
+        revision: clock.now(),
         pollOffsetMs: randomInt(DAY),
       })),
     )
     .onConflict(conflict => conflict.doNothing())
-    .execute();
-}
-
-/** Points a locked board at where it was found. Followers and their push switches move with it. */
-export async function setBoardLocation(
-  trx: Db,
-  { clock }: Context,
-  board: BoardRow,
-  { listUrl }: BoardSource,
-): Promise<BoardRow> {
-  const place = {
-    platform: listUrl.includes('/na/ntt/') ? 'ntt' : 'usm',
-    locator: listUrl,
-    publicUrl: listUrl,
-    host: new URL(listUrl).hostname,
-    lookedUpAt: clock.now(),
-  };
-  if (listUrl === board.locator) {
-    return updateBoard(trx, board, place);
-  }
-  await forgetPostIds(trx, board.id);
-  return updateBoard(trx, board, {
-    ...place,
-    fingerprint: null,
-  });
-}
-
-/** From here on the stored notices are recognised by title and date, until they have ids again. */
-export async function forgetPostIds(trx: Db, boardId: string): Promise<void> {
-  await trx
-    .updateTable('notices')
-    .set({ currentPostId: null, checkAt: null, pinned: 0 })
-    .where('boardId', '=', boardId)
     .execute();
 }
 
@@ -169,18 +157,264 @@ export async function startOrStopPolling(
     .limit(1)
     .executeTakeFirst();
   if (!follower) {
-    await updateBoard(trx, board, { nextPollAt: null, unfollowedAt: now });
+    await update(trx, board, {
+      nextPollAt: null,
+      sweepAt: null,
+      unfollowedAt: now,
+    });
   } else if (board.nextPollAt === null) {
-    await updateBoard(trx, board, {
+    await update(trx, board, {
+      ...NO_FAILURE,
+      status: 'pending',
       nextPollAt: now,
       unfollowedAt: null,
       lastPolledAt: null,
       fingerprint: null,
-      status: 'pending',
-      reason: null,
-      failures: 0,
     });
   } else if (board.fingerprint === null && board.status !== 'pending') {
-    await updateBoard(trx, board, { nextPollAt: now });
+    await update(trx, board, {
+      nextPollAt: Math.max(now, board.retryAt),
+      failures: Math.max(0, board.failures - 1),
+    });
   }
+}
+
+/** Points a locked board at where it was found. */
+export async function setBoardLocation(
+  trx: Db,
+  { clock }: Context,
+  board: BoardRow,
+  { platform, locator, publicUrl }: BoardLocation,
+): Promise<BoardRow> {
+  const hasMoved = locator !== board.locator;
+  if (hasMoved) {
+    await forgetPostIds(trx, board.id);
+  }
+  return update(trx, board, {
+    platform,
+    locator,
+    publicUrl,
+    host: new URL(locator).hostname,
+    lookedUpAt: clock.now(),
+    ...(hasMoved && { fingerprint: null }),
+  });
+}
+
+/** Has a locked board that is followed looked up again by a poll, which comes now. */
+export async function requestLookUp(
+  trx: Db,
+  { clock }: Context,
+  board: BoardRow,
+): Promise<void> {
+  await update(trx, board, {
+    lookedUpAt: 0,
+    nextPollAt: board.nextPollAt && Math.max(clock.now(), board.retryAt),
+  });
+}
+
+export async function recordFailedLookUp(
+  { db, clock }: Context,
+  board: BoardRow,
+): Promise<void> {
+  await update(db, board, { lookedUpAt: clock.now() });
+}
+
+/** From here on the stored notices are recognised by title and date, until they have ids again. */
+export async function forgetPostIds(trx: Db, boardId: string): Promise<void> {
+  await trx
+    .updateTable('notices')
+    .set({ currentPostId: null })
+    .where('boardId', '=', boardId)
+    .execute();
+}
+
+function dueBoards(
+  context: Context,
+  column: 'nextPollAt' | 'sweepAt',
+  { count, exceptHosts }: Claim,
+): BoardIds {
+  return unlockedBoards(context)
+    .where(column, '<=', context.clock.now())
+    .$if(exceptHosts.length > 0, query =>
+      query.where('host', 'not in', exceptHosts),
+    )
+    .orderBy(column)
+    .limit(count);
+}
+
+export function claimPolls(
+  context: Context,
+  claim: Claim,
+): Promise<BoardRow[]> {
+  const due = dueBoards(context, 'nextPollAt', claim).where(
+    'leasedUntil',
+    '<=',
+    context.clock.now(),
+  );
+  return updateAll(context, due, { leasedUntil: claim.leasedUntil });
+}
+
+export async function renewPollLeases(
+  context: Context,
+  ids: string[],
+  leasedUntil: number,
+): Promise<void> {
+  const held = unlockedBoards(context)
+    .where('id', 'in', ids)
+    .where('leasedUntil', '>', 0);
+  await updateAll(context, held, { leasedUntil });
+}
+
+/** Gives a device's boards for polling now, each at most once in two minutes however many parents pull. */
+export function requestEarlyPoll(
+  context: Context,
+  deviceKey: number,
+): Promise<BoardRow[]> {
+  const now = context.clock.now();
+  const followed = context.db
+    .selectFrom('subscriptions')
+    .select('boardId')
+    .where('deviceKey', '=', deviceKey);
+  const rested = unlockedBoards(context)
+    .where('id', 'in', followed)
+    .where('hurriedAt', '<=', now - LEAST_GAP_BETWEEN_PULLS)
+    .where('retryAt', '<=', now);
+  return updateAll(context, rested, { hurriedAt: now });
+}
+
+/** Leaves out a board that was left, or lost its fingerprint, while it was being read. */
+export async function recordGoodPolls(
+  db: Db,
+  context: Context,
+  boardIds: readonly string[],
+): Promise<void> {
+  const lastPolledAt = context.clock.now();
+  const [now, interval] = [lastPolledAt, intervals(context, 1)].map(
+    value => sql`cast(${value} as bigint)`,
+  );
+  const inLockOrder = db
+    .selectFrom('boards')
+    .select('id')
+    .where('id', 'in', boardIds)
+    .orderBy('boardKey')
+    .forUpdate();
+  await db
+    .updateTable('boards')
+    .set({
+      ...NO_FAILURE,
+      status: 'ok',
+      lastPolledAt,
+      leasedUntil: 0,
+      nextPollAt: sql`${now} + ${interval} - (${now} - "pollOffsetMs") % ${interval}`,
+    })
+    .where('id', 'in', context.hasRowLocks ? inLockOrder : boardIds)
+    .where('unfollowedAt', 'is', null)
+    .where('fingerprint', 'is not', null)
+    .execute();
+}
+
+/** Only a poll that was due sets the next try, so a parent's pull never lengthens the back-off. */
+export async function recordFailedPoll(
+  context: Context,
+  board: BoardRow,
+  { reason, message, retryAt = 0 }: SourceError,
+  { wasDue }: { wasDue: boolean },
+): Promise<void> {
+  const now = context.clock.now();
+  const backOff = intervals(
+    context,
+    Math.min(2 ** board.failures, LONGEST_BACK_OFF_INTERVALS),
+  );
+  await context.db
+    .updateTable('boards')
+    .set({
+      status: 'unavailable',
+      reason,
+      cause: message,
+      failingSince: board.failingSince ?? now,
+      retryAt,
+      fingerprint: null,
+      ...(wasDue && {
+        failures: board.failures + 1,
+        nextPollAt: Math.max(now + backOff, retryAt),
+        leasedUntil: 0,
+      }),
+    })
+    .where('id', '=', board.id)
+    .where('unfollowedAt', 'is', null)
+    .execute();
+}
+
+/** Has boards that wait out a back-off tried now, as far as their sites allow. The early try does not count against them. */
+export async function wakeBoards(
+  context: Context,
+  boardIds: string[],
+): Promise<void> {
+  const now = context.clock.now();
+  for (const ids of chunk(boardIds, IDS_PER_STATEMENT)) {
+    const waiting = unlockedBoards(context)
+      .where('id', 'in', ids)
+      .where('nextPollAt', '>', now)
+      .where('retryAt', '<=', now);
+    await context.db
+      .updateTable('boards')
+      .set({ nextPollAt: now, failures: sql`failures - sign(failures)` })
+      .where('id', 'in', waiting)
+      .execute();
+  }
+}
+
+/** How far a locked board has been read. The fingerprint is null until a poll has stored all of the news. */
+export async function recordProgress(
+  trx: Db,
+  board: BoardRow,
+  progress: BoardProgress & Partial<Pick<BoardRow, 'fingerprint' | 'sweepAt'>>,
+): Promise<void> {
+  await update(trx, board, progress);
+}
+
+/** A sweep that fails, or dies with its process, is due again after the longest back-off. */
+export function claimSweeps(
+  context: Context,
+  claim: Claim,
+): Promise<BoardRow[]> {
+  return updateAll(
+    context,
+    dueBoards(context, 'sweepAt', claim).where('status', '=', 'ok'),
+    {
+      sweepAt:
+        context.clock.now() + intervals(context, LONGEST_BACK_OFF_INTERVALS),
+    },
+  );
+}
+
+/** Raises a locked board's revision, so that phones fetch the notices again. It follows the clock, so a restore repeats none. */
+export async function markNoticesChanged(
+  trx: Db,
+  { clock }: Context,
+  board: BoardRow,
+  noticeIds: readonly string[],
+): Promise<void> {
+  const revision = Math.max(board.revision + 1, clock.now());
+  for (const ids of chunk(noticeIds, IDS_PER_STATEMENT)) {
+    await update(trx, board, { revision });
+    await trx
+      .updateTable('notices')
+      .set({ revision })
+      .where('id', 'in', ids)
+      .execute();
+  }
+}
+
+/** With its notices, unless it has been followed since. */
+export async function deleteUnfollowedBoard(
+  db: Db,
+  id: string,
+  since: number,
+): Promise<void> {
+  await db
+    .deleteFrom('boards')
+    .where('id', '=', id)
+    .where('unfollowedAt', '<=', since)
+    .execute();
 }

@@ -1,100 +1,83 @@
-import {
-  noticeSchema,
-  type List,
-  type Notice,
-  type NoticeQuery,
-} from '@notice-board/contract';
-import { pick } from 'es-toolkit';
-import { sql, type SqlBool } from 'kysely';
-import { presentAttachments } from '../attachments/present';
-import type { Db } from '../db/database';
+import type { NoticeQuery } from '@notice-board/contract';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Db, Tables } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import { ApiError } from '../http/errors';
-
-const COLUMNS = noticeSchema
-  .keyof()
-  .exclude(['links', 'order', 'attachments']).options;
-const CURSOR = /^([\d-]+)\.([\w-]+)$/;
-
-async function toNotices(
-  db: Db,
-  rows: Pick<NoticeRow, (typeof COLUMNS)[number] | 'sortKey'>[],
-): Promise<Notice[]> {
-  const shown = await presentAttachments(db, rows);
-  return rows.map(row => ({
-    ...pick(row, COLUMNS),
-    ...shown(row),
-    bodyTooLarge: row.bodyTooLarge === 1,
-    order: row.sortKey,
-    hasUnlistedFiles: row.hasUnlistedFiles === 1,
-    earlier: JSON.parse(row.earlier),
-    bodyPending: row.bodyPending === 1,
-    pinned: row.pinned === 1,
-    edited: row.edited === 1,
-    withdrawn: row.withdrawn === 1,
-  }));
-}
+import { NOTICE_COLUMNS, type ShownRow } from './present';
 
 const notFound = (): ApiError => new ApiError('not_found');
+
+function followedBy(
+  db: Db,
+  deviceKey: number,
+): SelectQueryBuilder<Tables, 'subscriptions', { boardId: string }> {
+  return db
+    .selectFrom('subscriptions')
+    .select('boardId')
+    .where('deviceKey', '=', deviceKey);
+}
 
 export function findFollowedBoard(
   db: Db,
   deviceKey: number,
-  boardId: string,
+  id: string,
 ): Promise<BoardRow> {
   return db
-    .selectFrom('subscriptions')
-    .innerJoin('boards', 'boards.id', 'subscriptions.boardId')
-    .selectAll('boards')
-    .where('deviceKey', '=', deviceKey)
-    .where('boardId', '=', boardId)
+    .selectFrom('boards')
+    .selectAll()
+    .where('id', '=', id)
+    .where('id', 'in', followedBy(db, deviceKey))
     .executeTakeFirstOrThrow(notFound);
 }
 
-export async function findFollowedNotice(
+export function findFollowedNotice(
   db: Db,
   deviceKey: number,
   id: string,
-): Promise<Notice> {
-  const followed = db
-    .selectFrom('subscriptions')
-    .select('boardId')
-    .where('deviceKey', '=', deviceKey);
-  const [notice] = await toNotices(db, [
-    await db
-      .selectFrom('notices')
-      .select([...COLUMNS, 'sortKey'])
-      .where('id', '=', id)
-      .where('boardId', 'in', followed)
-      .executeTakeFirstOrThrow(notFound),
-  ]);
-  return notice as Notice;
+): Promise<ShownRow & Pick<NoticeRow, 'openedAt'>> {
+  return db
+    .selectFrom('notices')
+    .select([...NOTICE_COLUMNS, 'openedAt'])
+    .where('id', '=', id)
+    .where('boardId', 'in', followedBy(db, deviceKey))
+    .executeTakeFirstOrThrow(notFound);
 }
 
 /**
- * A page of stored notices, newest first, none below `floor`. The cursor names a place in the order,
- * so a post that arrives between two pages causes no gap and no repeat.
+ * A page of stored notices in the site's order, and one more if there is one. None is below `floor`.
+ * The cursor names a notice, so a post that arrives between two pages causes no gap and no repeat.
  */
-export async function readNoticePage(
+export async function readNoticeRows(
   db: Db,
   boardId: string,
-  floor: string,
-  { cursor, limit, q = '' }: NoticeQuery,
-): Promise<List<Notice>> {
-  let query = db
-    .selectFrom('notices')
-    .select([...COLUMNS, 'sortKey'])
-    .where('boardId', '=', boardId)
-    .where('sortKey', '>=', floor);
+  floor: number | null,
+  { cursor, limit, changedSince, pinned, q = '' }: NoticeQuery,
+): Promise<ShownRow[]> {
+  const ofBoard = db.selectFrom('notices').where('boardId', '=', boardId);
+  let query = ofBoard.select(NOTICE_COLUMNS);
   if (cursor) {
-    const [, sortKey, id] = CURSOR.exec(cursor) ?? [];
-    if (!id) {
-      throw new ApiError(
-        'invalid_request',
-        'cursor: must be the nextCursor of an earlier page',
+    const { position } = await ofBoard
+      .select('position')
+      .where('id', '=', /^[\w-]+$/.test(cursor) ? cursor : '')
+      .executeTakeFirstOrThrow(
+        () =>
+          new ApiError(
+            'invalid_request',
+            'cursor: must be the nextCursor of an earlier page',
+          ),
       );
-    }
-    query = query.where(sql<SqlBool>`("sortKey", id) < (${sortKey}, ${id})`);
+    query = query.where(
+      sql<SqlBool>`("position", id) < (${position}, ${cursor})`,
+    );
+  }
+  if (floor !== null) {
+    query = query.where('position', '>=', floor);
+  }
+  if (changedSince !== undefined) {
+    query = query.where('revision', '>', changedSince);
+  }
+  if (pinned !== undefined) {
+    query = query.where('pinned', '=', Number(pinned));
   }
   // Korean joins particles to its words, so each word is looked for inside longer ones.
   for (const word of q.split(/\s+/).filter(Boolean)) {
@@ -102,18 +85,9 @@ export async function readNoticePage(
       sql<SqlBool>`lower(title || ' ' || "bodyText") like lower(${`%${word.replace(/[!%_]/g, '!$&')}%`}) escape '!'`,
     );
   }
-  const rows = await query
-    .orderBy('sortKey', 'desc')
+  return query
+    .orderBy('position', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  const page = rows.slice(0, limit);
-  const last = page.at(-1);
-  return {
-    items: await toNotices(db, page),
-    nextCursor:
-      last && (rows.length > limit || floor)
-        ? `${last.sortKey}.${last.id}`
-        : undefined,
-  };
 }

@@ -1,40 +1,36 @@
 import { HOUR, MINUTE, SECOND } from '@notice-board/contract';
+import { requestEarlyPoll } from '../boards/store';
 import type { Context, Feature } from '../context';
-import type { BoardRow } from '../db/tables/notices';
-import { Classes } from '../boards/classes';
-import { BoardFinder } from '../boards/lookUp';
-import { purgeUnfollowedBoards } from './purge';
-import { claimBoards, claimNotices } from './claims';
-import { LeasedJobRunner } from '../util/leasedJobRunner';
-import { findCrowdedServers, healthSchema, readPollingHealth } from './health';
-import { createPollingMetrics } from './metrics';
-import { BoardPoller } from './pollBoard';
-import { recheckNotice } from './recheck';
-import { pollInterval } from './schedule';
 import { noticeRoutes } from '../notices/routes';
+import { intervals } from '../util/intervals';
+import { LeasedJobRunner } from '../util/leasedJobRunner';
+import { duePages, duePolls, dueSweeps } from './dueWork';
+import {
+  findCrowdedServers,
+  healthSchema,
+  readPollingHealth,
+  warnOfFailures,
+} from './health';
+import { pollerOf, pollNow } from './poller';
+import { eraseWithdrawnNotices, purgeUnfollowedBoards } from './purge';
 
 export function pollingFeature(context: Context): Feature {
   const stopping = new AbortController();
-  const metrics = createPollingMetrics(context);
-  const poller = new BoardPoller(
+  const { signal } = stopping;
+  const poll = pollerOf(context);
+  const polls = new LeasedJobRunner(context, signal, duePolls(context, poll));
+  const sweeps = new LeasedJobRunner(context, signal, dueSweeps(context));
+  const bodies = new LeasedJobRunner(
     context,
-    new BoardFinder(context.sites.background, new Classes(context)),
-    stopping.signal,
+    signal,
+    duePages(context, 'bodies'),
   );
-  const polls = new LeasedJobRunner<BoardRow>(context, stopping.signal, {
-    claim: (count, exceptHosts) => claimBoards(context, count, exceptHosts),
-    work: async (board, onIdle) =>
-      metrics.polls.inc({ outcome: await poller.poll(board, onIdle) }),
-  });
-  const rechecks = new LeasedJobRunner(context, stopping.signal, {
-    claim: (count, exceptHosts) => claimNotices(context, count, exceptHosts),
-    work: ({ id }) => recheckNotice(context, id),
-  });
-  let warnings: string[] = [];
-  const checkCapacity = async (): Promise<void> => {
-    warnings = await findCrowdedServers(context);
-    warnings.forEach(warning => context.log.warn(warning));
-  };
+  const rereads = new LeasedJobRunner(
+    context,
+    signal,
+    duePages(context, 'rereads'),
+  );
+  let crowded: string[] = [];
 
   return {
     publicRoutes: api => {
@@ -48,14 +44,29 @@ export function pollingFeature(context: Context): Feature {
         },
         async (_request, reply) => {
           const health = await readPollingHealth(context);
+          const warnings = [...crowded, ...(await warnOfFailures(context))];
           return reply
             .status(health.status === 'ok' ? 200 : 503)
             .send({ ...health, warnings });
         },
       );
     },
-    deviceRoutes: api =>
-      noticeRoutes(api, context, board => polls.start(board)),
+    deviceRoutes: api => {
+      noticeRoutes(api, context, poll);
+      api.post(
+        '/boards/refresh',
+        { schema: { summary: 'Poll the device’s boards now' } },
+        async ({ device }, reply) => {
+          const boards = await requestEarlyPoll(context, device.key);
+          await pollNow(
+            context,
+            device.key,
+            boards.map(board => board.id),
+          );
+          return reply.status(204).send();
+        },
+      );
+    },
     jobs: [
       {
         name: 'poll',
@@ -64,20 +75,33 @@ export function pollingFeature(context: Context): Feature {
         run: () => polls.run(),
       },
       {
+        name: 'sweep',
+        everyMs: SECOND,
+        overlaps: true,
+        run: () => sweeps.run(),
+      },
+      {
         name: 'recheck',
         everyMs: SECOND,
         overlaps: true,
-        run: () => rechecks.run(),
+        run: async () =>
+          void (await Promise.all([bodies.run(), rereads.run()])),
       },
       {
         name: 'check-capacity',
-        everyMs: Math.min(5 * pollInterval(context), 10 * MINUTE),
-        run: checkCapacity,
+        everyMs: Math.min(intervals(context, 5), 10 * MINUTE),
+        run: async () => {
+          crowded = await findCrowdedServers(context);
+          crowded.forEach(warning => context.log.warn(warning));
+        },
       },
       {
         name: 'purge-notices',
         everyMs: HOUR,
-        run: () => purgeUnfollowedBoards(context),
+        run: async () => {
+          await purgeUnfollowedBoards(context);
+          await eraseWithdrawnNotices(context);
+        },
       },
     ],
     stop: () => stopping.abort(),

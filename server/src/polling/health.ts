@@ -1,7 +1,11 @@
 import { MINUTE, SECOND } from '@notice-board/contract';
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { pollInterval } from './schedule';
+import type { BoardRow } from '../db/tables/notices';
+import { intervals } from '../util/intervals';
+
+const WORRYING_SHARE = 0.2;
 
 export const healthSchema = z.object({
   status: z.enum(['ok', 'stalled']),
@@ -12,37 +16,48 @@ export const healthSchema = z.object({
 });
 export type Health = z.infer<typeof healthSchema>;
 
-/** A board is late when its turn has passed, or when its polls keep being leased and never end. */
+/** A board is overdue from the time of its poll until that poll ends. */
 export async function readPollingHealth(
   context: Context,
 ): Promise<Omit<Health, 'warnings'>> {
-  const interval = pollInterval(context);
-  const followed = context.db
+  const now = context.clock.now();
+  const oldest = await context.db
     .selectFrom('boards')
-    .select('id')
-    .where('nextPollAt', 'is not', null)
-    .limit(1);
-  const waiting = await followed
-    .select('nextPollAt as at')
+    .select(['id', 'nextPollAt'])
+    .where('nextPollAt', '<', now)
     .orderBy('nextPollAt')
-    .execute();
-  const unread = await followed
-    .select('lastPolledAt as at')
-    .where('status', '=', 'ok')
-    .orderBy('lastPolledAt')
-    .execute();
-  const [oldest] = [
-    ...waiting,
-    ...unread.map(({ id, at }) => ({ id, at: Number(at) + interval })),
-  ].sort((a, b) => Number(a.at) - Number(b.at));
-  const overdue = oldest ? context.clock.now() - Number(oldest.at) : 0;
+    .limit(1)
+    .executeTakeFirst();
+  const overdue = now - (oldest?.nextPollAt ?? now);
   return {
-    status: overdue > Math.max(interval, MINUTE) ? 'stalled' : 'ok',
-    oldestOverdueBoard:
-      oldest && overdue > 0
-        ? { id: oldest.id, overdueSeconds: Math.round(overdue / SECOND) }
-        : null,
+    status:
+      overdue > Math.max(intervals(context, 1), MINUTE) ? 'stalled' : 'ok',
+    oldestOverdueBoard: oldest
+      ? { id: oldest.id, overdueSeconds: Math.round(overdue / SECOND) }
+      : null,
   };
+}
+
+export function countFollowedBoards({
+  db,
+}: Context): Promise<{ status: BoardRow['status']; count: number }[]> {
+  return db
+    .selectFrom('boards')
+    .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
+    .where('unfollowedAt', 'is', null)
+    .groupBy('status')
+    .execute();
+}
+
+export async function warnOfFailures(context: Context): Promise<string[]> {
+  const counts = await countFollowedBoards(context);
+  const all = sumBy(counts, row => row.count);
+  const failing = counts.find(row => row.status === 'unavailable')?.count ?? 0;
+  return failing > all * WORRYING_SHARE
+    ? [
+        `${failing} of ${all} followed boards are failing. The status command names them.`,
+      ]
+    : [];
 }
 
 /** Names each school server whose followed boards cannot all be polled in one interval. */

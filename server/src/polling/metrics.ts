@@ -1,6 +1,6 @@
 import { Counter, Gauge } from 'prom-client';
 import type { Context } from '../context';
-import { readPollingHealth } from './health';
+import { countFollowedBoards, readPollingHealth } from './health';
 
 export interface PollingMetrics {
   polls: Counter<'outcome'>;
@@ -23,12 +23,7 @@ export function createPollingMetrics(context: Context): PollingMetrics {
       labelNames: ['status'],
       registers,
       async collect() {
-        const rows = await context.db
-          .selectFrom('boards')
-          .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
-          .where('unfollowedAt', 'is', null)
-          .groupBy('status')
-          .execute();
+        const rows = await countFollowedBoards(context);
         this.reset();
         rows.forEach(({ status, count }) => this.set({ status }, count));
       },

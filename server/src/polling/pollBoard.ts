@@ -1,198 +1,131 @@
-import { DAY, seoulDate } from '@notice-board/contract';
+import { LIMITS, seoulMidnight } from '@notice-board/contract';
+import { requestAttachments } from '../attachments/requests';
+import { changeBoard, recordGoodPolls, recordProgress } from '../boards/store';
 import type { Context } from '../context';
-import type { Db } from '../db/database';
-import type { BoardRow, NoticeRow } from '../db/tables/notices';
-import { findSchool } from '../directory/findSchool';
-import { batched } from '../util/batched';
+import type { BoardRow } from '../db/tables/notices';
+import { lacksUnread } from '../notices/laterPages';
+import { inSequence } from '../notices/listing';
+import { oldestNewsDate } from '../notices/news';
+import { PageWalk } from '../notices/pageWalk';
+import { rereadNotice } from '../notices/reread';
+import { nextSweep, unreadSince } from '../notices/schedule';
+import { announceReturn, storeListing } from '../notices/storeListing';
 import { queuePushes } from '../push/queue';
-import { asSourceError, SourceError } from '../sites/errors';
-import type { FirstPage, ListedPost, SiteReader } from '../sites/types';
-import type { BoardFinder } from '../boards/lookUp';
-import { changeBoard, setBoardLocation, updateBoard } from '../boards/store';
+import type { Demand } from '../sites/budget/demand';
+import { asSourceError, ignoreQueued, SourceError } from '../sites/errors';
 import {
-  isBelowFrontier,
-  lastInSequence,
-  sortKeyOf,
-} from '../notices/matchPosts';
-import { readUnstored, storePosts, type Stored } from '../notices/storePosts';
-import { readNewPages } from './readNewPages';
-import { markFailed, markPolled } from './outcomes';
-import { oldestNewsDate } from './schedule';
+  firstDayOwed,
+  isOwed,
+  keptWaiting,
+  queueOwedPushes,
+} from './firstRead';
+import { openBoard } from './openBoard';
+import { readNewPosts } from './readNewPosts';
 
-// Nearly every poll finds nothing new, and these share their commits.
-const UNCHANGED = { maxBatchSize: 200, restMs: 40 };
+export type PollOutcome = 'unchanged' | 'changed' | SourceError;
 
-// So a board may have moved this long before we learn of it.
-const LOOK_UP_GAP = DAY;
-
-export type PollOutcome = 'unchanged' | 'changed' | 'failed';
-
-/** The added notices that parents are alerted to. */
-function newsAmong(
-  { added, recognisedUpTo }: Stored,
-  { lastPolledAt, completeDownTo }: BoardRow,
-): string[] {
-  if (lastPolledAt === null) {
-    return [];
-  }
-  const isNews = ({ sortKey }: NoticeRow): boolean =>
-    recognisedUpTo === undefined
-      ? sortKey >= oldestNewsDate(lastPolledAt) &&
-        !isBelowFrontier(sortKey, completeDownTo)
-      : // When ids no longer tell what is new, only the date and the order can.
-        sortKey >= seoulDate(lastPolledAt - LOOK_UP_GAP) &&
-        sortKey > recognisedUpTo;
-  return added.filter(isNews).map(notice => notice.id);
+/** A first read fills a phone's first page and finds all that can be unread. A later one finds all of the news. */
+function hasEnough(walk: PageWalk, followedAt: number): boolean {
+  const { lastPolledAt } = walk.board;
+  return (
+    walk.meaning.isCaughtUp ||
+    (lastPolledAt === null
+      ? inSequence(walk.listing.posts).length >= LIMITS.noticePageSize &&
+        walk.reaches(unreadSince(followedAt))
+      : walk.reaches(oldestNewsDate(lastPolledAt)))
+  );
 }
 
-/** Unpins what is no longer pinned, and has the page of a post that left its place read. Tells whether a notice changed. */
-async function noteAbsences(
-  trx: Db,
-  now: number,
-  boardId: string,
-  posts: ListedPost[],
-  { unlisted }: Stored,
-): Promise<boolean> {
-  const last = lastInSequence(posts);
-  const vanished = unlisted.filter(
-    notice =>
-      !notice.withdrawn &&
-      (!last || notice.pinned || notice.sortKey > sortKeyOf(last)),
-  );
-  for (const { id } of vanished) {
-    await trx
-      .updateTable('notices')
-      .set({ checkAt: now })
-      .where('id', '=', id)
-      .execute();
+/** Fetches a board's list, reconciles it, and stores the notices with their pushes in one transaction. */
+export async function pollBoard(
+  context: Context,
+  claimed: BoardRow,
+  demand: Demand,
+): Promise<PollOutcome> {
+  const { db, clock, signals, log } = context;
+  const { board, first } = await openBoard(context, claimed, demand);
+  if (!first || first instanceof SourceError) {
+    return first ?? 'unchanged';
   }
-  const pinnedIds = posts
-    .filter(post => post.pinned)
-    .map(post => post.sourcePostId);
-  const { numUpdatedRows } = await trx
-    .updateTable('notices')
-    .set({ pinned: 0 })
-    .where('boardId', '=', boardId)
-    .where('pinned', '=', 1)
-    .where('currentPostId', 'not in', ['', ...pinnedIds])
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
-}
+  const readAt = clock.now();
+  const isFirstRead = board.lastPolledAt === null;
+  const waiting = await keptWaiting(db, board, readAt);
+  const owedFrom = firstDayOwed(waiting);
 
-export class BoardPoller {
-  private readonly markUnchanged = batched(
-    UNCHANGED,
-    async (ids: readonly string[]) => {
-      await markPolled(this.context.db, this.context, ids);
-      return [...ids];
-    },
+  const walk = await PageWalk.from(context, board, first, 'poll');
+  const failure = await walk
+    .readUntil(() =>
+      hasEnough(walk, owedFrom ? seoulMidnight(owedFrom) : readAt),
+    )
+    .then(() => undefined, asSourceError);
+  // A first read makes do with the pages that it got, unless a parent is owed posts on the others.
+  if (failure && owedFrom && !walk.reaches(owedFrom)) {
+    return failure;
+  }
+  const brokenOff = isFirstRead ? undefined : failure;
+
+  // Of old posts only the newest, which Home shows, is read now.
+  const { contents, late } = await readNewPosts(
+    context,
+    board,
+    walk.meaning.added.filter(
+      (post, index, all) =>
+        post.isNews || isOwed(post, owedFrom) || index === all.length - 1,
+    ),
   );
 
-  constructor(
-    private readonly context: Context,
-    private readonly finder: BoardFinder,
-    private readonly stopping: AbortSignal,
-  ) {}
-
-  async poll(claimed: BoardRow, onIdle: () => void): Promise<PollOutcome> {
-    const isLookUpDue =
-      claimed.locator === null ||
-      this.context.clock.now() - claimed.lookedUpAt >= LOOK_UP_GAP;
-    let board = claimed;
-    let outcome =
-      board.locator === null
-        ? undefined
-        : await this.read(board, board.locator).catch(asSourceError);
-    // A site that has only just gone down has not moved its board.
+  const alerted = await changeBoard(context, board.id, async (trx, locked) => {
+    // The board was moved, left or first read meanwhile, so the next poll starts afresh.
     if (
-      isLookUpDue ||
-      (outcome instanceof SourceError &&
-        (outcome.reason !== 'siteDown' || board.failures > 0))
+      locked.locator !== board.locator ||
+      isFirstRead !== (locked.lastPolledAt === null)
     ) {
-      const found = await this.finder.find(
-        await findSchool(this.context.db, board.schoolId),
-        board,
-      );
-      if (found instanceof SourceError) {
-        outcome ??= found;
-      } else {
-        board =
-          (await changeBoard(this.context, board.id, (trx, locked) =>
-            setBoardLocation(trx, this.context, locked, found),
-          )) ?? board;
-        outcome =
-          board.locator === claimed.locator
-            ? outcome
-            : await this.read(board, found.listUrl).catch(asSourceError);
-      }
+      return [];
     }
-    if (outcome === 'unchanged') {
-      onIdle();
-      await this.markUnchanged(board.id);
-    }
-    if (!(outcome instanceof SourceError)) {
-      return outcome ?? 'unchanged';
-    }
-    // A request that our own shutdown cut off says nothing of the site.
-    if (!this.stopping.aborted) {
-      await markFailed(this.context, board, outcome);
-    }
-    return 'failed';
-  }
-
-  private async read(board: BoardRow, listUrl: string): Promise<PollOutcome> {
-    const { sites } = this.context;
-    const reader = board.status === 'pending' ? sites : sites.background;
-    const first = await reader.readListIfChanged(listUrl, board.fingerprint);
-    if (!first) {
-      return 'unchanged';
-    }
-    await this.store(board, reader, first);
-    return 'changed';
-  }
-
-  /** The notices, their pushes and the board's progress are one transaction. */
-  private async store(
-    claimed: BoardRow,
-    reader: SiteReader,
-    first: FirstPage,
-  ): Promise<void> {
-    const { context } = this;
-    const { posts, completeDownTo, failure } = await readNewPages(
-      context.db,
-      claimed,
-      first,
-    );
-    const reading = await readUnstored(context, reader, claimed, {
-      posts,
-      fromTop: true,
-    });
-    const alerted = await changeBoard(
+    const listing = { ...walk.listing, brokenOff: brokenOff !== undefined };
+    const { added, progress, callsForSweep } = await storeListing(
+      trx,
       context,
-      claimed.id,
-      async (trx, board) => {
-        const stored = await storePosts(trx, context, board, reading);
-        const unpinned = await noteAbsences(
-          trx,
-          context.clock.now(),
-          board.id,
-          posts,
-          stored,
-        );
-        await updateBoard(trx, board, {
-          revision: board.revision + Number(stored.changed || unpinned),
-          completeDownTo: completeDownTo ?? board.completeDownTo,
-          fingerprint: failure ? null : first.fingerprint,
-        });
-        await markPolled(trx, context, [board.id]);
-        return queuePushes(trx, context, board.id, newsAmong(stored, board));
-      },
+      locked,
+      listing,
+      contents,
     );
-    if (alerted?.length) {
-      context.signals.send('pushesChanged', alerted);
-    }
-    if (failure) {
-      throw failure;
-    }
+    await recordProgress(trx, locked, {
+      ...progress,
+      fingerprint: brokenOff ? null : first.fingerprint,
+      sweepAt:
+        callsForSweep ||
+        (isFirstRead && (await lacksUnread(trx, board.id, progress, readAt)))
+          ? readAt
+          : (locked.sweepAt ?? nextSweep(context, walk.pageNo)),
+    });
+    await recordGoodPolls(trx, context, [board.id]);
+    const pushed = added.filter(post => post.isNews || isOwed(post, owedFrom));
+    await requestAttachments(
+      trx,
+      context,
+      pushed.map(post => post.id),
+    );
+    return isFirstRead
+      ? queueOwedPushes(trx, context, board.id, pushed, waiting)
+      : queuePushes(
+          trx,
+          context,
+          board.id,
+          pushed.map(post => post.id),
+        );
+  });
+
+  if (alerted?.length) {
+    signals.send('pushesChanged', alerted);
   }
+  for (const [id, read] of late) {
+    rereadNotice(context, id, { lane: 'poll' }, read)
+      .catch(ignoreQueued)
+      .catch(error => log.error({ err: error, id }, 'could not store a post'));
+  }
+  if (walk.meaning.callsForSweep) {
+    await announceReturn(context, board.id);
+  }
+  return brokenOff ?? 'changed';
 }

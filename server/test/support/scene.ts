@@ -42,6 +42,7 @@ export async function followedClass({
     '3학년 2반',
   );
   await server.runJob('poll');
+  await server.runJob('recheck');
   const subscription = async () =>
     (await phone.call('GET', '/students')).body.items[0].subscriptions[0];
   return {

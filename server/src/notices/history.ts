@@ -1,0 +1,170 @@
+import {
+  addDays,
+  postedDate,
+  schoolYearAt,
+  SECOND,
+  seoulDate,
+  type SearchCoverage,
+  type SeoulDate,
+} from '@notice-board/contract';
+import { chunk } from 'es-toolkit';
+import { sql } from 'kysely';
+import { requestAttachments } from '../attachments/requests';
+import { boardWithId } from '../boards/store';
+import type { Context } from '../context';
+import type { BoardRow } from '../db/tables/notices';
+import type { Demand } from '../sites/budget/demand';
+import { asSourceError, ignoreQueued } from '../sites/errors';
+import { intervals } from '../util/intervals';
+import { readOlderPosts, sweepBoard } from './laterPages';
+import { rereadNotice } from './reread';
+
+const LEAST_DAYS_SEARCHED = 90;
+const WANTED_FOR = 30 * SECOND;
+const NOTICES_PER_STEP = 5;
+// A post whose page has failed for this long is searched by its title alone, as a private one is.
+const INTERVALS_TO_GIVE_UP = 6;
+
+interface Unsearched {
+  id: string;
+  boardId: string;
+  sortKey: string;
+  bodyPending: number;
+  failingSince: number | null;
+}
+
+/** The start of the school year, and at least 90 days ago. */
+function searchHorizon(now: number): SeoulDate {
+  const [yearStart, least] = [
+    `${schoolYearAt(now)}-03-01`,
+    addDays(seoulDate(now), -LEAST_DAYS_SEARCHED),
+  ];
+  return yearStart < least ? yearStart : least;
+}
+
+/** The notices whose body or letters have yet to be read, newest first. */
+function unsearchedNotices(
+  context: Context,
+  boardIds: readonly string[],
+  since: SeoulDate,
+): Promise<Unsearched[]> {
+  const standing = context.db
+    .selectFrom('notices')
+    .select(['id', 'boardId', 'sortKey', 'bodyPending', 'failingSince'])
+    .where('boardId', 'in', ['', ...boardIds])
+    .where('sortKey', '>=', since)
+    .where('withdrawn', '=', 0);
+  const givenUpAt =
+    context.clock.now() - intervals(context, INTERVALS_TO_GIVE_UP);
+  return standing
+    .where('bodyPending', '=', sql.lit(1))
+    .where('pageGone', '=', 0)
+    .where(({ eb, or }) =>
+      or([eb('failingSince', 'is', null), eb('failingSince', '>', givenUpAt)]),
+    )
+    .unionAll(
+      standing.where(({ exists, selectFrom }) =>
+        exists(
+          selectFrom('attachments')
+            .select('noticeId')
+            .whereRef('noticeId', '=', 'notices.id')
+            .where('role', '=', sql.lit('file' as const))
+            .where('status', '=', sql.lit('pending' as const)),
+        ),
+      ),
+    )
+    .orderBy('sortKey', 'desc')
+    .execute();
+}
+
+const isListedSince = (
+  { listedSince }: Pick<BoardRow, 'listedSince'>,
+  since: SeoulDate,
+): boolean => listedSince !== null && listedSince <= since;
+
+/** From the newest back, so that what has been searched is always one stretch of time. */
+async function readBack(
+  context: Context,
+  boardId: string,
+  since: SeoulDate,
+  demand: Demand,
+): Promise<void> {
+  const { db } = context;
+  for (let ledFurther = true; ledFurther;) {
+    for (const step of chunk(
+      await unsearchedNotices(context, [boardId], since),
+      NOTICES_PER_STEP,
+    )) {
+      // A page that has failed is tried again at its own time.
+      const untried = step.filter(
+        notice => notice.bodyPending && notice.failingSince === null,
+      );
+      await Promise.all(
+        untried.map(({ id }) => rereadNotice(context, id, demand)),
+      );
+      await requestAttachments(
+        db,
+        context,
+        step.map(({ id }) => id),
+      );
+    }
+    const board = await boardWithId(db, boardId);
+    if (board?.status !== 'ok' || isListedSince(board, since)) {
+      return;
+    }
+    ledFurther =
+      board.listedSince === null
+        ? await sweepBoard(context, board, demand).then(() => false)
+        : await readOlderPosts(context, board, demand);
+  }
+}
+
+/** Tells how far back a search of the boards is whole, and has them read further back for as long as it is asked. */
+export async function coverHistory(
+  context: Context,
+  boardIds: readonly string[],
+): Promise<SearchCoverage> {
+  const { db, clock, sites, log } = context;
+  const since = searchHorizon(clock.now());
+  const tomorrow = addDays(seoulDate(clock.now()), 1);
+  const boards = await db
+    .selectFrom('boards')
+    .select(['id', 'status', 'reason', 'lastPolledAt', 'listedSince'])
+    .where('id', 'in', ['', ...boardIds])
+    .execute();
+  const unsearched = await unsearchedNotices(context, boardIds, since);
+
+  let searchedSince = since;
+  for (const { id, status, reason, lastPolledAt, listedSince } of boards) {
+    // A board that the school does not show has nothing to be searched.
+    if (lastPolledAt === null && reason !== null && reason !== 'siteDown') {
+      continue;
+    }
+    const newest = unsearched.find(notice => notice.boardId === id);
+    const limits = [
+      lastPolledAt === null ? tomorrow : (listedSince ?? tomorrow),
+      newest ? addDays(postedDate(newest.sortKey), 1) : since,
+    ].filter(date => date > since);
+    searchedSince = [searchedSince, ...limits].sort().at(-1) ?? since;
+    if (limits.length > 0 && status === 'ok') {
+      const demand = {
+        lane: 'background',
+        purpose: 'history',
+        signal: AbortSignal.timeout(WANTED_FOR),
+      } as const;
+      sites
+        .share(`history ${id}`, demand, joint =>
+          readBack(context, id, since, joint),
+        )
+        .catch(asSourceError)
+        .catch(ignoreQueued)
+        .catch(error =>
+          log.error({ err: error, id }, 'could not read history'),
+        );
+    }
+  }
+  return {
+    searchedSince: searchedSince < tomorrow ? searchedSince : tomorrow,
+    complete: searchedSince === since,
+  };
+}

@@ -1,0 +1,57 @@
+import { LIMITS, SECOND, type Notice } from '@notice-board/contract';
+import { requestAttachments } from '../attachments/requests';
+import type { Context } from '../context';
+import { ignoreQueued } from '../sites/errors';
+import { intervals } from '../util/intervals';
+import { within } from '../util/waiting';
+import { presentNotices } from './present';
+import { findFollowedNotice } from './queries';
+import { rereadNotice } from './reread';
+
+// Long enough for a phone that is still waiting to ask again.
+const WANTED_FOR = 2 * LIMITS.noticeWaitSeconds * SECOND;
+
+async function readForParent(
+  context: Context,
+  deviceKey: number,
+  id: string,
+  openedAt: number,
+): Promise<void> {
+  const { db, clock } = context;
+  await requestAttachments(db, context, [id], deviceKey);
+  if (clock.now() - openedAt >= intervals(context, 1)) {
+    await rereadNotice(context, id, {
+      lane: 'parent',
+      deviceKey,
+      signal: AbortSignal.timeout(WANTED_FOR),
+    });
+    await db
+      .updateTable('notices')
+      .set({ openedAt: clock.now() })
+      .where('id', '=', id)
+      .execute();
+    await requestAttachments(db, context, [id], deviceKey);
+  }
+}
+
+/** Gives a notice, and has its page read again and its letters fetched. The answer waits for the page for `waitMs` at most. */
+export async function openNotice(
+  context: Context,
+  deviceKey: number,
+  id: string,
+  waitMs: number,
+): Promise<Notice> {
+  const { db, log } = context;
+  let row = await findFollowedNotice(db, deviceKey, id);
+  const reading = readForParent(context, deviceKey, id, row.openedAt)
+    .catch(ignoreQueued)
+    .catch(error =>
+      log.error({ err: error, id }, 'could not read an opened notice'),
+    );
+  if (waitMs > 0) {
+    await within(waitMs, reading);
+    row = await findFollowedNotice(db, deviceKey, id);
+  }
+  const [notice] = await presentNotices(db, [row]);
+  return notice as Notice;
+}

@@ -1,0 +1,91 @@
+import type { SelectQueryBuilder } from 'kysely';
+import { claimPolls, claimSweeps, renewPollLeases } from '../boards/store';
+import type { Context } from '../context';
+import type { Tables } from '../db/database';
+import type { BoardRow } from '../db/tables/notices';
+import { sweepBoard } from '../notices/laterPages';
+import { rereadNotice } from '../notices/reread';
+import { asSourceError, ignoreQueued } from '../sites/errors';
+import type { LeasedJobs } from '../util/leasedJobRunner';
+import type { Poll } from './poller';
+
+export function duePolls(context: Context, poll: Poll): LeasedJobs<BoardRow> {
+  const demand = { lane: 'poll' } as const;
+  return {
+    busyHosts: () => context.sites.busyHosts(demand),
+    claim: claim => claimPolls(context, claim),
+    renew: (ids, leasedUntil) => renewPollLeases(context, ids, leasedUntil),
+    work: (board, onIdle) =>
+      poll(board, demand, { onIdle }).catch(ignoreQueued),
+  };
+}
+
+export function dueSweeps(context: Context): LeasedJobs<BoardRow> {
+  const demand = { lane: 'background', purpose: 'sweeps' } as const;
+  return {
+    busyHosts: () => context.sites.busyHosts(demand),
+    claim: claim => claimSweeps(context, claim),
+    work: board =>
+      sweepBoard(context, board, demand)
+        .catch(asSourceError)
+        .catch(ignoreQueued),
+  };
+}
+
+/**
+ * The notices whose own page is due, on boards that are followed and answering. The newest come
+ * first, so when turns are short it is the week-old posts that wait.
+ */
+export function duePages(
+  context: Context,
+  purpose: 'bodies' | 'rereads',
+): LeasedJobs<{ id: string }> {
+  const { db, clock, hasRowLocks } = context;
+  const demand = { lane: 'background', purpose } as const;
+  const unlocked = db
+    .selectFrom('notices')
+    .select('id')
+    .$if(hasRowLocks, query => query.forUpdate().skipLocked());
+  const lease = (
+    ids: SelectQueryBuilder<Tables, 'notices', { id: string }>,
+    leasedUntil: number,
+  ): Promise<{ id: string }[]> =>
+    db
+      .updateTable('notices')
+      .set({ leasedUntil })
+      .where('id', 'in', ids)
+      .returning('id')
+      .execute();
+
+  return {
+    busyHosts: () => context.sites.busyHosts(demand),
+    claim: ({ count, exceptHosts, leasedUntil }) =>
+      lease(
+        unlocked
+          .where('bodyPending', '=', Number(purpose === 'bodies'))
+          .where('checkAt', '<=', clock.now())
+          .where('leasedUntil', '<=', clock.now())
+          .where(({ exists, selectFrom }) =>
+            exists(
+              selectFrom('boards')
+                .select('boards.id')
+                .whereRef('boards.id', '=', 'notices.boardId')
+                .where('status', '=', 'ok')
+                .where('unfollowedAt', 'is', null)
+                .$if(exceptHosts.length > 0, query =>
+                  query.where('host', 'not in', exceptHosts),
+                ),
+            ),
+          )
+          .orderBy('freshAt', 'desc')
+          .limit(count),
+        leasedUntil,
+      ),
+    renew: async (ids, leasedUntil) =>
+      void (await lease(
+        unlocked.where('id', 'in', ids).where('leasedUntil', '>', 0),
+        leasedUntil,
+      )),
+    work: ({ id }) => rereadNotice(context, id, demand).catch(ignoreQueued),
+  };
+}
