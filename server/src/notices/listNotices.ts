@@ -7,6 +7,7 @@ import { coverHistory } from './history';
 import { readOlderPosts } from './laterPages';
 import { presentNotices } from './present';
 import { findFollowedBoard, readNoticeRows } from './queries';
+import { withMatchedLines } from './search';
 
 /** Has the bodies of notices that a parent is shown read, if nobody has asked for them yet. */
 export async function requestBodies(
@@ -72,7 +73,7 @@ export async function listNotices(
     await requestBodies(context, items);
   }
   return {
-    items,
+    items: q ? await withMatchedLines(db, items, q) : items,
     nextCursor: hasMore ? items.at(-1)?.id : undefined,
     ...coverage,
   };

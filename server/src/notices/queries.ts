@@ -4,6 +4,7 @@ import type { Db, Tables } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import { ApiError } from '../http/errors';
 import { NOTICE_COLUMNS, type ShownRow } from './present';
+import { holdsWords } from './search';
 
 const notFound = (): ApiError => new ApiError('not_found');
 
@@ -51,7 +52,7 @@ export async function readNoticeRows(
   db: Db,
   boardId: string,
   floor: number | null,
-  { cursor, limit, changedSince, pinned, q = '' }: NoticeQuery,
+  { cursor, limit, changedSince, pinned, q }: NoticeQuery,
 ): Promise<ShownRow[]> {
   const ofBoard = db.selectFrom('notices').where('boardId', '=', boardId);
   let query = ofBoard.select(NOTICE_COLUMNS);
@@ -79,11 +80,8 @@ export async function readNoticeRows(
   if (pinned !== undefined) {
     query = query.where('pinned', '=', Number(pinned));
   }
-  // Korean joins particles to its words, so each word is looked for inside longer ones.
-  for (const word of q.split(/\s+/).filter(Boolean)) {
-    query = query.where(
-      sql<SqlBool>`lower(title || ' ' || "bodyText") like lower(${`%${word.replace(/[!%_]/g, '!$&')}%`}) escape '!'`,
-    );
+  if (q) {
+    query = query.where(holdsWords(q));
   }
   return query
     .orderBy('position', 'desc')
