@@ -56,6 +56,27 @@ async function readWritten(
   };
 }
 
+async function readPrinted(bytes: Buffer, gallery: Gallery): Promise<Content> {
+  const pages = await (await import('./pdf/readPdf')).readPdf(bytes);
+  const letter = setLetterheadAside({
+    parts: pages.flatMap(page => page.parts),
+    margins: [],
+  });
+  const { html, text, isCut } = reflow(
+    letter,
+    await gallery.addFigures(letter),
+  );
+  pages.forEach(({ picture }) => gallery.addLinks(picture.links));
+  return {
+    kind: 'pdf',
+    html,
+    text,
+    pageCount: pages.length,
+    pages: pages.flatMap(({ picture }) => picture.strips),
+    pagesLead: isCut || !text || pages.some(page => page.isBetterSeen),
+  };
+}
+
 export async function readLetter(
   file: Uint8Array,
   picturePrefix: string,
@@ -66,6 +87,8 @@ export async function readLetter(
   const content =
     format === 'image'
       ? await readPicture(bytes, gallery)
-      : await readWritten(bytes, format, gallery);
+      : format === 'pdf'
+        ? await readPrinted(bytes, gallery)
+        : await readWritten(bytes, format, gallery);
   return { ...content, links: [...gallery.links], pictures: gallery.strips };
 }

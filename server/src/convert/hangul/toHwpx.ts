@@ -1,7 +1,7 @@
 import { HwpDocument, initSync } from '@rhwp/core';
-import { readWasm } from '../wasm';
+import { readPackageFile } from '../packageFile';
 
-initSync({ module: readWasm('@rhwp/core/rhwp_bg.wasm') });
+initSync({ module: readPackageFile('@rhwp/core/rhwp_bg.wasm') });
 
 /** For the rare HWP 3 and distribution copies. rhwp lays out every page first, which makes it too slow for the rest. */
 export function toHwpx(bytes: Uint8Array): Uint8Array {

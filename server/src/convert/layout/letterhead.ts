@@ -88,7 +88,7 @@ export interface SortedLetter {
 export function setLetterheadAside({
   parts,
   margins,
-}: PrintedLetter): SortedLetter {
+}: Omit<PrintedLetter, 'pageCount'>): SortedLetter {
   const fields: Field[] = [];
   const rest = cutLetterhead(parts, fields);
   if (rest.every(isBlank)) {

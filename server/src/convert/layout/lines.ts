@@ -7,12 +7,17 @@ const LABEL = /^[^:：.]{1,14}[:：](?!\/\/|\d\d)/;
 // Particles and connectives, after which a sentence has to go on.
 const UNFINISHED = /([은는을를의에와과로고며여서및,]|[위대관통]한|[하되]도록)$/;
 
+type Line = Pick<Paragraph, 'spans'>;
+
+export const endsWord = (text: string): boolean =>
+  UNFINISHED.test(text.trimEnd().slice(-3));
+
 /** It begins with a number or a bullet. */
-export const isItem = ({ spans }: Paragraph): boolean =>
+export const isItem = ({ spans }: Line): boolean =>
   Boolean(spans[0]?.icon) || MARKER.test(wordsOf(spans));
 
 /** It begins as a line of its own does: with a number, a bullet or a label. */
-export const beginsAnew = (line: Paragraph): boolean =>
+export const beginsAnew = (line: Line): boolean =>
   isItem(line) || LABEL.test(wordsOf(line.spans).replace(/\s+/g, ''));
 
 /** An estimate: Hangul is as wide as it is high, and most else half as wide. */
@@ -35,7 +40,7 @@ function goesOn(above: Paragraph, line: Paragraph): boolean {
     Boolean(above.fillsLine) &&
     !above.align &&
     !line.align &&
-    UNFINISHED.test(wordsOf(above.spans).trimEnd().slice(-3)) &&
+    endsWord(wordsOf(above.spans)) &&
     wordsOf(line.spans).trim() !== '' &&
     !beginsAnew(line)
   );

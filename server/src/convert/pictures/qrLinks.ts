@@ -1,12 +1,12 @@
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { webUrl } from '../../html/urls';
-import { readWasm } from '../wasm';
+import { readPackageFile } from '../packageFile';
 import type { Pixels } from './decode';
 import { LONGEST_SIDE, rowsOf } from './strips';
 
 prepareZXingModule({
   overrides: {
-    wasmBinary: readWasm('zxing-wasm/reader/zxing_reader.wasm').buffer,
+    wasmBinary: readPackageFile('zxing-wasm/reader/zxing_reader.wasm').buffer,
   },
 });
 

@@ -1,0 +1,82 @@
+import type { TextFormat } from '../../documents/blocks';
+import type { Area } from '../types';
+import { around, contains, middleOf, sizeOf, touches } from './geometry';
+import type { Glyph } from './readGlyphs';
+import { isLevel } from './rulings';
+
+// How far down a letter a line runs, in shares of its size.
+const STRIKE = [0.3, 0.72] as const;
+const UNDERLINE = [0.8, 1.25] as const;
+const OVERLINE = [-0.4, 0.2] as const;
+
+export function restyle(glyphs: Glyph[], change: TextFormat): void {
+  glyphs.forEach(glyph => (glyph.format = { ...glyph.format, ...change }));
+}
+
+export const glyphsIn = (area: Area, glyphs: Glyph[]): Glyph[] =>
+  glyphs.filter(glyph => contains(area, middleOf(glyph)));
+
+function crossedBy(
+  rule: Area,
+  glyphs: Glyph[],
+  [from, to]: readonly [number, number],
+): Glyph[] {
+  const [, y] = middleOf(rule);
+  return glyphs.filter(
+    ({ left, right, top, size }) =>
+      y >= top + from * size &&
+      y <= top + to * size &&
+      left + right > 2 * rule.left &&
+      left + right < 2 * rule.right,
+  );
+}
+
+const digitsOf = (glyphs: Glyph[]): string | undefined =>
+  /^\d{1,3}$/.exec(
+    glyphs
+      .map(glyph => glyph.text)
+      .join('')
+      .trim(),
+  )?.[0];
+
+/** Writes the digits over and under a short bar as 2/3, where the bar is. */
+function joinFraction(bar: Area, over: Glyph[], under: Glyph[]): boolean {
+  const [first] = over;
+  const [numerator, denominator] = [digitsOf(over), digitsOf(under)];
+  if (!first || !numerator || !denominator) {
+    return false;
+  }
+  [...over, ...under].forEach(glyph => (glyph.text = ''));
+  Object.assign(first, bar, {
+    text: ` ${numerator}/${denominator}`,
+    top: bar.top - first.size / 2,
+    bottom: bar.top + first.size / 2,
+  });
+  return true;
+}
+
+/** A PDF underlines and strikes out with plain lines. Marks their letters, and gives the other lines. */
+export function markRuledText(glyphs: Glyph[], rules: Area[]): Area[] {
+  const uprights = rules.filter(rule => !isLevel(rule));
+  return rules.filter(rule => {
+    const fits = (crossed: Glyph[]): boolean =>
+      sizeOf(rule).width <=
+      sizeOf(around(crossed)).width + 1.5 * (crossed[0]?.size ?? 0);
+    if (!isLevel(rule)) {
+      return true;
+    }
+    const struck = crossedBy(rule, glyphs, STRIKE);
+    if (fits(struck)) {
+      restyle(struck, { strike: true });
+      return false;
+    }
+    const over = crossedBy(rule, glyphs, UNDERLINE);
+    if (!fits(over) || uprights.some(upright => touches(upright, rule, 1))) {
+      return true;
+    }
+    if (!joinFraction(rule, over, crossedBy(rule, glyphs, OVERLINE))) {
+      restyle(over, { underline: true });
+    }
+    return false;
+  });
+}

@@ -1,0 +1,107 @@
+import { maxBy, sortBy } from 'es-toolkit';
+import { withCommonGlyphs } from '../../documents/glyphs';
+import type { Span } from '../layout/parts';
+import type { Area } from '../types';
+import { around, middleOf, sizeOf } from './geometry';
+import type { Glyph } from './readGlyphs';
+
+// Gaps are in shares of the type size.
+const WORD_GAP = 0.22;
+const WIDE_GAP = 2.2;
+
+/** Letters that follow each other closely on one baseline. */
+export interface Phrase extends Area {
+  glyphs: Glyph[];
+}
+
+export interface TextLine extends Area {
+  spans: Span[];
+  size: number;
+  /** Where its phrases stand far apart, as the columns of a table do. */
+  gaps: Area[];
+}
+
+export const isInk = (glyph: Glyph): boolean => glyph.text.trim() !== '';
+
+const areLevel = (one: Area, other: Area): boolean =>
+  Math.abs(middleOf(one)[1] - middleOf(other)[1]) <=
+  Math.max(sizeOf(one).height, sizeOf(other).height) * 0.5;
+
+export function phrasesOf(glyphs: Glyph[]): Phrase[] {
+  const phrases: Glyph[][] = [];
+  let last: Glyph | undefined;
+  for (const glyph of glyphs) {
+    const gap =
+      last && areLevel(last, glyph)
+        ? (glyph.left - last.right) / glyph.size
+        : Infinity;
+    const follows = gap > -1.5 && gap < WIDE_GAP;
+    if (!follows && isInk(glyph)) {
+      phrases.push([glyph]);
+    } else if (follows) {
+      phrases.at(-1)?.push(glyph);
+    }
+    last = isInk(glyph) ? glyph : last;
+  }
+  return phrases.map(members => ({
+    ...around(members.filter(isInk)),
+    glyphs: members,
+  }));
+}
+
+function lineOf(phrases: Phrase[]): TextLine {
+  const spans: Span[] = [];
+  const gaps: Area[] = [];
+  let last: Glyph | undefined;
+  let hasSpace = false;
+  const add = (text: string, { format, size }: Glyph): void => {
+    const open = spans.at(-1);
+    if (open?.format === format) {
+      open.text += text;
+    } else {
+      spans.push({ text, format, size });
+    }
+  };
+  const glyphs = sortBy(phrases, ['left']).flatMap(phrase => phrase.glyphs);
+  for (const glyph of glyphs) {
+    if (!isInk(glyph)) {
+      hasSpace = true;
+      continue;
+    }
+    const gap = last
+      ? (glyph.left - last.right) / Math.max(glyph.size, last.size)
+      : 0;
+    if (last && gap >= WIDE_GAP) {
+      add('    ', last);
+      gaps.push({ ...glyph, left: last.right, right: glyph.left });
+    } else if (last && (hasSpace || gap >= WORD_GAP)) {
+      add(' ', last);
+    }
+    add(glyph.text, glyph);
+    [last, hasSpace] = [glyph, false];
+  }
+  if (last && hasSpace) {
+    add(' ', last);
+  }
+  return {
+    ...around(phrases),
+    spans: spans.map(span => ({ ...span, text: withCommonGlyphs(span.text) })),
+    size: maxBy(spans, span => span.text.length)?.size ?? 0,
+    gaps,
+  };
+}
+
+/** From top to bottom, whatever the order of drawing. */
+export function linesOf(phrases: Phrase[]): TextLine[] {
+  const rows: Phrase[][] = [];
+  for (const phrase of sortBy(phrases, [area => middleOf(area)[1]])) {
+    const row = rows.at(-1);
+    const widest = row && maxBy(row, member => sizeOf(member).width);
+    if (widest && areLevel(widest, phrase)) {
+      row.push(phrase);
+    } else {
+      rows.push([phrase]);
+    }
+  }
+  return rows.map(lineOf);
+}
