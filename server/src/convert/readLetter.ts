@@ -22,7 +22,6 @@ async function readPicture(bytes: Buffer, gallery: Gallery): Promise<Content> {
     pageCount: 1,
     pages: [],
     pagesLead: false,
-    whole: prepared.whole,
   };
 }
 

@@ -8,8 +8,6 @@ export interface Strip {
 export interface PreparedPicture {
   /** From top to bottom. */
   strips: Strip[];
-  /** All of it, smaller, if it was cut. */
-  whole?: Strip;
   /** The web addresses in its QR codes. */
   links: string[];
 }
@@ -25,8 +23,6 @@ export interface Content {
   pages: Strip[];
   /** Reflow would scramble a table, or the pages are scans. */
   pagesLead: boolean;
-  /** All of a picture file, smaller, if it was cut. */
-  whole?: Strip;
 }
 
 export interface Letter extends Content {

@@ -3,7 +3,7 @@ import { wordsOf, type Paragraph, type Part, type Span } from './parts';
 
 const MARKER =
   /^\s*(\(?(\d{1,2}|[가나다라마바사아자차카타파하ㄱ-ㅎa-zA-Z])\)|(\d{1,2}|[가나다라마바사아자차카타파하ㄱ-ㅎa-zA-ZⅠ-Ⅻ])\.(?! ?\d{1,2}\.)|[-–―*※·ㆍ•∙‣⁃ㅇ→⇒\p{So}\p{No}])/u;
-const LABEL = /^[^:：.]{1,14}[:：](?!\/\/|\d\d)/;
+const LABEL = /^[^:：.]{0,12}[가-힣][:：]/;
 // Particles and connectives, after which a sentence has to go on.
 const UNFINISHED = /([은는을를의에와과로고며여서및,]|[위대관통]한|[하되]도록)$/;
 

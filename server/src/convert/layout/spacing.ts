@@ -11,7 +11,11 @@ const SPACED_OUT = new RegExp(
 // These stand apart because each is a choice, or follows a blank.
 const SEPARATE_WORDS =
   /^([월화수목금토일]+|년월일?|시분|반번|남[여녀]|상중?하|유무|[초중고]+|가부|찬반)$/;
-const LEADER = /([-=_.·‥…ㆍ~*━─―—–┈═])(?: ?\1){6,}/g;
+const STROKE = /[-=_.․·‧∙•‥…⋯ㆍ~*━─―—–－┈═✂✄]/g;
+const LEADER = new RegExp(
+  `(${STROKE.source})(?: ?\\1){${LONGEST_LEADER},}`,
+  'g',
+);
 
 /** Rewrites each character of each match, so that every one keeps its format. */
 function rewrite(
@@ -80,8 +84,6 @@ export function closeUp(written: Span[]): Span[] {
         index === 0 ? '' : NO_BREAK,
   );
 }
-
-const STROKE = /[-=_.·‥…ㆍ~*━─―—–┈═✂✄•]/g;
 
 /** For a typed line across the page, its words: 절취선, or none. */
 export function ruleWords(spans: Span[]): string | undefined {

@@ -36,6 +36,13 @@ const hasColumns = (lines: TextLine[]): boolean =>
     ),
   );
 
+/** Lines that share their height stand side by side, or make a fraction. */
+const overlap = (lines: TextLine[]): boolean =>
+  lines.some(
+    ({ top, size }, index) =>
+      top + size / 3 < (lines[index - 1]?.bottom ?? -Infinity),
+  );
+
 /** Where a page parts from top to bottom into two wide columns. */
 function gutterOf(items: Area[]): number | undefined {
   const sorted = sortBy(items, ['left']);
@@ -122,7 +129,7 @@ export class Arrangement {
 
   private inOrder(phrases: Phrase[], placed: Placed[], room: Area): Part[] {
     let lines = linesOf(phrases);
-    this.isUnsure ||= hasColumns(lines);
+    this.isUnsure ||= hasColumns(lines) || overlap(lines);
     const parts: Part[] = [];
     for (const { part, bottom } of sortBy(placed, ['top', 'left'])) {
       // Text that runs beside a picture is not cut by it.

@@ -52,10 +52,10 @@ export const touches = (one: Area, other: Area, slack: number): boolean =>
   one.top <= other.bottom + slack &&
   other.top <= one.bottom + slack;
 
-/** Groups the areas that touch, directly or through others. */
-export function clusters<Item extends Area>(
+/** Groups the items that belong together, directly or through others. */
+export function clusters<Item>(
   items: Item[],
-  slack: number,
+  belong: (one: Item, other: Item) => boolean,
 ): Item[][] {
   const loose = new Set(items);
   const groups: Item[][] = [];
@@ -64,7 +64,7 @@ export function clusters<Item extends Area>(
     loose.delete(first);
     for (const member of group) {
       for (const other of loose) {
-        if (touches(member, other, slack)) {
+        if (belong(member, other)) {
           loose.delete(other);
           group.push(other);
         }

@@ -7,7 +7,6 @@ import { isLevel } from './rulings';
 // How far down a letter a line runs, in shares of its size.
 const STRIKE = [0.3, 0.72] as const;
 const UNDERLINE = [0.8, 1.25] as const;
-const OVERLINE = [-0.4, 0.2] as const;
 
 export function restyle(glyphs: Glyph[], change: TextFormat): void {
   glyphs.forEach(glyph => (glyph.format = { ...glyph.format, ...change }));
@@ -31,30 +30,6 @@ function crossedBy(
   );
 }
 
-const digitsOf = (glyphs: Glyph[]): string | undefined =>
-  /^\d{1,3}$/.exec(
-    glyphs
-      .map(glyph => glyph.text)
-      .join('')
-      .trim(),
-  )?.[0];
-
-/** Writes the digits over and under a short bar as 2/3, where the bar is. */
-function joinFraction(bar: Area, over: Glyph[], under: Glyph[]): boolean {
-  const [first] = over;
-  const [numerator, denominator] = [digitsOf(over), digitsOf(under)];
-  if (!first || !numerator || !denominator) {
-    return false;
-  }
-  [...over, ...under].forEach(glyph => (glyph.text = ''));
-  Object.assign(first, bar, {
-    text: ` ${numerator}/${denominator}`,
-    top: bar.top - first.size / 2,
-    bottom: bar.top + first.size / 2,
-  });
-  return true;
-}
-
 /** A PDF underlines and strikes out with plain lines. Marks their letters, and gives the other lines. */
 export function markRuledText(glyphs: Glyph[], rules: Area[]): Area[] {
   const uprights = rules.filter(rule => !isLevel(rule));
@@ -74,9 +49,7 @@ export function markRuledText(glyphs: Glyph[], rules: Area[]): Area[] {
     if (!fits(over) || uprights.some(upright => touches(upright, rule, 1))) {
       return true;
     }
-    if (!joinFraction(rule, over, crossedBy(rule, glyphs, OVERLINE))) {
-      restyle(over, { underline: true });
-    }
+    restyle(over, { underline: true });
     return false;
   });
 }

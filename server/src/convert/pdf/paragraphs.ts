@@ -10,6 +10,10 @@ const LONGEST_LEADING = 1.6;
 // In a narrower column the writer's own breaks cannot be told from wrapping.
 const NARROWEST_COLUMN = 12;
 
+/** In a table's cell, a writer breaks lines by hand and between words. */
+const isWide = (line: TextLine): boolean =>
+  sizeOf(line).width >= 2 * NARROWEST_COLUMN * line.size;
+
 function alignOf(line: TextLine, column: Area): Paragraph['align'] {
   const before = (line.left - column.left) / line.size;
   const after = (column.right - line.right) / line.size;
@@ -38,11 +42,11 @@ function wraps(above: TextLine, line: TextLine, column: Area): boolean {
 
 /** Korean is also wrapped inside words. Where a PDF keeps the spaces at its lines' ends, those tell. */
 function needsSpace(
-  above: string,
+  above: TextLine,
   below: string,
   keepsSpaces: boolean,
 ): boolean {
-  const lastWord = above.slice(above.lastIndexOf(' ') + 1);
+  const lastWord = wordsOf(above.spans).split(' ').at(-1) ?? '';
   if (/:\/\/|^www\./.test(lastWord)) {
     return !/^[!-~]/.test(below);
   }
@@ -50,14 +54,14 @@ function needsSpace(
     return !keepsSpaces && !/^\d{3}/.test(below);
   }
   return (
+    !isWide(above) ||
     /[,.!?:]$/.test(lastWord) ||
     (!keepsSpaces && (endsWord(lastWord) || !/[가-힣(-]$/.test(lastWord)))
   );
 }
 
 export const endsWithSpace = (line: TextLine): boolean =>
-  /[가-힣] $/.test(wordsOf(line.spans).slice(-2)) &&
-  sizeOf(line).width >= 2 * NARROWEST_COLUMN * line.size;
+  /[가-힣] $/.test(wordsOf(line.spans).slice(-2)) && isWide(line);
 
 /** Rejoins wrapped lines. `column` is the room that they had. */
 export function paragraphsFrom(
@@ -70,11 +74,7 @@ export function paragraphsFrom(
     const [above, open] = [lines[index - 1], paragraphs.at(-1)];
     const align = alignOf(line, column);
     if (above && open && wraps(above, line, column)) {
-      const text = needsSpace(
-        wordsOf(above.spans),
-        wordsOf(line.spans),
-        keepsSpaces,
-      )
+      const text = needsSpace(above, wordsOf(line.spans), keepsSpaces)
         ? ' '
         : '';
       open.spans.push({ text, format: {}, size: line.size }, ...line.spans);

@@ -12,6 +12,7 @@ import {
   extentOf,
   middleOf,
   sizeOf,
+  touches,
 } from './geometry';
 import { glyphsIn, markRuledText, restyle } from './markText';
 import type { Page } from './page';
@@ -33,6 +34,8 @@ const WIDEST_FIGURE = 1200;
 const MOST_LETTERS_ON_FIGURE = 5;
 const FEWEST_LETTERS = 100;
 const MOST_ODD_SHARE = 0.1;
+// Hancom's equation font keeps its digits here.
+const EQUATION_SIGN = /[\ue000-\uefff]/;
 const PAGE_NUMBER = /^-\d{1,2}-$/;
 
 export interface ReadPage {
@@ -53,9 +56,15 @@ function drawForPhone(
   );
 }
 
-/** Pictures are often stored in slices. */
+/** Pictures are often stored in slices, which touch and share two edges. */
+const areSlices = (one: Area, other: Area): boolean =>
+  touches(one, other, 0.5) &&
+  (['left', 'top', 'right', 'bottom'] as const).filter(
+    edge => Math.abs(one[edge] - other[edge]) < 0.5,
+  ).length >= 2;
+
 const figureAreas = (page: Page, images: Area[]): Area[] =>
-  clusters(images, 0.5)
+  clusters(images, areSlices)
     .map(around)
     .filter(
       area =>
@@ -112,11 +121,7 @@ export async function readPage(
   }
 
   const borders = rules.length > MOST_RULES ? [] : markRuledText(glyphs, rules);
-  const arrangement = new Arrangement(
-    glyphs.filter(glyph => glyph.text),
-    placed,
-    shades,
-  );
+  const arrangement = new Arrangement(glyphs, placed, shades);
   findRulings(borders).forEach(ruling => arrangement.addTable(ruling));
   const parts = arrangement
     .finish()
@@ -128,6 +133,7 @@ export async function readPage(
       isScan ||
       isCrowded ||
       isMarkedUp ||
+      glyphs.some(glyph => EQUATION_SIGN.test(glyph.text)) ||
       arrangement.isUnsure ||
       artworkCount > MOST_ARTWORK ||
       sumBy(backgrounds, extentOf) > extentOf(page.area) / 10 ||

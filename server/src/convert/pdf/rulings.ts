@@ -135,7 +135,7 @@ function cellsOf(rules: Area[]): RuledCell[] {
 /** The tables and boxes that a page's lines draw, inner ones first. */
 export function findRulings(rules: Area[]): Ruling[] {
   return sortBy(
-    clusters(rules, SLACK / 2)
+    clusters(rules, (one, other) => touches(one, other, SLACK / 2))
       .filter(
         group => group.filter(isLevel).length >= 2 && !group.every(isLevel),
       )

@@ -1,4 +1,4 @@
-import { maxBy, sortBy } from 'es-toolkit';
+import { maxBy, median, sortBy, windowed } from 'es-toolkit';
 import { withCommonGlyphs } from '../../documents/glyphs';
 import type { Span } from '../layout/parts';
 import type { Area } from '../types';
@@ -6,7 +6,7 @@ import { around, middleOf, sizeOf } from './geometry';
 import type { Glyph } from './readGlyphs';
 
 // Gaps are in shares of the type size.
-const WORD_GAP = 0.22;
+const WORD_GAP = 0.17;
 const WIDE_GAP = 2.2;
 
 /** Letters that follow each other closely on one baseline. */
@@ -27,14 +27,26 @@ const areLevel = (one: Area, other: Area): boolean =>
   Math.abs(middleOf(one)[1] - middleOf(other)[1]) <=
   Math.max(sizeOf(one).height, sizeOf(other).height) * 0.5;
 
+const gapBetween = (one: Glyph, next: Glyph): number =>
+  (next.left - one.right) / Math.max(one.size, next.size);
+
+/** Writers squeeze a line to make it fit, and its spaces shrink with it. */
+const letterGap = (glyphs: Glyph[]): number =>
+  Math.min(
+    0,
+    median(
+      windowed(glyphs, 2).map(([one, next]) =>
+        one && next ? gapBetween(one, next) : 0,
+      ),
+    ) || 0,
+  );
+
 export function phrasesOf(glyphs: Glyph[]): Phrase[] {
   const phrases: Glyph[][] = [];
   let last: Glyph | undefined;
   for (const glyph of glyphs) {
     const gap =
-      last && areLevel(last, glyph)
-        ? (glyph.left - last.right) / glyph.size
-        : Infinity;
+      last && areLevel(last, glyph) ? gapBetween(last, glyph) : Infinity;
     const follows = gap > -1.5 && gap < WIDE_GAP;
     if (!follows && isInk(glyph)) {
       phrases.push([glyph]);
@@ -63,18 +75,17 @@ function lineOf(phrases: Phrase[]): TextLine {
     }
   };
   const glyphs = sortBy(phrases, ['left']).flatMap(phrase => phrase.glyphs);
+  const wordGap = letterGap(glyphs) + WORD_GAP;
   for (const glyph of glyphs) {
     if (!isInk(glyph)) {
       hasSpace = true;
       continue;
     }
-    const gap = last
-      ? (glyph.left - last.right) / Math.max(glyph.size, last.size)
-      : 0;
+    const gap = last ? gapBetween(last, glyph) : 0;
     if (last && gap >= WIDE_GAP) {
       add('    ', last);
       gaps.push({ ...glyph, left: last.right, right: glyph.left });
-    } else if (last && (hasSpace || gap >= WORD_GAP)) {
+    } else if (last && (hasSpace || gap >= wordGap)) {
       add(' ', last);
     }
     add(glyph.text, glyph);

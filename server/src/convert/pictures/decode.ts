@@ -52,8 +52,8 @@ export async function toPixels(picture: Sharp): Promise<Pixels> {
 /** Upright, on white, at the share of its size that `scaleFor` asks for. */
 export async function decodePicture(
   bytes: Uint8Array,
-  { crop = WHOLE, turn = 0 }: View,
   scaleFor: (width: number, height: number) => number,
+  { crop = WHOLE, turn = 0 }: View = {},
 ): Promise<Pixels> {
   const type = await pictureTypeOf(bytes);
   if (!type) {

@@ -1,7 +1,7 @@
 import type { PreparedPicture } from '../types';
 import { decodePicture, type Pixels, type View } from './decode';
 import { qrLinks } from './qrLinks';
-import { cutIntoStrips, inOnePiece, phoneScale } from './strips';
+import { cutIntoStrips, phoneScale } from './strips';
 
 const WIDEST = 1600;
 
@@ -10,11 +10,7 @@ export async function preparePixels(pixels: Pixels): Promise<PreparedPicture> {
     cutIntoStrips(pixels),
     qrLinks(pixels),
   ]);
-  return {
-    strips,
-    links,
-    whole: strips.length > 1 ? await inOnePiece(pixels) : undefined,
-  };
+  return { strips, links };
 }
 
 export async function preparePicture(
@@ -22,8 +18,10 @@ export async function preparePicture(
   view: View = {},
 ): Promise<PreparedPicture> {
   return preparePixels(
-    await decodePicture(bytes, view, (width, height) =>
-      Math.min(1, phoneScale(width, height, WIDEST)),
+    await decodePicture(
+      bytes,
+      (width, height) => Math.min(1, phoneScale(width, height, WIDEST)),
+      view,
     ),
   );
 }

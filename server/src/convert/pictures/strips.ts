@@ -1,4 +1,3 @@
-import type { Sharp } from 'sharp';
 import type { Strip } from '../types';
 import { fromPixels, type Pixels } from './decode';
 
@@ -29,21 +28,13 @@ export function rowsOf(
   return { data: rows, width, height: rows.length / width / 4 };
 }
 
-async function encode(picture: Sharp): Promise<Strip> {
-  const { data, info } = await picture
+async function encode(pixels: Pixels): Promise<Strip> {
+  const { data, info } = await fromPixels(pixels)
     .removeAlpha()
     .jpeg({ quality: 80 })
     .toBuffer({ resolveWithObject: true });
   return { bytes: data, width: info.width, height: info.height };
 }
-
-export const inOnePiece = (pixels: Pixels): Promise<Strip> =>
-  encode(
-    fromPixels(pixels).resize({
-      height: 2 * LONGEST_SIDE,
-      withoutEnlargement: true,
-    }),
-  );
 
 export async function cutIntoStrips(pixels: Pixels): Promise<Strip[]> {
   const step = Math.ceil(
@@ -51,7 +42,7 @@ export async function cutIntoStrips(pixels: Pixels): Promise<Strip[]> {
   );
   const strips: Strip[] = [];
   for (let top = 0; top < pixels.height; top += step) {
-    strips.push(await encode(fromPixels(rowsOf(pixels, top, step))));
+    strips.push(await encode(rowsOf(pixels, top, step)));
   }
   return strips;
 }
