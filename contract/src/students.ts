@@ -140,13 +140,13 @@ export interface BoardUsage {
 
 /** Twins in one class use two class slots; siblings at one middle school use one school slot. */
 export function boardUsage(
-  students: readonly Pick<Student, 'schoolId' | 'schoolType'>[],
+  students: readonly Pick<Student, 'schoolId' | 'schoolType' | 'classId'>[],
 ): BoardUsage {
   const atSchoolBoards = students.filter(
     student => !followsClass(student.schoolType),
   );
   return {
-    classBoards: students.length - atSchoolBoards.length,
+    classBoards: students.filter(student => student.classId).length,
     schoolBoards: new Set(atSchoolBoards.map(student => student.schoolId)).size,
   };
 }

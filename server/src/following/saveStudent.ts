@@ -1,7 +1,7 @@
 import { SECOND, type NewStudent } from '@notice-board/contract';
 import { pick } from 'es-toolkit';
 import { findBoard, type BoardIdentity } from '../boards/lookUp';
-import { setBoardLocation } from '../boards/store';
+import { requestLookUp, setBoardLocation } from '../boards/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { ClassRow } from '../db/tables/classes';
@@ -148,6 +148,8 @@ export async function saveStudent(
         const isOwn = own.some(({ boardKey }) => boardKey === board.boardKey);
         if (location && (isOwn || board.locator === null)) {
           await setBoardLocation(trx, context, board, location);
+        } else if (isOwn && board.kind !== 'classNotice') {
+          await requestLookUp(trx, context, board);
         }
       }
       await subscribe(trx, context, deviceKey, student, boards);

@@ -6,12 +6,15 @@ import {
   studentSchema,
   subscriptionEditSchema,
   subscriptionSchema,
+  timelineQuerySchema,
+  timelineSchema,
   type NewStudent,
   type Student,
 } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/errors';
+import { readTimeline } from '../notices/timeline';
 import { changeFollowing } from './changeFollowing';
 import { readDeviceChoices } from './devices';
 import { createHomeReader } from './home';
@@ -49,6 +52,18 @@ export function studentRoutes(api: Api, context: Context): void {
       items: await readHome(device.key),
       device: await readDeviceChoices(context, device.key),
     }),
+  );
+
+  api.get(
+    '/timeline',
+    {
+      schema: {
+        summary: 'The notices of all the device’s students, newest first',
+        querystring: timelineQuerySchema,
+        response: { 200: timelineSchema },
+      },
+    },
+    ({ device, query }) => readTimeline(context, device.key, query),
   );
 
   api.post(
@@ -108,7 +123,7 @@ export function studentRoutes(api: Api, context: Context): void {
     '/subscriptions/:id',
     {
       schema: {
-        summary: 'Switch a board’s push on or off',
+        summary: 'Switch a board’s push on or off, or set its muted words',
         params: idParamsSchema,
         body: subscriptionEditSchema,
         response: { 200: subscriptionSchema },

@@ -3,6 +3,7 @@ import type { AlertChoice, NewStudent } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow } from '../db/tables/notices';
+import { pollNow } from '../polling/poller';
 
 function toColumns({ pushEnabled, mutedWords }: Partial<AlertChoice> = {}): {
   pushEnabled?: number;
@@ -72,11 +73,27 @@ export async function subscribe(
 }
 
 export async function setAlertChoice(
-  { db, signals }: Context,
+  context: Context,
   deviceKey: number,
   subscriptionId: string,
   choice: Partial<AlertChoice>,
 ): Promise<void> {
+  const { db, signals } = context;
+  if (choice.pushEnabled) {
+    // A post that was made while the board was off must be stored before it is on again.
+    const switchedOff = await db
+      .selectFrom('subscriptions')
+      .select('boardId')
+      .where('deviceKey', '=', deviceKey)
+      .where('id', '=', subscriptionId)
+      .where('pushEnabled', '=', 0)
+      .execute();
+    await pollNow(
+      context,
+      deviceKey,
+      switchedOff.map(row => row.boardId),
+    );
+  }
   await db
     .updateTable('subscriptions')
     .set(toColumns(choice))

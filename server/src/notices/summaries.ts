@@ -1,16 +1,14 @@
 import {
-  addDays,
   LIMITS,
   passesFilter,
-  seoulDate,
   type BoardSummary,
 } from '@notice-board/contract';
 import { omit } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
 import { titleFilterOf, type FilterColumns } from '../db/titleFilter';
+import { unreadSince } from './schedule';
 
-const UNREAD_DAYS_BEFORE_FOLLOWING = 7;
 // The newest nearly always heads the card, so the second look is rare.
 const HEADLINE_LOOKS = [1, 200];
 
@@ -37,13 +35,13 @@ async function readSummary(
     .selectFrom('notices')
     .select(['id', 'title', 'sortKey as order'])
     .where('boardId', '=', board.boardId)
-    .where('withdrawn', '=', 0)
-    .orderBy('sortKey', 'desc');
+    .where('withdrawn', '=', 0);
   const readNewest = async (): Promise<Summary['newestNotice']> => {
     for (const count of HEADLINE_LOOKS) {
       const newest = (
         await standing
           .select(['postedAt', 'preview', 'edited'])
+          .orderBy('position', 'desc')
           .limit(count)
           .execute()
       ).find(isWanted);
@@ -57,6 +55,7 @@ async function readSummary(
     await standing
       .select(['version', 'contentKey'])
       .where('sortKey', '>=', since)
+      .orderBy('sortKey', 'desc')
       .limit(LIMITS.recentNoticeIds)
       .execute()
   ).filter(isWanted);
@@ -79,7 +78,7 @@ export function createSummaries(
   });
   return board => {
     const { boardId, revision, followedAt, onlyGrade, mutedWords } = board;
-    const since = addDays(seoulDate(followedAt), -UNREAD_DAYS_BEFORE_FOLLOWING);
+    const since = unreadSince(followedAt);
     return summaries.forceFetch(
       [boardId, revision, since, onlyGrade, mutedWords].join(' '),
       { context: () => readSummary(db, board, since) },

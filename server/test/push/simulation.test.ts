@@ -1,8 +1,8 @@
 import { DAY, MINUTE } from '@notice-board/contract';
+import { remove } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { SeenIds } from '../../../app/src/services/push/seenIds';
-import { SyncRoutine } from '../../../app/src/services/push/syncRoutine';
+import { SyncRoutine } from '../../../app/src/sync/push/syncRoutine';
 import { serverForTest } from '../support/scene';
 
 const STEPS = 10_000;
@@ -16,7 +16,7 @@ class SimulatedPhone {
   quiet = { enabled: true, start: 22, end: 7 };
   owed = [];
   shown = [];
-  stored = new Map();
+  stored = new Set();
   loss;
 
   constructor(api) {
@@ -25,13 +25,9 @@ class SimulatedPhone {
   }
 
   startApp() {
-    const storage = {
-      getItem: async key => this.stored.get(key),
-      setItem: async (key, value) => this.stored.set(key, value),
-    };
     this.routine = new SyncRoutine({
-      shown: new SeenIds(storage, 'shown'),
-      isWanted: () => true,
+      isNews: push => !this.stored.has(push.id),
+      recordShown: async ids => ids.forEach(id => this.stored.add(id)),
       show: async pushes => this.shown.push(...pushes.map(push => push.body)),
       sync: async request => {
         if (this.loss === 'acknowledgement' && request.ack.length > 0) {
@@ -93,7 +89,7 @@ test(
     }
     // The boards that have been read since they gained their first follower.
     const primed = new Set();
-    let unpolled = [];
+    const unpolled = [];
     let serial = 0;
 
     const afterLeaving = phone => {
@@ -101,6 +97,19 @@ test(
       CLASSES.filter(
         name => !phones.some(other => other.follows(name)),
       ).forEach(name => primed.delete(name));
+    };
+    const afterPoll = className => {
+      const found = remove(unpolled, post => post.className === className);
+      for (const post of primed.has(className) ? found : []) {
+        phones
+          .filter(phone => phone.follows(className, { unmuted: true }))
+          .forEach(phone =>
+            phone.owed.push({ ...post, at: server.clock.now() }),
+          );
+      }
+      if (phones.some(phone => phone.follows(className))) {
+        primed.add(className);
+      }
     };
     const actions = {
       post: ({ className }) =>
@@ -111,19 +120,7 @@ test(
         }),
       async poll() {
         await server.poll();
-        for (const post of unpolled.filter(({ className }) =>
-          primed.has(className),
-        )) {
-          phones
-            .filter(phone => phone.follows(post.className, { unmuted: true }))
-            .forEach(phone =>
-              phone.owed.push({ ...post, at: server.clock.now() }),
-            );
-        }
-        unpolled = [];
-        CLASSES.filter(name =>
-          phones.some(phone => phone.follows(name)),
-        ).forEach(name => primed.add(name));
+        CLASSES.forEach(afterPoll);
       },
       async save({ phone, id, className }) {
         const { body } = await phone.api.call('POST', '/students', {
@@ -139,6 +136,13 @@ test(
           muted: before?.muted,
         });
         afterLeaving(phone);
+        if (!primed.has(className)) {
+          await phone.api.call(
+            'GET',
+            `/boards/${body.subscriptions[0].boardId}/notices?limit=1`,
+          );
+          afterPoll(className);
+        }
       },
       async remove({ phone, id }) {
         await phone.api.call('DELETE', `/students/${id}`);
@@ -147,6 +151,9 @@ test(
       },
       async mute({ phone, id }) {
         const student = phone.students.get(id) ?? {};
+        if (student.muted) {
+          afterPoll(student.className);
+        }
         student.muted = !student.muted;
         await phone.api.call(
           'PATCH',

@@ -120,8 +120,10 @@ export async function startTestServer({
       return runJob('poll');
     },
     newPhone: (registration?) => registerPhone(() => url, registration),
-    restart: async () => {
+    databaseUrl: database.url,
+    restart: async (whileStopped?) => {
       await service.close();
+      await whileStopped?.();
       await start(Number(new URL(url).port));
     },
     close: async () => {
