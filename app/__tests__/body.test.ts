@@ -1,12 +1,14 @@
 import { colord } from 'colord';
 import fc from 'fast-check';
 import { legible, tint } from '../src/components/body/colours';
+import { portionsOf } from '../src/components/body/portions';
 import {
   bandsOf,
   columnWidths,
   extent,
   placeCells,
 } from '../src/components/body/tableGrid';
+import { withoutTags } from '../src/components/body/topLevelBlocks';
 
 const colour = fc
   .tuple(fc.nat(255), fc.nat(255), fc.nat(255))
@@ -75,5 +77,76 @@ test('columns fill the width, and give each cell at least the width that it can 
       },
     ),
     { seed: 11 },
+  );
+});
+
+const LONG = '수학 익힘책 42쪽부터 43쪽까지 풀어 오기';
+const markersOf = html =>
+  [...portionsOf(html).inSight.matchAll(/"hanging"><p>(.*?)<\/p>/g)].map(
+    ([, marker]) => withoutTags(marker).trim(),
+  );
+
+test('typed numbers and bullets hang, and dates, decimals and centred lines do not', () => {
+  const starts = [
+    '1. ',
+    '12)',
+    '(가) ',
+    '  나. ',
+    '※',
+    '- ',
+    '<b>3</b>. ',
+    '5. 14.(목) ',
+    '1.5배 ',
+    '-3도 ',
+    '2026. ',
+  ];
+  const lines = starts.map(start => start + LONG).join('<br />');
+  expect(markersOf(`<p>${lines}</p>`)).toEqual([
+    '1.',
+    '12)',
+    '(가)',
+    '나.',
+    '※',
+    '-',
+    '3.',
+  ]);
+  expect(markersOf(`<p style="text-align:center">${lines}</p>`)).toEqual([]);
+});
+
+test('a body keeps every character through its portions, and a long one is not drawn at once', () => {
+  const run = fc.constantFrom(
+    '1. ',
+    '가',
+    '. ',
+    '※ ',
+    '&lt;9회&gt;',
+    '😀',
+    LONG,
+    `<b>2. ${LONG}</b>`,
+    '<s>나</s>',
+    '<br />',
+  );
+  const block = fc
+    .tuple(
+      fc.array(run),
+      fc.constantFrom(
+        '<p>@</p>',
+        '<h3>@</h3><hr />',
+        '<table><tr><td><p>@</p><img src="/a" /></td></tr></table>',
+      ),
+    )
+    .map(([runs, frame]) => frame.replace('@', runs.join('')));
+  const textOf = html => withoutTags(html).replace(/\s/g, '');
+  fc.assert(
+    fc.property(fc.array(block, { maxLength: 30, size: 'max' }), blocks => {
+      const { inSight, rest } = portionsOf(blocks.join(''));
+      expect(textOf(inSight + rest)).toBe(textOf(blocks.join('')));
+      expect(rest).toMatch(
+        blocks.length > 22
+          ? /^<(p|div|h3|hr|table)\b/
+          : /^($|<(p|div|h3|hr|table)\b)/,
+      );
+    }),
+    { seed: 14 },
   );
 });

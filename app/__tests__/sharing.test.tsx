@@ -4,7 +4,7 @@ import { isTablet } from 'react-native-device-info';
 import Share from 'react-native-share';
 import { shareTextOf } from '../src/utils/shareText';
 import { openApp, PUSH, tap } from './support/openApp';
-import { STUDENT } from './support/standInApi';
+import { NOTICE, STUDENT } from './support/standInApi';
 
 const TEXT = '[가람초등학교] 내일 준비물\n\n준비물 줄자 <9회>';
 
@@ -104,5 +104,17 @@ test('share text is cut only past 1,000 characters, and never inside an emoji', 
   expect(shareTextOf('교', { title: '글', bodyText })).toBe(whole);
   expect(shareTextOf('교', { title: '글', bodyText: `${bodyText}끝` })).toBe(
     `${whole}…(continued in app)`,
+  );
+});
+
+test('an empty body shares its letters, and with no text at all its files and address', () => {
+  const notice = { ...NOTICE, bodyText: '' };
+  const start = '[교] 내일 준비물\n\n';
+  expect(shareTextOf('교', NOTICE, ['편지'])).toBe(start + NOTICE.bodyText);
+  expect(shareTextOf('교', notice, ['', '편지', '신청서'])).toBe(
+    `${start}편지\n\n신청서`,
+  );
+  expect(shareTextOf('교', notice, [''])).toBe(
+    `${start}안내.hwp\nhttps://school.test/1`,
   );
 });

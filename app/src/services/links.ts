@@ -21,12 +21,12 @@ async function handOver(
 
 /** Hands an attachment, the original post or a link in a body to the system. */
 export function openLink(url: string): Promise<void> {
-  return handOver(() => Linking.openURL(url), i18n.t('notices.cannotOpen'));
+  return handOver(() => Linking.openURL(url), i18n.t('detail.cannotOpen'));
 }
 
 /** A tel: link fills in the dialer, and the parent starts the call. */
 export async function openDialer(phone: string): Promise<void> {
-  const complaint = i18n.t('notices.cannotCall');
+  const complaint = i18n.t('detail.cannotCall');
   return isTablet()
     ? complain(complaint)
     : handOver(
@@ -36,5 +36,5 @@ export async function openDialer(phone: string): Promise<void> {
 }
 
 export function openSmsComposer(text: string): Promise<void> {
-  return handOver(() => composeSms(text), i18n.t('notices.cannotSms'));
+  return handOver(() => composeSms(text), i18n.t('detail.cannotSms'));
 }

@@ -1,6 +1,8 @@
 import { memoize } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import {
+  HTMLContentModel,
+  HTMLElementModel,
   RenderHTMLConfigProvider,
   TRenderEngineProvider,
   type RenderHTMLConfig,
@@ -16,7 +18,8 @@ import { useScheme } from '../../hooks/usePalette';
 import { openLink } from '../../services/links';
 import { QUOTE_INDENT } from './availableWidth';
 import { BodyBlocks } from './BodyBlocks';
-import { BodyPicture } from './BodyPicture';
+import { BodyList } from './BodyList';
+import { BodyIcon, BodyPicture } from './BodyPicture';
 import { BodyTable } from './BodyTable';
 import { legible, recolour } from './colours';
 
@@ -24,7 +27,6 @@ function engineConfig(scheme: Scheme): TRenderEngineConfig {
   const palette = PALETTES[scheme];
   const restyle = memoize((style: string) => recolour(style, scheme));
   const link = legible(palette.accent, scheme);
-  const list = { marginVertical: 0, paddingLeft: 1.5 * TYPE.reading.fontSize };
   return {
     // React 19 ignores the library's defaultProps, without which bold, headings and colour are lost.
     enableUserAgentStyles: true,
@@ -34,8 +36,6 @@ function engineConfig(scheme: Scheme): TRenderEngineConfig {
     tagsStyles: {
       p: { marginVertical: 0 },
       h3: { ...TYPE.card, marginVertical: 0 },
-      ul: list,
-      ol: list,
       a: { color: link, textDecorationColor: link },
       hr: { marginVertical: 0, backgroundColor: palette.rule },
       blockquote: {
@@ -51,6 +51,13 @@ function engineConfig(scheme: Scheme): TRenderEngineConfig {
         textAlign: 'center',
         backgroundColor: palette.disc,
       },
+    },
+    classesStyles: { hanging: { flexDirection: 'row' }, words: { flex: 1 } },
+    customHTMLElementModels: {
+      icon: HTMLElementModel.fromCustomModel({
+        tagName: 'icon',
+        contentModel: HTMLContentModel.textual,
+      }),
     },
     domVisitors: {
       onElement({ attribs }) {
@@ -68,7 +75,15 @@ const ENGINE_CONFIGS = {
 };
 
 const RENDERING: RenderHTMLConfig = {
-  renderers: { body: BodyBlocks, table: BodyTable, img: BodyPicture },
+  renderers: {
+    body: BodyBlocks,
+    table: BodyTable,
+    ol: BodyList,
+    ul: BodyList,
+    img: BodyPicture,
+    figure: BodyPicture,
+    icon: BodyIcon,
+  },
   renderersProps: { a: { onPress: (_event, href) => openLink(href) } },
   defaultTextProps: {
     selectable: true,

@@ -1,89 +1,50 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { Image, Text } from 'react-native';
 import type { TNode } from 'react-native-render-html';
-import { CORNERS, INKS, SPACE } from '../../constants/theme';
 import { useTranslation } from '../../i18n';
-import { BACKEND_URL } from '../../services/backendUrl';
-import { Press } from '../animations/Press';
-import { Callout } from '../common/Callout';
-import { Bone, Placeholder } from '../common/Placeholder';
 import { useAvailableWidth } from './availableWidth';
-import { PictureViewer } from './PictureViewer';
+import { Picture } from './Picture';
+import { usePicture, type StripSource } from './usePicture';
 
-const LOADING_HEIGHT = 160;
+/** A `figure` holds the strips of one tall picture. */
+const imagesOf = (tnode: TNode): readonly TNode[] =>
+  tnode.tagName === 'figure' ? tnode.children : [tnode];
 
-export function BodyPicture({ tnode }: { tnode: TNode }): ReactElement {
-  const { t } = useTranslation();
-  const { src, alt, width: statedWidth } = tnode.attributes;
-  const uri = BACKEND_URL + src;
-  const name = alt || t('body.picture');
-  const available = useAvailableWidth(tnode);
-  const [size, setSize] = useState<
-    { width: number; height: number } | 'failed'
-  >();
-  const [isEnlarged, setEnlarged] = useState(false);
-
-  useEffect(() => {
-    if (!size) {
-      Image.getSize(
-        uri,
-        (width, height) => setSize({ width, height }),
-        () => setSize('failed'),
-      );
-    }
-  }, [size, uri]);
-
-  if (!size) {
-    return (
-      <Placeholder>
-        <Bone height={LOADING_HEIGHT} />
-      </Placeholder>
-    );
-  }
-  if (size === 'failed') {
-    return (
-      <Press onPress={() => setSize(undefined)}>
-        <Callout
-          tone="neutral"
-          icon="image-outline"
-          title={name}
-          message={t('body.pictureFailed')}
-        />
-      </Press>
-    );
-  }
-  const aspectRatio = size.width / size.height;
-  const width = Math.min(available, Number(statedWidth) || size.width);
-  return (
-    <>
-      <Press
-        aria-label={t('body.enlarge', { name })}
-        onPress={() => setEnlarged(true)}
-        style={styles.target}
-      >
-        <Image
-          source={{ uri }}
-          style={[styles.picture, { width, height: width / aspectRatio }]}
-        />
-      </Press>
-      {isEnlarged && (
-        <PictureViewer
-          uri={uri}
-          name={name}
-          aspectRatio={aspectRatio}
-          onClose={() => setEnlarged(false)}
-        />
-      )}
-    </>
+function useSources(tnode: TNode): StripSource[] {
+  return useMemo(
+    () =>
+      imagesOf(tnode).map(({ attributes: { src = '', width, height } }) => ({
+        url: src,
+        width: Number(width) || undefined,
+        height: Number(height) || undefined,
+      })),
+    [tnode],
   );
 }
 
-const styles = StyleSheet.create({
-  target: {
-    minHeight: SPACE.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  // A transparent picture was drawn for a white page.
-  picture: { borderRadius: CORNERS.small, backgroundColor: INKS.paper },
-});
+export function BodyPicture({ tnode }: { tnode: TNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Picture
+      sources={useSources(tnode)}
+      name={imagesOf(tnode)[0]?.attributes.alt || t('body.picture')}
+      mostWidth={useAvailableWidth(tnode)}
+    />
+  );
+}
+
+/** A small picture within a sentence. */
+export function BodyIcon({ tnode }: { tnode: TNode }): ReactElement {
+  const { strips, hasFailed } = usePicture(useSources(tnode));
+  const { uri, width, height } = strips?.[0] ?? {};
+  const { alt } = tnode.attributes;
+  return (
+    <Text style={tnode.styles.nativeTextFlow}>
+      {hasFailed ? (
+        alt
+      ) : (
+        <Image aria-label={alt} source={{ uri }} style={{ width, height }} />
+      )}
+    </Text>
+  );
+}

@@ -1,22 +1,28 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useContext, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RenderHTMLSource } from 'react-native-render-html';
-import { FrameWidth } from './availableWidth';
+import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
+import { BLOCK_GAP, FrameWidth } from './availableWidth';
+import { portionsOf } from './portions';
 
-interface NoticeBodyProps {
-  html: string;
-  width: number;
-}
-
+/** Draws what is in sight first, and the rest right after. Its width is the nearest `FrameWidth`. */
 export const NoticeBody = memo(function Body({
   html,
-  width,
-}: NoticeBodyProps): ReactElement {
-  // A line break within a text costs nothing, while each `br` would be two more components.
-  const source = { html: html.replace(/<br \/>/g, '\n') };
+}: {
+  html: string;
+}): ReactElement {
+  const width = useContext(FrameWidth);
+  const { inSight, rest } = useMemo(() => portionsOf(html), [html]);
+  const isWhole = useAfterFirstFrame();
   return (
-    <FrameWidth value={width}>
-      {/* An edit must not reuse the sizes that were measured for the old body. */}
-      <RenderHTMLSource key={html} source={source} contentWidth={width} />
-    </FrameWidth>
+    // An edit must not reuse the sizes that were measured for the old body.
+    <View key={html} role="article" aria-busy={!isWhole} style={styles.blocks}>
+      <RenderHTMLSource source={{ html: inSight }} contentWidth={width} />
+      {isWhole && rest !== '' && (
+        <RenderHTMLSource source={{ html: rest }} contentWidth={width} />
+      )}
+    </View>
   );
 });
+
+const styles = StyleSheet.create({ blocks: { gap: BLOCK_GAP } });

@@ -1,36 +1,48 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
 import { DiscButton } from '../common/DiscButton';
 import { ScreenModal } from '../modals/ScreenModal';
-import { ZoomablePicture, type PictureProps } from './ZoomablePicture';
+import type { Size } from './pictureStrips';
+import { ZoomablePicture, type NamedPicture } from './ZoomablePicture';
 
+/** The picture moves between the system's bars and under the close button, so that all of it can be seen. */
 export function PictureViewer({
   onClose,
   ...picture
-}: PictureProps & { onClose: () => void }): ReactElement {
+}: NamedPicture & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, right } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const [stage, setStage] = useState<Size>();
   return (
     <ScreenModal visible title={picture.name} onClose={onClose}>
-      <View style={styles.viewer}>
-        <ZoomablePicture {...picture} />
-        <DiscButton
-          icon="close"
-          label={t('common.close')}
-          onPress={() => onClose()}
-          style={[styles.close, { top, right }]}
-        />
+      <View style={styles.dark}>
+        <View style={[styles.safe, insets]}>
+          <DiscButton
+            icon="close"
+            label={t('common.close')}
+            onPress={() => onClose()}
+            style={styles.close}
+          />
+          <View
+            style={styles.dark}
+            onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+          >
+            {stage && (
+              <ZoomablePicture key={stage.width} {...picture} stage={stage} />
+            )}
+          </View>
+        </View>
       </View>
     </ScreenModal>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  viewer: { flex: 1, backgroundColor: palette.viewer },
-  close: { position: 'absolute', margin: SPACE.gap / 2 },
+  dark: { flex: 1, backgroundColor: palette.viewer },
+  safe: { position: 'absolute' },
+  close: { alignSelf: 'flex-end', marginVertical: 4, marginRight: 10 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -8,89 +8,106 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Animated, {
+  cancelAnimation,
   clamp,
   useAnimatedStyle,
   useSharedValue,
+  withDecay,
+  type SharedValue,
 } from 'react-native-reanimated';
-
-import { INKS } from '../../constants/theme';
+import { heightAt, type Size, type Strip } from './pictureStrips';
+import { StripStack } from './StripStack';
 
 const MOST_ZOOM = 6;
 const TAP_ZOOM = 2.5;
+/** Without a limit, two quick swipes count as a double tap. */
+const MOST_TAP_TRAVEL = 24;
 
-export interface PictureProps {
-  uri: string;
+export interface NamedPicture {
+  strips: readonly Strip[];
   name: string;
-  aspectRatio: number;
 }
 
-/** Starts as wide as the screen and at its top, which is how a long scanned letter is read. */
-export function ZoomablePicture({
-  uri,
-  name,
-  aspectRatio,
-}: PictureProps): ReactElement {
-  const { width, height: screenHeight } = useWindowDimensions();
-  const height = width / aspectRatio;
-  const view = useSharedValue({
-    zoom: 1,
-    x: 0,
-    y: Math.max(0, height - screenHeight) / 2,
-  });
+/** One direction: the picture's length, the stage's, and how far the picture lies off centre. */
+interface Axis {
+  length: number;
+  stage: number;
+  offset: SharedValue<number>;
+}
 
-  /** Zooms about a point on the screen, then shifts, and keeps the picture's edges from coming in. */
-  function move(
-    factor: number,
-    aboutX: number,
-    aboutY: number,
-    shiftX: number,
-    shiftY: number,
-  ): void {
+/** How far the picture can shift before its edge comes in. */
+function slackOf({ length, stage }: Axis, zoom: number): number {
+  'worklet';
+  return Math.max(0, length * zoom - stage) / 2;
+}
+
+function shift(axis: Axis, distance: number, zoom: number): void {
+  'worklet';
+  const slack = slackOf(axis, zoom);
+  axis.offset.set(clamp(axis.offset.get() + distance, -slack, slack));
+}
+
+function glide(axis: Axis, velocity: number, zoom: number): void {
+  'worklet';
+  const slack = slackOf(axis, zoom);
+  axis.offset.set(withDecay({ velocity, clamp: [-slack, slack] }));
+}
+
+/** Starts as wide as the stage and at its top, which is how a long scanned letter is read. */
+export function ZoomablePicture({
+  strips,
+  name,
+  stage,
+}: NamedPicture & { stage: Size }): ReactElement {
+  const height = heightAt(stage.width, strips);
+  const zoom = useSharedValue(1);
+  const x = useSharedValue(0);
+  const y = useSharedValue(Math.max(0, height - stage.height) / 2);
+  const across = { length: stage.width, stage: stage.width, offset: x };
+  const down = { length: height, stage: stage.height, offset: y };
+
+  function zoomAbout(wanted: number, pointX: number, pointY: number): void {
     'worklet';
-    const before = view.get();
-    const zoom = clamp(before.zoom * factor, 1, MOST_ZOOM);
-    const along = (
-      offset: number,
-      about: number,
-      shift: number,
-      length: number,
-      screen: number,
-    ): number => {
-      const pivot = about - screen / 2;
-      const slack = Math.max(0, length * zoom - screen) / 2;
-      return clamp(
-        pivot + ((offset - pivot) * zoom) / before.zoom + shift,
-        -slack,
-        slack,
-      );
-    };
-    view.set({
-      zoom,
-      x: along(before.x, aboutX, shiftX, width, width),
-      y: along(before.y, aboutY, shiftY, height, screenHeight),
-    });
+    const next = clamp(wanted, 1, MOST_ZOOM);
+    const growth = next / zoom.get() - 1;
+    zoom.set(next);
+    shift(across, growth * (x.get() + across.stage / 2 - pointX), next);
+    shift(down, growth * (y.get() + down.stage / 2 - pointY), next);
   }
 
   const gesture = useSimultaneousGestures(
     usePinchGesture({
       onUpdate: event =>
-        move(event.scaleChange, event.focalX, event.focalY, 0, 0),
+        zoomAbout(zoom.get() * event.scaleChange, event.focalX, event.focalY),
     }),
     usePanGesture({
       averageTouches: true,
-      onUpdate: event => move(1, 0, 0, event.changeX, event.changeY),
+      enableTrackpadTwoFingerGesture: true,
+      onBegin: () => {
+        cancelAnimation(x);
+        cancelAnimation(y);
+      },
+      onUpdate: event => {
+        shift(across, event.changeX, zoom.get());
+        shift(down, event.changeY, zoom.get());
+      },
+      onDeactivate: event => {
+        glide(across, event.velocityX, zoom.get());
+        glide(down, event.velocityY, zoom.get());
+      },
     }),
     useTapGesture({
       numberOfTaps: 2,
+      maxDistance: MOST_TAP_TRAVEL,
       onActivate: event =>
-        move(view.get().zoom > 1 ? 0 : TAP_ZOOM, event.x, event.y, 0, 0),
+        zoomAbout(zoom.get() > 1 ? 1 : TAP_ZOOM, event.x, event.y),
     }),
   );
   const placement = useAnimatedStyle(() => ({
     transform: [
-      { translateX: view.value.x },
-      { translateY: view.value.y },
-      { scale: view.value.zoom },
+      { translateX: x.value },
+      { translateY: y.value },
+      { scale: zoom.value },
     ],
   }));
 
@@ -98,12 +115,13 @@ export function ZoomablePicture({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.stage}>
         <Animated.View style={placement}>
-          <Image
-            source={{ uri }}
+          <StripStack
             accessible
+            role="img"
             aria-label={name}
-            resizeMethod="scale"
-            style={[styles.picture, { width, height }]}
+            strips={strips}
+            width={stage.width}
+            mostZoom={MOST_ZOOM}
           />
         </Animated.View>
       </View>
@@ -112,7 +130,6 @@ export function ZoomablePicture({
 }
 
 const styles = StyleSheet.create({
-  picture: { backgroundColor: INKS.paper },
   stage: {
     flex: 1,
     alignItems: 'center',

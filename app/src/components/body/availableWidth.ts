@@ -5,6 +5,7 @@ import { TYPE } from '../../constants/theme';
 /** The width of the body, or of the cell that is being drawn. */
 export const FrameWidth = createContext(0);
 
+export const BLOCK_GAP = 14;
 export const QUOTE_INDENT = 15;
 const INDENTS: Record<string, number> = {
   blockquote: QUOTE_INDENT,

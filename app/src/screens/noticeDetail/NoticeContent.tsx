@@ -1,65 +1,117 @@
 import type { Notice } from '@notice-board/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
 import { NoticeBody } from '../../components/body/NoticeBody';
+import { PictureOwner } from '../../components/body/usePicture';
+import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { Callout } from '../../components/common/Callout';
-import { Surface } from '../../components/common/Surface';
-import { COLUMN, SPACE } from '../../constants/theme';
+import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { useTranslation } from '../../i18n';
+import { openLink } from '../../services/links';
+import { Correction } from './Correction';
+import { LetterCard } from './LetterCard';
+import { openAtFirst, type Letter } from './letters';
+import { QrLinks } from './QrLinks';
+import { ReadingCard } from './ReadingCard';
+import { RevealedOnChange } from './RevealedOnChange';
 
-const PADDING = 16;
-const BORDER = 1;
+interface NoticeContentProps {
+  notice: Notice;
+  letters: Letter[];
+  readKey: string | undefined;
+}
 
-export function NoticeContent({ notice }: { notice: Notice }): ReactElement {
+function Shortfall({
+  of,
+}: {
+  of: 'bodyPending' | 'bodyTooLarge' | 'unlistedFiles';
+}): ReactElement {
   const { t } = useTranslation();
-  // Worked out, not measured, so that the first frame already has its tables in place.
-  const { left, right } = useSafeAreaInsets();
-  const width =
-    Math.min(useSafeAreaFrame().width - left - right, COLUMN.maxWidth) -
-    2 * (SPACE.gutter + PADDING + BORDER);
-
-  if (notice.withdrawn) {
-    return (
-      <Callout
-        tone="danger"
-        icon="trash-outline"
-        title={t('notices.withdrawnNote')}
-      />
-    );
-  }
-  if (notice.bodyPending) {
-    return (
-      <Callout
-        tone="warning"
-        icon="time-outline"
-        title={t('notices.bodyPending')}
-        message={t('notices.bodyPendingTip')}
-      />
-    );
-  }
   return (
-    <>
-      {notice.edited && (
-        <Callout
-          tone="warning"
-          icon="create-outline"
-          title={t('notices.editedNote')}
-        />
-      )}
-      <Surface style={styles.card}>
-        {notice.bodyHtml ? (
-          <NoticeBody html={notice.bodyHtml} width={width} />
-        ) : (
-          <AppText color="secondary">{t('notices.noBody')}</AppText>
-        )}
-      </Surface>
-    </>
+    <Callout
+      tone="warning"
+      icon="alert-circle-outline"
+      title={t(`detail.${of}`)}
+      message={t(`detail.${of}Tip`)}
+    />
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingHorizontal: PADDING } });
+function Body({ notice }: { notice: Notice }): ReactElement | null {
+  const { t } = useTranslation();
+  if (notice.bodyHtml) {
+    return (
+      <ReadingCard>
+        <NoticeBody html={notice.bodyHtml} />
+        <QrLinks links={notice.links} />
+      </ReadingCard>
+    );
+  }
+  const isElsewhere =
+    notice.withdrawn ||
+    notice.bodyPending ||
+    notice.bodyTooLarge ||
+    notice.hasUnlistedFiles ||
+    notice.attachments.length > 0;
+  return isElsewhere ? null : (
+    <ReadingCard>
+      <AppText color="secondary">{t('detail.noBody')}</AppText>
+    </ReadingCard>
+  );
+}
+
+export function NoticeContent({
+  notice,
+  letters,
+  readKey,
+}: NoticeContentProps): ReactElement {
+  const { t } = useTranslation();
+  const isPainted = useAfterFirstFrame();
+  const open = openAtFirst(letters);
+  return (
+    <PictureOwner value={notice.id}>
+      <RevealedOnChange of={`${notice.version} ${notice.withdrawn}`}>
+        {notice.withdrawn ? (
+          <Callout
+            tone="danger"
+            icon="trash-outline"
+            title={t('detail.withdrawn')}
+            message={t('detail.withdrawnTip')}
+          />
+        ) : (
+          notice.edited && (
+            <Correction
+              key={notice.contentKey}
+              notice={notice}
+              readKey={readKey}
+            />
+          )
+        )}
+      </RevealedOnChange>
+      {notice.bodyPending && !notice.withdrawn && (
+        <Shortfall of="bodyPending" />
+      )}
+      {notice.bodyTooLarge && <Shortfall of="bodyTooLarge" />}
+      <Body notice={notice} />
+      {(isPainted || !notice.bodyHtml) &&
+        letters.map(letter => (
+          <LetterCard
+            key={letter.files[0].id}
+            letter={letter}
+            canFold={letters.length > 1}
+            startsOpen={open.includes(letter)}
+          />
+        ))}
+      {notice.hasUnlistedFiles && <Shortfall of="unlistedFiles" />}
+      {isPainted && (
+        <AppButton
+          variant="outline"
+          icon="open-outline"
+          role="link"
+          label={t('detail.openOriginal')}
+          onPress={() => openLink(notice.sourceUrl)}
+        />
+      )}
+    </PictureOwner>
+  );
+}

@@ -1,48 +1,54 @@
-import type { ReactElement } from 'react';
-import { LoadFailure } from '../../components/shared/LoadFailure';
-import { LoadingRows } from '../../components/shared/LoadingRows';
+import { useState, type ReactElement } from 'react';
+import { Callout } from '../../components/common/Callout';
+import { DiscButton } from '../../components/common/DiscButton';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { ScrollPage } from '../../components/shared/ScrollPage';
-import { StateMessage } from '../../components/shared/StateMessage';
 import { useTranslation } from '../../i18n';
-import type { ScreenProps } from '../../types/navigation';
+import { useAppSelector } from '../../store';
+import { selectIsOffline } from '../../store/selectors';
+import type { AppRoutes, ScreenProps } from '../../types/navigation';
+import { boardName } from '../../utils/describe';
+import { MissingNotice } from './MissingNotice';
+import { NextUnread } from './NextUnread';
 import { NoticeContent } from './NoticeContent';
-import { NoticeEnding } from './NoticeEnding';
 import { NoticeHero } from './NoticeHero';
 import { ShareBar } from './ShareBar';
 import { useNoticeDetail } from './useNoticeDetail';
 
-export function NoticeDetailScreen({
-  route: { params },
-}: ScreenProps<'NoticeDetail'>): ReactElement {
+function NoticePage({
+  isCatchingUp,
+  ...target
+}: AppRoutes['NoticeDetail'] & { isCatchingUp: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { notice, student, board, failure, retry } = useNoticeDetail(params);
+  const {
+    notice,
+    student,
+    board,
+    letters,
+    readKey,
+    failure,
+    retry,
+    markUnread,
+  } = useNoticeDetail(target);
+  const isOffline = useAppSelector(selectIsOffline);
   const title =
     student && board
-      ? `${student.label} · ${t(`common.boardKind.${board.kind}`)}`
-      : t('notices.detailTitle');
+      ? `${student.label} · ${boardName(board.kind)}`
+      : t('detail.title');
+  const next = (
+    <NextUnread noticeId={target.noticeId} staysDocked={isCatchingUp} />
+  );
 
   if (!notice || !student) {
-    const isGone = notice !== undefined || failure?.code === 'not_found';
-    const waiting = failure ? (
-      <LoadFailure {...failure} onRetry={retry} />
-    ) : (
-      <LoadingRows height={72} />
-    );
     return (
-      <ScreenFrame title={title}>
+      <ScreenFrame title={title} footer={isCatchingUp && next}>
         <ScrollPage>
-          {isGone ? (
-            <StateMessage
-              icon="document-outline"
-              tone="neutral"
-              title={t('notices.gone')}
-              message={t('notices.goneTip')}
-            />
-          ) : (
-            waiting
-          )}
+          <MissingNotice
+            isUnfollowed={notice !== undefined}
+            failure={failure}
+            retry={retry}
+          />
         </ScrollPage>
       </ScreenFrame>
     );
@@ -51,13 +57,48 @@ export function NoticeDetailScreen({
     <ScreenFrame
       variant="accent"
       title={title}
-      footer={<ShareBar notice={notice} school={student.school} />}
+      actions={
+        !notice.withdrawn && (
+          <DiscButton
+            variant="onAccent"
+            icon="mail-unread-outline"
+            label={t('detail.markUnread')}
+            onPress={markUnread}
+          />
+        )
+      }
+      footer={
+        <>
+          <ShareBar notice={notice} letters={letters} school={student.school} />
+          {next}
+        </>
+      }
     >
       <ScrollPage hero={<NoticeHero notice={notice} student={student} />}>
         <OfflineBanner />
-        <NoticeContent notice={notice} />
-        <NoticeEnding notice={notice} student={student} />
+        {!isOffline && (failure || board?.status === 'unavailable') && (
+          <Callout
+            icon="cloud-offline-outline"
+            title={t('detail.unchecked')}
+            message={t('detail.uncheckedTip')}
+          />
+        )}
+        <NoticeContent notice={notice} letters={letters} readKey={readKey} />
       </ScrollPage>
     </ScreenFrame>
+  );
+}
+
+/** "Next unread" turns the page within this one screen. */
+export function NoticeDetailScreen({
+  route: { params },
+}: ScreenProps<'NoticeDetail'>): ReactElement {
+  const [firstId] = useState(params.noticeId);
+  return (
+    <NoticePage
+      key={params.noticeId}
+      {...params}
+      isCatchingUp={params.noticeId !== firstId}
+    />
   );
 }

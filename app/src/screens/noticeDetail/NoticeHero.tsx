@@ -6,6 +6,7 @@ import { COLUMN, CORNERS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { placeOf } from '../../utils/describe';
 import { formatPostedAt } from '../../utils/formatDate';
+import { KeepChips } from './KeepChips';
 
 export function NoticeHero({
   notice,
@@ -18,7 +19,7 @@ export function NoticeHero({
   return (
     <View style={styles.hero}>
       <View style={styles.words}>
-        <AppText variant="meta" color="onAccent">
+        <AppText variant="meta" color="onBanner">
           {placeOf(student)}
         </AppText>
         <AppText
@@ -26,15 +27,16 @@ export function NoticeHero({
           role="heading"
           aria-level={2}
           variant="hero"
-          color="onAccent"
+          color="onBanner"
         >
           {notice.title}
         </AppText>
-        <AppText variant="meta" color="onAccent">
+        <AppText variant="meta" color="onBanner">
           {[formatPostedAt(notice.postedAt), notice.author]
             .filter(Boolean)
             .join(' · ')}
         </AppText>
+        <KeepChips notice={notice} studentId={student.id} />
       </View>
     </View>
   );
@@ -42,15 +44,15 @@ export function NoticeHero({
 
 const useStyles = themedStyles(palette => ({
   hero: {
-    backgroundColor: palette.accent,
+    backgroundColor: palette.banner,
     borderBottomLeftRadius: CORNERS.tile,
     borderBottomRightRadius: CORNERS.tile,
   },
   words: {
     ...COLUMN,
     paddingHorizontal: SPACE.gutter,
-    paddingTop: 8,
-    paddingBottom: 24,
-    gap: 6,
+    paddingTop: 4,
+    paddingBottom: 10,
+    gap: 4,
   },
 }));

@@ -8,11 +8,11 @@ import { Inline } from '../../components/common/Inline';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { postToast } from '../../services/toasts';
 import { SPACE } from '../../constants/theme';
-import { useLargeText } from '../../hooks/useLargeText';
 import { useTranslation } from '../../i18n';
 import { shareToKakaoTalk } from '../../services/kakaoTalk';
 import { openDialer, openSmsComposer } from '../../services/links';
 import { shareTextOf } from '../../utils/shareText';
+import type { Letter } from './letters';
 
 interface ActionProps {
   icon: GlyphName;
@@ -22,39 +22,46 @@ interface ActionProps {
 }
 
 function Action({ icon, label, ...press }: ActionProps): ReactElement {
-  // Three labels in very large text would take half the screen from the notice.
-  const iconOnly = useLargeText();
   return (
     <Press aria-label={label} {...press} style={styles.action}>
-      <Glyph name={icon} size={iconOnly ? 32 : 22} color="accent" />
-      {!iconOnly && (
-        <AppText variant="badge" centered>
-          {label}
-        </AppText>
-      )}
+      <Glyph name={icon} size={22} color="accent" />
+      <AppText variant="badge" centered maxFontSizeMultiplier={1.75}>
+        {label}
+      </AppText>
     </Press>
   );
 }
 
 export function ShareBar({
   notice,
+  letters,
   school,
 }: {
   notice: Notice;
+  letters: Letter[];
   school: School;
 }): ReactElement {
   const { t } = useTranslation();
   const [isKakaoMissing, setKakaoMissing] = useState(false);
 
+  const shareText = (): string =>
+    shareTextOf(
+      school.name,
+      notice,
+      letters.map(letter =>
+        letter.state === 'ready' ? letter.content.text : '',
+      ),
+    );
+
   function sendSms(): void {
     setKakaoMissing(false);
-    openSmsComposer(shareTextOf(school.name, notice));
+    openSmsComposer(shareText());
   }
 
   function sendKakao(): void {
-    shareToKakaoTalk(shareTextOf(school.name, notice)).then(
+    shareToKakaoTalk(shareText()).then(
       isInstalled => setKakaoMissing(!isInstalled),
-      () => postToast({ tone: 'danger', title: t('notices.shareFailed') }),
+      () => postToast({ tone: 'danger', title: t('detail.shareFailed') }),
     );
   }
 
@@ -62,27 +69,27 @@ export function ShareBar({
     <Inline gap={SPACE.gap}>
       <Action
         icon="call"
-        label={t('notices.call')}
+        label={t('detail.call')}
         disabled={school.phone === ''}
         onPress={() => openDialer(school.phone)}
       />
       <Action
         icon="mail"
-        label={t('notices.sms')}
+        label={t('detail.sms')}
         disabled={notice.withdrawn}
         onPress={sendSms}
       />
       <Action
         icon="chatbubble"
-        label={t('notices.kakao')}
+        label={t('detail.kakao')}
         disabled={notice.withdrawn}
         onPress={sendKakao}
       />
       <ConfirmDialog
         visible={isKakaoMissing}
-        title={t('notices.noKakao')}
-        message={t('notices.noKakaoTip')}
-        confirmLabel={t('notices.sms')}
+        title={t('detail.noKakao')}
+        message={t('detail.noKakaoTip')}
+        confirmLabel={t('detail.sms')}
         onConfirm={sendSms}
         onCancel={() => setKakaoMissing(false)}
       />

@@ -1,28 +1,40 @@
 import type { Notice, Student, Subscription } from '@notice-board/contract';
-import { useEffect } from 'react';
-import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
-import { failureOf, type Failure } from '../../services/http';
-import { useAppDispatch, useAppSelector } from '../../store';
-import { backend } from '../../sync/backend';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { i18n } from '../../i18n';
+import { postToast } from '../../services/toasts';
+import { store, useAppDispatch, useAppSelector } from '../../store';
 import { readMarks } from '../../store/readMarks';
-import { selectStudent, selectStudents } from '../../store/selectors';
+import {
+  selectNotice,
+  selectStudent,
+  selectStudents,
+} from '../../store/selectors';
+import { selectReadKey } from '../../store/unread';
 import type { AppRoutes } from '../../types/navigation';
+import type { Letter } from './letters';
+import { useIsWatched } from './useIsWatched';
+import { useLetters } from './useLetters';
+import { useRereading, type Rereading } from './useRereading';
 
-interface NoticeDetailState {
+interface NoticeDetailState extends Rereading {
   notice: Notice | undefined;
   student: Student | undefined;
   board: Subscription | undefined;
-  failure: Failure | undefined;
-  retry: () => void;
+  letters: Letter[];
+  /** The content that this parent had read before opening it now. */
+  readKey: string | undefined;
+  markUnread: () => void;
 }
 
-/** Shows the cached notice at once, fetches it again for edits, and marks it read. */
+/** Shows the stored notice at once, has it read again for corrections, and marks what was seen as read. */
 export function useNoticeDetail({
   noticeId,
   studentId,
 }: AppRoutes['NoticeDetail']): NoticeDetailState {
   const dispatch = useAppDispatch();
-  const notice = useAppSelector(state => state.cache.notices[noticeId]);
+  const navigation = useNavigation();
+  const notice = useAppSelector(state => selectNotice(state, noticeId));
   const isItsBoard = (subscription: Subscription): boolean =>
     subscription.boardId === notice?.boardId;
   // Twins share one alert, and the one that it names may have been deleted since.
@@ -31,26 +43,30 @@ export function useNoticeDetail({
       selectStudent(state, studentId) ??
       selectStudents(state).find(other => other.subscriptions.some(isItsBoard)),
   );
-  const isPainted = useAfterFirstFrame();
-  const { failure, refetch } = backend.useNoticeQuery(noticeId, {
-    skip: !isPainted,
-    selectFromResult: ({ error, isFetching }) => ({
-      failure: isFetching ? undefined : error,
-    }),
-  });
+  const isWatched = useIsWatched();
+  const [readKey] = useState(() => selectReadKey(store.getState(), noticeId));
+  const staysUnread = useRef(false);
 
-  const isShown = isPainted && notice !== undefined;
   useEffect(() => {
-    if (isShown) {
-      dispatch(readMarks.actions.marked([noticeId]));
+    if (isWatched && notice && !staysUnread.current) {
+      dispatch(readMarks.actions.read([notice]));
     }
-  }, [dispatch, isShown, noticeId]);
+  }, [dispatch, isWatched, notice]);
 
   return {
+    ...useRereading(noticeId, notice !== undefined, isWatched),
     notice,
     student,
     board: student?.subscriptions.find(isItsBoard),
-    failure: failureOf(failure),
-    retry: refetch,
+    letters: useLetters(notice, isWatched),
+    readKey,
+    markUnread() {
+      if (notice && !staysUnread.current) {
+        staysUnread.current = true;
+        dispatch(readMarks.actions.unread(notice));
+        postToast({ title: i18n.t('detail.markedUnread') });
+        navigation.goBack();
+      }
+    },
   };
 }

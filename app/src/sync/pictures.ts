@@ -1,0 +1,67 @@
+import { MINUTE, SECOND } from '@notice-board/contract';
+import { isAxiosError } from 'axios';
+import { noop, retry, Semaphore } from 'es-toolkit';
+import { httpClient } from '../services/http';
+import { letterShelf } from '../storage/letterShelf';
+
+// Android allows five calls to a host, and two may be held open.
+const connections = new Semaphore(2);
+const WHILE_QUEUED = {
+  retries: 20,
+  delay: 3 * SECOND,
+  shouldRetry: (error: unknown) => isAxiosError(error) && error.status === 429,
+};
+
+const downloads = new Map<string, Promise<string>>();
+
+async function fetchPicture(url: string): Promise<Blob> {
+  await connections.acquire();
+  const { data, headers } = await httpClient
+    .get<Blob>(url, {
+      responseType: 'blob',
+      timeout: MINUTE,
+      allowAbsoluteUrls: false,
+    })
+    .finally(() => connections.release());
+  const type = String(headers['content-type']);
+  // A Wi-Fi sign-in page answers 200 too.
+  if (!type.startsWith('image/')) {
+    throw new Error('The answer is no picture.');
+  }
+  // Android's blob has no type of its own.
+  return data.slice(0, data.size, type);
+}
+
+function dataUrlOf(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = reject;
+    reader.readAsDataURL(blob);
+  });
+}
+
+async function download(noticeId: string, url: string): Promise<string> {
+  const write = letterShelf.writerFor(noticeId, url);
+  const picture = await dataUrlOf(
+    await retry(() => fetchPicture(url), WHILE_QUEUED),
+  );
+  write(picture).catch(noop);
+  return picture;
+}
+
+/** A picture as a data URL, from the phone's shelf or else from the server. An address never changes its bytes. */
+export async function loadPicture(
+  noticeId: string,
+  url: string,
+): Promise<string> {
+  const stored = await letterShelf.read(noticeId, url).catch(noop);
+  if (stored) {
+    return stored;
+  }
+  const loading =
+    downloads.get(url) ??
+    download(noticeId, url).finally(() => downloads.delete(url));
+  downloads.set(url, loading);
+  return loading;
+}
