@@ -4,7 +4,7 @@ import type { TNode } from 'react-native-render-html';
 import { useTranslation } from '../../i18n';
 import { useAvailableWidth } from './availableWidth';
 import { Picture } from './Picture';
-import { usePicture, type StripSource } from './usePicture';
+import { usePicture, type StripSource } from '../../hooks/usePicture';
 
 /** A `figure` holds the strips of one tall picture. */
 const imagesOf = (tnode: TNode): readonly TNode[] =>

@@ -9,7 +9,7 @@ import { Glyph } from '../common/Glyph';
 import { Bone, Placeholder } from '../common/Placeholder';
 import { PictureViewer } from './PictureViewer';
 import { StripStack } from './StripStack';
-import { usePicture, type StripSource } from './usePicture';
+import { usePicture, type StripSource } from '../../hooks/usePicture';
 
 const LOADING_HEIGHT = 160;
 const NARROWEST_WITH_HINT = 240;

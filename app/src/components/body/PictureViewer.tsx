@@ -5,7 +5,7 @@ import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
 import { DiscButton } from '../common/DiscButton';
 import { ScreenModal } from '../modals/ScreenModal';
-import type { Size } from './pictureStrips';
+import type { Size } from '../../utils/pictureStrips';
 import { ZoomablePicture, type NamedPicture } from './ZoomablePicture';
 
 /** The picture moves between the system's bars and under the close button, so that all of it can be seen. */

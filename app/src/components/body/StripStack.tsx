@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { Image, View, type ViewProps } from 'react-native';
 import { INKS } from '../../constants/theme';
 import { Bone, Placeholder } from '../common/Placeholder';
-import { heightAt, resizeMethodFor, type Strip } from './pictureStrips';
+import {
+  heightAt,
+  resizeMethodFor,
+  type Strip,
+} from '../../utils/pictureStrips';
 
 interface StripStackProps extends ViewProps {
   strips: readonly Strip[];

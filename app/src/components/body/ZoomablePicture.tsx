@@ -15,7 +15,7 @@ import Animated, {
   withDecay,
   type SharedValue,
 } from 'react-native-reanimated';
-import { heightAt, type Size, type Strip } from './pictureStrips';
+import { heightAt, type Size, type Strip } from '../../utils/pictureStrips';
 import { StripStack } from './StripStack';
 
 const MOST_ZOOM = 6;

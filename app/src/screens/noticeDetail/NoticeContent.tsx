@@ -1,7 +1,7 @@
 import type { Notice } from '@notice-board/contract';
 import type { ReactElement } from 'react';
 import { NoticeBody } from '../../components/body/NoticeBody';
-import { PictureOwner } from '../../components/body/usePicture';
+import { PictureOwner } from '../../hooks/usePicture';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { Callout } from '../../components/common/Callout';

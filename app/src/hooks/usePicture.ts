@@ -6,10 +6,10 @@ import {
   useState,
 } from 'react';
 import { Image } from 'react-native';
-import { useAppSelector } from '../../store';
-import { selectIsOffline } from '../../store/selectors';
-import { loadPicture } from '../../sync/pictures';
-import type { Size, Strip } from './pictureStrips';
+import { useAppSelector } from '../store';
+import { selectIsOffline } from '../store/selectors';
+import { loadPicture } from '../sync/pictures';
+import type { Size, Strip } from '../utils/pictureStrips';
 
 /** The id of the notice whose pictures are drawn. They leave the phone when it does. */
 export const PictureOwner = createContext('');
