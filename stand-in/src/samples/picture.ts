@@ -2,7 +2,7 @@ import { encode } from 'fast-png';
 
 const [WIDTH, HEIGHT] = [1200, 640];
 
-function colourAt(x: number, y: number): number[] {
+export function hillsUnderSun(x: number, y: number): number[] {
   const hill = (height: number, shift: number): boolean =>
     y > height + 50 * Math.sin(x / 170 + shift);
   if (hill(500, 2)) {
@@ -16,13 +16,16 @@ function colourAt(x: number, y: number): number[] {
     : [190 + y / 12, 224 + y / 24, 255];
 }
 
-/** Hills under a sun, as a PNG. */
-export function drawPicture(): Buffer {
-  const data = new Uint8Array(WIDTH * HEIGHT * 3);
-  for (let pixel = 0; pixel < WIDTH * HEIGHT; pixel++) {
-    data.set(colourAt(pixel % WIDTH, Math.floor(pixel / WIDTH)), pixel * 3);
+export function drawPng(
+  width: number,
+  height: number,
+  paint: (x: number, y: number) => number[],
+): Buffer {
+  const data = new Uint8Array(width * height * 3);
+  for (let pixel = 0; pixel < width * height; pixel++) {
+    data.set(paint(pixel % width, Math.floor(pixel / width)), pixel * 3);
   }
-  return Buffer.from(
-    encode({ width: WIDTH, height: HEIGHT, channels: 3, data }),
-  );
+  return Buffer.from(encode({ width, height, channels: 3, data }));
 }
+
+export const drawPicture = (): Buffer => drawPng(WIDTH, HEIGHT, hillsUnderSun);

@@ -1,6 +1,7 @@
 import { addDays, type SeoulDate } from '@notice-board/contract';
 import { escapeUTF8 } from 'entities';
 import type { Board, Draft } from '../board';
+import { DEMO_FILES } from './letters';
 
 /** Plain lines as an editor stores them. */
 export function typedBody(text: string): string {
@@ -37,7 +38,7 @@ export const SAMPLES = {
           cells('11:00|나뭇잎 책갈피 만들기'),
           cells('오후|13:00|모둠별 보물찾기'),
         ),
-      files: ['현장체험학습 안내장.txt'],
+      files: [DEMO_FILES.fieldTrip],
     },
     {
       title: '받아쓰기와 수학 숙제',
@@ -103,7 +104,7 @@ export const SAMPLES = {
       body: typedBody(
         '1. 후보 등록: 이번 주 금요일 16:30까지\n2. 등록 장소: 본관 2층 학생생활부',
       ),
-      files: ['후보자 등록 신청서.txt'],
+      files: [DEMO_FILES.candidateForm],
     },
     {
       title: '도서관 운영 시간 변경',
@@ -121,10 +122,8 @@ export const SAMPLES = {
   homeLetters: [
     {
       title: '학부모 상담 주간 안내',
-      body: typedBody(
-        '학부모님, 안녕하십니까?\n자녀의 학교생활을 함께 이야기하는 상담 주간을 운영합니다.\n\n1. 방법: 방문 또는 전화\n2. 신청: 붙임 신청서를 담임교사에게 제출',
-      ),
-      files: ['상담 신청서.txt'],
+      body: '',
+      files: [DEMO_FILES.counsellingHwp, DEMO_FILES.counsellingPdf],
     },
     {
       title: '독감 예방 수칙 안내',
@@ -138,6 +137,7 @@ export const SAMPLES = {
         cells('코딩 기초|화·목|30,000원'),
       ),
     },
+    { title: '가족 걷기 축제 참가 안내', body: '', files: [DEMO_FILES.poster] },
   ],
 } satisfies Record<string, Draft[]>;
 
