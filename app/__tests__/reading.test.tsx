@@ -27,7 +27,6 @@ test('scrolled pages stay under a new first page, unless a new post lies among t
   const first = (recentIds, ...ids) =>
     firstPageFetched({
       boardId: 'b1',
-      revision: 1,
       page: page(...ids),
       recentIds,
     });

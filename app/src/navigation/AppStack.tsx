@@ -10,6 +10,7 @@ import { NoticeDetailScreen } from '../screens/noticeDetail/NoticeDetailScreen';
 import { NoticeListScreen } from '../screens/noticeList/NoticeListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StudentFormScreen } from '../screens/student/StudentFormScreen';
+import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import type { AppRoutes } from '../types/navigation';
 import { navigationRef } from '../services/navigationRef';
 
@@ -41,6 +42,7 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactElement {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="StudentForm" component={StudentFormScreen} />
         <Stack.Screen name="NoticeList" component={NoticeListScreen} />
+        <Stack.Screen name="Timeline" component={TimelineScreen} />
         <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
         <Stack.Screen name="Meals" component={MealsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

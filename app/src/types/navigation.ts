@@ -1,12 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** Opens the form straight on the choice of a class, of a school of the next type, or of boards. */
+export type FormStart = 'class' | 'nextSchool' | 'boards';
+
 export type AppRoutes = {
   Home: undefined;
-  /** `newSchoolYear` opens straight on the choice of class. */
-  StudentForm: { studentId?: string; newSchoolYear?: boolean } | undefined;
+  StudentForm: { studentId?: string; start?: FormStart } | undefined;
   NoticeList: { studentId: string };
   /** All the children's notices. */
-  Timeline: { start?: 'unread' | 'search' } | undefined;
+  Timeline: { start?: 'unread' | 'search'; text?: string } | undefined;
   NoticeDetail: { noticeId: string; studentId: string };
   Meals: { studentId?: string } | undefined;
   Settings: undefined;

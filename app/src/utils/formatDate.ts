@@ -26,7 +26,15 @@ export function formatDay(
   return dayjs(date).locale(locale).format(PATTERNS[locale][pattern]);
 }
 
-/** For lists: "Today", "Yesterday" or the date, with its year only when that differs. */
+/** The date, with its year only when that differs. */
+export function formatNearDay(date: SeoulDate, today: SeoulDate): string {
+  return formatDay(
+    date,
+    dayjs(date).isSame(today, 'year') ? 'short' : 'withYear',
+  );
+}
+
+/** For lists: "Today", "Yesterday" or the date. */
 export function formatPostedDay(postedAt: string, today: SeoulDate): string {
   const date = postedDate(postedAt);
   if (date === today) {
@@ -35,10 +43,7 @@ export function formatPostedDay(postedAt: string, today: SeoulDate): string {
   if (date === addDays(today, -1)) {
     return i18n.t('common.yesterday');
   }
-  return formatDay(
-    date,
-    dayjs(date).isSame(today, 'year') ? 'short' : 'withYear',
-  );
+  return formatNearDay(date, today);
 }
 
 /** The whole date, and Seoul's time when the school's site gave one. */

@@ -5,13 +5,9 @@ import {
   type RefreshControlProps,
 } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
+import type { RefreshState } from '../../hooks/useRefresh';
 import { useTranslation } from '../../i18n';
 import { DiscButton } from '../common/DiscButton';
-
-export interface RefreshState {
-  refreshing: boolean;
-  onRefresh: () => void;
-}
 
 /** For a list's `refreshControl`. Android hands it the list as children, so every prop is passed on. */
 export function PullToRefresh(props: RefreshControlProps): ReactElement {

@@ -18,6 +18,8 @@ interface ScreenFrameProps {
   title: string;
   /** `root` has no way back. `accent` runs into an indigo hero below it. */
   variant?: 'plain' | 'root' | 'accent';
+  /** While something that cannot be called off is under way. */
+  backDisabled?: boolean;
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -31,6 +33,7 @@ const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 export function ScreenFrame({
   title,
   variant = 'plain',
+  backDisabled,
   actions,
   footer,
   children,
@@ -67,6 +70,7 @@ export function ScreenFrame({
               icon="chevron-back"
               variant={onAccent ? 'onAccent' : 'disc'}
               label={t('common.back')}
+              disabled={backDisabled}
               onPress={() => navigation.goBack()}
             />
           )}

@@ -10,7 +10,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../constants/theme';
-import { PullToRefresh, type RefreshState } from './Refresh';
+import type { RefreshState } from '../../hooks/useRefresh';
+import { PullToRefresh } from './Refresh';
 
 interface ScrollPageProps {
   /** Drawn edge to edge, above the gutters. */

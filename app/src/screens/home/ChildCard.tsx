@@ -9,22 +9,25 @@ import { DiscButton } from '../../components/common/DiscButton';
 import { Inline, Rest } from '../../components/common/Inline';
 import { Pill } from '../../components/common/Pill';
 import { Surface } from '../../components/common/Surface';
-import { UnavailableBoard } from '../../components/shared/UnavailableBoard';
-import { SPACE } from '../../constants/theme';
+import { RefusalNote } from '../../components/shared/RefusalNote';
+import { UnavailableBoards } from '../../components/shared/UnavailableBoards';
 import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store';
-import { selectUnreadIds } from '../../store/selectors';
+import { selectUnreadIds } from '../../store/unread';
 import { placeOf } from '../../utils/describe';
 import { LunchLine } from './LunchLine';
 import { NewestNotice } from './NewestNotice';
 import { NewYearPrompt } from './NewYearPrompt';
 
+// From this many children on, each card keeps to a third of a phone's screen.
+const CROWDED = 3;
+
 interface ChildCardProps {
   student: Student;
-  place: number;
+  family: Student[];
 }
 
-export function ChildCard({ student, place }: ChildCardProps): ReactElement {
+export function ChildCard({ student, family }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: studentId, label, subscriptions } = student;
@@ -39,8 +42,8 @@ export function ChildCard({ student, place }: ChildCardProps): ReactElement {
         onPress={() => navigation.navigate('NoticeList', { studentId })}
         style={styles.main}
       >
-        <Inline gap={SPACE.gap} style={styles.heading}>
-          <Avatar name={label} place={place} />
+        <Inline gap={10} style={styles.heading}>
+          <Avatar name={label} place={family.indexOf(student)} />
           <Rest>
             <Inline wrap style={styles.name}>
               <AppText variant="card">{label}</AppText>
@@ -53,7 +56,10 @@ export function ChildCard({ student, place }: ChildCardProps): ReactElement {
             </AppText>
           </Rest>
         </Inline>
-        <NewestNotice boards={subscriptions} />
+        <NewestNotice
+          boards={subscriptions}
+          isBrief={family.length >= CROWDED}
+        />
       </Press>
       <DiscButton
         icon="create-outline"
@@ -62,19 +68,20 @@ export function ChildCard({ student, place }: ChildCardProps): ReactElement {
         onPress={() => navigation.navigate('StudentForm', { studentId })}
         style={styles.edit}
       />
+      <RefusalNote subject={`child/${studentId}`} />
       <NewYearPrompt student={student} />
-      {subscriptions.map(board => (
-        <UnavailableBoard key={board.id} board={board} />
-      ))}
-      <LunchLine student={student} />
+      <UnavailableBoards
+        followers={subscriptions.map(board => ({ student, board }))}
+      />
+      <LunchLine student={student} family={family} />
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, paddingBottom: 6 },
-  main: { gap: 14 },
+  card: { gap: 8, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 0 },
+  main: { gap: 6 },
   heading: { paddingRight: 32 },
   name: { rowGap: 0 },
-  edit: { position: 'absolute', top: 12, right: 8 },
+  edit: { position: 'absolute', top: 6, right: 6 },
 });

@@ -4,25 +4,25 @@ import { Entrance } from '../../components/animations/Entrance';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { DiscButton } from '../../components/common/DiscButton';
+import { FamilyBanners } from '../../components/shared/FamilyBanners';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { PermissionBanner } from '../../components/shared/PermissionBanner';
 import { RefreshButton } from '../../components/shared/Refresh';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { ScrollPage } from '../../components/shared/ScrollPage';
 import { StateMessage } from '../../components/shared/StateMessage';
-import { useRefresh } from '../../hooks/useRefresh';
 import { useTranslation } from '../../i18n';
-import { useAppSelector } from '../../store';
-import { selectIsOffline, selectStudents } from '../../store/selectors';
 import type { ScreenProps } from '../../types/navigation';
+import { BoardsOffer } from './BoardsOffer';
 import { ChildCard } from './ChildCard';
+import { KeptCard } from './KeptCard';
 import { TodayHero } from './TodayHero';
+import { useHome } from './useHome';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
-  const students = useAppSelector(selectStudents);
-  const isOffline = useAppSelector(selectIsOffline);
-  const refresh = useRefresh();
+  const home = useHome();
+  const { students, isOffline, refresh } = home;
   const hasStudents = students.length > 0;
   const add = {
     label: t('home.addStudent'),
@@ -38,8 +38,17 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       actions={
         <>
           <RefreshButton {...refresh} />
+          {hasStudents && (
+            <DiscButton
+              icon="search"
+              label={t('home.search')}
+              onPress={() =>
+                navigation.navigate('Timeline', { start: 'search' })
+              }
+            />
+          )}
           <DiscButton
-            icon="restaurant-outline"
+            icon="nutrition-outline"
             label={t('meals.title')}
             onPress={() => navigation.navigate('Meals')}
           />
@@ -52,17 +61,30 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       }
     >
       <ScrollPage
+        dense
         refresh={refresh}
-        hero={hasStudents && <TodayHero students={students} />}
+        hero={
+          hasStudents && (
+            <TodayHero count={home.unreadCount} isCertain={home.isCertain} />
+          )
+        }
       >
         <OfflineBanner />
+        <FamilyBanners />
+        <KeptCard kept={home.kept} onTick={home.tickOff} />
         <PermissionBanner />
         {students.map((student, index) => (
           <Entrance key={student.id} index={index}>
-            <ChildCard student={student} place={index} />
+            <ChildCard student={student} family={students} />
           </Entrance>
         ))}
-        {hasStudents ? (
+        {!isOffline && (
+          <BoardsOffer
+            students={home.unoffered}
+            onDismiss={home.dismissOffer}
+          />
+        )}
+        {hasStudents || home.isFamilyUnknown ? (
           <AppButton variant="tinted" {...add} />
         ) : (
           <StateMessage

@@ -1,56 +1,93 @@
-import { lunchOn, weekStart, type Student } from '@notice-board/contract';
+import {
+  lunchOn,
+  weekStart,
+  type SeoulDate,
+  type Student,
+} from '@notice-board/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Press } from '../../components/animations/Press';
 import { AppText } from '../../components/common/AppText';
 import { Glyph } from '../../components/common/Glyph';
-import { Inline, Rest } from '../../components/common/Inline';
+import { Inline } from '../../components/common/Inline';
 import { SPACE } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useMealWeek } from '../../hooks/useMealWeek';
 import { themedStyles } from '../../hooks/usePalette';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
+import { useAppSelector } from '../../store';
+import { mealKey } from '../../store/cache';
+import type { State } from '../../store/state';
 
-export function LunchLine({ student }: { student: Student }): ReactElement {
+interface LunchLineProps {
+  student: Student;
+  family: Student[];
+}
+
+/** Null when the school posted no lunch, and undefined while that is not known. */
+function selectDishes(
+  state: State,
+  { lunch, schoolId }: Student,
+  today: SeoulDate,
+): string | null | undefined {
+  const week = state.cache.meals[mealKey(schoolId, weekStart(today))];
+  const meal =
+    lunch?.date === today ? lunch.meal : week && lunchOn(today, week.items);
+  return meal && meal.dishes.join(', ');
+}
+
+export function LunchLine({ student, family }: LunchLineProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
-  const known = student.lunch?.date === today ? student.lunch : undefined;
-  const { week, failure } = useMealWeek(
-    student.schoolId,
-    weekStart(today),
-    !known,
+  const largeText = useLargeText();
+  const { failure } = useMealWeek(student.schoolId, weekStart(today));
+  const dishes = useAppSelector(state => selectDishes(state, student, today));
+  // By its dishes, since an attached kindergarten eats from its school's kitchen.
+  const firstToEatIt = useAppSelector(state =>
+    family.find(child => selectDishes(state, child, today) === dishes),
   );
-  const lunch = known ?? (week && { meal: lunchOn(today, week.items) });
-  const summary = lunch
-    ? (lunch.meal?.dishes.join(', ') ?? t('meals.none'))
-    : t(failure ? 'meals.failed' : 'common.loading');
+  const menu =
+    dishes && firstToEatIt !== student
+      ? t('home.sameLunch', { name: firstToEatIt?.label })
+      : (dishes ?? t('meals.none'));
+  const summary =
+    dishes === undefined
+      ? t(failure ? 'meals.failed' : 'common.loading')
+      : menu;
 
   return (
     <Press
       aria-label={t('home.lunchOf', { name: student.label, summary })}
       onPress={() => navigation.navigate('Meals', { studentId: student.id })}
+      style={[styles.line, !largeText && styles.sideBySide]}
     >
-      <Inline gap={10} style={styles.line}>
-        <Glyph name="restaurant" size={18} color="success" />
-        <Rest>
-          <AppText variant="badge" color="success">
-            {t('home.lunch')}
-          </AppText>
-          <AppText variant="meta" color="neutral" numberOfLines={2}>
-            {summary}
-          </AppText>
-        </Rest>
+      <Inline gap={4}>
+        <Glyph name="nutrition" size={15} color="success" />
+        <AppText variant="badge" color="success">
+          {t('home.lunch')}
+        </AppText>
       </Inline>
+      <AppText variant="meta" color="neutral" numberOfLines={largeText ? 3 : 2}>
+        {summary}
+      </AppText>
     </Press>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   line: {
-    paddingVertical: SPACE.gap,
+    minHeight: SPACE.target,
+    paddingVertical: 10,
     borderTopWidth: 1,
     borderTopColor: palette.hairline,
+  },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 5,
   },
 }));

@@ -1,14 +1,13 @@
 import type { Student } from '@notice-board/contract';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/common/Callout';
-import { useToday } from '../../hooks/useToday';
+import type { Action } from '../../components/common/TextAction';
 import { useTranslation } from '../../i18n';
-import { expectedGrade, yearsBehind } from '../../utils/schoolYear';
+import { useNewYear } from './useNewYear';
 
-const LAST_ELEMENTARY_GRADE = 6;
-
-/** From March, asks for the child's new class. */
+/** From March, asks for the child's new class or school. */
 export function NewYearPrompt({
   student,
 }: {
@@ -16,33 +15,31 @@ export function NewYearPrompt({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
-  if (yearsBehind(student, today) === 0) {
+  const { step, grade, dismiss } = useNewYear(student);
+  if (!step) {
     return null;
   }
-  // A special school's grades start again with each course, so only an elementary school's are named.
-  const grade =
-    student.schoolType === 'elementary' ? expectedGrade(student, today) : null;
-  const hasGraduated = grade !== null && grade > LAST_ELEMENTARY_GRADE;
+  const open = (label: string, start: 'class' | 'nextSchool'): Action => ({
+    label,
+    onPress: () =>
+      navigation.navigate('StudentForm', { studentId: student.id, start }),
+  });
   const pickClass = grade
-    ? t('home.newYearGrade', { grade })
+    ? t(grade.course ? 'home.newYearCourse' : 'home.newYearGrade', { ...grade })
     : t('home.newYearClass');
   return (
     <Callout
-      tone="accent"
-      icon="sparkles"
-      title={t('home.newYearTitle')}
-      message={t(
-        hasGraduated ? 'home.newSchoolMessage' : 'home.newYearMessage',
-      )}
-      action={{
-        label: hasGraduated ? t('home.newSchool') : pickClass,
-        onPress: () =>
-          navigation.navigate('StudentForm', {
-            studentId: student.id,
-            newSchoolYear: !hasGraduated,
-          }),
-      }}
+      tone={step === 'notOpen' ? 'neutral' : 'accent'}
+      icon={step === 'notOpen' ? 'hourglass-outline' : 'sparkles'}
+      title={t(`home.newYear.${step}.title`)}
+      message={t(`home.newYear.${step}.message`)}
+      action={compact([
+        step === 'open' && open(pickClass, 'class'),
+        step === 'graduated' && open(t('home.pickMiddle'), 'nextSchool'),
+        student.schoolType === 'kindergarten' &&
+          open(t('home.pickElementary'), 'nextSchool'),
+      ])}
+      onDismiss={dismiss}
     />
   );
 }

@@ -1,46 +1,59 @@
 import type { Subscription } from '@notice-board/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
-import { Glyph } from '../../components/common/Glyph';
-import { Inline, Rest } from '../../components/common/Inline';
+import { Inline } from '../../components/common/Inline';
+import { MarkedText } from '../../components/notices/MarkedText';
+import { NoticeMarks } from '../../components/notices/NoticeMarks';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
+import { boardName } from '../../utils/describe';
+import { byNewestNotice } from '../../utils/followers';
 import { formatPostedDay } from '../../utils/formatDate';
+
+interface NewestNoticeProps {
+  boards: Subscription[];
+  /** Home must fit several cards. */
+  isBrief: boolean;
+}
 
 export function NewestNotice({
   boards,
-}: {
-  boards: Subscription[];
-}): ReactElement | null {
+  isBrief,
+}: NewestNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const [newest] = boards
-    .flatMap(({ kind, newestNotice }) =>
-      newestNotice ? { kind, ...newestNotice } : [],
-    )
-    .sort((a, b) => b.postedAt.localeCompare(a.postedAt));
+  const isTight = !useLargeText() && isBrief;
+  const [board] = byNewestNotice(boards);
+  const notice = board?.newestNotice;
 
-  if (!newest) {
-    const isPending = boards.some(board => board.status === 'pending');
-    const isEmpty = boards.every(board => board.status === 'ok');
+  if (!notice) {
+    const isPending = boards.some(({ status }) => status === 'pending');
+    const isEmpty = board && boards.every(({ status }) => status === 'ok');
     return isPending || isEmpty ? (
       <AppText color="secondary">
         {t(isPending ? 'home.firstRead' : 'home.noNotices')}
       </AppText>
     ) : null;
   }
+  const hasWords = notice.preview !== '';
   return (
-    <Inline>
-      <Rest>
+    <View>
+      <Inline wrap gap={6} style={styles.origin}>
         <AppText variant="label" color="accent">
-          {t(`common.boardKind.${newest.kind}`)} ·{' '}
-          {formatPostedDay(newest.postedAt, today)}
+          {boardName(board.kind)} · {formatPostedDay(notice.postedAt, today)}
         </AppText>
-        <AppText variant="heading" numberOfLines={2}>
-          {newest.title}
-        </AppText>
-      </Rest>
-      <Glyph name="chevron-forward" />
-    </Inline>
+        <NoticeMarks notice={{ edited: notice.edited }} />
+      </Inline>
+      <AppText variant="row" numberOfLines={isTight && hasWords ? 1 : 3}>
+        {notice.title}
+      </AppText>
+      {hasWords && (
+        <MarkedText text={notice.preview} numberOfLines={isTight ? 2 : 5} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ origin: { minHeight: 20, rowGap: 0 } });

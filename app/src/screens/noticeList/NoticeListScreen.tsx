@@ -1,68 +1,81 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { AppButton } from '../../components/common/AppButton';
 import { DiscButton } from '../../components/common/DiscButton';
+import { Sheet } from '../../components/modals/Sheet';
+import { FeedList } from '../../components/notices/FeedList';
 import { RefreshButton } from '../../components/shared/Refresh';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { StateMessage } from '../../components/shared/StateMessage';
-import { useRefresh } from '../../hooks/useRefresh';
 import { useTranslation } from '../../i18n';
-import { useAppSelector } from '../../store';
-import { selectStudent, selectUnreadIds } from '../../store/selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { BoardList } from './BoardList';
-import { BoardSegments } from './BoardSegments';
+import { MutedWords } from './MutedWords';
+import { useNoticeList } from './useNoticeList';
 
 export function NoticeListScreen({
   route: { params },
   navigation,
 }: ScreenProps<'NoticeList'>): ReactElement {
   const { t } = useTranslation();
-  const student = useAppSelector(state =>
-    selectStudent(state, params.studentId),
+  const { student, board, feed, segments, hasSiblings, muting } = useNoticeList(
+    params.studentId,
   );
-  const refresh = useRefresh();
-  const boards = student?.subscriptions ?? [];
-  const [kind, setKind] = useState(
-    useAppSelector(
-      state =>
-        boards.find(board => selectUnreadIds(state, [board]).length > 0)?.kind,
-    ),
-  );
-  const board = boards.find(candidate => candidate.kind === kind) ?? boards[0];
-
+  if (!student) {
+    return (
+      <ScreenFrame title={t('common.appName')}>
+        <StateMessage icon="person-outline" title={t('notices.studentGone')} />
+      </ScreenFrame>
+    );
+  }
   return (
     <ScreenFrame
-      title={
-        student
-          ? `${student.label} · ${student.className ?? student.school.name}`
-          : t('notices.detailTitle')
-      }
+      title={`${student.label} · ${student.className ?? student.school.name}`}
       actions={
         <>
-          <RefreshButton {...refresh} />
+          <RefreshButton {...feed.refresh} />
           <DiscButton
-            icon="restaurant-outline"
+            icon={board?.mutedWords.length ? 'funnel' : 'funnel-outline'}
+            label={t('notices.mutedWords')}
+            disabled={!board}
+            onPress={() => muting.setOpen(true)}
+          />
+          <DiscButton
+            icon="nutrition-outline"
             label={t('meals.title')}
             onPress={() => navigation.navigate('Meals', params)}
           />
         </>
       }
     >
-      {board ? (
-        <BoardList
-          key={board.boardId}
-          studentId={params.studentId}
-          board={board}
-          refresh={refresh}
-          segments={
-            <BoardSegments
-              boards={boards}
-              selected={board.kind}
-              onSelect={setKind}
+      <FeedList
+        feed={feed}
+        segments={segments}
+        names={board ? undefined : 'board'}
+        ending={
+          hasSiblings &&
+          feed.query !== '' && (
+            <AppButton
+              variant="tinted"
+              icon="people-outline"
+              label={t('notices.searchFamily')}
+              onPress={() =>
+                navigation.navigate('Timeline', { text: feed.text })
+              }
             />
-          }
-        />
-      ) : (
-        <StateMessage icon="person-outline" title={t('notices.goneTip')} />
+          )
+        }
+      />
+      {board && (
+        <Sheet
+          visible={muting.isOpen}
+          title={t('notices.mutedWords')}
+          onClose={() => muting.setOpen(false)}
+        >
+          <MutedWords
+            studentId={student.id}
+            board={board}
+            onChange={muting.setWords}
+          />
+        </Sheet>
       )}
     </ScreenFrame>
   );

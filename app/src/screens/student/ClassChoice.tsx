@@ -2,28 +2,24 @@ import type { SchoolClass } from '@notice-board/contract';
 import { uniq } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Callout } from '../../components/common/Callout';
+import { AppButton } from '../../components/common/AppButton';
 import { Chips } from '../../components/common/Chips';
 import { Labelled } from '../../components/common/Labelled';
 import { LoadFailure } from '../../components/shared/LoadFailure';
-import { LoadingRows } from '../../components/shared/LoadingRows';
 import { SPACE } from '../../constants/theme';
-import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
-import { standingFailureOf } from '../../services/http';
-import { backend } from '../../sync/backend';
-import { yearsBehind } from '../../utils/schoolYear';
+import { gradeName, gradeOf, type Grade } from '../../utils/schoolYear';
+import { ClasslessNote } from './ClasslessNote';
+import { ListingWait } from './ListingWait';
+import type { SchoolOffer } from './useSchoolOffer';
 
 interface ClassChoiceProps {
   selectedId: string | undefined;
-  suggestedGrade: number | null;
-  onPick: (schoolClass: SchoolClass) => void;
+  suggestedGrade: Grade | null;
+  onPick: (schoolClass: SchoolClass | null) => void;
 }
 
-/** `3학년`, or `중학교 1학년` where a special school's grades repeat. Empty for a class with no one grade. */
-function gradeNameOf({ name, grade }: SchoolClass): string {
-  return grade === null ? '' : `${/^\D*/.exec(name)?.[0]}${grade}학년`;
-}
+const gradeNameOf = (found: SchoolClass): string => gradeName(gradeOf(found));
 
 function GradeThenClass({
   classes,
@@ -32,31 +28,20 @@ function GradeThenClass({
   onPick,
 }: ClassChoiceProps & { classes: SchoolClass[] }): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const grades = uniq(classes.map(gradeNameOf));
-  const opening =
-    grades.length === 1
-      ? classes[0]
-      : (classes.find(({ id }) => id === selectedId) ??
-        classes.find(
-          ({ grade }) => grade !== null && grade === suggestedGrade,
-        ));
   const [chosenGrade, setChosenGrade] = useState(
-    opening && gradeNameOf(opening),
+    grades.length === 1
+      ? grades[0]
+      : suggestedGrade && gradeName(suggestedGrade),
   );
+  const selected = classes.find(({ id }) => id === selectedId);
+  const grade = chosenGrade ?? (selected && gradeNameOf(selected));
   const hasTwoYears =
     uniq(classes.map(({ schoolYear }) => schoolYear)).length > 1;
-  const offered = classes.filter(found => gradeNameOf(found) === chosenGrade);
+  const offered = classes.filter(found => gradeNameOf(found) === grade);
 
   return (
     <>
-      {classes.every(found => yearsBehind(found, today) > 0) && (
-        <Callout
-          tone="warning"
-          title={t('student.lastYearsClasses')}
-          message={t('student.lastYearsClassesTip')}
-        />
-      )}
       {grades.length > 1 && (
         <Labelled label={t('student.grade')}>
           <Chips
@@ -65,7 +50,7 @@ function GradeThenClass({
               value,
               label: value || t('student.otherClasses'),
             }))}
-            selected={chosenGrade}
+            selected={grade}
             onSelect={setChosenGrade}
           />
         </Labelled>
@@ -91,28 +76,30 @@ function GradeThenClass({
 }
 
 export function ClassChoice({
-  schoolId,
+  offer,
   ...choice
-}: ClassChoiceProps & { schoolId: string }): ReactElement {
+}: ClassChoiceProps & { offer: SchoolOffer }): ReactElement {
   const { t } = useTranslation();
-  const query = backend.useClassesQuery(schoolId);
-  const { currentData, refetch } = query;
-  const failure = standingFailureOf(query);
-  const waiting = failure ? (
-    <LoadFailure
-      {...failure}
-      title={t('student.classesFailed')}
-      onRetry={refetch}
-    />
-  ) : (
-    <LoadingRows height={SPACE.target} />
-  );
+  const { items, isLoading, isInLine, failure, retry } = offer.classes;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      {currentData ? (
-        <GradeThenClass classes={currentData.items} {...choice} />
-      ) : (
-        waiting
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      {isLoading && <ListingWait isInLine={isInLine} />}
+      {failure && !offer.classless && (
+        <LoadFailure
+          {...failure}
+          title={t('student.classesFailed')}
+          onRetry={retry}
+        />
+      )}
+      <ClasslessNote offer={offer} />
+      {offer.classless && (
+        <AppButton
+          label={t('student.goOnWithoutClass')}
+          onPress={() => choice.onPick(null)}
+        />
+      )}
+      {items && items.length > 0 && (
+        <GradeThenClass classes={items} {...choice} />
       )}
     </ScrollView>
   );

@@ -4,12 +4,14 @@ import { Callout } from '../../components/common/Callout';
 import { useTranslation } from '../../i18n';
 import { failureOf } from '../../services/http';
 import { explain } from '../../utils/describe';
+import { InLineNote } from './ListingWait';
 import type { StudentFormState } from './useStudentForm';
 
 /** Stays in sight, so that a failed save is seen wherever the form is scrolled to. */
 export function SaveBar({
   run,
   busy,
+  isInLine,
   error,
 }: StudentFormState['saving']): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +24,7 @@ export function SaveBar({
       {cause !== undefined && (
         <Callout tone="danger" icon="alert-circle" {...words} />
       )}
+      {isInLine && <InLineNote />}
       <AppButton label={t('student.save')} busy={busy} onPress={run} />
     </>
   );

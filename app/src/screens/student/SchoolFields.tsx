@@ -1,8 +1,7 @@
 import {
   followsClass,
   schoolTypeSchema,
-  type School,
-  type SchoolClass,
+  type Student,
 } from '@notice-board/contract';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -12,50 +11,49 @@ import { Labelled } from '../../components/common/Labelled';
 import { PickerBox } from '../../components/common/PickerBox';
 import { TitledCard } from '../../components/common/TitledCard';
 import { Sheet } from '../../components/modals/Sheet';
+import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
+import type { FormStart } from '../../types/navigation';
+import { expectedGrade } from '../../utils/schoolYear';
 import { ClassChoice } from './ClassChoice';
+import { ClasslessNote } from './ClasslessNote';
+import { FormField } from './FormField';
 import { SchoolSearch } from './SchoolSearch';
-import type { StudentFormState } from './useStudentForm';
+import type { DraftFields } from './useDraftFields';
 
 interface SchoolFieldsProps {
-  form: StudentFormState;
-  suggestedGrade: number | null;
-  startsOnClass: boolean;
+  fields: DraftFields;
+  student: Student | undefined;
+  start: FormStart | undefined;
+  disabled: boolean;
 }
 
 export function SchoolFields({
-  form: { draft, errors, change },
-  suggestedGrade,
-  startsOnClass,
+  fields,
+  student,
+  start,
+  disabled,
 }: SchoolFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { type, school, schoolClass } = draft;
+  const today = useToday();
+  const { offer } = fields;
+  const type = fields.type.field.value;
+  const school = fields.school.field.value;
+  const schoolClass = fields.schoolClass.field.value;
   // One sheet serves both steps, since iOS cannot present a modal while another is closing.
-  const [step, setStep] = useState<'school' | 'class'>('class');
-  const [isOpen, setOpen] = useState(startsOnClass);
+  const [step, setStep] = useState<'school' | 'class'>(
+    start === 'class' ? 'class' : 'school',
+  );
+  const [isOpen, setOpen] = useState(
+    start === 'class' || start === 'nextSchool',
+  );
+  const movesOn =
+    student && schoolClass?.id === student.classId && !offer.classless;
 
   function open(next: typeof step): void {
     Keyboard.dismiss();
     setStep(next);
     setOpen(true);
-  }
-
-  function pickSchool(picked: School): void {
-    change({
-      school: picked,
-      type: picked.type,
-      schoolClass: picked.id === school?.id ? schoolClass : null,
-    });
-    if (followsClass(picked.type)) {
-      open('class');
-    } else {
-      setOpen(false);
-    }
-  }
-
-  function pickClass({ id, name }: SchoolClass): void {
-    change({ schoolClass: { id, name } });
-    setOpen(false);
   }
 
   return (
@@ -68,15 +66,14 @@ export function SchoolFields({
             label: t(`student.type.${value}`),
           }))}
           selected={type}
-          onSelect={next =>
-            next !== type &&
-            change({ type: next, school: null, schoolClass: null })
-          }
+          disabled={disabled}
+          onSelect={fields.pickType}
         />
       </Labelled>
-      <Labelled
+      <FormField
+        of={fields.school}
         label={t('student.school')}
-        error={errors.school && t('student.schoolError')}
+        error={t('student.schoolError')}
       >
         <PickerBox
           icon="search"
@@ -84,25 +81,31 @@ export function SchoolFields({
           placeholder={t('student.findSchool')}
           value={school?.name}
           detail={school?.address}
-          invalid={Boolean(errors.school)}
+          invalid={fields.school.fieldState.invalid}
+          disabled={disabled}
           onPress={() => open('school')}
         />
-      </Labelled>
-      {school && followsClass(type) && (
-        <Labelled
-          label={t('student.gradeAndClass')}
-          error={errors.schoolClass && t('student.classError')}
-        >
-          <PickerBox
-            icon="people-outline"
+      </FormField>
+      {school &&
+        followsClass(type) &&
+        (schoolClass || offer.classless !== 'unreadable') && (
+          <FormField
+            of={fields.schoolClass}
             label={t('student.gradeAndClass')}
-            placeholder={t('student.pickClass')}
-            value={schoolClass?.name}
-            invalid={Boolean(errors.schoolClass)}
-            onPress={() => open('class')}
-          />
-        </Labelled>
-      )}
+            error={t('student.classError')}
+          >
+            <PickerBox
+              icon="people-outline"
+              label={t('student.gradeAndClass')}
+              placeholder={t('student.pickClass')}
+              value={schoolClass?.name}
+              invalid={fields.schoolClass.fieldState.invalid}
+              disabled={disabled}
+              onPress={() => open('class')}
+            />
+          </FormField>
+        )}
+      {!isOpen && <ClasslessNote offer={offer} />}
       {!followsClass(type) && (
         <Callout
           title={t('student.schoolBoards')}
@@ -117,13 +120,23 @@ export function SchoolFields({
         )}
         onClose={() => setOpen(false)}
       >
-        {step === 'school' && <SchoolSearch type={type} onPick={pickSchool} />}
-        {step === 'class' && school && (
+        {step === 'school' ? (
+          <SchoolSearch
+            type={type}
+            onPick={picked => {
+              fields.pickSchool(picked);
+              return followsClass(picked.type) ? open('class') : setOpen(false);
+            }}
+          />
+        ) : (
           <ClassChoice
-            schoolId={school.id}
+            offer={offer}
             selectedId={schoolClass?.id}
-            suggestedGrade={suggestedGrade}
-            onPick={pickClass}
+            suggestedGrade={movesOn ? expectedGrade(student, today) : null}
+            onPick={picked => {
+              fields.schoolClass.field.onChange(picked);
+              setOpen(false);
+            }}
           />
         )}
       </Sheet>

@@ -1,20 +1,16 @@
-import { LIMITS } from '@notice-board/contract';
-import { useState, type ReactElement } from 'react';
+import { followsClass, LIMITS } from '@notice-board/contract';
+import type { ReactElement } from 'react';
 import { AppButton } from '../../components/common/AppButton';
-import { Labelled } from '../../components/common/Labelled';
 import { TextBox } from '../../components/common/TextBox';
 import { TitledCard } from '../../components/common/TitledCard';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { ScrollPage } from '../../components/shared/ScrollPage';
-import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
-import { useAppSelector } from '../../store';
-import { selectIsOffline, selectStudent } from '../../store/selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { explain } from '../../utils/describe';
-import { expectedGrade } from '../../utils/schoolYear';
+import { BoardSwitches } from './BoardSwitches';
+import { FormField } from './FormField';
 import { SaveBar } from './SaveBar';
 import { SchoolFields } from './SchoolFields';
 import { useStudentForm } from './useStudentForm';
@@ -23,66 +19,71 @@ export function StudentFormScreen({
   route: { params },
 }: ScreenProps<'StudentForm'>): ReactElement {
   const { t } = useTranslation();
-  // As it was on entering, so that the screen does not change under a deletion.
-  const [student] = useState(
-    useAppSelector(state => selectStudent(state, params?.studentId)),
-  );
-  const isOffline = useAppSelector(selectIsOffline);
-  const today = useToday();
-  const form = useStudentForm(student);
-  const { draft, errors, saving, deleting, leaving } = form;
-  const [isConfirmingDelete, setConfirmingDelete] = useState(false);
+  const { student, fields, saving, isCommitted, deleting, leaving } =
+    useStudentForm(params);
+  const { label } = fields;
+  const school = fields.school.field.value;
 
   return (
     <ScreenFrame
       title={t(student ? 'student.editTitle' : 'student.addTitle')}
+      backDisabled={isCommitted}
       footer={<SaveBar {...saving} />}
     >
       <ScrollPage>
-        {isOffline && !saving.error && <OfflineBanner />}
+        {!saving.error && <OfflineBanner />}
         <TitledCard icon="person-outline" title={t('student.whoSection')}>
-          <Labelled
+          <FormField
+            of={label}
             label={t('student.label')}
             hint={t('student.labelHint')}
-            error={
-              errors.label &&
-              t('student.labelError', { most: LIMITS.labelLength })
-            }
+            error={t('student.labelError', { most: LIMITS.labelLength })}
           >
             <TextBox
               label={t('student.label')}
               placeholder={t('student.labelPlaceholder')}
               enterKeyHint="done"
-              value={draft.label}
-              invalid={Boolean(errors.label)}
-              onChangeText={label => form.change({ label })}
+              readOnly={saving.busy}
+              value={label.field.value}
+              invalid={label.fieldState.invalid}
+              onChangeText={label.field.onChange}
             />
-          </Labelled>
+          </FormField>
         </TitledCard>
         <SchoolFields
-          form={form}
-          suggestedGrade={student ? expectedGrade(student, today) : null}
-          startsOnClass={Boolean(params?.newSchoolYear)}
+          fields={fields}
+          student={student}
+          start={params?.start}
+          disabled={saving.busy}
         />
+        {school && followsClass(school.type) && (
+          <BoardSwitches
+            key={school.id}
+            fields={fields}
+            comesIntoView={
+              params?.start === 'boards' || school.id !== student?.schoolId
+            }
+            disabled={saving.busy}
+          />
+        )}
         {student && (
           <AppButton
             variant="danger"
             icon="trash-outline"
             label={t('student.delete')}
-            onPress={() => setConfirmingDelete(true)}
+            disabled={saving.busy}
+            onPress={deleting.ask}
           />
         )}
       </ScrollPage>
       <ConfirmDialog
         destructive
-        visible={isConfirmingDelete}
+        visible={deleting.isAsking}
         title={t('student.deleteTitle', { name: student?.label })}
         message={t('student.deleteMessage')}
         confirmLabel={t('common.delete')}
-        busy={deleting.busy}
-        error={explain(deleting.error)}
-        onConfirm={deleting.run}
-        onCancel={() => setConfirmingDelete(false)}
+        onConfirm={deleting.confirm}
+        onCancel={deleting.cancel}
       />
       <ConfirmDialog
         destructive

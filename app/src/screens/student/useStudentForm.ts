@@ -1,110 +1,139 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  followsClass,
-  schoolClassSchema,
-  schoolSchema,
-  schoolTypeSchema,
-  studentLabelSchema,
-  type Student,
-} from '@notice-board/contract';
+import type { Student } from '@notice-board/contract';
 import {
   useNavigation,
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useForm, type FieldErrors } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { v4 as randomUuid } from 'uuid';
-import { z } from 'zod';
+import { OFFERS } from '../../constants/offers';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { family } from '../../store/family';
+import { selectIsWaitingInLine, selectStudent } from '../../store/selectors';
+import { settings } from '../../store/settings';
 import { backend } from '../../sync/backend';
-import type { ScreenProps } from '../../types/navigation';
+import type { AppRoutes, ScreenProps } from '../../types/navigation';
+import { draftOf, type StudentDraft } from './draft';
+import { useDraftFields, type DraftFields } from './useDraftFields';
 
-const draftSchema = z
-  .object({
-    label: studentLabelSchema,
-    type: schoolTypeSchema,
-    school: schoolSchema
-      .nullable()
-      .refine((school): boolean => school !== null),
-    schoolClass: schoolClassSchema.pick({ id: true, name: true }).nullable(),
-  })
-  .refine(
-    ({ type, school, schoolClass }) =>
-      !school || !followsClass(type) || schoolClass,
-    { path: ['schoolClass'] },
-  );
-
-export type StudentDraft = z.infer<typeof draftSchema>;
+interface Question {
+  isAsking: boolean;
+  confirm: () => void;
+  cancel: () => void;
+}
 
 export interface StudentFormState {
-  draft: StudentDraft;
-  errors: FieldErrors<StudentDraft>;
-  change: (changes: Partial<StudentDraft>) => void;
-  saving: { run: () => void; busy: boolean; error: unknown };
-  deleting: { run: () => void; busy: boolean; error: unknown };
-  leaving: { isAsking: boolean; confirm: () => void; cancel: () => void };
+  student: Student | undefined;
+  fields: DraftFields;
+  saving: { run: () => void; busy: boolean; isInLine: boolean; error: unknown };
+  /** The save has left the phone, and can no longer be called off. */
+  isCommitted: boolean;
+  deleting: Question & { ask: () => void };
+  leaving: Question;
 }
 
-function draftOf(student: Student | undefined): StudentDraft {
-  return {
-    label: student?.label ?? '',
-    type: student?.schoolType ?? 'elementary',
-    school: student?.school ?? null,
-    schoolClass: student?.classId
-      ? { id: student.classId, name: student.className ?? '' }
-      : null,
-  };
-}
-
-export function useStudentForm(student: Student | undefined): StudentFormState {
+export function useStudentForm(
+  params: AppRoutes['StudentForm'],
+): StudentFormState {
   const navigation = useNavigation<ScreenProps<'StudentForm'>['navigation']>();
+  const dispatch = useAppDispatch();
+  // As it was on entering, so that the screen does not change under a deletion.
+  const [student] = useState(
+    useAppSelector(state => selectStudent(state, params?.studentId)),
+  );
   // Made once, so that saving again after a lost answer adds no second student.
   const [id] = useState(() => student?.id ?? randomUuid());
-  const { watch, setValue, trigger, handleSubmit, formState } = useForm({
-    resolver: zodResolver(draftSchema),
-    defaultValues: draftOf(student),
+  const { control, trigger, handleSubmit, formState } = useForm({
+    defaultValues: draftOf(student, params?.start === 'nextSchool'),
   });
-  const { errors, isDirty, isSubmitted } = formState;
+  const { isDirty, isSubmitted } = formState;
+  const fields = useDraftFields(control, student);
+  const { offer, boards } = fields;
   const [save, saved] = backend.useSaveStudentMutation();
-  const [remove, removed] = backend.useDeleteStudentMutation();
+  const [isHeld, setHeld] = useState(false);
+  const [deletion, setDeletion] = useState<'asked' | 'done'>();
   const [wayOut, setWayOut] = useState<NavigationAction>();
-  const isDone = saved.isSuccess || removed.isSuccess;
 
-  usePreventRemove(isDirty && !isDone, ({ data }) => setWayOut(data.action));
+  async function send(draft: StudentDraft): Promise<void> {
+    const { label, school, schoolClass, grade, extraKinds } = draft;
+    // A quick parent would otherwise save before 가정통신문 is there to start on.
+    setHeld(offer.boards.isLoading);
+    if (school && !offer.boards.isLoading) {
+      const { error } = await save({
+        id,
+        label: label.trim(),
+        schoolId: school.id,
+        classId: schoolClass?.id,
+        schoolYear: schoolClass?.schoolYear ?? undefined,
+        grade: offer.classless && !schoolClass ? grade : undefined,
+        extraBoardIds: boards?.flatMap(board =>
+          extraKinds.includes(board.kind) ? board.id : [],
+        ),
+      });
+      if (!error && boards) {
+        dispatch(settings.actions.offerDismissed(OFFERS.schoolBoards(id)));
+      }
+    }
+  }
+  const submit = handleSubmit(send, () => setHeld(false));
+  const resume = useEffectEvent(() => submit());
+  useEffect(() => {
+    if (isHeld && !offer.boards.isLoading) {
+      resume();
+    }
+  }, [isHeld, offer.boards.isLoading]);
+
+  // An error goes when its cause does, which may lie in another field or in the school's answer.
+  const causes = JSON.stringify([
+    useWatch({ control }),
+    offer.classless,
+    boards,
+  ]);
+  const reconsider = useEffectEvent(() => {
+    if (saved.isError) {
+      saved.reset();
+    }
+    if (isSubmitted) {
+      trigger();
+    }
+  });
+  useEffect(() => reconsider(), [causes]);
+
+  const isDone = saved.isSuccess || deletion === 'done';
+  usePreventRemove((isDirty || saved.isLoading) && !isDone, ({ data }) =>
+    setWayOut(saved.isLoading ? undefined : data.action),
+  );
   useEffect(() => {
     if (isDone) {
       navigation.popToTop();
     }
   }, [isDone, navigation]);
 
+  const isSaveInLine = useAppSelector(state =>
+    selectIsWaitingInLine(state, 'saveStudent'),
+  );
   return {
-    draft: watch(),
-    errors,
-    change: changes => {
-      Object.entries(changes).forEach(([name, value]) =>
-        setValue(name as keyof StudentDraft, value, { shouldDirty: true }),
-      );
-      if (isSubmitted) {
-        trigger();
-      }
-    },
+    student,
+    fields,
     saving: {
-      run: () =>
-        handleSubmit(
-          ({ label, school, schoolClass }) =>
-            school &&
-            save({ id, label, schoolId: school.id, classId: schoolClass?.id }),
-        )(),
-      busy: saved.isLoading,
+      run: () => submit(),
+      busy: isHeld || saved.isLoading,
+      isInLine: isSaveInLine || (isHeld && offer.boards.isInLine),
       error: saved.error,
     },
+    isCommitted: saved.isLoading,
     deleting: {
-      run: () => remove(id),
-      busy: removed.isLoading,
-      error: removed.error,
+      isAsking: deletion === 'asked',
+      ask: () => setDeletion('asked'),
+      confirm: () => {
+        dispatch(family.actions.deleted(id));
+        setDeletion('done');
+      },
+      cancel: () => setDeletion(undefined),
     },
     leaving: {
-      isAsking: wayOut !== undefined,
+      isAsking: wayOut !== undefined && !saved.isLoading && !isDone,
       confirm: () => wayOut && navigation.dispatch(wayOut),
       cancel: () => setWayOut(undefined),
     },

@@ -1,0 +1,30 @@
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import type { ControllerFieldState, RefCallBack } from 'react-hook-form';
+import type { View } from 'react-native';
+import { Labelled, type LabelledProps } from '../../components/common/Labelled';
+import { useReveal } from '../../components/shared/ScrollPage';
+
+interface FormFieldProps extends Omit<LabelledProps, 'ref'> {
+  of: { field: { ref: RefCallBack }; fieldState: ControllerFieldState };
+  error: string;
+}
+
+/** The form focuses its first invalid field, which brings this one into view. */
+export function FormField({
+  of: { field, fieldState },
+  error,
+  ...rest
+}: FormFieldProps): ReactElement {
+  const view = useRef<View>(null);
+  const reveal = useReveal();
+  useImperativeHandle(field.ref, () => ({
+    focus: () => reveal?.(view.current),
+  }));
+  return (
+    <Labelled
+      ref={view}
+      error={fieldState.invalid ? error : undefined}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Callout } from '../../components/common/Callout';
+import { LoadingRows } from '../../components/shared/LoadingRows';
+import { SPACE } from '../../constants/theme';
+import { useTranslation } from '../../i18n';
+
+export function InLineNote(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Callout
+      icon="hourglass-outline"
+      title={t('student.inLine')}
+      message={t('student.inLineTip')}
+    />
+  );
+}
+
+export function ListingWait({ isInLine }: { isInLine: boolean }): ReactElement {
+  return (
+    <>
+      {isInLine && <InLineNote />}
+      <LoadingRows height={SPACE.target} count={3} />
+    </>
+  );
+}
