@@ -71,7 +71,7 @@ export class AttachmentFetcher {
     return download(
       {
         reader: sites.reader(demand),
-        location: locationOf(place) as never,
+        location: locationOf(place),
         postUrl: place.sourceUrl,
       },
       url,

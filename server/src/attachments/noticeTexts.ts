@@ -27,12 +27,7 @@ export async function writeNoticeTexts(
   const names = files.map(file => file.name);
   const letters = uniq(files.flatMap(file => file.text || []));
 
-  const preview =
-    [notice.bodyText, ...letters]
-      .map(text => previewOf(text, notice.title))
-      .find(Boolean) ??
-    names[0] ??
-    '';
+  const preview = previewOf({ ...notice, letters, fileNames: names });
   if (preview !== notice.preview) {
     await trx
       .updateTable('notices')

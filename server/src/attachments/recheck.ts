@@ -1,8 +1,8 @@
-import { SECOND } from '@notice-board/contract';
 import { sortBy } from 'es-toolkit';
 import type { Context } from '../context';
 import type { AttachmentRow } from '../db/tables/attachments';
 import { asSourceError } from '../sites/errors';
+import { intervals } from '../util/intervals';
 import { download, downloadIfChanged, type FileOrigin } from './download';
 import type { Match } from './match';
 
@@ -16,17 +16,12 @@ type Timing = Pick<Context, 'clock' | 'settings'>;
 type StoredMatch = Match & { stored: AttachmentRow };
 
 /** A file that nobody has seen needs no check, and one that must be downloaded whole is checked less often. */
-function isDue(
-  { clock, settings }: Timing,
-  { stored, isReplaced }: StoredMatch,
-): boolean {
+function isDue(context: Timing, { stored, isReplaced }: StoredMatch): boolean {
   const isCheap = stored.validator !== null || stored.size <= LIGHT_BYTES;
-  const gap = isCheap
-    ? 0
-    : HEAVY_FILE_GAP * settings.POLL_INTERVAL_SECONDS * SECOND;
+  const gap = isCheap ? 0 : intervals(context, HEAVY_FILE_GAP);
   return (
     isReplaced ||
-    (stored.digest !== null && clock.now() - stored.checkedAt >= gap)
+    (stored.digest !== null && context.clock.now() - stored.checkedAt >= gap)
   );
 }
 

@@ -1,8 +1,8 @@
-import { SECOND } from '@notice-board/contract';
 import { chunk, uniq } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { AttachmentRow } from '../db/tables/attachments';
+import { intervals } from '../util/intervals';
 
 const IDS_PER_STATEMENT = 500;
 // The rest of an album is fetched as a parent's phone asks for each picture.
@@ -15,8 +15,7 @@ export const FOR_A_PARENT = 0;
 type Timing = Pick<Context, 'clock' | 'settings'>;
 
 /** A minute, at the usual poll interval. */
-const firstRetryGap = ({ settings }: Timing): number =>
-  Math.round((settings.POLL_INTERVAL_SECONDS * SECOND) / 10);
+const firstRetryGap = (context: Timing): number => intervals(context, 0.1);
 
 /** After 1, 4 and 16 minutes, and 1, 4 and 17 hours. From then on, only when a parent asks. */
 export function nextRetry(context: Timing, failures: number): number | null {

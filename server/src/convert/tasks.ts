@@ -1,13 +1,10 @@
 import type { cleanPost } from './cleanPost';
-import type { Letter, PreparedPicture } from './types';
+import type { Letter } from './types';
 
 /** What a worker can do. Each task loads only its own code. */
 export const tasks = {
   readFile: async (bytes: Uint8Array, picturePrefix: string): Promise<Letter> =>
     (await import('./readLetter')).readLetter(bytes, picturePrefix),
-
-  preparePicture: async (bytes: Uint8Array): Promise<PreparedPicture> =>
-    (await import('./pictures/prepare')).preparePicture(bytes),
 
   wholePicture: async (bytes: Uint8Array): Promise<Uint8Array> =>
     (await import('./pictures/whole')).wholePicture(bytes),

@@ -6,6 +6,6 @@ export const clean = html =>
   writeBlocks(
     readBlocks(parseHtml(html).root.children, {
       postUrl: 'https://school.test/a/b',
-      pictureAddress: source => `/pictures/${source.split('/').at(-1)}`,
+      pictureAddress: () => '/pictures/i',
     }),
   );

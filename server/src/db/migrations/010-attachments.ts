@@ -56,6 +56,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .on('attachments')
     .column('noticeId')
     .execute();
+  await schema
+    .createIndex('attachmentsPending')
+    .on('attachments')
+    .column('noticeId')
+    .where(sql.ref('status'), '=', 'pending')
+    .execute();
   for (const [name, column] of [
     ['attachmentsByNextFetch', 'fetchAt'],
     ['attachmentsByDigest', 'digest'],
