@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CORNERS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
+import { heightAt } from '../../utils/pictureStrips';
 import { Press } from '../animations/Press';
 import { Callout } from '../common/Callout';
 import { Glyph } from '../common/Glyph';
@@ -12,7 +13,8 @@ import { StripStack } from './StripStack';
 import { usePicture, type StripSource } from '../../hooks/usePicture';
 
 const LOADING_HEIGHT = 160;
-const NARROWEST_WITH_HINT = 240;
+/** On a smaller picture the hint would cover too much. */
+const LEAST_SIDE_FOR_HINT = 240;
 
 interface PictureProps {
   /** Top to bottom. */
@@ -60,11 +62,12 @@ export function Picture({
         style={styles.target}
       >
         <StripStack strips={strips} width={width} style={styles.picture} />
-        {width < strips[0].width && width >= NARROWEST_WITH_HINT && (
-          <View style={styles.hint}>
-            <Glyph name="expand" size={16} color="onBanner" />
-          </View>
-        )}
+        {width < strips[0].width &&
+          Math.min(width, heightAt(width, strips)) >= LEAST_SIDE_FOR_HINT && (
+            <View style={styles.hint}>
+              <Glyph name="expand" size={16} color="onBanner" />
+            </View>
+          )}
       </Press>
       {isEnlarged && (
         <PictureViewer

@@ -2,7 +2,7 @@ import { withoutTags } from './topLevelBlocks';
 
 // A number that another follows is a date, such as `5. 14.(목)`.
 const COUNTER = String.raw`\(?(?:\d{1,2}|[가나다라마바사아자차카타파하a-zA-Z])[.)](?!\s*\d{1,2}\.|\d)`;
-const BULLET = String.raw`[①-⑳❶-❿㉠-㉻※•·∙▪■□▶▷►◆◇○●◎◦★☆☞✔✓]|[-*ㅇ](?=\s)`;
+const BULLET = String.raw`[①-⓿❶-➓㉠-㉻■-◿※•‣·∙・★☆☞✔✓➔-➾]|[-*ㅇ](?=\s)`;
 const MARKER = new RegExp(
   String.raw`^\s{0,6}(?:${COUNTER}|${BULLET})\s{0,2}(?=\S)`,
 );

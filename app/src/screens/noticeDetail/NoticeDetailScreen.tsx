@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/common/Callout';
 import { DiscButton } from '../../components/common/DiscButton';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { ScrollPage } from '../../components/shared/ScrollPage';
+import { SPACE } from '../../constants/theme';
 import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store';
 import { selectIsOffline } from '../../store/selectors';
@@ -13,6 +15,7 @@ import { MissingNotice } from './MissingNotice';
 import { NextUnread } from './NextUnread';
 import { NoticeContent } from './NoticeContent';
 import { NoticeHero } from './NoticeHero';
+import { READING_GUTTER } from './ReadingCard';
 import { ShareBar } from './ShareBar';
 import { useNoticeDetail } from './useNoticeDetail';
 
@@ -74,16 +77,18 @@ function NoticePage({
         </>
       }
     >
-      <ScrollPage hero={<NoticeHero notice={notice} student={student} />}>
-        <OfflineBanner />
-        {!isOffline && (failure || board?.status === 'unavailable') && (
-          <Callout
-            icon="cloud-offline-outline"
-            title={t('detail.unchecked')}
-            message={t('detail.uncheckedTip')}
-          />
-        )}
-        <NoticeContent notice={notice} letters={letters} readKey={readKey} />
+      <ScrollPage dense hero={<NoticeHero notice={notice} student={student} />}>
+        <View style={styles.cards}>
+          <OfflineBanner />
+          {!isOffline && (failure || board?.status === 'unavailable') && (
+            <Callout
+              icon="cloud-offline-outline"
+              title={t('detail.unchecked')}
+              message={t('detail.uncheckedTip')}
+            />
+          )}
+          <NoticeContent notice={notice} letters={letters} readKey={readKey} />
+        </View>
       </ScrollPage>
     </ScreenFrame>
   );
@@ -102,3 +107,7 @@ export function NoticeDetailScreen({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { marginHorizontal: READING_GUTTER - SPACE.gutter, gap: SPACE.gap },
+});

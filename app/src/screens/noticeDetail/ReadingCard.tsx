@@ -6,8 +6,10 @@ import {
 } from 'react-native-safe-area-context';
 import { BLOCK_GAP, FrameWidth } from '../../components/body/availableWidth';
 import { Surface } from '../../components/common/Surface';
-import { COLUMN, SPACE } from '../../constants/theme';
+import { COLUMN } from '../../constants/theme';
 
+/** Narrower than on other screens, so that more tables fit. */
+export const READING_GUTTER = 12;
 const PADDING = 16;
 const BORDER = 1;
 
@@ -20,7 +22,7 @@ export function ReadingCard({
   const { left, right } = useSafeAreaInsets();
   const width =
     Math.min(useSafeAreaFrame().width - left - right, COLUMN.maxWidth) -
-    2 * (SPACE.gutter + PADDING + BORDER);
+    2 * (READING_GUTTER + PADDING + BORDER);
   return (
     <Surface style={styles.card}>
       <FrameWidth value={width}>{children}</FrameWidth>
