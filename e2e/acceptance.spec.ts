@@ -90,7 +90,7 @@ test('5. A teacher’s post is pushed within one poll, and a tap opens it', asyn
   const title = `<긴급> ${'가'.repeat(70)}`;
   await teacher.getByLabel('Title').fill(title);
   await teacher.getByLabel('Body').fill('우산 챙기기');
-  await teacher.getByRole('button').click();
+  await button(teacher, /^Post/).click();
   await expect(teacher.getByRole('status')).toBeVisible();
   await teacher.close();
 

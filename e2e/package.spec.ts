@@ -1,8 +1,9 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { DEMO_FILES } from '@notice-board/stand-in';
 import { expect, test } from '@playwright/test';
 import { button, childCard, fillClassStudent } from './support/steps';
 
@@ -24,7 +25,7 @@ const SOURCES = {
 };
 
 for (const [name, makeSource] of Object.entries(SOURCES)) {
-  test(`installed from ${name}, the demo alerts a parent to a teacher’s post`, async ({
+  test(`installed from ${name}, it reads letters, and the demo alerts a parent to a teacher’s post`, async ({
     page,
     context,
   }) => {
@@ -38,15 +39,26 @@ for (const [name, makeSource] of Object.entries(SOURCES)) {
       '--loglevel=error',
       makeSource(folder),
     );
-    const demo = spawn(
-      join(folder, 'node_modules/.bin/notice-board'),
-      ['demo'],
-      {
-        cwd: folder,
-        env: { ...env, PORT: '0' },
-        stdio: ['ignore', 'pipe', 'inherit'],
-      },
-    );
+    const command = join(folder, 'node_modules/.bin/notice-board');
+    for (const { name, bytes } of [
+      DEMO_FILES.counsellingHwp,
+      DEMO_FILES.counsellingPdf,
+    ]) {
+      writeFileSync(join(folder, name), bytes);
+      expect(
+        JSON.parse(
+          execFileSync(command, ['read-file', name], { cwd: folder, env }),
+        ),
+      ).toMatchObject({
+        text: expect.stringContaining('신청 기한'),
+        links: ['https://forms.example/counselling'],
+      });
+    }
+    const demo = spawn(command, ['demo'], {
+      cwd: folder,
+      env: { ...env, PORT: '0' },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
     try {
       let output = '';
       demo.stdout.on('data', chunk => (output += chunk));
@@ -65,7 +77,7 @@ for (const [name, makeSource] of Object.entries(SOURCES)) {
       await teacher.goto(teacherUrl);
       await teacher.getByLabel('Title').fill('내일 준비물');
       await teacher.getByLabel('Body').fill('색종이');
-      await teacher.getByRole('button').click();
+      await button(teacher, /^Post/).click();
       await button(page.getByRole('alert'), /내일 준비물/).click();
       await expect(page.getByRole('article')).toHaveText('색종이');
     } finally {
