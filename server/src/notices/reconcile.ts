@@ -36,6 +36,8 @@ export interface Reconciliation {
   lacking: Set<StoredNotice>;
   /** The list ends in a notice that an earlier poll saw, so no news lies further down. */
   isCaughtUp: boolean;
+  /** By its serial number the last row is newer than all that earlier polls saw, so news may lie further down. */
+  endsInNewPost: boolean;
   /** Notices came back or got new ids, as those on later pages may have. */
   callsForSweep: boolean;
   /** The positions between which the board was read. */
@@ -179,6 +181,13 @@ export function reconcile(
       lastNotice !== undefined &&
       hasItsId(lastNotice) &&
       lastNotice.position <= board.polledUpTo,
+    endsInNewPost:
+      last !== undefined &&
+      stored.every(
+        notice =>
+          notice.position > board.polledUpTo ||
+          (hasItsId(notice) && serialOf(notice) < serialOf(last)),
+      ),
     callsForSweep: [...listed].some(
       notice =>
         !hasItsId(notice) || notice.withdrawn || notice.missingSince !== null,

@@ -32,7 +32,8 @@ function hasEnough(walk: PageWalk, followedAt: number): boolean {
     (lastPolledAt === null
       ? inSequence(walk.listing.posts).length >= LIMITS.noticePageSize &&
         walk.reaches(unreadSince(followedAt))
-      : walk.reaches(oldestNewsDate(lastPolledAt)))
+      : !walk.meaning.endsInNewPost &&
+        walk.reaches(oldestNewsDate(lastPolledAt)))
   );
 }
 
@@ -58,8 +59,11 @@ export async function pollBoard(
       hasEnough(walk, owedFrom ? seoulMidnight(owedFrom) : readAt),
     )
     .then(() => undefined, asSourceError);
-  // A first read makes do with the pages that it got, unless a parent is owed posts on the others.
-  if (failure && owedFrom && !walk.reaches(owedFrom)) {
+  // The pages that we got are stored, unless only the others can tell who is owed what.
+  if (
+    failure &&
+    (walk.meaning.renumbered || (owedFrom && !walk.reaches(owedFrom)))
+  ) {
     return failure;
   }
   const brokenOff = isFirstRead ? undefined : failure;

@@ -1,3 +1,4 @@
+import { addDays } from '@notice-board/contract';
 import { onTestFinished } from 'vitest';
 import { startTestServer } from './server';
 
@@ -68,3 +69,30 @@ export const postMany = (board, count, draft = {}, name = '소식') =>
   Array.from({ length: count }, (_, index) =>
     board.post({ title: `${name} ${index + 1}`, ...draft }),
   );
+
+/** Replaces a board's posts by one for each of the last days. Gives them newest first. */
+export function postDaily(board, count, today = '2026-05-13') {
+  board.posts = [];
+  for (let age = count - 1; age >= 0; age--) {
+    board.post({ title: `${age}일 전`, date: addDays(today, -age) });
+  }
+  return board.posts;
+}
+
+/** Lets time pass, once for each span, and does the reading that falls due. */
+export async function pass(server, ...spans) {
+  for (const milliseconds of spans) {
+    server.clock.advance(milliseconds);
+    for (const job of ['poll', 'sweep', 'recheck']) {
+      await server.runJob(job);
+    }
+  }
+}
+
+/** From now on, the times at which the site is asked for an address that holds the text. */
+export function requestsFor(server, text) {
+  const times = [];
+  server.province.onRequest = ({ url }) =>
+    url.includes(text) && times.push(server.clock.now());
+  return times;
+}
