@@ -2,10 +2,16 @@ import { DAY } from '@notice-board/contract';
 import { describe, expect, test } from 'vitest';
 import { followedClass, postMany, titlesOf } from '../support/scene';
 
+// Recent enough to be news, and too old for a first read to take all of them.
+const OLDER = { date: '2026-05-04' };
+
 describe.each(['elementary', 'nttElementary'])('on the site of %s', at => {
   test('following a board with 200 old posts alerts nobody, nor does following it again after its purge', async () => {
     const { server, phone, student, school, pollForAlerts, notices } =
-      await followedClass({ at, prepare: ({ board }) => postMany(board, 200) });
+      await followedClass({
+        at,
+        prepare: ({ board }) => postMany(board, 200, OLDER),
+      });
     expect(await pollForAlerts()).toEqual([]);
     const [before] = await notices();
 
@@ -61,7 +67,7 @@ describe.each(['elementary', 'nttElementary'])('on the site of %s', at => {
   test('a post added while the parent scrolls 45 posts of one date causes no gap and no repeat', async () => {
     const { board, phone, subscription, pollForAlerts } = await followedClass({
       at,
-      prepare: scene => postMany(scene.board, 45),
+      prepare: scene => postMany(scene.board, 45, OLDER),
     });
     const expected = titlesOf(board.posts);
     const { boardId } = await subscription();
@@ -83,7 +89,7 @@ describe.each(['elementary', 'nttElementary'])('on the site of %s', at => {
   test('older pages have no gap after the school deleted many newer posts', async () => {
     const { board, notices } = await followedClass({
       at,
-      prepare: scene => postMany(scene.board, 60),
+      prepare: scene => postMany(scene.board, 60, OLDER),
     });
     const expected = titlesOf(board.posts);
     board.posts.slice(1, 16).forEach(post => board.remove(post));
@@ -136,7 +142,7 @@ describe.each(['elementary', 'nttElementary'])('on the site of %s', at => {
   test('an old post that gets pinned does not alert', async () => {
     const { board, pollForAlerts, notices } = await followedClass({
       at,
-      prepare: scene => postMany(scene.board, 40),
+      prepare: scene => postMany(scene.board, 40, OLDER),
     });
     board.posts[30].pinned = true;
     expect(await pollForAlerts()).toEqual([]);
@@ -234,4 +240,33 @@ test('a post made during a month of outage alerts once the site is back', async 
   server.clock.advance(30 * DAY);
   school.fault = undefined;
   expect(await pollForAlerts()).toEqual(['장애 중의 글']);
+});
+
+test('a page full of backdated posts hides no new one below it', async () => {
+  const { board, pollForAlerts } = await followedClass();
+  board.post({ title: '내일 준비물' });
+  postMany(board, 12, { date: '2025-09-01' });
+  expect(await pollForAlerts()).toEqual(['내일 준비물']);
+});
+
+test('new namesakes above a page that fails are not taken for renumbered posts', async () => {
+  const { board, pollForAlerts } = await followedClass({
+    prepare: scene => scene.board.post({ title: '알림장' }),
+  });
+  postMany(board, 11, { title: '알림장' });
+  Object.assign(board, { fault: 'error', faultFromPage: 2 });
+  const early = await pollForAlerts();
+  board.fault = undefined;
+  expect([...early, ...(await pollForAlerts())]).toHaveLength(11);
+});
+
+test('a new board that numbers its posts from the start alerts, and overwrites no old notice', async () => {
+  const { board, pollForAlerts, notices } = await followedClass();
+  const before = await notices();
+  const { id } = board.posts.at(-1);
+  board.posts = [];
+  board.changeId();
+  board.post({ title: '새 게시판의 첫 글' }).id = id;
+  expect(await pollForAlerts()).toEqual(['새 게시판의 첫 글']);
+  expect((await notices()).slice(1)).toEqual(before);
 });

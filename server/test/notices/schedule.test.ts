@@ -1,6 +1,6 @@
-import { HOUR, MINUTE } from '@notice-board/contract';
+import { HOUR, MINUTE, SECOND } from '@notice-board/contract';
 import { expect, test } from 'vitest';
-import { followedClass } from '../support/scene';
+import { followedClass, pass, requestsFor } from '../support/scene';
 
 test('a failing board is retried at gaps that grow to an hour', async () => {
   const { server, board } = await followedClass();
@@ -45,6 +45,88 @@ test('pull to refresh polls at once, and at most once in two minutes', async () 
   expect(await newestAfterPull('둘')).toBe('하나');
   server.clock.advance(MINUTE);
   expect(await newestAfterPull('셋')).toBe('셋');
+});
+
+test('pulls during an outage do not lengthen the back-off', async () => {
+  const { server, school, board, phone } = await followedClass();
+  school.fault = 'error';
+  await server.poll();
+  for (let pull = 0; pull < 4; pull++) {
+    await pass(server, 2 * MINUTE);
+    await phone.call('POST', '/boards/refresh');
+  }
+  school.fault = undefined;
+  board.post({ title: '복구' });
+  await pass(server, 2 * MINUTE);
+  expect(await phone.takePushes()).toMatchObject([{ body: '복구' }]);
+});
+
+test('one board’s recovery wakes the failed boards of its server, except one that was told to wait', async () => {
+  const { server, school, phone } = await followedClass();
+  const { middle, nttElementary } = server.province.schools;
+  const other = await server.newPhone();
+  await other.addStudent('서연', nttElementary.id, '3학년 2반');
+  school.fault = middle.fault = 'error';
+  await other.addStudent('지우', middle.id);
+  nttElementary.fault = 'unavailable';
+  await pass(server, HOUR, HOUR, HOUR);
+
+  school.fault = middle.fault = nttElementary.fault = undefined;
+  await phone.call('POST', '/boards/refresh');
+  await pass(server, SECOND);
+  const { items } = (await other.call('GET', '/students')).body;
+  expect(
+    items.flatMap(child => child.subscriptions).map(board => board.status),
+  ).toEqual(['unavailable', 'ok', 'ok']);
+});
+
+test('a poll that is under way keeps its lease, and our own shutdown does not blame the board', async () => {
+  const { server, board, subscription } = await followedClass({
+    environment: { SOURCE_TIMEOUT_SECONDS: '600' },
+  });
+  const leaseLeft = async () =>
+    (
+      await server.context.db
+        .selectFrom('boards')
+        .select('leasedUntil')
+        .executeTakeFirst()
+    ).leasedUntil - server.clock.now();
+  board.fault = 'hang';
+  const requests = requestsFor(server, `/${board.id}`);
+  const polls = [server.poll()];
+  await expect.poll(() => requests).toHaveLength(1);
+  server.clock.advance(50 * SECOND);
+  polls.push(server.runJob('poll'));
+  await expect.poll(leaseLeft).toBe(MINUTE);
+
+  await server.context.sites.close();
+  await Promise.all(polls);
+  expect((await subscription()).status).toBe('ok');
+});
+
+test('a push does not wait for a page that hangs, and that page is asked for once', async () => {
+  const { server, board, phone } = await followedClass({
+    environment: { SOURCE_TIMEOUT_SECONDS: '600' },
+  });
+  const slow = board.post({ title: '느린 글', fault: 'hang' });
+  board.post({ title: '빠른 글', body: '우산' });
+  const requests = requestsFor(server, `/${slow.id}`);
+  await server.poll();
+  void server.runJob('recheck');
+  expect(await phone.takePushes()).toMatchObject([
+    { body: '느린 글' },
+    { body: '빠른 글', preview: '우산' },
+  ]);
+  expect(requests).toHaveLength(1);
+});
+
+test('health warns when many of the followed boards fail', async () => {
+  const { server, school, phone } = await followedClass();
+  school.fault = 'error';
+  await server.poll();
+  expect((await phone.call('GET', '/health')).body.warnings).toEqual([
+    expect.stringContaining('1 of 1 followed boards are failing'),
+  ]);
 });
 
 test('health fails when polling stalls, and names the most overdue board', async () => {
