@@ -1,7 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { pick } from 'es-toolkit';
 import { webUrl } from '../html/urls';
-import { cleanBody } from '../documents/cleanBody';
+import { readBlocks } from '../documents/readBlocks';
+import { writeBlocks } from '../documents/write';
 import { shortHash } from '../util/shortHash';
 import { MOST_PAGE_BYTES } from '../sites/http/client';
 import { readListPage } from '../sites/pages/list';
@@ -13,7 +14,7 @@ import {
   UNSUPPORTED_PLATFORM,
 } from '../sites/platforms';
 
-/** What a saved list or post page holds. Its address tells which of the two it is. */
+/** What a saved list or post page holds. Its address tells which of the two it is, but for Seoul's, which share one. */
 export async function readPage(file: string, address: string): Promise<object> {
   const url = webUrl(address);
   if (!url) {
@@ -29,23 +30,29 @@ export async function readPage(file: string, address: string): Promise<object> {
   }
   const page = parsePage({ url: url.href, bytes: await readFile(file) });
   const platform = PLATFORMS[locationAt(url.href).platform];
-  if (!platform.isPost(url)) {
+  if (!platform.isPost(url) && !platform.postIdOn(page)) {
     return {
       posts: readListPage(page, platform, Date.now()).map(post =>
         pick(post, ['sourcePostId', 'title', 'postedAt', 'pinned']),
       ),
     };
   }
-  const { body, attachments, ...heading } = readPostPage(
+  const { body, attachments, hasUnlistedFiles, ...heading } = readPostPage(
     page,
     platform,
     Date.now(),
   );
   const pictureAddress = (source: string): string =>
     /^data:/i.test(source) ? `/pictures/${shortHash(source)}` : source;
+  const { html, text, isCut } = writeBlocks(
+    readBlocks(body, { postUrl: url.href, pictureAddress }),
+  );
   return {
     ...heading,
-    ...cleanBody(body, { postUrl: url.href, pictureAddress }),
+    bodyHtml: html,
+    bodyText: text,
+    bodyTooLarge: isCut,
     attachments,
+    hasUnlistedFiles,
   };
 }

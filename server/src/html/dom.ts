@@ -118,9 +118,15 @@ export interface Piece {
   node: Text;
 }
 
-export function piecesOf(nodes: AnyNode | readonly AnyNode[]): Piece[] {
+export function piecesOf(
+  nodes: AnyNode | readonly AnyNode[],
+  most = Infinity,
+): Piece[] {
   const pieces: Piece[] = [];
   walk(nodes, node => {
+    if (pieces.length >= most) {
+      return false;
+    }
     const text = isText(node) && node.data.trim() && tidy(node.data);
     if (text) {
       pieces.push({ text, node });
@@ -130,13 +136,8 @@ export function piecesOf(nodes: AnyNode | readonly AnyNode[]): Piece[] {
   return pieces;
 }
 
-export function firstTextOf(container: AnyNode): string {
-  let text = '';
-  walk(container, node => {
-    text ||= isText(node) ? tidy(node.data) : '';
-    return !text && !(isTag(node) && UNSEEN_TAGS.has(node.name));
-  });
-  return text;
+export function firstTextOf(nodes: AnyNode | readonly AnyNode[]): string {
+  return piecesOf(nodes, 1)[0]?.text ?? '';
 }
 
 /** The visible text, split where a browser starts a new line. */
@@ -173,6 +174,13 @@ export function textOf(
   omit?: (element: Element) => boolean,
 ): string {
   return linesOf(nodes, omit).join(' ');
+}
+
+export function isBlank(nodes: AnyNode | readonly AnyNode[]): boolean {
+  return (
+    !firstTextOf(nodes) &&
+    elementsIn(nodes, 'img', 'iframe', 'video').length === 0
+  );
 }
 
 /** A table's own rows of cells, whatever wraps them and whichever end tags are missing. */

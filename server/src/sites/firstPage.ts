@@ -3,7 +3,8 @@ import { asSourceError } from './errors';
 import type { Answer } from './http/types';
 import { fingerprintOf } from './pages/fingerprint';
 import { readListPage } from './pages/list';
-import { linksOf, type Page } from './pages/page';
+import { linksOf } from './pages/links';
+import type { Page } from './pages/page';
 import { isPassing, whyMissing } from './pages/refusal';
 import type { Platform } from './platform';
 import { parseInTurn, type Visit } from './session';
@@ -32,6 +33,7 @@ export async function readFirstPage(
     throw whyMissing(first, 'list of posts');
   }
   const posts = readListPage(first, platform, visit.now);
+  const pages = [posts];
   let latest = first;
   return {
     posts,
@@ -45,7 +47,10 @@ export async function readFirstPage(
         latest = await parseInTurn(
           await platform.fetchLaterPage(visit, first, pageNo),
         );
-        return readListPage(latest, platform, visit.now);
+        const above = pages.slice(0, pageNo - 1).flat();
+        const listed = readListPage(latest, platform, visit.now, above);
+        pages[pageNo - 1] = listed;
+        return listed;
       } catch (error) {
         const failure = asSourceError(error);
         // Some sites answer with an error past their last page.

@@ -2,15 +2,10 @@ import type { SeoulDate } from '@notice-board/contract';
 import type { Element } from 'domhandler';
 import { SourceError } from './errors';
 import type { Answer } from './http/types';
-import type { Link, Page } from './pages/page';
+import type { Link } from './pages/links';
+import type { Page } from './pages/page';
 import type { Visit } from './session';
-import type {
-  BoardSource,
-  PlatformName,
-  PostAddress,
-  SiteFile,
-  SiteMeal,
-} from './types';
+import type { BoardSource, PlatformName, PostAddress, SiteMeal } from './types';
 
 /** A post's page holds the pictures that were pasted into it. */
 export const MOST_POST_BYTES = 48 * 2 ** 20;
@@ -35,14 +30,29 @@ export interface Platform {
   postLinks(list: Page): PostLink[];
   /** Matches, in a page's bytes, each place where a post's id may stand. */
   postIdPattern: RegExp;
-  fileAddress: RegExp;
-  filesInScripts?(post: Page): SiteFile[];
+  /** The id of the post that a page says it shows. Empty when it does not say. */
+  postIdOn(post: Page): string;
+  files: PostFiles;
   /** Class names in the known skins. They settle doubts, and nothing depends on them. */
   hints: { title: string[]; body: string[]; pinnedRow: string[] };
 
   /** These two are missing where too little is known of the pages to read them. */
   classes?: ClassPages;
   meals?: MealPages;
+}
+
+/** A part is missing when the script computes or garbles it. */
+export interface ScriptedFile {
+  name?: string;
+  url?: URL;
+}
+
+export interface PostFiles {
+  /** The form of a download's path. */
+  download: RegExp;
+  /** What stands before the key in the address that `goFileDown(key)` opens. */
+  keyedAddress?(post: Page): string;
+  inScripts?(post: Page): ScriptedFile[];
 }
 
 export interface ClassPages {

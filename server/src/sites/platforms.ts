@@ -1,13 +1,19 @@
+import { boardCnts } from './boardCnts';
+import { dggb } from './dggb';
 import { ntt } from './ntt';
 import type { Platform } from './platform';
 import type { BoardLocation, PlatformName } from './types';
 import { usm } from './usm';
 
-export const PLATFORMS = { ntt, usm } as Record<PlatformName, Platform>;
+export const PLATFORMS: Record<PlatformName, Platform> = {
+  ntt,
+  boardCnts,
+  dggb,
+  usm,
+};
 
-/** Address forms of the platforms that we recognise and do not read. */
-export const UNSUPPORTED_PLATFORM =
-  /boardCnts\/|dggb\/module|xboard\/board\.php|\/\d+\/subMenu\.do/;
+/** Gwangju's, which we recognise and do not read. */
+export const UNSUPPORTED_PLATFORM = /xboard\/board\.php/;
 
 const SITE_IN_PATH =
   /^(?:\/_class\/board\/\w+|\/_cmm\/\w+|\/upload)?\/([\w-]+)(?:\/|$)/;

@@ -6,11 +6,16 @@ import { parsePage, type Page } from './pages/page';
 
 const MOST_SESSIONS = 30_000;
 
+/** The form on a board's page, on a site where its list and posts are asked for with it. */
+export interface BoardForm {
+  url: string;
+  inputs: Record<string, string>;
+}
+
 /** What a visitor's browser holds between requests. */
 interface Session {
   cookies: CookieJar;
-  /** The hidden fields of the board's page, where its list and posts are asked for with them. */
-  boardForm?: Record<string, string>;
+  boardForm?: BoardForm;
 }
 
 export type Sessions = LRUCache<string, Session>;

@@ -8,7 +8,7 @@ import {
   rowsOf,
   textOf,
 } from '../../html/dom';
-import { labelOf } from '../pages/page';
+import { labelOf } from '../pages/labels';
 import { COURSE_HEADING, GRADE_HEADING } from './classLabel';
 
 export const LONGEST_LABEL = 40;

@@ -1,19 +1,23 @@
-import { groupBy, maxBy } from 'es-toolkit';
-import { elementsIn } from '../../html/dom';
+import { groupBy, maxBy, uniqBy } from 'es-toolkit';
 import { webUrl } from '../../html/urls';
-import { linksOf, type Page } from '../pages/page';
-import { scriptsOf, whyMissing } from '../pages/refusal';
+import { linksOf } from '../pages/links';
+import type { Page } from '../pages/page';
+import { isPassing, whyMissing } from '../pages/refusal';
 import type { SiteHome } from '../platform';
 import type { Visit } from '../session';
 import { PLATFORMS, UNSUPPORTED_PLATFORM } from '../platforms';
-import { SourceError } from '../errors';
+import { asSourceError, SourceError } from '../errors';
+import { cookiesSetBy, usualHomes, waysOn } from './stubs';
 
 const MOST_STUBS = 5;
+const MOST_GUESSES = 3;
 // A page with fewer of a site's links may be a stub that carries a banner or two.
 const LINKS_OF_A_MENU = 4;
 
+type Recognised = SiteHome & { linkCount: number };
+
 /** The site that the page's links belong to. Banners lead to other schools and to the office. */
-function recognise(page: Page): (SiteHome & { linkCount: number }) | undefined {
+function recognise(page: Page): Recognised | undefined {
   const urls = linksOf(page).flatMap(({ url }) => url ?? []);
   const sites = Object.values(PLATFORMS).flatMap(platform => {
     const homes = urls.flatMap(url => {
@@ -56,66 +60,79 @@ function recognise(page: Page): (SiteHome & { linkCount: number }) | undefined {
   return own;
 }
 
-function forwardingAddress(page: Page): URL | undefined {
-  const refresh = elementsIn(page.root, 'meta').find(meta =>
-    /refresh/i.test(meta.attribs['http-equiv'] ?? ''),
-  );
-  const script = `${scriptsOf(page)} ${elementsIn(page.root, 'body')[0]?.attribs.onload}`;
-  // The last one, as earlier ones tend to stand in a branch for phones.
-  const scripted = [
-    ...script.matchAll(
-      /location(?:\.href)?\s*(?:=|\.replace\(|\.assign\()\s*['"]([^'"]+)/g,
-    ),
-  ].at(-1)?.[1];
-  return webUrl(
-    /url\s*=\s*['"]?([^'"]+)/i.exec(refresh?.attribs.content ?? '')?.[1] ??
-      scripted,
-    page.url,
-  );
+const isOwn = ({ linkCount, origin, page }: Recognised): boolean =>
+  linkCount >= LINKS_OF_A_MENU || new URL(origin).host === page.url.host;
+
+/** The first page, the stubs that it leads through, and then the usual addresses of a home page. */
+async function* pagesFrom(
+  visit: Visit,
+  homepage: URL,
+): AsyncGenerator<Page | SourceError> {
+  const { cookies } = visit.session;
+  const tried = new Set<string>();
+  // An address is worth another try once the site has given us a cookie.
+  const attemptAt = (url: URL): string =>
+    `${url} ${cookies.getCookiesSync(url.href).map(({ key }) => key)}`;
+  const isNew = (url: URL): boolean => !tried.has(attemptAt(url));
+  const open = (url: URL): Promise<Page | SourceError> => {
+    tried.add(attemptAt(url));
+    return visit.open({ url: url.href }).catch(asSourceError);
+  };
+
+  const passed: URL[] = [];
+  const stubs: Page[] = [];
+  let next: URL | undefined = homepage;
+  while (next && stubs.length <= MOST_STUBS) {
+    passed.push(next);
+    const page = await open(next);
+    yield page;
+    if (page instanceof SourceError) {
+      break;
+    }
+    passed.push(page.url);
+    stubs.push(page);
+    for (const cookie of cookiesSetBy(page)) {
+      cookies.setCookieSync(cookie, page.url.href, { ignoreError: true });
+    }
+    next = waysOn(page).find(isNew);
+  }
+  const [first] = stubs;
+  // A site that is down is not asked for more.
+  if (first && !isPassing(whyMissing(first, 'home page'))) {
+    for (const url of uniqBy(usualHomes(passed, stubs), String)
+      .filter(isNew)
+      .slice(0, MOST_GUESSES)) {
+      const page = await open(url);
+      if (!(page instanceof SourceError) && recognise(page)) {
+        yield page;
+      }
+    }
+  }
 }
 
-function entranceOf(page: Page): URL | undefined {
-  const frames = elementsIn(page.root, 'frame', 'iframe').flatMap(
-    frame => webUrl(frame.attribs.src || undefined, page.url) ?? [],
-  );
-  return (
-    frames.find(url => !/blank/.test(url.pathname)) ??
-    linksOf(page).find(
-      ({ url }) =>
-        url?.host === page.url.host && /\/(main|index)\.do$/.test(url.pathname),
-    )?.url
-  );
-}
-
-/** Follows stub first pages to the school's real home page, and tells its platform. */
+/** Finds the school's real home page, and tells its platform. It runs no script and sends no form. */
 export async function openHome(
   visit: Visit,
   homepageUrl: string,
 ): Promise<SiteHome> {
-  if (!homepageUrl) {
+  const homepage = webUrl(homepageUrl);
+  if (!homepage) {
     throw new SourceError(
       'removed',
       'The directory has no homepage for this school.',
     );
   }
-  const visited = new Set([homepageUrl]);
-  let page = await visit.open({ url: homepageUrl });
-  for (;;) {
-    const home = recognise(page);
-    const isOwn =
-      home &&
-      (home.linkCount >= LINKS_OF_A_MENU ||
-        new URL(home.origin).host === page.url.host);
-    const next = isOwn
-      ? undefined
-      : (forwardingAddress(page) ?? entranceOf(page))?.href;
-    if (!next || visited.has(next) || visited.size > MOST_STUBS) {
-      if (!home) {
-        throw whyMissing(page, 'links of a known school-site platform');
-      }
-      return home;
+  let home: Recognised | undefined;
+  let failure: SourceError | undefined;
+  for await (const page of pagesFrom(visit, homepage)) {
+    home = page instanceof SourceError ? undefined : recognise(page);
+    if (home && isOwn(home)) {
+      break;
     }
-    visited.add(next);
-    page = await visit.open({ url: next });
+    failure =
+      page instanceof SourceError
+        ? page
+        : whyMissing(page, 'links of a known school-site platform');
   }
+  return home ?? Promise.reject(failure);
 }

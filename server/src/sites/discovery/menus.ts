@@ -1,5 +1,7 @@
 import { ancestorsOf, firstTextOf } from '../../html/dom';
-import { linksOf, menuLabelOf, type Link, type Page } from '../pages/page';
+import { menuLabelOf } from '../pages/labels';
+import { linksOf, type Link } from '../pages/links';
+import type { Page } from '../pages/page';
 import type { SiteHome } from '../platform';
 
 /** Parts of a school that have boards of the same names as its own, and archives. */
@@ -28,7 +30,7 @@ export function menuAddresses(
   const addresses = ownLinks(home, page).flatMap(link =>
     link.url &&
     !home.platform.isPost(link.url) &&
-    !home.platform.fileAddress.test(link.url.pathname) &&
+    !home.platform.files.download.test(link.url.pathname) &&
     label.test(menuLabelOf(link))
       ? link.url.href
       : [],
@@ -44,11 +46,9 @@ export function menusAbove({ element }: Link): string[] {
 }
 
 /** A menu item that only members may open. */
-export function isRestricted({ element: { attribs } }: Link): boolean {
+export function isRestricted({ element, script }: Link): boolean {
   return (
-    attribs.href === '#check' ||
-    /menuAccessCheck|alert\(.*(권한|로그인|회원)/.test(
-      `${attribs.href} ${attribs.onclick}`,
-    )
+    element.attribs.href === '#check' ||
+    /menuAccessCheck|alert\(.*(권한|로그인|회원)/.test(script)
   );
 }

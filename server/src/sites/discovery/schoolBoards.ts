@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit';
-import { labelOf, menuLabelOf, type Link } from '../pages/page';
+import { labelOf, menuLabelOf } from '../pages/labels';
+import type { Link } from '../pages/links';
 import type { SiteHome } from '../platform';
 import { asSourceError, SourceError } from '../errors';
 import type { Visit } from '../session';

@@ -1,7 +1,8 @@
 import type { Element } from 'domhandler';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { enclosing, isWithin } from '../../html/dom';
-import { labelOf, menuLabelOf, type Link } from '../pages/page';
+import { labelOf, menuLabelOf } from '../pages/labels';
+import type { Link } from '../pages/links';
 import type { SiteHome } from '../platform';
 import type { Visit } from '../session';
 import type { SchoolBoardSource } from '../types';

@@ -1,26 +1,25 @@
-import { decodeHTML } from 'entities';
-import { tidy } from '../../html/dom';
 import { webUrl } from '../../html/urls';
-import type { Page } from '../pages/page';
-import { scriptsOf } from '../pages/refusal';
-import type { SiteFile } from '../types';
+import { callsTo, scriptsIn } from '../pages/scripts';
+import type { PostFiles } from '../platform';
 
-const QUOTED = String.raw`"(?:[^"\\\n]|\\.){0,1000}"|'(?:[^'\\\n]|\\.){0,1000}'`;
-const NAME_AND_PATH = String.raw`\s*(${QUOTED})\s*,\s*(${QUOTED})`;
-const UPLOADER_CALL = new RegExp(
-  String.raw`(?:fileAttachAddTxt\(|AddUploadedFile\(\s*(?:${QUOTED}|\w+)\s*,)${NAME_AND_PATH}`,
-  'g',
-);
+export const files: PostFiles = {
+  download: /fileDown(load)?\.do/i,
 
-const unquote = (literal: string): string =>
-  decodeHTML(literal.slice(1, -1).replace(/\\(.)/g, '$1'));
+  keyedAddress({ root }) {
+    const [path = '/common/nttFileDownload.do'] =
+      /(?<=['"`])\/[\w/-]{0,100}nttFileDownload\.do/.exec(scriptsIn(root)) ??
+      [];
+    return `${path}?fileKey=`;
+  },
 
-/** The upload widgets write a post's files by script. */
-export function filesInScripts(page: Page): SiteFile[] {
-  return [...scriptsOf(page).matchAll(UPLOADER_CALL)].flatMap(
-    ([, name = '', path = '']) => {
-      const url = webUrl(unquote(path), page.url);
-      return url ? [{ name: tidy(unquote(name)), url: url.href }] : [];
-    },
-  );
-}
+  /** The upload widgets write a post's files by script. */
+  inScripts({ root, url }) {
+    const script = scriptsIn(root);
+    return [
+      ...callsTo('fileAttachAddTxt', script).map(call => ['', ...call]),
+      ...callsTo('AddUploadedFile', script),
+    ]
+      .filter(call => call.slice(0, 3).some(Boolean))
+      .map(([, name, path]) => ({ name, url: webUrl(path || undefined, url) }));
+  },
+};

@@ -1,26 +1,27 @@
 import { elementsIn, enclosing } from '../../html/dom';
 import { webUrl } from '../../html/urls';
-import { fieldsOf, linksOf, scriptOf, type Link } from '../pages/page';
+import { postLikeLinks, squeeze, type Link } from '../pages/links';
+import { fieldsOf } from '../pages/page';
 import { boardSource, MOST_POST_BYTES, type Platform } from '../platform';
 import { LIST, POST, siteOf } from './addresses';
 import { classes } from './classes';
-import { filesInScripts } from './files';
+import { files } from './files';
 import { meals } from './meals';
 
 function postIdOf(
-  { element, url }: Link,
+  { element, url, script }: Link,
   boardId: string | null,
 ): string | undefined {
   if (url?.searchParams.has('nttSn')) {
     const isOwn =
       url.pathname.endsWith(POST) &&
       (!boardId || (url.searchParams.get('bbsId') ?? boardId) === boardId);
-    return isOwn ? (url.searchParams.get('nttSn') ?? undefined) : undefined;
+    return isOwn ? url.searchParams.get('nttSn')?.trim() : undefined;
   }
   // A class's menu items have a data-id too, which is their board's id.
   const id =
-    element.attribs['data-id'] ??
-    /ntt\w*\(\s*['"]?(\d+)/i.exec(scriptOf(element))?.[1];
+    squeeze(element.attribs['data-id'] ?? '') ||
+    /ntt\w*\(\s*['"]?(\d+)/i.exec(script)?.[1];
   return url?.pathname.endsWith(LIST) ||
     (id === boardId && !enclosing(element, 'td'))
     ? undefined
@@ -31,13 +32,13 @@ function postIdOf(
 export const ntt: Platform = {
   name: 'ntt',
   hints: { title: [], body: ['bbsV_cont'], pinnedRow: [] },
-  postIdPattern: /(?:data-id=["']?|nttSn=)\d+/g,
-  filesInScripts,
+  postIdPattern: /(?:data-id=["']?|nttSn=)[^"'&>]{1,40}/g,
+  files,
   classes,
   meals,
   siteOf,
   isPost: ({ pathname }) => pathname.endsWith(POST),
-  fileAddress: /fileDown(load)?\.do/i,
+  postIdOn: ({ url }) => url.searchParams.get('nttSn') ?? '',
 
   boardAt({ pathname, searchParams, href }) {
     const sourceId = searchParams.get('bbsId') || searchParams.get('mi');
@@ -49,7 +50,7 @@ export const ntt: Platform = {
   },
 
   postLinks(list) {
-    return linksOf(list, /nttSn|ntt\w*\(/i).flatMap(link => {
+    return postLikeLinks(list, /nttSn|ntt\w*\(/i).flatMap(link => {
       const sourcePostId = postIdOf(link, list.url.searchParams.get('bbsId'));
       if (!sourcePostId || !/^\d+$/.test(sourcePostId)) {
         return [];

@@ -1,70 +1,30 @@
-import type { SeoulDate } from '@notice-board/contract';
-import type { Element } from 'domhandler';
-import { elementsIn, linesOf, rowsOf, textOf } from '../../html/dom';
 import { ownLinks } from '../discovery/menus';
-import { findDate } from '../pages/dates';
-import { mealTypeOf, readMeal } from '../pages/dishes';
-import type { Page } from '../pages/page';
-import { whyMissing } from '../pages/refusal';
 import { mealsByDay, type MealPages } from '../platform';
-import type { SiteMeal } from '../types';
+import {
+  CALENDAR_ITEMS,
+  CALENDAR_PAGE,
+  locateCalendar,
+  readCalendar,
+} from './mealCalendar';
+import { readMealWeek } from './mealWeek';
 
-const MEAL_PAGE = '/ad/fm/foodmenu/selectFoodMenuView.do';
-
-function mealLines(cell: Element): string[] {
-  const all = linesOf(
-    cell,
-    element =>
-      element.name === 'button' ||
-      (element.name === 'a' && /보기|정보/.test(textOf(element))),
-  );
-  const paragraphs = elementsIn(cell, 'p').filter(
-    paragraph =>
-      !paragraph.attribs.class?.trim() ||
-      elementsIn(paragraph, 'br').length > 0,
-  );
-  const dishes = linesOf(paragraphs);
-  return dishes.length > 0
-    ? [
-        ...dishes,
-        ...all.filter(line => /kcal/i.test(line) && !dishes.includes(line)),
-      ]
-    : all;
-}
-
-/** The meals of the asked days. A page that shows another week is refused, not taken for an empty one. */
-export function readMealWeek(page: Page, week: SeoulDate[]): SiteMeal[] {
-  for (const table of elementsIn(page.root, 'table').filter(
-    whole => !page.cutShort.includes(whole),
-  )) {
-    const rows = rowsOf(table);
-    const dates = rows
-      .map(cells => cells.flatMap(cell => findDate(textOf(cell)) ?? []))
-      .find(found => found.length >= 5);
-    if (dates?.some(date => week.includes(date))) {
-      return rows.flatMap(cells => {
-        const mealType = mealTypeOf(textOf(cells.slice(0, -dates.length)));
-        return cells.slice(-dates.length).flatMap((cell, column) => {
-          const date = dates[column];
-          return mealType && date && week.includes(date)
-            ? readMeal(date, mealType, mealLines(cell))
-            : [];
-        });
-      });
-    }
-  }
-  throw whyMissing(page, 'meal table for the week');
-}
+const WEEK_PAGE = '/ad/fm/foodmenu/selectFoodMenuView.do';
 
 export const meals: MealPages = {
-  async find(_visit, home) {
-    const linked = ownLinks(home, home.page).find(({ url }) =>
-      url?.pathname.endsWith(MEAL_PAGE),
+  async find(visit, home) {
+    const urls = ownLinks(home, home.page).flatMap(({ url }) => url ?? []);
+    const [week, calendar] = [WEEK_PAGE, CALENDAR_PAGE].map(page =>
+      urls.find(({ pathname }) => pathname.endsWith(page)),
     );
-    return linked?.url?.href ?? `${home.origin}/${home.site}${MEAL_PAGE}`;
+    return calendar && !week
+      ? locateCalendar(visit, calendar)
+      : (week?.href ?? `${home.origin}/${home.site}${WEEK_PAGE}`);
   },
 
   async read(visit, url, week) {
+    if (url.includes(CALENDAR_ITEMS)) {
+      return readCalendar(visit, new URL(url), week);
+    }
     // Wednesday lies in the same week whether the site starts its weeks on Sunday or on Monday.
     const [, , , schDt = ''] = week;
     const page = await visit.open({ url, form: { schDt } });

@@ -1,6 +1,6 @@
-import type { SeoulDate } from '@notice-board/contract';
+import { addDays, type SeoulDate } from '@notice-board/contract';
 import type { Element } from 'domhandler';
-import { maxBy } from 'es-toolkit';
+import { maxBy, range, uniq } from 'es-toolkit';
 import {
   elementsIn,
   enclosing,
@@ -12,6 +12,15 @@ import { SURROUNDINGS } from './labels';
 import type { Page } from './page';
 
 const WEEKDAYS_IN_MONTH = 20;
+
+/** All the days of each month that the week touches. */
+export function monthsAround(week: SeoulDate[]): SeoulDate[][] {
+  return uniq(week.map(day => day.slice(0, -2))).map(month =>
+    range(31)
+      .map(days => addDays(`${month}01`, days))
+      .filter(day => day.startsWith(month)),
+  );
+}
 
 export function dayNumberOf(cell: Element | undefined): number {
   return Number(/^\d\d?(?=일?$)/.exec(cell ? firstTextOf(cell) : '')?.[0] ?? 0);

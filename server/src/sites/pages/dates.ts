@@ -1,4 +1,5 @@
 import { addDays, seoulDate, type SeoulDate } from '@notice-board/contract';
+import { range } from 'es-toolkit';
 import { z } from 'zod';
 
 const DAY_WITH_YEAR = String.raw`(?<!\d)(?<year>\d{4}|\d{2}) ?[-./년] ?(?<month>\d{1,2}) ?[-./월] ?(?<day>\d{1,2})(?!\d)[.일]?`;
@@ -14,10 +15,25 @@ const ALONE = [
   TIME,
 ].map(form => new RegExp(`^[[(]?${form}[\\])]?$`));
 
+const YEARS_BETWEEN_LEAPS = 4;
+
 const calendarDay = z.iso.date();
 const pad = (value: string | number): string => String(value).padStart(2, '0');
 
 type Parts = Record<string, string | undefined>;
+
+const exists = (date: SeoulDate): boolean =>
+  calendarDay.safeParse(date).success;
+
+/** The last time that a day, given as `MM-DD`, came round. 29 February may lie years back. */
+export function lastOccurrence(
+  monthAndDay: string,
+  notAfter: SeoulDate,
+): SeoulDate | undefined {
+  return range(YEARS_BETWEEN_LEAPS + 1)
+    .map(back => `${parseInt(notAfter, 10) - back}-${monthAndDay}`)
+    .find(date => date <= notAfter && exists(date));
+}
 
 function dayOf(
   { year, month, day }: Parts,
@@ -26,19 +42,11 @@ function dayOf(
   if (!month || !day) {
     return seoulDate(now);
   }
-  const inYear = (candidate: number | string): SeoulDate =>
-    `${candidate}-${pad(month)}-${pad(day)}`;
-  const exists = (date: SeoulDate): boolean =>
-    calendarDay.safeParse(date).success;
-  if (year) {
-    return [inYear(year.padStart(4, '20'))].find(exists);
-  }
-  // A day's grace, as the site's clock may be ahead of ours.
-  const latest = addDays(seoulDate(now), 1);
-  const latestYear = parseInt(latest, 10);
-  return [latestYear, latestYear - 1]
-    .map(inYear)
-    .find(date => exists(date) && date <= latest);
+  const monthAndDay = `${pad(month)}-${pad(day)}`;
+  return year
+    ? [`${year.padStart(4, '20')}-${monthAndDay}`].find(exists)
+    : // A day's grace, as the site's clock may be ahead of ours.
+      lastOccurrence(monthAndDay, addDays(seoulDate(now), 1));
 }
 
 function postedAtOf(parts: Parts | undefined, now: number): string | undefined {

@@ -3,12 +3,18 @@ import { uniq } from 'es-toolkit';
 import type { SiteMeal } from '../types';
 
 const ALLERGEN = String.raw`(?:1\d|[1-9])`;
-const BRACKETED = new RegExp(
-  String.raw`\( ?(${ALLERGEN}(?: ?[.,] ?${ALLERGEN})*)[.,]? ?\)\**$`,
-);
-// Without brackets only a dot tells allergens from a number in the name, such as 공통양념1.
-const BARE = new RegExp(
-  String.raw`(?<![\d.])((?:${ALLERGEN}\.)+${ALLERGEN}?)$`,
+const CIRCLED = '[①-⑲]';
+const ALLERGENS = new RegExp(
+  [
+    // Just before another list, a lone number is part of the name: 배추김치(1) (9).
+    String.raw`(?!\(\d\) ?\(\d)\( ?${ALLERGEN}(?: ?[.,] ?${ALLERGEN})*[.,]? ?\)`,
+    String.raw`\((?:${CIRCLED}[., ]*)+\)|${CIRCLED}(?:[., ]*${CIRCLED})*\.?`,
+    // Without brackets only a dot tells allergens from a number in the name, such as 공통양념1.
+    String.raw`(?<![\d.(])(?:${ALLERGEN}\.)+${ALLERGEN}?(?=$| ?[*/&+,(]| [가-힣]{2})`,
+  ]
+    .map(form => String.raw`[ *]*(?:${form})`)
+    .join('|'),
+  'g',
 );
 const KCAL =
   /^[^\d]{0,12}(\d[\d,]*(?:\.\d+)?) ?(?:kcal\)?|(?:\/ ?[\d.,]+ ?){2,})$/i;
@@ -30,11 +36,25 @@ const ascending = (numbers: number[]): number[] =>
   uniq(numbers).sort((a, b) => a - b);
 
 export function readDish(line: string): Dish {
-  const listed = BRACKETED.exec(line) ?? BARE.exec(line);
+  const marks =
+    line
+      .match(ALLERGENS)
+      ?.join()
+      .match(/\d+|[①-⑲]/g) ?? [];
   return {
-    name: line.slice(0, listed?.index).replace(/[\s*]+$/, ''),
-    allergens: ascending(listed?.[1]?.match(/\d+/g)?.map(Number) ?? []),
+    name: line
+      .replace(ALLERGENS, (list, at) =>
+        /[가-힣]/.test(line.charAt(at + list.length)) ? ' ' : '',
+      )
+      .replace(/[\s*]+$/, '')
+      .trim(),
+    allergens: ascending(marks.map(mark => Number(mark.normalize('NFKC')))),
   };
+}
+
+/** Spells a field that holds the calories, with or without their unit, as a meal's line. */
+export function energyLine(field: string): string {
+  return `${/\d[\d,]*(\.\d+)?/.exec(field)?.[0] ?? 0} kcal`;
 }
 
 export function mealTypeOf(label: string): MealType | undefined {

@@ -12,7 +12,8 @@ import { SourceError } from '../errors';
 import type { ListedPost } from '../types';
 import { findDate } from './dates';
 import { DATE_LABEL, SURROUNDINGS, TITLE_LABEL } from './labels';
-import { rowsAround, type Row } from './listRows';
+import { postsInOrder } from './listOrder';
+import { rowsAround } from './listRows';
 import type { Page } from './page';
 import { cutShortError, refusalIn, statedRefusal, whyMissing } from './refusal';
 import { ownWordsOf, sideBoxesOf } from './sideBoxes';
@@ -40,6 +41,10 @@ function boardTablesOf({ root }: Page): BoardTable[] {
       ? [{ table, rows, dateColumn }]
       : [];
   });
+}
+
+export function hasBoardTable(page: Page): boolean {
+  return boardTablesOf(page).length > 0;
 }
 
 export function saysEmpty(page: Page): boolean {
@@ -70,34 +75,15 @@ function isEmptyBoard(page: Page, tables: BoardTable[]): boolean {
   return (tables.length > 0 || saysEmpty(page)) && !statedRefusal(page);
 }
 
-/** A pinned post may stand in the list twice. */
-function distinctPosts(rows: Row[]): ListedPost[] {
-  const firstNumbered = rows.findIndex(row => row.numbered);
-  const posts = new Map<string, ListedPost>();
-  rows.forEach(
-    ({ sourcePostId, title, postedAt = '', url, markedAsPinned }, index) => {
-      const pinned = markedAsPinned || index < firstNumbered;
-      const earlier = posts.get(sourcePostId);
-      posts.set(sourcePostId, {
-        sourcePostId,
-        title:
-          earlier && earlier.title.length > title.length
-            ? earlier.title
-            : title,
-        postedAt,
-        pinned: pinned || Boolean(earlier?.pinned),
-        url,
-      });
-    },
-  );
-  return [...posts.values()];
-}
-
-/** The posts on a board's list page. A page that is not understood throws, and is never an empty board. */
+/**
+ * The posts on a board's list page. A page that is not understood throws, and is never an empty
+ * board. `above` are the posts of the pages before it.
+ */
 export function readListPage(
   page: Page,
   platform: Platform,
   now: number,
+  above: ListedPost[] = [],
 ): ListedPost[] {
   const tables = boardTablesOf(page);
   const links = platform
@@ -139,14 +125,16 @@ export function readListPage(
     throw cutShortError(page);
   }
   const parents = new Set(dated.map(({ top }) => top.parent));
-  const undated = rows.find(
-    row => !row.postedAt && !row.markedAsPinned && parents.has(row.top.parent),
+  const posts = rows.filter(
+    row =>
+      row.title &&
+      (row.postedAt || (!row.markedAsPinned && parents.has(row.top.parent))),
   );
-  if (undated) {
+  if (posts.length > 2 * dated.length) {
     throw new SourceError(
       'notUnderstood',
-      `Post ${undated.sourcePostId} has no date at ${page.url}.`,
+      `Most posts have no date at ${page.url}.`,
     );
   }
-  return distinctPosts(dated);
+  return postsInOrder(posts, above, now);
 }

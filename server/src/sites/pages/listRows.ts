@@ -11,19 +11,27 @@ import {
   piecesOf,
   siblingsAfter,
   textOf,
+  tidy,
   type Piece,
 } from '../../html/dom';
 import type { Platform, PostLink } from '../platform';
 import { findDate, readDate } from './dates';
-import { DATE_LABEL, DATE_LABELS, FACT_LABELS, onlyLabel } from './labels';
-import { isBadge, textWithoutBadges } from './page';
+import {
+  DATE_LABEL,
+  DATE_LABELS,
+  FACT_LABELS,
+  HEADING_TAGS,
+  withoutEllipsis,
+  onlyLabel,
+  isBadge,
+  textWithoutBadges,
+} from './labels';
 
 const PIN_LABEL =
   /^\[?((통합|전체|상단)? ?(공지|고정)(사항|글)?|필독|notice)\]?$/i;
 const FILE_BUTTON = /^(첨부 ?파일|다운로드|미리 ?보기)$/;
 const OPEN_BUTTON =
   /^((더|자세히|상세|내용|본문)? ?보기|바로 ?가기|more)[ +>]*$/i;
-const HEADING_TAGS = ['h2', 'h3', 'h4', 'h5', 'h6', 'dt'];
 const LINE_TAGS = [...HEADING_TAGS, 'p'];
 const ROW_NUMBER = /^(?!0\d{3})[\d,]+$/;
 const COLUMN_LABEL = onlyLabel(`${FACT_LABELS}|번호|제목`);
@@ -37,6 +45,7 @@ export interface Row extends PostLink {
   top: AnyNode;
   title: string;
   postedAt: string | undefined;
+  hasYear: boolean;
   numbered: boolean;
   markedAsPinned: boolean;
 }
@@ -101,6 +110,17 @@ function* extentsOf(
   }
 }
 
+/** A link's tooltip may hold what its text lost to a cut, or to a bracket that reads as a tag. */
+function wholeTitle(shown: string, { attribs }: Element): string {
+  const tooltip = tidy(attribs.title ?? '');
+  const stem = withoutEllipsis(shown);
+  const isWhole =
+    stem === shown
+      ? tidy(tooltip.replace(/<[a-z][^<>]*>/gi, '')) === shown
+      : tooltip.startsWith(stem) && !/(보기|이동|열림)\)?$/.test(tooltip);
+  return isWhole ? tooltip : shown;
+}
+
 function describe(
   link: PostLink,
   top: AnyNode,
@@ -117,11 +137,13 @@ function describe(
     ...elementsIn(top, 'img').map(image => image.attribs.alt ?? ''),
   ];
   const isHinted = isTag(top) && hasClass(top, around.platform.hints.pinnedRow);
+  const postedAt = dateAmong(facts, around);
   return {
     ...link,
     top,
-    title,
-    postedAt: dateAmong(facts, around),
+    title: wholeTitle(title, link.element),
+    postedAt,
+    hasYear: facts.some(({ text }) => findDate(text) === postedAt),
     numbered,
     markedAsPinned:
       isHinted || (!numbered && marks.some(mark => PIN_LABEL.test(mark))),

@@ -1,5 +1,5 @@
 import { textOf } from '../../html/dom';
-import { linksOf } from '../pages/page';
+import { linksOf } from '../pages/links';
 import { boardSource, MOST_POST_BYTES, type Platform } from '../platform';
 import { CLASS_HOME, CLASS_POST, MENU, SCHOOL_POST } from './addresses';
 import { classes } from './classes';
@@ -12,7 +12,7 @@ const LAST_TWO = /^(.*[=/])2(?=$|[&/#])/;
 export const usm: Platform = {
   name: 'usm',
   hints: { title: ['tch-tit'], body: ['tch-ctnt'], pinnedRow: ['tch-ann'] },
-  postIdPattern: /\/view\/[\w./-]+/g,
+  postIdPattern: /\/view\/[^"'?;>]{1,200}/g,
   postLinks,
   classes,
   meals,
@@ -22,7 +22,9 @@ export const usm: Platform = {
       .find(Boolean),
   isPost: ({ pathname }) =>
     SCHOOL_POST.test(pathname) || CLASS_POST.test(pathname),
-  fileAddress: /\/fileDownload\//i,
+  postIdOn: ({ url: { pathname } }) =>
+    (SCHOOL_POST.exec(pathname) ?? CLASS_POST.exec(pathname))?.at(-1) ?? '',
+  files: { download: /\/fileDownload\//i },
 
   boardAt({ origin, pathname }) {
     const [, site, menu] = MENU.exec(pathname) ?? [];

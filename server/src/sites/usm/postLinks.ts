@@ -2,7 +2,8 @@ import { uniq } from 'es-toolkit';
 import { enclosing } from '../../html/dom';
 import { SURROUNDINGS } from '../pages/labels';
 import { saysEmpty } from '../pages/list';
-import { linksOf, type Page } from '../pages/page';
+import { postLikeLinks } from '../pages/links';
+import type { Page } from '../pages/page';
 import { statedRefusal } from '../pages/refusal';
 import type { PostLink } from '../platform';
 import { CLASS_HOME, CLASS_POST, MENU, SCHOOL_POST } from './addresses';
@@ -10,7 +11,7 @@ import { CLASS_HOME, CLASS_POST, MENU, SCHOOL_POST } from './addresses';
 type BoardLink = PostLink & { board: string };
 
 function linksOfForm(page: Page, form: RegExp): BoardLink[] {
-  return linksOf(page, /\/view\//).flatMap(({ element, url }) => {
+  return postLikeLinks(page, /\/view\//).flatMap(({ element, url }) => {
     const [board, sourcePostId] =
       (url && form.exec(url.pathname)?.slice(-2)) ?? [];
     return url && board && sourcePostId
