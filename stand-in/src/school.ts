@@ -50,12 +50,12 @@ export interface ClassPage {
 export class School {
   readonly name: string;
   readonly type: SchoolType;
-  readonly platform: PlatformName;
   readonly id: string;
   readonly site: string;
   readonly phone: string;
   readonly address: string;
   readonly homepageUrl: string;
+  platform: PlatformName;
   skin: Skin;
   encoding: 'utf-8' | 'euc-kr' = 'utf-8';
   entrance: keyof typeof ENTRANCES = 'script';

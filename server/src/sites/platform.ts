@@ -104,5 +104,5 @@ export function boardSource(
   sourceId: string,
   url: string,
 ): BoardSource {
-  return { platform, sourceId, locator: url, publicUrl: url, listUrl: url };
+  return { platform, sourceId, locator: url, publicUrl: url };
 }

@@ -83,14 +83,12 @@ export function createSiteReader(
         await new Visit(fetch, clock.now()).open({ url }),
         PLATFORMS[locationAt(url).platform],
       ),
-    async readList(at) {
-      const board = typeof at === 'string' ? locationAt(at) : at;
+    async readList(board) {
       const [visit, platform] = [visitTo(board), PLATFORMS[board.platform]];
       const answer = await platform.fetchList(visit, board.locator);
       return readFirstPage(visit, platform, board.locator, answer);
     },
-    async readListIfChanged(at, fingerprint) {
-      const board = typeof at === 'string' ? locationAt(at) : at;
+    async readListIfChanged(board, fingerprint) {
       const [visit, platform] = [visitTo(board), PLATFORMS[board.platform]];
       const answer = await platform.fetchList(visit, board.locator);
       return fingerprint && hasFingerprint(answer.bytes, platform, fingerprint)
@@ -99,8 +97,7 @@ export function createSiteReader(
     },
     fetchPost: (board, post) =>
       PLATFORMS[board.platform].fetchPost(visitTo(board), post, board.locator),
-    async readPost(at, post = { sourcePostId: '', url: String(at) }) {
-      const board = typeof at === 'string' ? locationAt(at) : at;
+    async readPost(board, post) {
       const answer = await reader.fetchPost(board, post);
       await yieldToEventLoop();
       return parsePost(board, post, answer, clock.now());
@@ -117,20 +114,13 @@ export function createSiteReader(
       );
       return typeof at === 'string' ? span.meals : span;
     }) as SiteReader['readMeals'],
-    readFile: (async (
-      board: BoardLocation | string,
-      file: FileAddress,
-      maxBytes: number,
-    ) => {
-      if (typeof board === 'string') {
-        return (await fetch({ url: board }, Number(file))).bytes;
-      }
+    async readFile(board, file, maxBytes) {
       const { bytes, validator, notModified } = await visitTo(board).fetch(
         { url: file.url, headers: fileHeaders(file) },
         maxBytes,
       );
       return notModified ? null : { bytes, validator: validator ?? null };
-    }) as SiteReader['readFile'],
+    },
   };
   return reader;
 }

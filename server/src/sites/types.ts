@@ -16,7 +16,6 @@ export interface BoardLocation {
 export interface BoardSource extends BoardLocation {
   /** The site's own id for the board, unique within the site. */
   sourceId: string;
-  listUrl: string;
 }
 
 export interface SchoolBoardSource extends BoardSource {
@@ -118,20 +117,17 @@ export interface SiteReader {
   listClasses(homepageUrl: string): Promise<SiteClass[]>;
   findMealMenu(homepageUrl: string): Promise<MealLocation>;
   findClassBoard(classHomeUrl: string): Promise<BoardSource>;
-  readList(board: BoardLocation | string): Promise<FirstPage>;
+  readList(board: BoardLocation): Promise<FirstPage>;
   /** Null, at almost no cost, when the page still has the fingerprint. */
   readListIfChanged(
-    board: BoardLocation | string,
+    board: BoardLocation,
     fingerprint: string | null,
   ): Promise<FirstPage | null>;
   /**
    * The reason is `removed` when the post's page is gone or leads to the list, and `loginNeeded`
    * when it is private. Any other says nothing of the post.
    */
-  readPost(
-    board: BoardLocation | string,
-    post?: PostAddress,
-  ): Promise<SitePost>;
+  readPost(board: BoardLocation, post: PostAddress): Promise<SitePost>;
   /** The first half of `readPost`. The second is `parsePost`. */
   fetchPost(board: BoardLocation, post: PostAddress): Promise<Answer>;
   /** The seven days from a Sunday, and the days around them that came with the same pages. */
@@ -143,5 +139,4 @@ export interface SiteReader {
     file: FileAddress,
     maxBytes: number,
   ): Promise<{ bytes: Buffer; validator: string | null } | null>;
-  readFile(url: string, maxBytes: number): Promise<Buffer>;
 }

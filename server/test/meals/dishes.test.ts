@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readMealWeek } from '../../src/sites/ntt/meals';
+import { readMealWeek } from '../../src/sites/ntt/mealWeek';
 import { readDish } from '../../src/sites/pages/dishes';
 import { parsePage } from '../../src/sites/pages/page';
 import { hasSharedData, sharedDataPath } from '../support/sharedData';
@@ -15,6 +15,15 @@ test.each([
   ['나물(5.)', '나물', [5]],
   ['국* (5)', '국', [5]],
   ['현미밥5.6.18', '현미밥', [5, 6, 18]],
+  [
+    '새우튀김 (1.5.6.9)*타르타르소스 (1.2)',
+    '새우튀김*타르타르소스',
+    [1, 2, 5, 6, 9],
+  ],
+  ['배추김치(9)/딸기우유(2)', '배추김치/딸기우유', [2, 9]],
+  ['돈가스1.2.5.&소스12.', '돈가스&소스', [1, 2, 5, 12]],
+  ['국⑤⑥', '국', [5, 6]],
+  ['국 (⑤,⑲)/우유②', '국/우유', [2, 5, 19]],
   ['배추김치(1) (9)', '배추김치(1)', [9]],
   ...[
     '혼합10곡밥',

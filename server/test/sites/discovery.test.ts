@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { describeClass } from '../../src/sites/discovery/classLabel';
-import { ORIGIN, readerOf } from './support';
+import { link, ORIGIN, readerOf } from './support';
 
-const link = (href, label) => `<a href="${href}">${label}</a>`;
 const MENU =
   link('/s/M01/index.do', '공 지 사 항') + link('/s/MABAC/', '가람통신문');
 const boardsAt = pages =>
@@ -41,13 +40,9 @@ test('a restricted menu needs a login', async () => {
   });
 });
 
-test.each([
-  '/boardCnts/list.do?m=1',
-  '/dggb/module/board/selectBoardListAjax.do',
-  '/xboard/board.php?tbnum=1',
-])('%s is an unsupported platform', async address => {
+test('Gwangju’s platform is not supported', async () => {
   await expect(
-    boardsAt({ '/': link(address, '공지사항') }),
+    boardsAt({ '/': link('/xboard/board.php?tbnum=1', '공지사항') }),
   ).rejects.toMatchObject({ reason: 'unsupportedPlatform' });
 });
 

@@ -63,9 +63,8 @@ describe.each(COMBINATIONS)(
           { name: '3학년 1반' },
           { name: '3학년 2반', grade: 3, classNo: 2, schoolYear: 2026 },
         ]);
-        const { posts } = await sites.readList(
-          (await sites.findClassBoard(classes[1].homeUrl)).listUrl,
-        );
+        const location = await sites.findClassBoard(classes[1].homeUrl);
+        const { posts } = await sites.readList(location);
         expect(posts).toMatchObject([
           {
             sourcePostId: String(pinned.id),
@@ -80,7 +79,7 @@ describe.each(COMBINATIONS)(
             pinned: false,
           },
         ]);
-        const read = await sites.readPost(posts[1].url);
+        const read = await sites.readPost(location, posts[1]);
         expect(read).toMatchObject({
           title: post.title,
           author: '이**',
@@ -109,26 +108,31 @@ describe.each(COMBINATIONS)(
       const { schoolNotice } = await sites.findSchoolBoards(school.homepageUrl);
       for (const files of [[], ['안내.hwp']]) {
         school.board('공지사항').post({ title: '제목', body, files });
-        const { posts } = await sites.readList(schoolNotice.listUrl);
-        expect(textOf((await sites.readPost(posts[0].url)).body)).toBe(text);
+        const { posts } = await sites.readList(schoolNotice);
+        expect(
+          textOf((await sites.readPost(schoolNotice, posts[0])).body),
+        ).toBe(text);
       }
     });
 
     test('a list keeps its fingerprint while only view counts change', async () => {
       const { sites, school } = await setUp();
-      const { listUrl } = (await sites.findSchoolBoards(school.homepageUrl))
+      const location = (await sites.findSchoolBoards(school.homepageUrl))
         .schoolNotice;
       const board = school.board('공지사항');
-      let { fingerprint } = await sites.readList(listUrl);
+      let { fingerprint } = await sites.readList(location);
       for (const change of [
         () => board.post({ title: '5월 13일 안내' }),
         () => (board.posts[0].title = '5월 14일 안내'),
         () => (board.posts[0].pinned = true),
         () => (board.posts = []),
       ]) {
-        expect(await sites.readListIfChanged(listUrl, fingerprint)).toBeNull();
+        expect(await sites.readListIfChanged(location, fingerprint)).toBeNull();
         change();
-        ({ fingerprint } = await sites.readListIfChanged(listUrl, fingerprint));
+        ({ fingerprint } = await sites.readListIfChanged(
+          location,
+          fingerprint,
+        ));
       }
     });
 

@@ -1,8 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { textOf } from '../../src/html/dom';
-import { ORIGIN, readerOf } from './support';
+import { link, ORIGIN, readerOf } from './support';
 
-const link = (href, label) => `<a href="${href}">${label}</a>`;
 const site = (content, side = '') =>
   `<html><body><h1>가람초등학교</h1><div><div>${side}</div><div>${content}</div></div>
   <div><p>전주시 가람로 1</p><p>Copyright 가람초등학교</p></div></body></html>`;
@@ -96,14 +95,15 @@ describe.each([
     }
   });
 
+  test('a list in the post’s place means that the post is gone', async () => {
+    const cards = rows(
+      (url, title, date) =>
+        `<div><h4>${link(url, title)}</h4><p>등록일 ${date}</p><p>요약</p></div>`,
+    );
+    await expect(readPost(cards)).rejects.toMatchObject({ reason: 'removed' });
+  });
+
   test.each([
-    [
-      'the list',
-      rows(
-        (url, title, date) =>
-          `<div><h4>${link(url, title)}</h4><p>등록일 ${date}</p><p>요약</p></div>`,
-      ),
-    ],
     ['an empty widget', widget('게시물이 존재하지 않습니다.')],
     ['a line about comments', '댓글이 존재하지 않습니다.'],
   ])('%s is neither the post nor its deletion', async (_name, content) => {
@@ -115,12 +115,35 @@ describe.each([
   test.each([
     ['', ''],
     ['<p>Copyright EBS</p><p>끝</p>', 'Copyright EBS 끝'],
+    ...['댓글 쓰기', '댓글', '파일', '첨부파일'].flatMap(line => [
+      [line, line],
+      [`앞<br>${line}<br>뒤`, `앞 ${line} 뒤`],
+      [`<div>앞</div><div>${line}</div><div>뒤</div>`, `앞 ${line} 뒤`],
+      [
+        `<div><b>${line}</b></div><div>신청서.hwp 를 내 주세요</div>`,
+        `${line} 신청서.hwp 를 내 주세요`,
+      ],
+      [`<table><tr><th>${line}<td>뒤</table>`, `${line} 뒤`],
+    ]),
     ['<p><b>다음 글</b>을 읽기</p>', '다음 글을 읽기'],
   ])('the body "%s" is whole, without the footer', async (html, text) => {
     const { body } = await readPost(
       `<div><h4>숙제</h4><p>이름 김** 등록일 26.03.05 조회수 3</p><div>${html}</div></div>`,
     );
     expect(textOf(body)).toBe(text);
+  });
+
+  test.each([
+    '<div><h5>댓글</h5><p>박하늘: 네</p></div>',
+    '<div>댓글 (1)</div><div>박하늘: 네</div>',
+    '<div><b>댓글 쓰기</b><textarea></textarea><p>박하늘: 네</p></div>',
+    '<div>댓글</div><ul><li>박하늘: 네</li></ul>',
+    '<div class="comments"><b>댓글</b><p>박하늘: 네</p></div>',
+  ])('the comments in %s are no part of the body', async comments => {
+    const { body } = await readPost(
+      `<div><h4>숙제</h4><p>이름 김** 등록일 26.03.05</p><div>앞<br>댓글 쓰기<br>뒤</div>${comments}</div>`,
+    );
+    expect(textOf(body)).toBe('앞 댓글 쓰기 뒤');
   });
 
   test.each(['이름 쓰기 연습', '날짜 2026.03.09'])(

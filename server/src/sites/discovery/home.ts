@@ -98,7 +98,10 @@ async function* pagesFrom(
   }
   const [first] = stubs;
   // A site that is down is not asked for more.
-  if (first && !isPassing(whyMissing(first, 'home page'))) {
+  if (
+    first &&
+    (waysOn(first).length > 0 || !isPassing(whyMissing(first, 'home page')))
+  ) {
     for (const url of uniqBy(usualHomes(passed, stubs), String)
       .filter(isNew)
       .slice(0, MOST_GUESSES)) {

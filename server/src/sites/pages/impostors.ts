@@ -46,7 +46,8 @@ export function whyNoPost(page: Page, platform: Platform): SourceError {
   const isList =
     page.cutShort.length === 0 &&
     (hasBoardTable(page) ||
-      (!platform.isPost(page.url) && /list/i.test(page.url.pathname)));
+      (!platform.isPost(page.url) &&
+        (platform.boardAt(page.url) || /list/i.test(page.url.pathname))));
   return isList
     ? (statedRefusal(page) ?? leadsToList(page))
     : whyMissing(page, 'post');
