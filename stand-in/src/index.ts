@@ -3,3 +3,4 @@ export { startProvince, type Province } from './province';
 export { SAMPLES, typedBody } from './samples/posts';
 export { numberedClasses } from './samples/schools';
 export { PLATFORM_NAMES, SKINS, type School } from './school';
+export * from './samples/letters';
