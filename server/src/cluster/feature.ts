@@ -1,28 +1,27 @@
-import { randomUUID } from 'node:crypto';
 import { SECOND } from '@notice-board/contract';
 import type { Context, Feature } from '../context';
+import { PLAN_TRUSTED_MS } from '../sites/budget/rota';
+import { sharePauses } from './pauses';
+import { PlanLog } from './plans';
 
-const HEARTBEAT = 5 * SECOND;
-
-/** Counts the live `serve` processes, so that together they keep to each school server's request rate. */
-export function clusterFeature({ db, clock }: Context): Feature {
-  const id = randomUUID();
-  const beat = async (): Promise<void> => {
-    const seenAt = clock.now();
-    await db
-      .insertInto('processes')
-      .values({ id, seenAt })
-      .onConflict(conflict => conflict.column('id').doUpdateSet({ seenAt }))
-      .execute();
-    await db
-      .deleteFrom('processes')
-      .where('seenAt', '<', seenAt - 3 * HEARTBEAT)
-      .execute();
-  };
+/** Makes the processes on one database spend one request budget. */
+export function clusterFeature(
+  context: Pick<Context, 'db' | 'clock' | 'sites'>,
+): Required<Pick<Feature, 'jobs' | 'stop'>> {
+  const plans = new PlanLog(context.db, context.sites.budget);
   return {
-    jobs: [{ name: 'heartbeat', everyMs: HEARTBEAT, run: beat }],
-    stop: async () => {
-      await db.deleteFrom('processes').where('id', '=', id).execute();
-    },
+    jobs: [
+      {
+        name: 'share-rate',
+        everyMs: PLAN_TRUSTED_MS / 3,
+        run: () => plans.attend(),
+      },
+      {
+        name: 'share-pauses',
+        everyMs: SECOND,
+        run: () => sharePauses(context),
+      },
+    ],
+    stop: () => plans.leave(),
   };
 }

@@ -7,4 +7,13 @@ export interface ClassRow extends SchoolClass {
 
 export interface ClassTables {
   classes: ClassRow;
+  siteMenus: {
+    schoolId: string;
+    part: string;
+    /** The homepage that it was read from. */
+    source: string;
+    readAt: number;
+    /** JSON. */
+    found: string;
+  };
 }

@@ -1,3 +1,8 @@
 export interface ClusterTables {
-  processes: { id: string; seenAt: number };
+  ratePlans: {
+    number: number;
+    /** JSON. */
+    plan: string;
+  };
+  sitePauses: { site: string; until: number; slowsServer: string | null };
 }

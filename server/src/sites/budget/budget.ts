@@ -1,16 +1,23 @@
+import type { Clock } from '../../context';
 import { QueuedError } from '../errors';
 import type { Asker, Demand } from './demand';
+import { Pauses } from './pauses';
 import { Rota } from './rota';
 import { Scheduler } from './scheduler';
+import type { Wants } from './shares';
 
 /** Spends each school server's request rate. */
 export class Budget {
-  private readonly rota: Rota;
+  readonly rota = new Rota();
+  readonly pauses: Pauses;
   private readonly schedulers = new Map<string, Scheduler>();
   private closed = false;
 
-  constructor(requestsPerSecond: number) {
-    this.rota = new Rota(requestsPerSecond);
+  constructor(
+    private readonly requestsPerSecond: number,
+    clock: Clock,
+  ) {
+    this.pauses = new Pauses(clock);
   }
 
   async turn(server: string, host: string, demand: Demand): Promise<void> {
@@ -18,7 +25,14 @@ export class Budget {
       throw new QueuedError();
     }
     const scheduler =
-      this.schedulers.get(server) ?? new Scheduler(server, this.rota);
+      this.schedulers.get(server) ??
+      new Scheduler({
+        perSecond: this.requestsPerSecond,
+        isOurs: turn =>
+          turn % this.pauses.slowdownOf(server) === 0 &&
+          this.rota.holds(server, turn),
+        shares: () => this.rota.sharesAt(server),
+      });
     this.schedulers.set(server, scheduler);
     scheduler.hosts.add(host);
     await scheduler.turn(demand);
@@ -28,6 +42,17 @@ export class Budget {
     return [...this.schedulers.values()]
       .filter(scheduler => scheduler.isBusyFor(asker))
       .flatMap(scheduler => [...scheduler.hosts]);
+  }
+
+  /** By server, leaving out the idle ones. */
+  wants(): Record<string, Wants> {
+    return Object.fromEntries(
+      [...this.schedulers]
+        .map(([server, scheduler]) => [server, scheduler.wants()] as const)
+        .filter(([, wants]) =>
+          Object.values(wants).some(({ part }) => part > 0),
+        ),
+    );
   }
 
   close(): void {

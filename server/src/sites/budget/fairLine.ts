@@ -1,7 +1,7 @@
 import { SECOND } from '@notice-board/contract';
 
 // A class list takes three or four requests, one after another, and should not queue anew for each.
-const TURNS_PER_VISIT = 4;
+export const TURNS_PER_VISIT = 4;
 const PLACE_KEPT_FOR = 2 * SECOND;
 
 export type Owner = number | string | undefined;
@@ -15,7 +15,20 @@ interface Place<Ticket> {
 /** Owners come to the front in rotation, however many tickets each holds. */
 export class FairLine<Ticket> {
   private readonly places = new Map<Owner, Place<Ticket>>();
+  private pace = { calls: 0, at: 0 };
   size = 0;
+
+  countOwners(): number {
+    return [...this.places.values()].filter(place => place.tickets.size > 0)
+      .length;
+  }
+
+  /** A moving average over about a second. */
+  callsPerSecond(): number {
+    return (
+      this.pace.calls * Math.exp(-Math.abs(Date.now() - this.pace.at) / SECOND)
+    );
+  }
 
   heldBy(owner: Owner): number {
     return this.places.get(owner)?.tickets.size ?? 0;
@@ -38,6 +51,7 @@ export class FairLine<Ticket> {
 
   callNext(): Ticket | undefined {
     const now = Date.now();
+    this.pace = { calls: this.callsPerSecond() + 1, at: now };
     for (const [owner, place] of this.places) {
       const [ticket] = place.tickets;
       if (ticket) {

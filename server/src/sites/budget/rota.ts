@@ -1,41 +1,89 @@
-import { SECOND } from '@notice-board/contract';
-import { clamp } from 'es-toolkit';
-import { LANES, type Lane } from './demand';
+import { hash, randomUUID } from 'node:crypto';
+import { minBy } from 'es-toolkit';
+import { divideRate, SHARES, type Shares, type Wants } from './shares';
 
-/** The part of a server's request rate that each lane can always have. */
-export const SHARES: Record<Lane, number> = {
-  poll: 1 / 2,
-  parent: 1 / 4,
-  background: 1 / 10,
-};
+/** A process takes no turn unless it has read the plans within this time. */
+export const PLAN_TRUSTED_MS = 750;
 
-// Timers fire late. A turn may be taken this long after its time, and the gaps are wider to make up for it.
-const LATENESS_MS = 25;
-const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
+/** The live processes, with what each wants by server. Every process derives the same turns from it. */
+export type Plan = {
+  id: string;
+  seenAt: number;
+  wants: Record<string, Wants>;
+}[];
 
-export interface Turn {
-  number: number;
-  at: number;
-  /** The lane that has the first right to it. */
-  lane?: Lane;
+function portionsOf(
+  plan: Plan,
+  server: string,
+): { id?: string; part: number; shares: Shares }[] {
+  return divideRate(plan.map(({ wants }) => wants[server])).map(
+    (portion, index) => ({ ...portion, id: plan[index]?.id }),
+  );
 }
 
-export class Rota {
-  private readonly gap: number;
+/** Weighted rendezvous hashing, so that a small change in the plan moves few turns. */
+function holderOf(
+  plan: Plan,
+  server: string,
+  turn: number,
+): string | undefined {
+  return plan.length === 1
+    ? plan[0]?.id
+    : minBy(portionsOf(plan, server), ({ id, part }) => {
+        const draw = hash('sha256', `${id} ${turn}`, 'buffer').readUInt32BE();
+        return -Math.log(draw / 2 ** 32) / Math.max(part, 0);
+      })?.id;
+}
 
-  constructor(readonly requestsPerSecond: number) {
-    this.gap = (SECOND + LATENESS_MS) / requestsPerSecond;
+/**
+ * Says which turns are this process's. It gives a turn up as soon as it reads a plan that says so,
+ * and takes one over only once nobody can still be following an older plan. So no turn is taken twice.
+ */
+export class Rota {
+  readonly id = randomUUID();
+  private current: Plan = [];
+  private replaced: { plan: Plan; bindsUntil: number }[] = [];
+  /** Unset in a process that has no database, and so no others to share with. */
+  private trustedUntil?: number;
+
+  /** `read` gives the plans written since it was last called, oldest first. */
+  async follow(read: () => Promise<Plan[]>): Promise<Plan> {
+    this.trustedUntil ??= 0;
+    const askedAt = Date.now();
+    const plans = await read();
+    const now = Date.now();
+    this.replaced = this.replaced.filter(({ bindsUntil }) => bindsUntil > now);
+    for (const plan of plans) {
+      if (this.current.length > 0) {
+        this.replaced.push({
+          plan: this.current,
+          bindsUntil: now + PLAN_TRUSTED_MS,
+        });
+      }
+      this.current = plan;
+    }
+    this.trustedUntil = askedAt + PLAN_TRUSTED_MS;
+    return this.current;
   }
 
-  turnAfter(_server: string, taken: number): Turn {
+  holds(server: string, turn: number): boolean {
     const now = Date.now();
-    const number = clamp(
-      taken + 1,
-      Math.ceil((now - LATENESS_MS) / this.gap),
-      Math.floor(now / this.gap) + 1,
+    const isOurs = (plan: Plan): boolean =>
+      holderOf(plan, server, turn) === this.id;
+    return (
+      this.trustedUntil === undefined ||
+      (now < this.trustedUntil &&
+        isOurs(this.current) &&
+        this.replaced.every(
+          ({ plan, bindsUntil }) => bindsUntil <= now || isOurs(plan),
+        ))
     );
-    let point = ((number % 1e6) * GOLDEN_RATIO) % 1;
-    const lane = LANES.find(candidate => (point -= SHARES[candidate]) < 0);
-    return { number, at: number * this.gap, lane };
+  }
+
+  /** The part of this process's turns that each lane has the first right to. */
+  sharesAt(server: string): Shares {
+    const portions =
+      this.current.length > 1 ? portionsOf(this.current, server) : [];
+    return portions.find(({ id }) => id === this.id)?.shares ?? SHARES;
   }
 }

@@ -1,4 +1,6 @@
 import { setMaxListeners } from 'node:events';
+import { SECOND } from '@notice-board/contract';
+import { clamp, mapValues } from 'es-toolkit';
 import { QueuedError } from '../errors';
 import {
   JointDemand,
@@ -7,10 +9,20 @@ import {
   type Demand,
   type Lane,
 } from './demand';
-import { FairLine, type Owner } from './fairLine';
-import { SHARES, type Rota } from './rota';
+import { FairLine, TURNS_PER_VISIT, type Owner } from './fairLine';
+import { SHARES, type Shares, type Wants } from './shares';
 
 const BUSY_BACKLOG_SECONDS = 2;
+// Timers fire late. A turn may be taken this long after its time, and the gaps are wider to make up for it.
+const LATENESS_MS = 25;
+const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
+
+/** A server's turns are evenly spaced and numbered by the wall clock, so all processes count them alike. */
+interface Turns {
+  perSecond: number;
+  isOurs(turn: number): boolean;
+  shares(): Shares;
+}
 
 /** Ends a request's wait: with its turn, or with the reason why it gets none. */
 type Ticket = (refusal?: QueuedError) => void;
@@ -31,13 +43,11 @@ export class Scheduler {
     parent: new FairLine(),
     background: new FairLine(),
   };
-  private lastTurn = 0;
+  private nextTurn = 0;
+  private pointer = 0;
   private timer?: NodeJS.Timeout;
 
-  constructor(
-    private readonly server: string,
-    private readonly rota: Rota,
-  ) {}
+  constructor(private readonly turns: Turns) {}
 
   /** Resolves when the request may go, and rejects once nobody wants it. */
   turn(demand: Demand): Promise<void> {
@@ -74,8 +84,19 @@ export class Scheduler {
   isBusyFor(asker: Asker): boolean {
     return (
       this.lines[asker.lane].heldBy(ownerOf(asker)) >
-      BUSY_BACKLOG_SECONDS * this.rota.requestsPerSecond * SHARES[asker.lane]
+      BUSY_BACKLOG_SECONDS * this.turns.perSecond * SHARES[asker.lane]
     );
+  }
+
+  wants(): Wants {
+    return mapValues(this.lines, (line, lane) => {
+      // A parent's request is usually the first of a few.
+      const coming = line.size * (lane === 'parent' ? TURNS_PER_VISIT : 1);
+      return {
+        part: (line.callsPerSecond() + coming) / this.turns.perSecond,
+        owners: Math.max(1, line.countOwners()),
+      };
+    });
   }
 
   close(): void {
@@ -112,18 +133,35 @@ export class Scheduler {
   private giveTurns(): void {
     this.timer = undefined;
     const isWaiting = (lane: Lane): boolean => this.lines[lane].size > 0;
+    const gap = (SECOND + LATENESS_MS) / this.turns.perSecond;
     for (let first; (first = LANES.find(isWaiting));) {
-      const { number, at, lane } = this.rota.turnAfter(
-        this.server,
-        this.lastTurn,
+      const now = Date.now();
+      const upcoming = Math.floor(now / gap) + 1;
+      const turn = clamp(
+        this.nextTurn,
+        Math.ceil((now - LATENESS_MS) / gap),
+        upcoming,
       );
-      const wait = at - Date.now();
-      if (wait > 0) {
-        this.timer = setTimeout(() => this.giveTurns(), Math.ceil(wait));
+      this.nextTurn = Math.min(turn + 1, upcoming);
+      if (turn === upcoming || !this.turns.isOurs(turn)) {
+        this.timer = setTimeout(
+          () => this.giveTurns(),
+          Math.max(1, Math.ceil(this.nextTurn * gap - now)),
+        );
         return;
       }
-      this.lastTurn = number;
-      this.lines[lane && isWaiting(lane) ? lane : first].callNext()?.();
+      const entitled = this.nextEntitledLane();
+      this.lines[
+        entitled && isWaiting(entitled) ? entitled : first
+      ].callNext()?.();
     }
+  }
+
+  /** Steps of the golden ratio fall evenly on any division of the circle. */
+  private nextEntitledLane(): Lane | undefined {
+    const shares = this.turns.shares();
+    this.pointer = (this.pointer + GOLDEN_RATIO) % 1;
+    let left = this.pointer;
+    return LANES.find(lane => (left -= shares[lane]) < 0);
   }
 }

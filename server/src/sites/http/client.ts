@@ -1,17 +1,24 @@
-import { DAY, SECOND, type UnavailableReason } from '@notice-board/contract';
+import type { UnavailableReason } from '@notice-board/contract';
 import { CookieJar } from 'tough-cookie';
-import type { Context } from '../../context';
+import type { Clock, Context } from '../../context';
 import { webUrl } from '../../html/urls';
 import { Budget } from '../budget/budget';
 import type { Demand } from '../budget/demand';
 import { SourceError } from '../errors';
-import type { Answer, PageRequest } from './types';
+import { siteKeyOf } from '../platforms';
 import { createAddresses, type Addresses } from './addresses';
-import { Downloader, type Download } from './download';
-import { createRobotsCheck } from './robots';
+import {
+  Downloader,
+  wasCutOff,
+  type Download,
+  type Exchange,
+} from './download';
+import { firstHeader, pauseEnd, redirectAddress } from './headers';
+import { createRobotsCheck, type RobotsCheck } from './robots';
+import type { Answer, PageRequest } from './types';
 
 export const MOST_PAGE_BYTES = 20 * 1024 * 1024;
-const MOST_REDIRECTS = 6;
+const MOST_REDIRECTS = 10;
 const REDIRECTS = [301, 302, 303, 307, 308];
 const REASON_BY_STATUS: Record<number, UnavailableReason> = {
   401: 'loginNeeded',
@@ -24,31 +31,31 @@ const REASON_BY_STATUS: Record<number, UnavailableReason> = {
 export class SiteClient {
   readonly budget: Budget;
   readonly addresses: Addresses;
+  private readonly clock: Clock;
   private readonly downloader: Downloader;
-  private readonly checkRobots: (url: URL) => Promise<void>;
-  private readonly retryAtByOrigin = new Map<string, number>();
+  private readonly checkRobots: RobotsCheck;
 
-  constructor(private readonly context: Pick<Context, 'settings' | 'clock'>) {
-    const { settings } = context;
-    this.budget = new Budget(settings.SOURCE_REQUESTS_PER_SECOND);
+  constructor({ settings, clock }: Pick<Context, 'settings' | 'clock'>) {
+    this.clock = clock;
+    this.budget = new Budget(settings.SOURCE_REQUESTS_PER_SECOND, clock);
     this.addresses = createAddresses(settings.ALLOW_PRIVATE_SOURCES);
     this.downloader = new Downloader(
       this.addresses.lookup,
       settings.SOURCE_TIMEOUT_SECONDS,
     );
-    this.checkRobots = createRobotsCheck(context, url =>
-      this.follow({ url }, { lane: 'poll' }, MOST_PAGE_BYTES),
+    this.checkRobots = createRobotsCheck({ settings, clock }, (url, demand) =>
+      this.follow(demand, { url }, MOST_PAGE_BYTES),
     );
   }
 
   async fetch(
-    demand: Demand | 'parentWaiting',
+    demand: Demand,
     request: PageRequest,
     maxBytes = MOST_PAGE_BYTES,
   ): Promise<Answer> {
     const { url, status, headers, bytes } = await this.follow(
+      demand,
       request,
-      demand === 'parentWaiting' ? { lane: 'poll' } : demand,
       maxBytes,
       this.checkRobots,
     );
@@ -63,7 +70,8 @@ export class SiteClient {
       url,
       bytes,
       contentType: headers['content-type']?.toString(),
-      validator: (headers.etag ?? headers['last-modified'])?.toString(),
+      validator:
+        firstHeader(headers, 'etag') ?? firstHeader(headers, 'last-modified'),
       notModified,
     };
   }
@@ -74,34 +82,34 @@ export class SiteClient {
   }
 
   private async follow(
-    request: PageRequest,
     demand: Demand,
+    request: PageRequest,
     maxBytes: number,
-    permit?: (url: URL) => Promise<void>,
+    permit?: RobotsCheck,
   ): Promise<Download & { url: string }> {
     let url = webUrl(request.url);
     let { form, cookies } = request;
     for (let hop = 0; url && hop <= MOST_REDIRECTS; hop++) {
-      const server = await this.addresses.serverOf(url.hostname);
-      await permit?.(url);
-      await this.budget.turn(server, url.hostname, demand);
-      this.refuseBeforeRetryAfter(url);
+      await permit?.(url, demand);
       const cookie = cookies?.getCookieStringSync(url.href);
-      const answer = await this.downloader.download(
-        url,
-        { form, headers: { ...request.headers, ...(cookie && { cookie }) } },
-        maxBytes,
+      const headers = { ...request.headers, ...(cookie && { cookie }) };
+      const exchange = { url, form, headers, maxBytes };
+      // A server may close a kept-alive connection just as we use it again.
+      const answer = await this.sendInTurn(demand, exchange).catch(error =>
+        wasCutOff(error)
+          ? this.sendInTurn(demand, exchange)
+          : Promise.reject(error),
       );
       for (const line of [answer.headers['set-cookie'] ?? []].flat()) {
-        (cookies ??= new CookieJar()).setCookieSync(line, url.href, {
-          ignoreError: true,
-        });
+        cookies ??= new CookieJar();
+        cookies.setCookieSync(line, url.href, { ignoreError: true });
       }
-      this.noteRetryAfter(url, answer);
-      if (!REDIRECTS.includes(answer.status) || !answer.headers.location) {
+      const next =
+        REDIRECTS.includes(answer.status) && redirectAddress(answer.headers);
+      if (!next) {
         return { ...answer, url: url.href };
       }
-      url = webUrl(answer.headers.location.toString(), url);
+      url = webUrl(next, url);
       form = answer.status >= 307 ? form : undefined;
     }
     throw new SourceError(
@@ -110,24 +118,35 @@ export class SiteClient {
     );
   }
 
-  private noteRetryAfter(url: URL, { status, headers }: Download): void {
-    const header = headers['retry-after']?.toString();
-    if (header && status >= 400) {
-      const now = this.context.clock.now();
-      const named = /^\d+$/.test(header)
-        ? now + Number(header) * SECOND
-        : Date.parse(header);
-      this.retryAtByOrigin.set(url.origin, Math.min(named, now + DAY));
-      this.refuseBeforeRetryAfter(url);
+  private async sendInTurn(
+    demand: Demand,
+    exchange: Exchange,
+  ): Promise<Download> {
+    const { url } = exchange;
+    const site = siteKeyOf(url);
+    const server = await this.addresses.serverOf(url.hostname);
+    this.refuseWhilePaused(site);
+    await this.budget.turn(server, url.hostname, demand);
+    this.refuseWhilePaused(site);
+    const answer = await this.downloader.download(exchange);
+    const until = pauseEnd(answer.status, answer.headers, this.clock.now());
+    if (until) {
+      this.budget.pauses.add({
+        site,
+        until,
+        slowsServer: answer.status === 429 ? server : null,
+      });
+      this.refuseWhilePaused(site);
     }
+    return answer;
   }
 
-  private refuseBeforeRetryAfter(url: URL): void {
-    const retryAt = this.retryAtByOrigin.get(url.origin);
-    if (retryAt && retryAt > this.context.clock.now()) {
+  private refuseWhilePaused(site: string): void {
+    const retryAt = this.budget.pauses.endOf(site);
+    if (retryAt) {
       throw new SourceError(
         'siteDown',
-        `${url.host} asked us to wait until ${new Date(retryAt).toISOString()}.`,
+        `${site} asked us to wait until ${new Date(retryAt).toISOString()}.`,
         { retryAt },
       );
     }

@@ -1,11 +1,15 @@
+import { constants as tls } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import type { LookupFunction } from 'node:net';
-import { gunzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { unzip, constants as zlib } from 'node:zlib';
 import { SECOND } from '@notice-board/contract';
 import { Semaphore } from 'es-toolkit';
 import { Agent, type Dispatcher } from 'undici';
 import manifest from '../../../../package.json' with { type: 'json' };
-import { SourceError } from '../errors';
+import { QueuedError, SourceError } from '../errors';
+import { describeFailure } from './causes';
+import { firstHeader } from './headers';
 import type { PageRequest } from './types';
 
 export const ROBOT_NAME = 'SchoolNoticeBoard';
@@ -19,16 +23,49 @@ const FORM_HEADERS = {
   ...HEADERS,
   'content-type': 'application/x-www-form-urlencoded',
 };
+// As much as Chromium takes.
+const MOST_HEADER_BYTES = 256 * 1024;
 // Only a few answers at a time may grow large, so many endless ones cannot fill the memory.
 const LARGE_BYTES = 512 * 1024;
 const LARGE_AT_ONCE = 3;
 
-type Message = Pick<PageRequest, 'form' | 'headers'>;
+export interface Exchange extends Pick<PageRequest, 'form' | 'headers'> {
+  url: URL;
+  maxBytes: number;
+}
 
 export interface Download {
   status: number;
   headers: IncomingHttpHeaders;
   bytes: Buffer;
+}
+
+export function wasCutOff({ cause }: { cause?: { code?: string } }): boolean {
+  return ['UND_ERR_SOCKET', 'ECONNRESET'].includes(cause?.code ?? '');
+}
+
+function tooLarge(maxBytes: number): SourceError {
+  return new SourceError(
+    'notUnderstood',
+    `The answer is larger than ${maxBytes} bytes.`,
+    { tooLarge: true },
+  );
+}
+
+async function unpack(
+  { headers, bytes }: Download,
+  maxBytes: number,
+): Promise<Buffer> {
+  return /gzip|deflate/i.test(firstHeader(headers, 'content-encoding') ?? '')
+    ? promisify(unzip)(bytes, {
+        maxOutputLength: maxBytes,
+        finishFlush: zlib.Z_SYNC_FLUSH,
+      }).catch(error =>
+        Promise.reject(
+          error.code === 'ERR_BUFFER_TOO_LARGE' ? tooLarge(maxBytes) : error,
+        ),
+      )
+    : bytes;
 }
 
 /** One exchange with a server, within a deadline and a size. */
@@ -40,34 +77,32 @@ export class Downloader {
     lookup: LookupFunction,
     private readonly timeoutSeconds: number,
   ) {
-    this.agent = new Agent({ connect: { lookup, autoSelectFamily: true } });
+    this.agent = new Agent({
+      maxHeaderSize: MOST_HEADER_BYTES,
+      connect: {
+        lookup,
+        autoSelectFamily: true,
+        rejectUnauthorized: true,
+        // Like browsers, accept a server that predates RFC 5746.
+        secureOptions: tls.SSL_OP_LEGACY_SERVER_CONNECT,
+      },
+    });
   }
 
-  async download(url: URL, sent: Message, maxBytes: number): Promise<Download> {
-    const deadline = performance.now() + this.timeoutSeconds * SECOND;
-    const attempt = (): Promise<Download> =>
-      this.exchange(url, sent, maxBytes, deadline);
+  async download(exchange: Exchange): Promise<Download> {
     try {
-      // A server may close a kept-alive connection just as we use it again.
-      const answer = await attempt().catch(error =>
-        ['UND_ERR_SOCKET', 'ECONNRESET'].includes(error.code)
-          ? attempt()
-          : Promise.reject(error),
-      );
-      return answer.headers['content-encoding'] === 'gzip' &&
-        answer.bytes.length > 0
-        ? {
-            ...answer,
-            bytes: gunzipSync(answer.bytes, { maxOutputLength: maxBytes }),
-          }
-        : answer;
+      const answer = await this.receive(exchange);
+      return { ...answer, bytes: await unpack(answer, exchange.maxBytes) };
     } catch (cause) {
-      const { code, message } = cause as NodeJS.ErrnoException;
+      // A request that our own shutdown cut off says nothing of the site.
+      if (this.agent.destroyed) {
+        throw new QueuedError();
+      }
       throw cause instanceof SourceError
         ? cause
         : new SourceError(
             'siteDown',
-            `${url.host} failed: ${message || code}`,
+            `${exchange.url.host} failed: ${describeFailure(cause as Error)}`,
             { cause },
           );
     }
@@ -77,14 +112,15 @@ export class Downloader {
     return this.agent.destroy();
   }
 
-  private exchange(
-    url: URL,
-    { form, headers: extraHeaders }: Message,
-    maxBytes: number,
-    deadline: number,
-  ): Promise<Download> {
+  private receive({
+    url,
+    form,
+    headers: extraHeaders,
+    maxBytes,
+  }: Exchange): Promise<Download> {
     let timer: NodeJS.Timeout;
     let largeSlot: Promise<void> | undefined;
+    let ended = false;
     return new Promise<Download>((resolve, reject) => {
       const chunks: Buffer[] = [];
       let size = 0;
@@ -97,16 +133,26 @@ export class Downloader {
         reject(error);
         request?.abort(error);
       };
-      timer = setTimeout(
-        () =>
-          giveUp(
-            new SourceError(
-              'siteDown',
-              `${url.host} did not answer within ${this.timeoutSeconds} s.`,
-            ),
+      const timeOut = (): void =>
+        giveUp(
+          new SourceError(
+            'siteDown',
+            `${url.host} did not answer within ${this.timeoutSeconds} s.`,
           ),
-        Math.ceil(deadline - performance.now()),
-      );
+        );
+      const deadline = performance.now() + this.timeoutSeconds * SECOND;
+      timer = setTimeout(timeOut, this.timeoutSeconds * SECOND);
+      /** The wait is our own, so the site's time stands still. */
+      const waitForLargeSlot = async (): Promise<void> => {
+        const timeLeft = deadline - performance.now();
+        clearTimeout(timer);
+        request?.pause();
+        await this.largeAnswers.acquire();
+        if (!ended) {
+          timer = setTimeout(timeOut, timeLeft);
+          request?.resume();
+        }
+      };
       this.agent.dispatch(
         {
           origin: url.origin,
@@ -125,22 +171,13 @@ export class Downloader {
           onResponseStart: (_controller, status, headers) => {
             head = { status, headers };
           },
-          onResponseData: (controller, chunk) => {
+          onResponseData: (_controller, chunk) => {
             chunks.push(chunk);
             size += chunk.length;
             if (size > maxBytes) {
-              giveUp(
-                new SourceError(
-                  'notUnderstood',
-                  `The answer is over ${maxBytes} bytes.`,
-                  { tooLarge: true },
-                ),
-              );
-            } else if (size > LARGE_BYTES && !largeSlot) {
-              controller.pause();
-              largeSlot = this.largeAnswers
-                .acquire()
-                .then(() => (refusal ? undefined : controller.resume()));
+              giveUp(tooLarge(maxBytes));
+            } else if (size > LARGE_BYTES) {
+              largeSlot ??= waitForLargeSlot();
             }
           },
           onResponseEnd: () =>
@@ -149,6 +186,7 @@ export class Downloader {
         },
       );
     }).finally(() => {
+      ended = true;
       clearTimeout(timer);
       void largeSlot?.then(() => this.largeAnswers.release());
     });
