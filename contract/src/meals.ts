@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays } from './dates';
+import { addDays, seoulDate, weekStart, type SeoulDate } from './dates';
 import { LIMITS } from './limits';
 
 export const mealTypeSchema = z.enum(['breakfast', 'lunch', 'dinner']);
@@ -41,10 +41,23 @@ export const mealListSchema = z.object({
   items: z.array(mealSchema),
   /** When the school's site was read. */
   fetchedAt: z.string(),
-  /** When to ask again. Already past when the site failed and older meals stand in. */
+  /** When to ask again. Already past while older meals stand in for ones that are being read, or cannot be. */
   expiresAt: z.string(),
+  /** Some of the days are too far from today to be read, so their lack of meals says nothing. */
+  outOfReach: z.boolean().optional(),
 });
 export type MealList = z.infer<typeof mealListSchema>;
+
+const MEAL_REACH_DAYS = 5 * 7;
+
+/** A school's site is asked only for this week and the five on either side. */
+export function isMealWeekInReach(sunday: SeoulDate, now: number): boolean {
+  const thisWeek = weekStart(seoulDate(now));
+  return (
+    addDays(thisWeek, -MEAL_REACH_DAYS) <= sunday &&
+    sunday <= addDays(thisWeek, MEAL_REACH_DAYS)
+  );
+}
 
 export function lunchOn(date: string, meals: readonly Meal[]): Meal | null {
   return (

@@ -1,31 +1,36 @@
+import { schoolYearAt } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { ClassRow } from '../db/tables/classes';
 import type { Entry } from '../directory/entries';
-import { shortHash } from '../util/shortHash';
-import { SourceError } from '../sites/errors';
-import type { SiteClass } from '../sites/types';
+import { listFromMenus } from '../menus/lists';
 import type { Demand } from '../sites/budget/demand';
 
-/** An attached kindergarten shares its school's site, and each offers only its own classes. */
-function belongsTo(school: Entry, { kindergarten }: SiteClass): boolean {
-  if (
-    school.type === 'kindergarten' &&
-    (school.hostSchoolId || school.name.includes('병설'))
-  ) {
-    return kindergarten !== false;
-  }
-  return school.type !== 'elementary' || !kindergarten;
-}
-
-/** The classes on the school's site. */
 export function listClasses(
   context: Context,
   school: Entry,
   demand: Demand,
 ): Promise<ClassRow[]> {
-  return context.sites.share(`classes ${school.id}`, demand, joint =>
-    readClasses(context, school, joint),
-  );
+  const thisYear = schoolYearAt(context.clock.now());
+  return listFromMenus(context, school, demand, {
+    part: 'classes',
+    among: findings => findings.classes,
+    // A parent who picked from last year's list would follow a board that nobody writes on.
+    servesWhenStale: classes =>
+      classes.some(({ schoolYear }) => schoolYear >= thisYear),
+  });
+}
+
+/** No older than a poll interval, unless the site fails. */
+export function listFreshClasses(
+  context: Context,
+  school: Entry,
+  demand: Demand,
+): Promise<ClassRow[]> {
+  return listFromMenus(context, school, demand, {
+    part: 'classes',
+    among: findings => findings.classes,
+    servesWhenStale: () => false,
+  });
 }
 
 /** A class that has left the site is still found, so its students can be edited. */
@@ -52,47 +57,4 @@ export async function findClass(
 /** @deprecated */
 export class Classes {
   constructor(readonly context: Context) {}
-  list(school: Entry): Promise<ClassRow[]> {
-    return listClasses(this.context, school, { lane: 'poll' });
-  }
-  find(school: Entry, id: string): Promise<ClassRow | undefined> {
-    return findClass(this.context, school, id, { lane: 'poll' });
-  }
-}
-
-async function readClasses(
-  { db, sites }: Context,
-  school: Entry,
-  demand: Demand,
-): Promise<ClassRow[]> {
-  const rows = (await sites.reader(demand).listClasses(school.homepageUrl))
-    .filter(found => belongsTo(school, found))
-    .map(({ sourceId, name, grade, classNo, schoolYear, homeUrl }) => ({
-      id: shortHash(school.id, sourceId),
-      schoolId: school.id,
-      name,
-      grade,
-      classNo,
-      schoolYear,
-      homeUrl,
-    }));
-  if (rows.length === 0) {
-    throw new SourceError(
-      'notUnderstood',
-      `The site has no class pages of ${school.name}.`,
-    );
-  }
-  await db
-    .insertInto('classes')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(({ ref }) => ({
-        name: ref('excluded.name'),
-        grade: ref('excluded.grade'),
-        classNo: ref('excluded.classNo'),
-        homeUrl: ref('excluded.homeUrl'),
-      })),
-    )
-    .execute();
-  return rows;
 }

@@ -1,15 +1,14 @@
-import { BOARD_KIND_NAMES, type SchoolBoard } from '@notice-board/contract';
+import type { SchoolBoard } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { BoardRow } from '../db/tables/notices';
 import type { Entry } from '../directory/entries';
-import { asSourceError, SourceError } from '../sites/errors';
-import type {
-  BoardSource,
-  SchoolBoardSources,
-  SiteReader,
-} from '../sites/types';
+import { listFromMenus } from '../menus/lists';
+import type { MenuBoard } from '../menus/store';
+import { boardsAmong, visitSchool } from '../menus/visit';
 import type { Demand } from '../sites/budget/demand';
-import { findClass, listClasses, type Classes } from './classes';
+import { asSourceError, SourceError } from '../sites/errors';
+import type { BoardSource, SiteReader } from '../sites/types';
+import { findClass, listFreshClasses, type Classes } from './classes';
 
 export type BoardIdentity = Pick<
   BoardRow,
@@ -34,14 +33,20 @@ export function boardsOf(
 export type OfferedBoard = BoardIdentity &
   Omit<SchoolBoard, 'id'> & { location: BoardSource };
 
-function readSchoolBoards(
-  { sites }: Context,
+function asOffer(
   school: Entry,
-  demand: Demand,
-): Promise<SchoolBoardSources> {
-  return sites.share(`boards ${school.id}`, demand, joint =>
-    sites.reader(joint).findSchoolBoards(school.homepageUrl),
-  );
+  { kind, name, grade, ...location }: MenuBoard,
+): OfferedBoard {
+  const boardKey = `${school.id}/${kind}${grade ? `/${grade}` : ''}`;
+  return {
+    boardKey,
+    schoolId: school.id,
+    kind,
+    classId: null,
+    name,
+    grade,
+    location,
+  };
 }
 
 /** The school-wide boards that can be followed. */
@@ -50,21 +55,39 @@ export async function boardsOnOffer(
   school: Entry,
   demand: Demand,
 ): Promise<OfferedBoard[]> {
-  const found = await readSchoolBoards(context, school, demand);
-  return (['schoolNotice', 'homeLetter'] as const).flatMap(kind => {
-    const location = found[kind];
-    return location instanceof SourceError
-      ? []
-      : {
-          boardKey: `${school.id}/${kind}`,
-          schoolId: school.id,
-          kind,
-          classId: null,
-          name: BOARD_KIND_NAMES.ko[kind],
-          grade: null,
-          location,
-        };
+  const boards = await listFromMenus(context, school, demand, {
+    part: 'boards',
+    among: findings => boardsAmong(findings.boards),
+    servesWhenStale: stored => stored.length > 0,
   });
+  return boards.map(board => asOffer(school, board));
+}
+
+async function findSchoolBoard(
+  context: Context,
+  school: Entry,
+  kind: MenuBoard['kind'],
+  boardKey: string,
+  demand: Demand,
+): Promise<BoardSource | SourceError> {
+  const { boards } = await visitSchool(context, school, demand, {
+    withClasses: false,
+  });
+  if (kind !== 'weeklyPlan') {
+    return boards[kind];
+  }
+  if (boards.weeklyPlans instanceof SourceError) {
+    return boards.weeklyPlans;
+  }
+  return (
+    boardsAmong(boards).find(
+      board => asOffer(school, board).boardKey === boardKey,
+    ) ??
+    new SourceError(
+      'removed',
+      'The school’s menus no longer name this board of weekly plans.',
+    )
+  );
 }
 
 async function findClassBoard(
@@ -82,7 +105,7 @@ async function findClassBoard(
     return board;
   }
   // The class's page may have moved with the school's site.
-  const listed = await listClasses(context, school, demand).then(
+  const listed = await listFreshClasses(context, school, demand).then(
     all => all.find(({ id }) => id === classId),
     error => void asSourceError(error),
   );
@@ -104,9 +127,7 @@ export function findBoard(
       ? context.sites.share(`class board ${boardKey}`, demand, joint =>
           findClassBoard(context, school, classId ?? '', joint),
         )
-      : readSchoolBoards(context, school, demand).then(
-          boards => boards[kind as keyof SchoolBoardSources],
-        );
+      : findSchoolBoard(context, school, kind, boardKey, demand);
   return search.catch(asSourceError);
 }
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'es-toolkit';
 import type { Db } from '../db/database';
-import type { Budget } from '../sites/budget/budget';
 import { PLAN_TRUSTED_MS, type Plan } from '../sites/budget/rota';
+import type { SchoolSites } from '../sites/schoolSites';
 
 const SILENCE_OF_THE_DEAD = 2 * PLAN_TRUSTED_MS;
 const PLANS_KEPT = 200;
@@ -14,7 +14,7 @@ export class PlanLog {
 
   constructor(
     private readonly db: Db,
-    private readonly budget: Budget,
+    private readonly budget: SchoolSites['budget'],
   ) {}
 
   /** A process that is alone only reads. */

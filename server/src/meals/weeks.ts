@@ -1,127 +1,135 @@
 import {
   DAY,
-  HOUR,
+  isMealWeekInReach,
   lunchOn,
+  mealTypeSchema,
   seoulDate,
-  weekFrom,
   weekStart,
   type LunchOfDay,
   type Meal,
+  type MealList,
   type SeoulDate,
 } from '@notice-board/contract';
+import { sortBy } from 'es-toolkit';
 import type { Context } from '../context';
 import type { MealWeekRow } from '../db/tables/meals';
 import type { Entry } from '../directory/entries';
+import { findSchool } from '../directory/findSchool';
 import { withApiDeadline } from '../sites/apiDeadline';
-import { asSourceError, SourceError } from '../sites/errors';
-import { sharedRuns } from '../util/waiting';
+import { asSourceError } from '../sites/errors';
+import {
+  isAmong,
+  looksPosted,
+  schoolDaysFrom,
+  sundaysOf,
+  type Days,
+} from './days';
+import { readWeek, storedWeek } from './readWeek';
 
 const WEEKS_KEPT_FOR = 60 * DAY;
 
-export function mealsOf(week: Pick<MealWeekRow, 'meals'>): Meal[] {
-  return JSON.parse(week.meals);
-}
+const mealsOf = (week: MealWeekRow): Meal[] => JSON.parse(week.meals);
 
-/** Schools post a month at a time, so a week that spans two may be only half posted. */
-function looksPosted(meals: Meal[], sunday: SeoulDate): boolean {
-  const monthOf = (date: SeoulDate): string => date.slice(0, 'YYYY-MM'.length);
-  return weekFrom(sunday)
-    .slice(1, 6)
-    .every(day => meals.some(meal => monthOf(meal.date) === monthOf(day)));
-}
-
-export class MealWeeks {
-  private readonly share = sharedRuns<MealWeekRow>();
-
-  constructor(private readonly context: Context) {}
-
-  /** A stale week stands in when the site fails. With none, the failure is the answer. */
-  async get(school: Entry, sunday: SeoulDate): Promise<MealWeekRow> {
-    const stored = await this.stored(school, sunday);
-    if (stored && stored.expiresAt > this.context.clock.now()) {
-      return stored;
-    }
-    const week = await withApiDeadline(
-      this.share(`${school.id} ${sunday}`, () =>
-        this.fetch(school, sunday, stored),
-      ),
-    ).catch(asSourceError);
-    if (week instanceof SourceError) {
-      return stored ?? Promise.reject(week);
-    }
-    return week;
+/** Tells whether the stored week answers for these days. A stale one that does is renewed behind the answer. */
+function serveStored(
+  context: Context,
+  week: MealWeekRow,
+  days: SeoulDate[],
+): boolean {
+  const { db, clock, sites, log } = context;
+  const { schoolId, sunday, expiresAt } = week;
+  if (expiresAt > clock.now()) {
+    return true;
   }
-
-  async purge(): Promise<void> {
-    const { db, clock } = this.context;
-    await db
-      .deleteFrom('mealWeeks')
-      .where('fetchedAt', '<', clock.now() - WEEKS_KEPT_FOR)
-      .execute();
-  }
-
-  private stored(
-    school: Entry,
-    sunday: SeoulDate,
-  ): Promise<MealWeekRow | undefined> {
-    return this.context.db
-      .selectFrom('mealWeeks')
-      .selectAll()
-      .where('schoolId', '=', school.id)
-      .where('sunday', '=', sunday)
-      .executeTakeFirst();
-  }
-
-  private async fetch(
-    school: Entry,
-    sunday: SeoulDate,
-    stale: MealWeekRow | undefined,
-  ): Promise<MealWeekRow> {
-    const { db, clock, sites } = this.context;
-    // Another parent's fetch may have ended since this one looked.
-    const latest = await this.stored(school, sunday);
-    if (latest && latest.fetchedAt !== stale?.fetchedAt) {
-      return latest;
-    }
-    const meals = (await sites.readMeals(school.homepageUrl, sunday)).map(
-      meal => ({ schoolId: school.id, ...meal }),
+  const isPosted = looksPosted(mealsOf(week), days);
+  if (isPosted) {
+    sites.renewBehind(`meals ${schoolId} ${sunday}`, log, async behind =>
+      readWeek(context, await findSchool(db, schoolId), sunday, behind),
     );
-    const fetchedAt = clock.now();
-    const week = {
-      schoolId: school.id,
-      sunday,
-      meals: JSON.stringify(meals),
-      fetchedAt,
-      expiresAt: fetchedAt + (looksPosted(meals, sunday) ? DAY : HOUR),
-    };
-    await db
-      .insertInto('mealWeeks')
-      .values(week)
-      .onConflict(conflict =>
-        conflict.columns(['schoolId', 'sunday']).doUpdateSet(week),
-      )
-      .execute();
-    return week;
   }
+  return isPosted;
 }
 
-/** Today's lunch by school, only where a fresh week is stored: Home never waits for a school's site. */
+function listOf(weeks: MealWeekRow[], days: Days, now: number): MealList {
+  const earliest = (...instants: number[]): string =>
+    new Date(Math.min(...instants)).toISOString();
+  return {
+    items: sortBy(
+      weeks.flatMap(mealsOf).filter(({ date }) => isAmong(date, days)),
+      ['date', meal => mealTypeSchema.options.indexOf(meal.mealType)],
+    ),
+    fetchedAt: earliest(now, ...weeks.map(week => week.fetchedAt)),
+    expiresAt: earliest(now + DAY, ...weeks.map(week => week.expiresAt)),
+  };
+}
+
+export async function listMeals(
+  context: Context,
+  school: Entry,
+  days: Days,
+  deviceKey: number,
+): Promise<MealList> {
+  const { clock } = context;
+  const weeks = new Map<SeoulDate, MealWeekRow>();
+  const unread: SeoulDate[] = [];
+  const sundays = sundaysOf(days);
+  for (const sunday of sundays) {
+    const week = await storedWeek(context, school, sunday);
+    if (week) {
+      weeks.set(sunday, week);
+    }
+    const asked = schoolDaysFrom(sunday).filter(day => isAmong(day, days));
+    if (
+      isMealWeekInReach(sunday, clock.now()) &&
+      !(week && serveStored(context, week, asked))
+    ) {
+      unread.push(sunday);
+    }
+  }
+  if (unread.length > 0) {
+    await withApiDeadline(deviceKey, async demand => {
+      // One after another, since a page may bring the later weeks too.
+      for (const sunday of unread) {
+        weeks.set(sunday, await readWeek(context, school, sunday, demand));
+      }
+    }).catch(error =>
+      // What was stored stands in when the site fails. With nothing, the failure is the answer.
+      unread.every(sunday => weeks.has(sunday))
+        ? asSourceError(error)
+        : Promise.reject(error),
+    );
+  }
+  return {
+    ...listOf([...weeks.values()], days, clock.now()),
+    ...(weeks.size < sundays.length && { outOfReach: true }),
+  };
+}
+
+/** Today's lunch by school, only where it is stored: Home never waits for a school's site. */
 export async function storedLunches(
-  { db, clock }: Context,
+  context: Context,
   schoolIds: string[],
 ): Promise<Map<string, LunchOfDay>> {
-  const date = seoulDate(clock.now());
-  const weeks = await db
+  const date = seoulDate(context.clock.now());
+  const weeks = await context.db
     .selectFrom('mealWeeks')
-    .select(['schoolId', 'meals'])
+    .selectAll()
     .where('schoolId', 'in', schoolIds)
     .where('sunday', '=', weekStart(date))
-    .where('expiresAt', '>', clock.now())
     .execute();
   return new Map(
-    weeks.map(week => [
-      week.schoolId,
-      { date, meal: lunchOn(date, mealsOf(week)) },
-    ]),
+    weeks
+      .filter(week => serveStored(context, week, [date]))
+      .map(week => [
+        week.schoolId,
+        { date, meal: lunchOn(date, mealsOf(week)) },
+      ]),
   );
+}
+
+export async function purgeOldWeeks({ db, clock }: Context): Promise<void> {
+  await db
+    .deleteFrom('mealWeeks')
+    .where('fetchedAt', '<', clock.now() - WEEKS_KEPT_FOR)
+    .execute();
 }

@@ -1,6 +1,10 @@
+import { SECOND } from '@notice-board/contract';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
+import type { Budget } from './budget/budget';
 import type { Asker, Demand } from './budget/demand';
 import { SharedWork } from './budget/sharedWork';
+import { asSourceError, ignoreQueued } from './errors';
 import { SiteClient } from './http/client';
 import { createSessions } from './session';
 import { createSiteReader } from './siteReader';
@@ -12,12 +16,19 @@ export interface SchoolSites extends SiteReader {
   reader(demand: Demand): SiteReader;
   /** One run for all who ask at once. Start the key with the kind of work, and read with the demand that `work` is given. */
   share: SharedWork['join'];
+  /** Renews something stored while nobody waits. It is tried once in a poll interval, however the site answers. */
+  renewBehind(
+    key: string,
+    log: Context['log'],
+    work: (demand: Demand) => Promise<unknown>,
+  ): void;
   /** Resolves once no shared work is under way. */
   settled(): Promise<void>;
   /** The key that the request rate is counted by. Hosts with one address share it. Never rejects. */
   serverOf(host: string): Promise<string>;
   /** The hosts at whose server the asker already has seconds of requests in line. */
   busyHosts(asker?: Asker): string[];
+  budget: Pick<Budget, 'rota' | 'pauses' | 'wants'>;
   /** Ends the requests in line and in flight. */
   close(): Promise<void>;
 }
@@ -29,6 +40,12 @@ export function createSchoolSites({
   const client = new SiteClient({ settings, clock });
   const shared = new SharedWork();
   const sessions = createSessions();
+  const renewedLately = new LRUCache<string, true>({
+    max: 50_000,
+    ttl: Math.ceil(settings.POLL_INTERVAL_SECONDS * SECOND) - 1,
+    ttlResolution: 0,
+    perf: clock,
+  });
   const reader = (demand: Demand): SiteReader =>
     createSiteReader(client.fetch.bind(client, demand), clock, sessions);
   return {
@@ -36,6 +53,21 @@ export function createSchoolSites({
     background: reader({ lane: 'poll' }),
     reader,
     share: (key, demand, work) => shared.join(key, demand, work),
+    renewBehind: (key, log, work) => {
+      if (!renewedLately.has(key)) {
+        renewedLately.set(key, true);
+        shared
+          .join(
+            `renewal ${key}`,
+            { lane: 'background', purpose: 'renewals' },
+            work,
+          )
+          .catch(asSourceError)
+          .catch(ignoreQueued)
+          .catch(error => log.error({ err: error, key }, 'a renewal failed'));
+      }
+    },
+    budget: client.budget,
     settled: () => shared.settled(),
     serverOf: host => client.addresses.serverOf(host).catch(() => host),
     busyHosts: (asker = { lane: 'poll' }) => client.budget.busyHosts(asker),

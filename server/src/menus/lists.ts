@@ -1,0 +1,41 @@
+import { SECOND } from '@notice-board/contract';
+import type { Context } from '../context';
+import type { Entry } from '../directory/entries';
+import type { Demand } from '../sites/budget/demand';
+import { asSourceError, SourceError } from '../sites/errors';
+import { readMenu, type Menus } from './store';
+import { visitSchool, type Findings } from './visit';
+
+interface MenuList<Part extends keyof Menus> {
+  part: Part;
+  among(findings: Findings): Menus[Part] | SourceError;
+  /** Otherwise the caller waits for the site, and the stale list only stands in when that fails. */
+  servesWhenStale(list: Menus[Part]): boolean;
+}
+
+/** The stored list, at once. A stale one is renewed behind the answer. */
+export async function listFromMenus<Part extends 'classes' | 'boards'>(
+  context: Context,
+  school: Entry,
+  demand: Demand,
+  { part, among, servesWhenStale }: MenuList<Part>,
+): Promise<Menus[Part]> {
+  const { settings, sites, log } = context;
+  const stored = await readMenu(context, school, part);
+  if (stored && stored.age < settings.POLL_INTERVAL_SECONDS * SECOND) {
+    return stored.found;
+  }
+  if (stored && servesWhenStale(stored.found)) {
+    sites.renewBehind(`menus ${school.id}`, log, behind =>
+      visitSchool(context, school, behind),
+    );
+    return stored.found;
+  }
+  const list = await visitSchool(context, school, demand).then(
+    among,
+    asSourceError,
+  );
+  return list instanceof SourceError
+    ? (stored?.found ?? Promise.reject(list))
+    : list;
+}
