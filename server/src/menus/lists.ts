@@ -1,4 +1,4 @@
-import { SECOND } from '@notice-board/contract';
+import { schoolYearAt, SECOND } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { Entry } from '../directory/entries';
 import type { Demand } from '../sites/budget/demand';
@@ -20,12 +20,15 @@ export async function listFromMenus<Part extends 'classes' | 'boards'>(
   demand: Demand,
   { part, among, servesWhenStale }: MenuList<Part>,
 ): Promise<Menus[Part]> {
-  const { settings, sites, log } = context;
+  const { settings, clock, sites, log } = context;
   const stored = await readMenu(context, school, part);
-  if (stored && stored.age < settings.POLL_INTERVAL_SECONDS * SECOND) {
+  const now = clock.now();
+  const isThisYears =
+    stored && schoolYearAt(now - stored.age) === schoolYearAt(now);
+  if (isThisYears && stored.age < settings.POLL_INTERVAL_SECONDS * SECOND) {
     return stored.found;
   }
-  if (stored && servesWhenStale(stored.found)) {
+  if (isThisYears && servesWhenStale(stored.found)) {
     sites.renewBehind(`menus ${school.id}`, log, behind =>
       visitSchool(context, school, behind),
     );

@@ -54,12 +54,14 @@ export class Rota {
     const now = Date.now();
     this.replaced = this.replaced.filter(({ bindsUntil }) => bindsUntil > now);
     for (const plan of plans) {
-      if (this.current.length > 0) {
-        this.replaced.push({
-          plan: this.current,
-          bindsUntil: now + PLAN_TRUSTED_MS,
-        });
-      }
+      // An empty plan says that every process has stopped.
+      this.replaced =
+        plan.length > 0 && this.current.length > 0
+          ? [
+              ...this.replaced,
+              { plan: this.current, bindsUntil: now + PLAN_TRUSTED_MS },
+            ]
+          : [];
       this.current = plan;
     }
     this.trustedUntil = askedAt + PLAN_TRUSTED_MS;
