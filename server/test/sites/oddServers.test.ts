@@ -58,8 +58,8 @@ test.each([
   ['gzip', 'without its trailer', gzipSync(PAGE).subarray(0, -8)],
   [
     'gzip',
-    'followed by more bytes',
-    Buffer.concat([gzipSync(PAGE), Buffer.from('\r\n<!-- 0.02 s -->')]),
+    'followed by a line feed',
+    Buffer.concat([gzipSync(PAGE), Buffer.from('\n')]),
   ],
   ['none', 'plain', Buffer.from(PAGE)],
 ])('a body labelled %s that is %s is read', async (encoding, _name, bytes) => {
@@ -67,6 +67,14 @@ test.each([
     response.writeHead(200, { 'content-encoding': encoding }).end(bytes),
   );
   expect(await read(url)).toBe(PAGE);
+});
+
+test('text after the end of a gzip body fails with a cause that names the mend', async () => {
+  const bytes = Buffer.concat([gzipSync(PAGE), Buffer.from('<!-- 2 ms -->')]);
+  const url = await siteThat(response =>
+    response.writeHead(200, { 'content-encoding': 'gzip' }).end(bytes),
+  );
+  await expect(read(url)).rejects.toThrow('text after its end: ask the office');
 });
 
 test('100 KB of headers are read', async () => {

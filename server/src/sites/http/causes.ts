@@ -20,6 +20,10 @@ const MENDS: [RegExp, string][] = [
     /HTTPParserError|HEADERS_OVERFLOW|RES_CONTENT_LENGTH_MISMATCH/,
     'Its HTTP headers are malformed: ask the office to correct its web server.',
   ],
+  [
+    /Z_DATA_ERROR/,
+    'Its compressed answer is damaged, or has text after its end: ask the office to correct its web server.',
+  ],
 ];
 
 /** What went wrong with an exchange, and what an operator can do about it. */
