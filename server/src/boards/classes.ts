@@ -53,8 +53,3 @@ export async function findClass(
     )
   );
 }
-
-/** @deprecated */
-export class Classes {
-  constructor(readonly context: Context) {}
-}

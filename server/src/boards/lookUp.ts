@@ -4,11 +4,11 @@ import type { BoardRow } from '../db/tables/notices';
 import type { Entry } from '../directory/entries';
 import { listFromMenus } from '../menus/lists';
 import type { MenuBoard } from '../menus/store';
-import { boardsAmong, visitSchool } from '../menus/visit';
+import { boardsAmong, visitForBoards } from '../menus/visit';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
-import type { BoardSource, SiteReader } from '../sites/types';
-import { findClass, listFreshClasses, type Classes } from './classes';
+import type { BoardSource } from '../sites/types';
+import { findClass, listFreshClasses } from './classes';
 
 export type BoardIdentity = Pick<
   BoardRow,
@@ -70,9 +70,7 @@ async function findSchoolBoard(
   boardKey: string,
   demand: Demand,
 ): Promise<BoardSource | SourceError> {
-  const { boards } = await visitSchool(context, school, demand, {
-    withClasses: false,
-  });
+  const { boards } = await visitForBoards(context, school, demand);
   if (kind !== 'weeklyPlan') {
     return boards[kind];
   }
@@ -129,18 +127,4 @@ export function findBoard(
         )
       : findSchoolBoard(context, school, kind, boardKey, demand);
   return search.catch(asSourceError);
-}
-
-/** @deprecated */
-export class BoardFinder {
-  constructor(
-    _reader: SiteReader,
-    private readonly classes: Classes,
-  ) {}
-  find(
-    school: Entry,
-    board: BoardIdentity,
-  ): Promise<BoardSource | SourceError> {
-    return findBoard(this.classes.context, school, board, { lane: 'poll' });
-  }
 }

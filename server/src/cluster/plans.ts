@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex, noop } from 'es-toolkit';
 import type { Db } from '../db/database';
 import { PLAN_TRUSTED_MS, type Plan } from '../sites/budget/rota';
 import type { SchoolSites } from '../sites/schoolSites';
@@ -15,7 +15,10 @@ export class PlanLog {
   constructor(
     private readonly db: Db,
     private readonly budget: SchoolSites['budget'],
-  ) {}
+  ) {
+    // The next regular pass reports a failure.
+    budget.rota.onLapse = () => void this.attend().catch(noop);
+  }
 
   /** A process that is alone only reads. */
   attend(): Promise<void> {

@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import type { MealWeekRow } from '../db/tables/meals';
 import type { Entry } from '../directory/entries';
 import { readMenu } from '../menus/store';
-import { visitSchool } from '../menus/visit';
+import { visitForMeals } from '../menus/visit';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
 import { isPassing } from '../sites/pages/refusal';
@@ -41,9 +41,7 @@ async function readSpan(
       throw span;
     }
   }
-  const { mealMenu } = await visitSchool(context, school, demand, {
-    withClasses: false,
-  });
+  const { mealMenu } = await visitForMeals(context, school, demand);
   return mealMenu instanceof SourceError
     ? Promise.reject(mealMenu)
     : reader.readMeals(mealMenu, sunday);

@@ -1,8 +1,9 @@
-import { schoolYearAt, SECOND } from '@notice-board/contract';
+import { schoolYearAt } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { Entry } from '../directory/entries';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
+import { intervals } from '../util/intervals';
 import { readMenu, type Menus } from './store';
 import { visitSchool, type Findings } from './visit';
 
@@ -20,12 +21,12 @@ export async function listFromMenus<Part extends 'classes' | 'boards'>(
   demand: Demand,
   { part, among, servesWhenStale }: MenuList<Part>,
 ): Promise<Menus[Part]> {
-  const { settings, clock, sites, log } = context;
+  const { clock, sites, log } = context;
   const stored = await readMenu(context, school, part);
   const now = clock.now();
   const isThisYears =
     stored && schoolYearAt(now - stored.age) === schoolYearAt(now);
-  if (isThisYears && stored.age < settings.POLL_INTERVAL_SECONDS * SECOND) {
+  if (isThisYears && stored.age < intervals(context, 1)) {
     return stored.found;
   }
   if (isThisYears && servesWhenStale(stored.found)) {

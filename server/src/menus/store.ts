@@ -38,15 +38,13 @@ export async function storeMenus(
   school: Entry,
   menus: Partial<Menus>,
 ): Promise<void> {
-  const rows = Object.entries(menus)
-    .filter(([, found]) => found)
-    .map(([part, found]) => ({
-      schoolId: school.id,
-      part,
-      source: school.homepageUrl,
-      readAt: clock.now(),
-      found: JSON.stringify(found),
-    }));
+  const rows = Object.entries(menus).map(([part, found]) => ({
+    schoolId: school.id,
+    part,
+    source: school.homepageUrl,
+    readAt: clock.now(),
+    found: JSON.stringify(found),
+  }));
   if (rows.length === 0) {
     return;
   }

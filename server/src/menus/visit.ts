@@ -18,7 +18,7 @@ import { storeMenus, type MenuBoard, type Menus } from './store';
 
 export interface Findings {
   platform: PlatformName;
-  /** Empty when they were not looked for. */
+  /** A middle or high school needs none. */
   classes: ClassRow[] | SourceError;
   boards: SchoolBoards;
   mealMenu: MealLocation | SourceError;
@@ -73,46 +73,71 @@ export function boardsAmong({
 }
 
 /** A page that failed to load says nothing of what the site has. */
-function worthKeeping({ classes, boards, mealMenu }: Findings): Partial<Menus> {
+function worthKeeping({
+  classes,
+  boards,
+  mealMenu,
+}: Partial<Findings>): Partial<Menus> {
   const isDown = (found: unknown): boolean =>
     found instanceof SourceError && isPassing(found);
-  const meals =
-    mealMenu instanceof SourceError
-      ? pick(mealMenu, ['reason', 'message'])
-      : mealMenu;
-  return {
-    classes:
-      classes instanceof SourceError || classes.length === 0
-        ? undefined
-        : classes,
-    boards: Object.values(boards).some(isDown)
-      ? undefined
-      : boardsAmong(boards),
-    mealMenu: isDown(mealMenu) ? undefined : meals,
-  };
+  const menus: Partial<Menus> = {};
+  if (Array.isArray(classes) && classes.length > 0) {
+    menus.classes = classes;
+  }
+  if (boards && !Object.values(boards).some(isDown)) {
+    menus.boards = boardsAmong(boards);
+  }
+  if (mealMenu && !isDown(mealMenu)) {
+    menus.mealMenu =
+      mealMenu instanceof SourceError
+        ? pick(mealMenu, ['reason', 'message'])
+        : mealMenu;
+  }
+  return menus;
 }
 
-/** Opens the school's home page once, and stores all that its menus lead to. Rejects when the home page cannot be read. */
-export function visitSchool(
+/** Rejects when the home page cannot be read. */
+type Visit<Found> = (
   context: Pick<Context, 'db' | 'clock' | 'sites'>,
   school: Entry,
   demand: Demand,
-  { withClasses } = { withClasses: followsClass(school.type) },
-): Promise<Findings> {
-  const { sites } = context;
-  return sites.share(
-    `visit ${school.id} ${school.homepageUrl} ${withClasses}`,
-    demand,
-    async joint => {
-      const site = await sites.reader(joint).openSite(school.homepageUrl);
-      const [classes, boards, mealMenu] = await Promise.all([
-        withClasses ? readClasses(site, school).catch(asSourceError) : [],
-        site.findSchoolBoards(),
-        site.findMealMenu().catch(asSourceError),
-      ]);
-      const findings = { platform: site.platform, classes, boards, mealMenu };
-      await storeMenus(context, school, worthKeeping(findings));
-      return findings;
-    },
-  );
+) => Promise<Found>;
+
+/** A visit opens the school's home page once, and stores what it finds from there. */
+function visitFor<Found extends Partial<Findings>>(
+  name: string,
+  find: (site: SchoolSite, school: Entry) => Promise<Found>,
+): Visit<Found> {
+  return (context, school, demand) =>
+    context.sites.share(
+      `${name} ${school.id} ${school.homepageUrl}`,
+      demand,
+      async joint => {
+        const site = await context.sites
+          .reader(joint)
+          .openSite(school.homepageUrl);
+        const found = await find(site, school);
+        await storeMenus(context, school, worthKeeping(found));
+        return found;
+      },
+    );
 }
+
+export const visitSchool = visitFor<Findings>('menus', async (site, school) => {
+  const [classes, boards, mealMenu] = await Promise.all([
+    followsClass(school.type)
+      ? readClasses(site, school).catch(asSourceError)
+      : [],
+    site.findSchoolBoards(),
+    site.findMealMenu().catch(asSourceError),
+  ]);
+  return { platform: site.platform, classes, boards, mealMenu };
+});
+
+export const visitForBoards = visitFor('boards', async site => ({
+  boards: await site.findSchoolBoards(),
+}));
+
+export const visitForMeals = visitFor('meal menu', async site => ({
+  mealMenu: await site.findMealMenu().catch(asSourceError),
+}));

@@ -37,20 +37,17 @@ class Stopwatch {
  * keeps its place a while longer, so a call that asks again joins it, if it is shared.
  */
 export async function withApiDeadline<Result>(
-  deviceKey: number | Promise<Result>,
-  work?: (demand: Demand) => Promise<Result>,
+  deviceKey: number,
+  work: (demand: Demand) => Promise<Result>,
 ): Promise<Result> {
   const unwanted = new AbortController();
   const timeInLine = new Stopwatch();
-  const working =
-    typeof deviceKey !== 'number'
-      ? deviceKey
-      : work!({
-          lane: 'parent',
-          deviceKey,
-          signal: unwanted.signal,
-          onLine: () => timeInLine.start(),
-        });
+  const working = work({
+    lane: 'parent',
+    deviceKey,
+    signal: unwanted.signal,
+    onLine: () => timeInLine.start(),
+  });
   const done = await within(
     PARENT_PATIENCE,
     working.then(result => ({ result })),

@@ -1,6 +1,6 @@
-import { SECOND } from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
+import { intervals } from '../util/intervals';
 import type { Budget } from './budget/budget';
 import type { Asker, Demand } from './budget/demand';
 import { SharedWork } from './budget/sharedWork';
@@ -11,7 +11,6 @@ import { createSiteReader } from './siteReader';
 import type { SiteReader } from './types';
 
 export interface SchoolSites extends SiteReader {
-  background: SiteReader;
   /** Its methods also reject with a `QueuedError`, once nobody wants the work or the process is stopping. */
   reader(demand: Demand): SiteReader;
   /** One run for all who ask at once. Start the key with the kind of work, and read with the demand that `work` is given. */
@@ -27,7 +26,7 @@ export interface SchoolSites extends SiteReader {
   /** The key that the request rate is counted by. Hosts with one address share it. Never rejects. */
   serverOf(host: string): Promise<string>;
   /** The hosts at whose server the asker already has seconds of requests in line. */
-  busyHosts(asker?: Asker): string[];
+  busyHosts(asker: Asker): string[];
   budget: Pick<Budget, 'rota' | 'pauses' | 'wants'>;
   /** Ends the requests in line and in flight. */
   close(): Promise<void>;
@@ -42,7 +41,7 @@ export function createSchoolSites({
   const sessions = createSessions();
   const renewedLately = new LRUCache<string, true>({
     max: 50_000,
-    ttl: Math.ceil(settings.POLL_INTERVAL_SECONDS * SECOND) - 1,
+    ttl: intervals({ settings }, 1) - 1,
     ttlResolution: 0,
     perf: clock,
   });
@@ -50,7 +49,6 @@ export function createSchoolSites({
     createSiteReader(client.fetch.bind(client, demand), clock, sessions);
   return {
     ...reader({ lane: 'parent', deviceKey: 0 }),
-    background: reader({ lane: 'poll' }),
     reader,
     share: (key, demand, work) => shared.join(key, demand, work),
     renewBehind: (key, log, work) => {
@@ -70,7 +68,7 @@ export function createSchoolSites({
     budget: client.budget,
     settled: () => shared.settled(),
     serverOf: host => client.addresses.serverOf(host).catch(() => host),
-    busyHosts: (asker = { lane: 'poll' }) => client.budget.busyHosts(asker),
+    busyHosts: asker => client.budget.busyHosts(asker),
     close: () => client.close().then(() => shared.settled()),
   };
 }

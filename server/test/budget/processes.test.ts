@@ -24,6 +24,7 @@ async function cluster() {
     // Turns are drawn by the id, so a fixed one makes each run the same.
     budget.rota.id = `process ${processes.length}`;
     const feature = clusterFeature({ db, clock: Date, sites: { budget } });
+    budget.rota.onLapse = undefined;
     processes.push({ ...asking, budget, feature, stalled: false });
     await beat(processes.at(-1));
     return processes.at(-1);

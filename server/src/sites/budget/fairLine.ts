@@ -1,7 +1,7 @@
 import { SECOND } from '@notice-board/contract';
 
-// A class list takes three or four requests, one after another, and should not queue anew for each.
-export const TURNS_PER_VISIT = 4;
+// A class list takes several requests, one after another, and should not queue anew for each.
+export const TURNS_PER_VISIT = 6;
 const PLACE_KEPT_FOR = 2 * SECOND;
 
 export type Owner = number | string | undefined;

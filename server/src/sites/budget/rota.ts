@@ -41,6 +41,8 @@ function holderOf(
  */
 export class Rota {
   readonly id = randomUUID();
+  /** Called when a turn is first lost because the plans were not read in time. */
+  onLapse?: () => void;
   private current: Plan = [];
   private replaced: { plan: Plan; bindsUntil: number }[] = [];
   /** Unset in a process that has no database, and so no others to share with. */
@@ -70,6 +72,10 @@ export class Rota {
 
   holds(server: string, turn: number): boolean {
     const now = Date.now();
+    if (this.trustedUntil && this.trustedUntil <= now) {
+      this.trustedUntil = 0;
+      this.onLapse?.();
+    }
     const isOurs = (plan: Plan): boolean =>
       holderOf(plan, server, turn) === this.id;
     return (

@@ -1,7 +1,8 @@
-import { HOUR, SECOND } from '@notice-board/contract';
+import { DAY } from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
 import robotsParser from 'robots-parser';
 import type { Context } from '../../context';
+import { intervals } from '../../util/intervals';
 import type { Demand } from '../budget/demand';
 import { SharedWork } from '../budget/sharedWork';
 import { SourceError } from '../errors';
@@ -30,12 +31,7 @@ export function createRobotsCheck(
   const readings = new SharedWork();
   const rulesByOrigin = new LRUCache<string, Rules>({
     max: 10_000,
-    ttl: Math.ceil(
-      Math.min(
-        POLLS_PER_READING * settings.POLL_INTERVAL_SECONDS * SECOND,
-        24 * HOUR,
-      ),
-    ),
+    ttl: Math.min(intervals({ settings }, POLLS_PER_READING), DAY),
     ttlResolution: 0,
     perf: clock,
   });
