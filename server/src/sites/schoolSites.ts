@@ -10,7 +10,7 @@ import { createSessions } from './session';
 import { createSiteReader } from './siteReader';
 import type { SiteReader } from './types';
 
-export interface SchoolSites extends SiteReader {
+export interface SchoolSites {
   /** Its methods also reject with a `QueuedError`, once nobody wants the work or the process is stopping. */
   reader(demand: Demand): SiteReader;
   /** One run for all who ask at once. Start the key with the kind of work, and read with the demand that `work` is given. */
@@ -48,7 +48,6 @@ export function createSchoolSites({
   const reader = (demand: Demand): SiteReader =>
     createSiteReader(client.fetch.bind(client, demand), clock, sessions);
   return {
-    ...reader({ lane: 'parent', deviceKey: 0 }),
     reader,
     share: (key, demand, work) => shared.join(key, demand, work),
     renewBehind: (key, log, work) => {
