@@ -34,7 +34,7 @@ export async function tablesWithData(database: Database): Promise<string[]> {
   for (const { name, schema, isView } of await db.introspection.getTables()) {
     if (
       !isView &&
-      !['directory', 'processes'].includes(name) &&
+      !['directory', 'ratePlans'].includes(name) &&
       (await countRows(schema ? db.withSchema(schema) : db, name)) > 0
     ) {
       names.push(name);
@@ -122,7 +122,7 @@ export async function copyRows(
         .execute(target => {
           const copy = async (): Promise<void> => {
             for (const table of tables.filter(
-              ({ name }) => name !== 'processes',
+              ({ name }) => name !== 'ratePlans',
             )) {
               await copyTable(source, target, table, onProgress);
             }

@@ -13,7 +13,7 @@ afterAll(() => postgres?.close());
 
 const copy = (from, to) =>
   runCommand(['copy-database', to.url], { DATABASE_URL: from.url });
-const lasting = async ({ url }) => omit(await allRows(url), ['processes']);
+const lasting = async ({ url }) => omit(await allRows(url), ['ratePlans']);
 const forTest = database => {
   onTestFinished(database.drop);
   return database;
