@@ -1,8 +1,11 @@
 import { MOST_FILE_BYTES } from '../convert/limits';
 import { SourceError } from '../sites/errors';
+import { parsePage } from '../sites/pages/page';
+import { whyMissing } from '../sites/pages/refusal';
 import type { BoardLocation, SiteReader } from '../sites/types';
 import { digestOf } from '../util/digest';
 
+const BYTES_OF_A_PAGE = 150_000;
 const WEB_PAGE =
   /^\s*<(!doctype html|!--|html|head|body|meta|script|div|\?xml[^]*<html)/i;
 
@@ -31,7 +34,10 @@ export async function downloadIfChanged(
     MOST_FILE_BYTES,
   );
   if (file && WEB_PAGE.test(file.bytes.toString('utf8', 0, 2000))) {
-    throw new SourceError('loginNeeded', 'A page came in place of the file.');
+    throw whyMissing(
+      parsePage({ url, bytes: file.bytes.subarray(0, BYTES_OF_A_PAGE) }),
+      'file',
+    );
   }
   return file && { ...file, digest: await digestOf(file.bytes) };
 }

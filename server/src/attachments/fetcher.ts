@@ -1,10 +1,14 @@
-import type { UnreadableReason } from '@notice-board/contract';
+import {
+  unreadableReasonSchema,
+  type UnreadableReason,
+} from '@notice-board/contract';
 import { changeBoard, locationOf, markNoticesChanged } from '../boards/store';
 import type { Context } from '../context';
 import { UnreadableFile } from '../convert/unreadable';
 import type { AttachmentRow } from '../db/tables/attachments';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
+import { isPassing } from '../sites/pages/refusal';
 import type { Conversions } from './conversions';
 import { download, type Download } from './download';
 import { writeNoticeTexts } from './noticeTexts';
@@ -13,13 +17,13 @@ import { nextRetry } from './requests';
 // Until then a site that is down leaves the file pending, since most such failures pass.
 const FAILURES_BEFORE_TELLING = 3;
 
-function reasonOf({ reason, tooLarge }: SourceError): UnreadableReason {
-  if (tooLarge) {
+function reasonOf(error: SourceError): UnreadableReason {
+  if (error.tooLarge) {
     return 'tooLarge';
   }
-  return reason === 'removed' || reason === 'loginNeeded' || reason === 'robots'
-    ? reason
-    : 'siteDown';
+  return isPassing(error)
+    ? 'siteDown'
+    : unreadableReasonSchema.catch('unknownFormat').parse(error.reason);
 }
 
 /** Takes an attachment from pending to ready or unreadable. */

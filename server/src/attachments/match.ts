@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { groupBy } from 'es-toolkit';
+import { compact, difference, groupBy } from 'es-toolkit';
 import type { BodyPicture } from '../convert/cleanPost';
 import type { AttachmentRow } from '../db/tables/attachments';
 
@@ -38,41 +38,29 @@ export const identityOf = ({ url, pasted }: AttachmentSource): string =>
 const storedIdentityOf = ({ url, digest }: AttachmentRow): string | null =>
   url ? fileNamedBy(url) : digest;
 
-/** Pairs what a page shows with the stored rows: by address, and then by name and order. */
+/** Pairs what a page shows with the stored rows of the same name: by address, and the rest in order. */
 export function matchAttachments(
   sources: AttachmentSource[],
   rows: AttachmentRow[],
 ): Match[] {
-  const matches = sources.map((source): Match => ({
-    source,
-    isReplaced: false,
-  }));
-  const unmatched = new Set(rows);
-  const pairBy = (
-    keyOf: (source: AttachmentSource) => string,
-    storedKeyOf: (row: AttachmentRow) => string | null,
-    isReplaced: boolean,
-  ): void => {
-    const rowsByKey = groupBy(
-      [...unmatched],
-      row => `${row.role} ${storedKeyOf(row)}`,
-    );
-    for (const match of matches.filter(({ stored }) => !stored)) {
-      const stored =
-        rowsByKey[`${match.source.role} ${keyOf(match.source)}`]?.shift();
-      if (stored) {
-        Object.assign(match, { stored, isReplaced });
-        unmatched.delete(stored);
-      }
-    }
-  };
-  pairBy(identityOf, storedIdentityOf, false);
-  pairBy(
-    source => source.name,
-    row => row.name,
-    true,
+  const nameOf = ({ role, name }: AttachmentSource): string =>
+    `${role} ${name}`;
+  const byAddress = groupBy(
+    rows,
+    row => `${nameOf(row)} ${storedIdentityOf(row)}`,
   );
-  return matches;
+  const same = sources.map(source =>
+    byAddress[`${nameOf(source)} ${identityOf(source)}`]?.shift(),
+  );
+  const others = groupBy(difference(rows, compact(same)), nameOf);
+  return sources.map((source, index) => {
+    const replaced = same[index] ? undefined : others[nameOf(source)]?.shift();
+    return {
+      source,
+      stored: same[index] ?? replaced,
+      isReplaced: replaced !== undefined,
+    };
+  });
 }
 
 /** The row that a match is stored as. */

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { sortBy } from 'es-toolkit';
 import type { Context } from '../context';
 import type { AttachmentRow } from '../db/tables/attachments';
@@ -16,14 +17,22 @@ type Timing = Pick<Context, 'clock' | 'settings'>;
 type StoredMatch = Match & { stored: AttachmentRow };
 
 /** A file that nobody has seen needs no check, and one that must be downloaded whole is checked less often. */
-function isDue(context: Timing, { stored, isReplaced }: StoredMatch): boolean {
+function isDue(
+  context: Timing,
+  { stored, isReplaced }: StoredMatch,
+  wasEdited: boolean,
+): boolean {
   const isCheap = stored.validator !== null || stored.size <= LIGHT_BYTES;
-  const gap = isCheap ? 0 : intervals(context, HEAVY_FILE_GAP);
+  const gap = isCheap || wasEdited ? 0 : intervals(context, HEAVY_FILE_GAP);
   return (
     isReplaced ||
     (stored.digest !== null && context.clock.now() - stored.checkedAt >= gap)
   );
 }
+
+/** Some sites answer with a line of text, or nothing, while their file server is away. */
+const isExcuse = (bytes: Buffer): boolean =>
+  bytes.length < 200 && isUtf8(bytes);
 
 async function compareBytes(
   { clock }: Timing,
@@ -40,6 +49,7 @@ async function compareBytes(
   if (
     file &&
     file.digest !== digest &&
+    !(stored.status === 'ready' && isExcuse(file.bytes)) &&
     file.digest === (await download(origin, source.url)).digest
   ) {
     return { isReplaced: true, newDigest: hasMoved ? undefined : file.digest };
@@ -57,13 +67,14 @@ export async function recheckAttachments(
   context: Timing,
   origin: FileOrigin,
   matches: Match[],
+  wasEdited: boolean,
 ): Promise<Match[]> {
   const checked = matches.map(match => ({ ...match }));
   const due = checked
     .filter((match): match is StoredMatch =>
       Boolean(match.stored?.url && match.source.url),
     )
-    .filter(match => isDue(context, match));
+    .filter(match => isDue(context, match, wasEdited));
   const inTurn = sortBy(due, [
     ({ stored, isReplaced }) => (isReplaced ? -1 : stored.checkedAt),
   ]);

@@ -170,6 +170,7 @@ async function compareWithStored(
     context,
     { reader, location, postUrl: listed.url },
     byAddress,
+    reworded,
   );
   const matches =
     (await (reworded ? within(WAIT_FOR_FILES, byBytes) : byBytes)) ?? byAddress;

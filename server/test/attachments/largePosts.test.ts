@@ -1,0 +1,51 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { addressesIn, classWithFiles, pasted, picture } from './support';
+
+const MEGABYTE = 2 ** 20;
+
+test.each([
+  [
+    'styled cells',
+    `<td style="${'border:.5pt solid black;'.repeat(16)}">12,000</td>`,
+  ],
+  ['more cells than a page may have', '<td>12,000</td>'],
+])(
+  'a 9 MB spreadsheet of %s is read once, and its start is shown as only that',
+  async (_name, cell) => {
+    const { server, publish, anHourLater, requestsFor } =
+      await classWithFiles();
+    const row = `<tr>${cell.repeat(10)}</tr>`;
+    const { post } = await publish({
+      body: `<p>수납 내역입니다.</p><table>${row.repeat((9 * MEGABYTE) / row.length)}</table>`,
+    });
+    await server.context.sites.settled();
+    await anHourLater();
+    expect(await anHourLater()).toMatchObject({
+      bodyPending: false,
+      bodyTooLarge: true,
+      bodyText: expect.stringMatching(/^수납 내역입니다.\n\n12,000 \| /),
+    });
+    expect(requestsFor(new RegExp(post.id))).toHaveLength(1);
+  },
+);
+
+test('three pasted 5 MB pictures keep the notice’s words', async () => {
+  const { server, publish, listed, imageAt } = await classWithFiles();
+  const red = await picture('red');
+  const heavy = range(3).map(fill =>
+    Buffer.concat([red, Buffer.alloc(5 * MEGABYTE, fill)]),
+  );
+  await publish({
+    body: `<p>사진입니다.</p>${heavy.map(pasted).join('')}<p>물통을 챙겨요.</p>`,
+  });
+  await server.context.sites.settled();
+  const notice = await listed('새 소식');
+  expect(notice).toMatchObject({
+    bodyTooLarge: false,
+    bodyText: '사진입니다.\n\n물통을 챙겨요.',
+  });
+  expect(
+    await Promise.all(addressesIn(notice.bodyHtml).map(imageAt)),
+  ).toMatchObject(Array(3).fill({ colour: 'red' }));
+});
