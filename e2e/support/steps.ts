@@ -33,7 +33,8 @@ export async function openNewestNotice(page, label = '민준') {
   await noticeRows(page).first().click();
 }
 
-const API = /\/(devices|students|schools|boards|notices|subscriptions|push)\b/;
+const API =
+  /\/(devices|students|schools|boards|notices|subscriptions|push|timeline|attachments|pictures)\b/;
 
 /** Like airplane mode, except that the app's own files still load. */
 export const cutNetwork = page => page.route(API, route => route.abort());
