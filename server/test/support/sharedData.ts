@@ -6,7 +6,7 @@ const FOLDER = join(import.meta.dirname, '../../../../shared/data');
 /** Real files that other people published lie beside the checkout. Tests skip without them. */
 export const hasSharedData = existsSync(FOLDER);
 
-export const sharedDataPath = (...parts) => join(FOLDER, ...parts);
+export const sharedDataPath = (...parts: string[]) => join(FOLDER, ...parts);
 
 /** The real notice bodies. Their pictures are on real hosts, so each is swapped for the stand-in's. */
 export function realBodies() {
