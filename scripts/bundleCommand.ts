@@ -10,6 +10,7 @@ await build({
   entryPoints: {
     main: 'server/src/cli/main.ts',
     worker: 'server/src/convert/worker.ts',
+    watchdog: 'server/src/convert/watchdog.ts',
   },
   outdir,
   bundle: true,

@@ -1,8 +1,8 @@
 import PQueue from 'p-queue';
-import { MEGABYTE, MOST_MILLISECONDS } from './limits';
+import { MEGABYTE, MOST_MILLISECONDS, MOST_WORKER_BYTES } from './limits';
 import type { Tasks } from './tasks';
 import { UnreadableFile } from './unreadable';
-import type { Request } from './worker';
+import type { Reply, Request } from './worker';
 import { WorkerProcess } from './workerProcess';
 
 const WORKERS = 2;
@@ -37,20 +37,15 @@ export class Converter {
   }
 
   private async perform(request: Request): Promise<unknown> {
-    this.closing.signal.throwIfAborted();
-    const worker = this.takeWorker();
-    const reply = await worker
-      .ask(request, this.times.deadlineMs)
-      .catch(async (error: unknown) => {
-        await this.dismiss(worker);
-        throw this.closing.signal.reason ?? error;
-      });
-    if (reply.residentBytes > MOST_RESIDENT_BYTES || !worker.isAlive) {
-      await this.dismiss(worker);
-    } else {
-      this.idle.set(
-        worker,
-        setTimeout(() => void this.dismiss(worker), this.times.idleMs),
+    // The one that worked last goes on, so that the other can leave.
+    const warm = [...this.idle.keys()].at(-1);
+    // A worker's end may be an earlier file's doing or the machine's, so only a second one counts.
+    const reply =
+      (await this.attempt(request, warm)) ?? (await this.attempt(request));
+    if (!reply) {
+      throw new UnreadableFile(
+        'tooLarge',
+        `The file needs over ${MOST_WORKER_BYTES / MEGABYTE} MB to read, or crashes its reader.`,
       );
     }
     if ('refusal' in reply) {
@@ -59,14 +54,34 @@ export class Converter {
     return reply.result;
   }
 
-  /** The one that worked last, so that the other can leave. */
-  private takeWorker(): WorkerProcess {
-    const worker =
-      [...this.idle.keys()].findLast(other => other.isAlive) ??
-      new WorkerProcess();
+  private async attempt(
+    request: Request,
+    warm?: WorkerProcess,
+  ): Promise<Reply | undefined> {
+    this.closing.signal.throwIfAborted();
+    const worker = warm ?? new WorkerProcess();
     this.wake(worker);
     this.workers.add(worker);
-    return worker;
+    let reply: Reply | undefined;
+    try {
+      reply = await worker.ask(request, this.times.deadlineMs);
+      return reply;
+    } catch (error) {
+      throw this.closing.signal.reason ?? error;
+    } finally {
+      if (
+        reply &&
+        reply.residentBytes <= MOST_RESIDENT_BYTES &&
+        worker.isAlive
+      ) {
+        this.idle.set(
+          worker,
+          setTimeout(() => void this.dismiss(worker), this.times.idleMs),
+        );
+      } else {
+        await this.dismiss(worker);
+      }
+    }
   }
 
   private wake(worker: WorkerProcess): void {

@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import type { Picture } from '../documents/blocks';
 import type { SortedLetter } from './layout/letterhead';
-import { figuresOf, type Figure } from './layout/parts';
+import { figuresOf, type Figure, type ShownPicture } from './layout/parts';
 import { MOST_PICTURES } from './limits';
 import type { PreparedPicture, Strip } from './types';
 
@@ -32,7 +31,8 @@ export class Gallery {
     this.addLinks(links);
     return {
       address: images[0]?.address ?? '',
-      alt: '',
+      alt: links.length > 0 ? 'QR 코드가 있는 그림' : '',
+      links,
       width: images[0]?.width ?? 0,
       height: sumBy(images, image => image.height),
       strips: images.length > 1 ? images : undefined,
@@ -44,11 +44,11 @@ export class Gallery {
     body,
     imprint,
     crests,
-  }: SortedLetter): Promise<Map<Figure, Picture>> {
+  }: SortedLetter): Promise<Map<Figure, ShownPicture>> {
     const prepare = (figure: Figure): Promise<PreparedPicture | undefined> =>
       figure.prepare().catch(() => undefined);
-    const byKey = new Map<string, ReturnType<Gallery['add']> | undefined>();
-    const pictures = new Map<Figure, Picture>();
+    const byKey = new Map<string, ShownPicture | undefined>();
+    const pictures = new Map<Figure, ShownPicture>();
     for (const figure of figuresOf([...body, ...imprint])) {
       if (!byKey.has(figure.key) && byKey.size < MOST_PICTURES) {
         const prepared = await prepare(figure);

@@ -8,6 +8,7 @@ export const MOST_PICTURE_BYTES = 64 * MEGABYTE;
 export const MOST_PIXELS = 110_000_000;
 export const MOST_PAGES = 60;
 export const MOST_PICTURES = 200;
+export const MOST_WORKER_BYTES = 450 * MEGABYTE;
 export const MOST_MILLISECONDS = 60_000;
 export const MOST_PARAGRAPHS = 50_000;
 /** Records or XML elements in one section, and how deep they nest. */

@@ -1,4 +1,4 @@
-import { constants, getPriority, setPriority } from 'node:os';
+import { Worker } from 'node:worker_threads';
 import { tasks, type Tasks } from './tasks';
 import { UnreadableFile } from './unreadable';
 
@@ -27,7 +27,7 @@ async function perform({ task, inputs }: Request): Promise<Outcome> {
   }
 }
 
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+new Worker(new URL('watchdog.js', import.meta.url)).unref();
 // A signal to the whole process group must not pass for a crash. The server ends its workers itself.
 process.on('SIGINT', () => {}).on('SIGTERM', () => {});
 process.on('message', async (request: Request) => {

@@ -39,7 +39,8 @@ export class WorkerProcess {
     });
   }
 
-  async ask(request: Request, deadlineMs: number): Promise<Reply> {
+  /** Gives nothing if the process crashes or runs out of memory. */
+  async ask(request: Request, deadlineMs: number): Promise<Reply | undefined> {
     if (!(await this.started)) {
       throw new Error(`The worker ${ENTRY} did not start.`);
     }
@@ -47,15 +48,13 @@ export class WorkerProcess {
     this.child.send(request);
     const reply = await this.nextMessage();
     clearTimeout(deadline);
-    if (reply) {
-      return reply;
+    if (!reply && this.child.killed) {
+      throw new UnreadableFile(
+        'tooLarge',
+        `The file takes over ${deadlineMs / 1000} seconds to read.`,
+      );
     }
-    throw this.child.killed
-      ? new UnreadableFile(
-          'tooLarge',
-          `The file takes over ${deadlineMs / 1000} seconds to read.`,
-        )
-      : new UnreadableFile('damaged', 'The file crashed its reader.');
+    return reply;
   }
 
   end(): Promise<void> {

@@ -26,6 +26,7 @@ export interface Anchor {
   from: string | undefined;
   isFromTop: boolean;
   offset: number;
+  height: number;
 }
 
 /** Gathers one paragraph of an HWP or HWPX file. */
@@ -110,7 +111,12 @@ export class ParagraphWriter {
         ...parts,
       );
     } else {
-      this.floats.push({ parts, offset: this.offsetOf(anchor) });
+      this.floats.push({
+        parts,
+        offset: this.offsetOf(anchor),
+        height: anchor.height,
+        follows: this.parts.length > 0 || wordsOf(this.spans).trim() !== '',
+      });
     }
   }
 

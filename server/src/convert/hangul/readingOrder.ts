@@ -4,7 +4,6 @@ import type { Part } from '../layout/parts';
 export interface SetLine {
   firstCharacter: number;
   top: number;
-  height: number;
   width: number;
 }
 
@@ -13,6 +12,9 @@ export interface Float {
   parts: Part[];
   /** How far under the paragraph's top. */
   offset: number;
+  height: number;
+  /** Something stands before it in its paragraph. */
+  follows: boolean;
 }
 
 export interface SetParagraph {
@@ -21,7 +23,21 @@ export interface SetParagraph {
   floats: Float[];
 }
 
-const USUAL_LINE_HEIGHT = 10;
+// An object this near a paragraph's top counts as level with it.
+const SLACK = 8;
+
+function topOf(
+  { offset, height, follows }: Float,
+  paragraphTop: number,
+  lineAbove: number,
+): number {
+  const hasPushedText =
+    paragraphTop - lineAbove >= offset + height && height > 4 * SLACK;
+  if (Math.abs(offset) > SLACK && !(hasPushedText && offset > 0)) {
+    return paragraphTop + offset - SLACK;
+  }
+  return follows && !hasPushedText ? paragraphTop : paragraphTop - 1;
+}
 
 /** Puts floating objects where the eye meets them. A line above the one before it begins a page. */
 export function inReadingOrder(paragraphs: SetParagraph[]): {
@@ -39,14 +55,14 @@ export function inReadingOrder(paragraphs: SetParagraph[]): {
   };
   for (const { parts, lines, floats } of paragraphs) {
     const [first, ...others] = lines;
+    const previous = lowest;
     // Where no lines are set, each paragraph counts as a page, so its objects stay with it.
-    reach(isSet ? (first?.top ?? lowest + 1) : 0);
-    const slack = (first?.height ?? USUAL_LINE_HEIGHT) / 2;
+    reach(isSet ? (first?.top ?? lowest + 2) : 0);
     placed.push({ page, top: lowest, parts });
     for (const float of floats) {
       placed.push({
         page,
-        top: lowest + float.offset - Math.min(slack, USUAL_LINE_HEIGHT),
+        top: topOf(float, lowest, previous < lowest ? previous : 0),
         parts: float.parts,
       });
     }

@@ -1,4 +1,5 @@
 import { groupBy, uniq } from 'es-toolkit';
+import { overlapping } from '../cutWhere';
 import { isFilled, type GridCell } from './parts';
 
 // Nobody could write in a smaller cell.
@@ -19,11 +20,10 @@ export const isBlankToFill = (cell: GridCell): boolean =>
 export function withoutSpacers(cells: GridCell[]): GridCell[] {
   const needed = cells.filter(cell => isFilled(cell) || isBlankToFill(cell));
   return AXES.reduce((kept, [start, span]) => {
-    const starts = uniq(needed.map(cell => cell[start]));
     const edges = uniq(
       kept.flatMap(cell => [cell[start], cell[start] + cell[span]]),
     ).sort((one, other) => one - other);
-    const isStart = new Set(starts);
+    const isStart = new Set(needed.map(cell => cell[start]));
     let count = 0;
     const startsBefore = new Map(
       edges.map(edge => [edge, isStart.has(edge) ? count++ : count]),
@@ -42,15 +42,9 @@ export const rowsOf = (cells: GridCell[]): GridCell[][] =>
   Object.values(groupBy(cells, cell => cell.row));
 
 /** Runs of rows that merged cells hold together. */
-export function bandsOf(cells: GridCell[]): GridCell[][] {
-  const bands: GridCell[][] = [];
-  let end = 0;
-  for (const cell of cells) {
-    if (cell.row >= end) {
-      bands.push([]);
-    }
-    bands.at(-1)?.push(cell);
-    end = Math.max(end, cell.row + cell.rowspan);
-  }
-  return bands;
-}
+export const bandsOf = (cells: GridCell[]): GridCell[][] =>
+  overlapping(
+    cells,
+    cell => cell.row,
+    cell => cell.row + cell.rowspan,
+  );

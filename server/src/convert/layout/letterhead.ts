@@ -3,7 +3,6 @@ import { bandsOf } from './grids';
 import {
   figuresOf,
   gridOf,
-  inOneLine,
   isBlank,
   isFilled,
   lettersOf,
@@ -11,6 +10,7 @@ import {
   paragraphsOf,
   usualSize,
   type Figure,
+  type Paragraph,
   type Part,
   type PrintedLetter,
 } from './parts';
@@ -78,6 +78,15 @@ function cutLetterhead(parts: Part[], fields: Field[]): Part[] {
   return [];
 }
 
+const plain = ({ spans }: Paragraph): Paragraph =>
+  paragraphOf(
+    spans.map(({ text, size, format: { href, strike } }) => ({
+      text,
+      size,
+      format: { href, strike },
+    })),
+  );
+
 export interface SortedLetter {
   body: Part[];
   /** The letterhead's words, which follow the letter so that its title comes first. */
@@ -105,18 +114,15 @@ export function setLetterheadAside({
     );
   });
   const [crests, banners] = partition(figuresOf(fields.flat()), isCrest);
-  const line = (field: Field): Part =>
-    paragraphOf(
-      inOneLine(field)
-        .filter(span => !span.icon)
-        .map(span => ({
-          ...span,
-          format: { href: span.format.href, strike: span.format.strike },
-        })),
-    );
   return {
     body: [...paragraphsOf(titles.flat()), ...rest],
-    imprint: [...notes, ...banners, ...others.map(line)],
+    imprint: [
+      ...notes,
+      ...banners,
+      ...paragraphsOf(others.flat())
+        .map(plain)
+        .filter(line => !isBlank(line)),
+    ],
     crests,
   };
 }

@@ -12,9 +12,20 @@ type Line = Pick<Paragraph, 'spans'>;
 export const endsWord = (text: string): boolean =>
   UNFINISHED.test(text.trimEnd().slice(-3));
 
-/** It begins with a number or a bullet. */
-export const isItem = ({ spans }: Line): boolean =>
-  Boolean(spans[0]?.icon) || MARKER.test(wordsOf(spans));
+/** The kind of number or bullet that it begins with: the same for 1. and 2., and for ① and ②. */
+export function markerOf({ spans }: Line): string | undefined {
+  return (
+    spans[0]?.icon?.key ??
+    MARKER.exec(wordsOf(spans))?.[1]
+      ?.replace(/\d+/, '1')
+      .replace(/[가-힣]/, '가')
+      .replace(/[a-z]/i, 'a')
+      .replace(/\p{Nl}/u, 'Ⅰ')
+      .replace(/\p{No}/u, '①')
+  );
+}
+
+export const isItem = (line: Line): boolean => markerOf(line) !== undefined;
 
 /** It begins as a line of its own does: with a number, a bullet or a label. */
 export const beginsAnew = (line: Line): boolean =>
@@ -36,11 +47,17 @@ export function startOf({ indent, spans }: Paragraph): number {
 }
 
 function goesOn(above: Paragraph, line: Paragraph): boolean {
+  const words = wordsOf(above.spans).trimEnd();
+  // Spaces tuck the sentence's end under the first word of its item.
+  const hangs =
+    /^(?![다요음함임됨])[가-힣]/.test(words.slice(-1)) &&
+    startOf(line) > startOf(above) &&
+    /^ +\S.{0,50}(니다|세요)\.? *$/.test(wordsOf(line.spans));
   return (
     Boolean(above.fillsLine) &&
     !above.align &&
     !line.align &&
-    endsWord(wordsOf(above.spans)) &&
+    (endsWord(words) || hangs) &&
     wordsOf(line.spans).trim() !== '' &&
     !beginsAnew(line)
   );

@@ -1,4 +1,4 @@
-import type { TextFormat } from '../../documents/blocks';
+import type { Picture, TextFormat } from '../../documents/blocks';
 import type { PreparedPicture } from '../types';
 
 /** Sizes are in points throughout. */
@@ -32,6 +32,9 @@ export interface Figure extends Size {
   storedBytes: number;
   prepare(): Promise<PreparedPicture>;
 }
+
+/** A figure as the phone gets it, with the links in its QR codes. */
+export type ShownPicture = Picture & Size & { links: string[] };
 
 export interface Box extends Size {
   shade?: string;

@@ -1,14 +1,20 @@
-import type { Picture } from '../../documents/blocks';
 import { writeBlocks, type WrittenDocument } from '../../documents/write';
 import type { SortedLetter } from './letterhead';
-import { lettersOf, usualSize, type Figure } from './parts';
+import {
+  isBlank,
+  paragraphsOf,
+  lettersOf,
+  usualSize,
+  type Figure,
+  type ShownPicture,
+} from './parts';
 import { toBlocks } from './toBlocks';
 import { unwrap } from './unwrap';
 
 /** Sets a printed letter anew, for a phone. */
 export function reflow(
   { body, imprint }: SortedLetter,
-  pictures: Map<Figure, Picture>,
+  pictures: Map<Figure, ShownPicture>,
 ): WrittenDocument {
   const parts = unwrap(body);
   const textSize = Math.max(
@@ -20,9 +26,11 @@ export function reflow(
       ),
     ),
   );
+  const first = paragraphsOf(parts).find(line => !isBlank(line));
+  const title = first?.align === 'center' ? lettersOf([first]) : undefined;
   const closing = toBlocks(unwrap(imprint), { pictures });
   return writeBlocks([
-    ...toBlocks(parts, { pictures, textSize }),
+    ...toBlocks(parts, { pictures, textSize, title }),
     ...(closing.length > 0 ? [{ type: 'rule' } as const, ...closing] : []),
   ]);
 }

@@ -10,7 +10,7 @@ const SPACED_OUT = new RegExp(
 );
 // These stand apart because each is a choice, or follows a blank.
 const SEPARATE_WORDS =
-  /^([월화수목금토일]+|년월일?|시분|반번|남[여녀]|상중?하|유무|[초중고]+|가부|찬반)$/;
+  /^([월화수목금토일]+|년월일?|시분|반번|남[여녀]|상중?하|유무|[초중고]+|가부|찬반|만세)$/;
 const STROKE = /[-=_.․·‧∙•‥…⋯ㆍ~*━─―—–－┈═✂✄]/g;
 const LEADER = new RegExp(
   `(${STROKE.source})(?: ?\\1){${LONGEST_LEADER},}`,
@@ -88,7 +88,7 @@ export function closeUp(written: Span[]): Span[] {
 /** For a typed line across the page, its words: 절취선, or none. */
 export function ruleWords(spans: Span[]): string | undefined {
   const letters = wordsOf(spans).replace(/\s+/g, '');
-  const words = letters.replace(STROKE, '');
+  const words = letters.replace(STROKE, '').replace(/^[<([]|[>)\]]$/g, '');
   return letters.length - words.length > 2 * LONGEST_LEADER &&
     /^(절취선?|자르는[선곳])?$/.test(words)
     ? words

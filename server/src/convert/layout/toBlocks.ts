@@ -1,7 +1,8 @@
-import type { Block, Picture } from '../../documents/blocks';
+import type { Block } from '../../documents/blocks';
 import { Flow } from '../../documents/flow';
 import { rowsOf } from './grids';
 import { isItem, rejoinBrokenLines, startOf } from './lines';
+import { Outline } from './outline';
 import {
   isBlank,
   lettersOf,
@@ -10,6 +11,7 @@ import {
   type Grid,
   type Paragraph,
   type Part,
+  type ShownPicture,
 } from './parts';
 import { closeUp, NO_BREAK, ruleWords } from './spacing';
 
@@ -18,46 +20,32 @@ const LONGEST_HEADING = 60;
 const SIGNATURE = /^[\d.년월일]+$|(학교|원)장(귀하|[[(].*)?$/;
 // On a phone this is over two lines, and needs air before the next.
 const SHORTEST_PASSAGE = 50;
-const INDENT_STEP = 4;
 // Spaces that push a line this far set it to the right.
 const FAR_RIGHT = 200;
 const SMALLEST_MISSED_PICTURE = 60;
 const MISSED_PICTURE = '[그림은 원본 파일에서 볼 수 있어요]';
 
 interface Setting {
-  pictures: Map<Figure, Picture>;
+  pictures: Map<Figure, ShownPicture>;
   /** The size of the running text. Without it nothing is a heading. */
   textSize?: number;
+  /** The letters of the line that the letter opens with, if that is centred. */
+  title?: string;
 }
 
 function isHeading(
   line: Paragraph,
   letters: string,
-  { textSize }: Setting,
+  { textSize = Infinity, title }: Setting,
 ): boolean {
-  return (
-    textSize !== undefined &&
-    letters.length <= LONGEST_HEADING &&
+  const standsOut = (): boolean =>
     usualSize([line]) >= textSize * HEADING_SCALE &&
+    !/니다|니까|[:：]/.test(letters);
+  return (
+    letters.length <= LONGEST_HEADING &&
     !SIGNATURE.test(letters) &&
-    !/니다|니까|[:：]/.test(letters)
+    (letters === title || standsOut())
   );
-}
-
-/** Turns the page's indents into levels, since a phone has room for only a little of each. */
-class Outline {
-  private starts: number[] = [];
-
-  levelOf(line: Paragraph): number {
-    const start = startOf(line);
-    const outer = this.starts.filter(other => other <= start - INDENT_STEP);
-    this.starts = isItem(line) ? [...outer, start] : outer;
-    return outer.length;
-  }
-
-  end(): void {
-    this.starts = [];
-  }
 }
 
 function pourParagraph(
@@ -94,13 +82,21 @@ function pourParagraph(
   }
 }
 
+function pourCaption(words: string, flow: Flow, href?: string): void {
+  flow.addText(words, { align: 'center', href });
+  flow.endLine();
+}
+
 function pourFigure(figure: Figure, flow: Flow, { pictures }: Setting): void {
   const picture = pictures.get(figure);
   if (picture) {
     flow.addBlock({ type: 'picture', ...picture });
+    // Where a letter has several codes, only their places tell them apart.
+    picture.links.forEach(href =>
+      pourCaption(new URL(href).hostname, flow, href),
+    );
   } else if (Math.min(figure.width, figure.height) >= SMALLEST_MISSED_PICTURE) {
-    flow.addText(MISSED_PICTURE, { align: 'center' });
-    flow.endLine();
+    pourCaption(MISSED_PICTURE, flow);
   }
 }
 
@@ -132,8 +128,7 @@ export function toBlocks(parts: Part[], setting: Setting): Block[] {
       pourParagraph(part, flow, outline, setting);
     } else {
       flow.addBlock({ type: 'rule' });
-      flow.addText(rule, { align: 'center' });
-      flow.endLine();
+      pourCaption(rule, flow);
       flow.breakLine();
     }
   }

@@ -1,3 +1,4 @@
+import { cutWhere } from '../cutWhere';
 import { bandsOf, isBlankToFill, rowsOf, withoutSpacers } from './grids';
 import {
   BLANK_LINE,
@@ -50,28 +51,17 @@ function stacked(cells: GridCell[]): Part[] {
     : [BLANK_LINE, ...parts];
 }
 
-/** Whether the cells say anything by standing beside or under each other. */
+/** Whether the cells say anything by standing beside each other. */
 function isTable(cells: GridCell[]): boolean {
-  const filled = cells.filter(isFilled);
   const rows = rowsOf(
     cells.filter(cell => lengthOf(cell) > 0 || isBlankToFill(cell)),
-  );
-  const wideRows = rows.filter(row => row.length > 1);
-  const [label] = filled;
-  const hasSideLabel =
-    label && label.rowspan > 1 && rows.length > 1 && lengthOf(label) > 0;
-  if (!label || filled.length < 2 || wideRows.length === 0) {
-    return false;
-  }
+  ).filter(row => row.length > 1);
   // A newsletter's columns, or a passage beside a picture with its caption.
-  const areColumns = wideRows.every(
-    ([first, ...others]) =>
-      first &&
-      lengthOf(first) > LONGEST_LABEL &&
-      ((wideRows.length === 1 && !hasSideLabel) ||
-        [first, ...others].some(isProse)),
-  );
-  return !areColumns;
+  const areColumns = (row: GridCell[]): boolean =>
+    lettersOf(row[0]?.parts ?? []).length > LONGEST_LABEL &&
+    (row.some(isProse) ||
+      (rows.length === 1 && figuresOf(partsOf(cells)).length > 0));
+  return cells.filter(isFilled).length > 1 && !rows.every(areColumns);
 }
 
 function unwrapPiece(piece: GridCell[]): Part[] {
@@ -93,40 +83,31 @@ function unwrapPiece(piece: GridCell[]): Part[] {
   return isTable(cells) ? [gridOf(cells)] : stacked(filled);
 }
 
-const columnsOf = (band: GridCell[] | undefined): string =>
-  [...new Set(band?.map(cell => cell.column))].sort().join();
+const columnsOf = (band: GridCell[] = []): string =>
+  [...new Set(band.map(cell => cell.column))].sort().join();
 
-/** Cuts out the rows that run across the whole grid: titles, passages and notes. One that divides a table's like rows stays. */
+/** Cuts out the rows that run across the whole grid: titles, passages and notes. A table's heading and dividers stay. */
 function piecesOf(cells: GridCell[]): GridCell[][] {
-  const bands = bandsOf(cells);
-  const runs: GridCell[][][] = [];
-  bands.forEach((band, index) => {
-    if (
-      index === 0 ||
-      (band.length === 1) !== (bands[index - 1]?.length === 1)
-    ) {
-      runs.push([]);
-    }
-    runs.at(-1)?.push(band);
+  const runs = cutWhere(
+    bandsOf(cells),
+    (above, band) => (above.length === 1) !== (band.length === 1),
+  );
+  const roles = runs.map((run, index) => {
+    const [above, below] = [runs[index - 1]?.at(-1), runs[index + 1]?.[0]];
+    const members = run.flat();
+    const mayStay =
+      below && members.length === run.length && !members.some(holdsGrid);
+    const divides = mayStay && columnsOf(above) === columnsOf(below);
+    const heads =
+      mayStay &&
+      run.length === 1 &&
+      members.every(cell => cell.ruled && lengthOf(cell) <= LONGEST_LABEL);
+    return { members, holdsAbove: divides, holdsBelow: divides || heads };
   });
-  const isDivider = (index: number): boolean => {
-    const [above, run, below] = [runs[index - 1], runs[index], runs[index + 1]];
-    return Boolean(
-      above &&
-      below &&
-      run?.[0]?.length === 1 &&
-      !run.flat().some(holdsGrid) &&
-      columnsOf(above.at(-1)) === columnsOf(below[0]),
-    );
-  };
-  const pieces: GridCell[][][] = [];
-  runs.forEach((run, index) => {
-    if (!isDivider(index) && !isDivider(index - 1)) {
-      pieces.push([]);
-    }
-    pieces.at(-1)?.push(run.flat());
-  });
-  return pieces.map(piece => piece.flat());
+  return cutWhere(
+    roles,
+    (above, role) => !above.holdsBelow && !role.holdsAbove,
+  ).map(piece => piece.flatMap(role => role.members));
 }
 
 /** Replaces the grids that only lay out the page by what they hold. */

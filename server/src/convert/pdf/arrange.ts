@@ -4,8 +4,10 @@ import {
   gridOf,
   isBlank,
   stampWords,
+  type GridCell,
   type Part,
 } from '../layout/parts';
+import { rowsOf } from '../layout/grids';
 import type { Area } from '../types';
 import { around, contains, middleOf, sizeOf } from './geometry';
 import { endsWithSpace, paragraphsFrom } from './paragraphs';
@@ -24,16 +26,23 @@ export interface Placed extends Area {
   part: Part;
 }
 
-/** Three lines in a row that part at the same place are a table without lines, or columns. */
+const sharedGaps = (gaps: Area[], line?: TextLine): Area[] =>
+  gaps.filter(gap =>
+    line?.gaps.some(other => other.left < gap.right && gap.left < other.right),
+  );
+
+/** Lines that part at the same places are a table without lines, or columns. */
 const hasColumns = (lines: TextLine[]): boolean =>
-  lines.some(({ gaps }, index) =>
-    gaps.some(gap =>
-      [lines[index + 1], lines[index + 2]].every(line =>
-        line?.gaps.some(
-          other => other.left < gap.right && gap.left < other.right,
-        ),
-      ),
-    ),
+  lines.some(({ gaps }, index) => {
+    const shared = sharedGaps(gaps, lines[index + 1]);
+    return shared.length > 1 || sharedGaps(shared, lines[index + 2]).length > 0;
+  });
+
+/** Where all the cells of a row have equally many lines, those may be rows with no line between them. */
+const hidesRows = (row: GridCell[]): boolean =>
+  row.length > 1 &&
+  row.every(
+    ({ parts }) => parts.length > 2 && parts.length === row[0]?.parts.length,
   );
 
 /** Lines that share their height stand side by side, or make a fraction. */
@@ -99,6 +108,7 @@ export class Arrangement {
         };
       }),
     );
+    this.isUnsure ||= rowsOf(grid.cells).some(hidesRows);
     const [stamp] = stampWords(grid) ?? [];
     if (stamp) {
       this.glyphs.push({ ...ruling, ...stamp });

@@ -28,6 +28,13 @@ export const around = (areas: Area[]): Area =>
     { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity },
   );
 
+export const overlapOf = (one: Area, other: Area): Area => ({
+  left: Math.max(one.left, other.left),
+  top: Math.max(one.top, other.top),
+  right: Math.min(one.right, other.right),
+  bottom: Math.min(one.bottom, other.bottom),
+});
+
 export const sizeOf = ({ left, top, right, bottom }: Area): Size => ({
   width: right - left,
   height: bottom - top,

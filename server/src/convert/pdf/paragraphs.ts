@@ -29,14 +29,17 @@ function wraps(above: TextLine, line: TextLine, column: Area): boolean {
   const firstWord =
     (sizeOf(line).width * `${words} `.indexOf(' ')) / words.length;
   const room = column.right - above.right;
-  const endsSentence = /[가-힣][.!?] ?$/.test(wordsOf(above.spans).slice(-3));
+  const end = wordsOf(above.spans).slice(-3);
+  const endsSentence = /[가-힣][.!?] ?$/.test(end);
+  // The 다. of 합니다. is not the one after 가. and 나.
+  const endsVerb = /[니한된있없았었했]$/.test(end) && /^다[.)]/.test(words);
   return (
     sizeOf(above).width >= NARROWEST_COLUMN * above.size &&
     room < (endsSentence ? 0 : firstWord) + line.size &&
     line.top - above.bottom < LONGEST_LEADING * line.size &&
     Math.abs(line.size - above.size) <= line.size / 5 &&
     line.gaps.length === 0 &&
-    !beginsAnew(line)
+    (endsVerb || !beginsAnew(line))
   );
 }
 

@@ -7,12 +7,13 @@ type Name =
   | `FPDF_${'InitLibrary' | 'PageToDevice'}`
   | `FPDFText_${'GetUnicode' | 'IsGenerated' | 'IsHyphen' | 'HasUnicodeMapError' | 'GetTextObject' | 'GetLooseCharBox' | 'GetCharOrigin' | 'GetMatrix' | 'GetFontSize' | 'GetFontInfo' | 'GetFontWeight' | 'LoadFont' | 'SetText'}`
   | `FPDFTextObj_${'GetTextRenderMode' | 'GetFont'}`
-  | `FPDFPageObj_${'GetBounds' | 'GetMatrix' | 'GetFillColor' | 'GetStrokeColor' | 'CreateTextObj' | 'Transform' | 'SetFillColor'}`
+  | `FPDFPageObj_${'GetBounds' | 'GetClipPath' | 'GetMatrix' | 'GetFillColor' | 'GetStrokeColor' | 'CreateTextObj' | 'Transform' | 'SetFillColor'}`
   | `FPDFPage_${'InsertObject' | 'GetAnnotCount' | 'GetAnnot' | 'CloseAnnot'}`
   | `FPDFFormObj_${'CountObjects' | 'GetObject'}`
   | `FPDFPath_${'CountSegments' | 'GetPathSegment' | 'GetDrawMode'}`
   | `FPDFPathSegment_${'GetPoint' | 'GetType'}`
   | `FPDFAnnot_${'GetSubtype' | 'GetRect' | 'GetLink'}`
+  | `FPDFClipPath_${'CountPaths' | 'CountPathSegments' | 'GetPathSegment'}`
   | 'FPDFLink_GetAction'
   | 'FPDFAction_GetURIPath'
   | `FPDFFont_${'GetIsEmbedded' | 'Close'}`

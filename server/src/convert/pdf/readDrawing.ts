@@ -1,8 +1,16 @@
-import { memoize } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import { shade } from '../../documents/colours';
 import { linkAddress } from '../../documents/links';
 import type { Area } from '../types';
-import { between, sizeOf, within, type Placing, type Point } from './geometry';
+import {
+  around,
+  between,
+  overlapOf,
+  sizeOf,
+  within,
+  type Placing,
+  type Point,
+} from './geometry';
 import type { Page } from './page';
 import { colourOf, floats, integers, pdfium, utf8 } from './pdfium';
 
@@ -23,15 +31,33 @@ export interface Drawing {
   artworkCount: number;
 }
 
+function endOf(segment: number, place: Placing): Point {
+  const [x, y] = floats((toX, toY) =>
+    pdfium._FPDFPathSegment_GetPoint(segment, toX, toY),
+  );
+  return place(x, y);
+}
+
+/** A cropped picture is stored whole, behind windows. */
+function windowsOf(image: number, place: Placing): Area[] {
+  const clip = pdfium._FPDFPageObj_GetClipPath(image);
+  return range(Math.max(0, pdfium._FPDFClipPath_CountPaths(clip))).map(path =>
+    around(
+      range(pdfium._FPDFClipPath_CountPathSegments(clip, path))
+        .map(index =>
+          endOf(pdfium._FPDFClipPath_GetPathSegment(clip, path, index), place),
+        )
+        .map(point => between(point, point)),
+    ),
+  );
+}
+
 function straightLines(path: number, place: Placing): Area[] {
   const lines: Area[] = [];
   let last: Point | undefined;
   for (let index = 0; index < pdfium._FPDFPath_CountSegments(path); index++) {
     const segment = pdfium._FPDFPath_GetPathSegment(path, index);
-    const [x, y] = floats((toX, toY) =>
-      pdfium._FPDFPathSegment_GetPoint(segment, toX, toY),
-    );
-    const point = place(x, y);
+    const point = endOf(segment, place);
     if (last && pdfium._FPDFPathSegment_GetType(segment) === LINE_TO) {
       lines.push(between(last, point));
     }
@@ -84,7 +110,9 @@ export function readDrawing(page: Page): Drawing {
       floats(to => pdfium._FPDFPageObj_GetMatrix(object, to)),
     );
     if (type === IMAGE) {
-      drawing.images.push(area);
+      drawing.images.push(
+        [page.area, ...windowsOf(object, place)].reduce(overlapOf, area),
+      );
     } else if (type === PATH) {
       readPath(object, area, inner);
     } else {

@@ -5,15 +5,7 @@ import { preparePixels } from '../pictures/prepare';
 import { LONGEST_SIDE, phoneScale } from '../pictures/strips';
 import type { Area, PreparedPicture } from '../types';
 import { Arrangement, type Placed } from './arrange';
-import {
-  around,
-  clusters,
-  contains,
-  extentOf,
-  middleOf,
-  sizeOf,
-  touches,
-} from './geometry';
+import { around, clusters, extentOf, sizeOf, touches } from './geometry';
 import { glyphsIn, markRuledText, restyle } from './markText';
 import type { Page } from './page';
 import { readAnnotations, readDrawing } from './readDrawing';
@@ -63,13 +55,12 @@ const areSlices = (one: Area, other: Area): boolean =>
     edge => Math.abs(one[edge] - other[edge]) < 0.5,
   ).length >= 2;
 
-const figureAreas = (page: Page, images: Area[]): Area[] =>
+const figureAreas = (images: Area[]): Area[] =>
   clusters(images, areSlices)
     .map(around)
     .filter(
       area =>
-        Math.min(sizeOf(area).width, sizeOf(area).height) >= SMALLEST_FIGURE &&
-        contains(page.area, middleOf(area)),
+        Math.min(sizeOf(area).width, sizeOf(area).height) >= SMALLEST_FIGURE,
     );
 
 /** It is cut from the drawn page, so that it has its mask and whatever was drawn over it. */
@@ -102,8 +93,9 @@ export async function readPage(
   links.forEach(link => restyle(glyphsIn(link, glyphs), { href: link.href }));
 
   const rules = joinRules(pieces);
-  const areas = figureAreas(page, images.slice(0, MOST_IMAGE_PIECES));
-  const isCrowded =
+  const areas = figureAreas(images.slice(0, MOST_IMAGE_PIECES));
+  const isArtwork =
+    artworkCount > MOST_ARTWORK ||
     rules.length > MOST_RULES ||
     images.length > MOST_IMAGE_PIECES ||
     areas.length > MOST_FIGURES;
@@ -116,11 +108,11 @@ export async function readPage(
     glyphs.length < FEWEST_LETTERS &&
     sumBy(areas, extentOf) > extentOf(page.area) / 3;
   const placed: Placed[] = [];
-  for (const area of isScan ? [] : figures) {
+  for (const area of isScan || isArtwork ? [] : figures) {
     placed.push(await figureAt(page, area));
   }
 
-  const borders = rules.length > MOST_RULES ? [] : markRuledText(glyphs, rules);
+  const borders = isArtwork ? [] : markRuledText(glyphs, rules);
   const arrangement = new Arrangement(glyphs, placed, shades);
   findRulings(borders).forEach(ruling => arrangement.addTable(ruling));
   const parts = arrangement
@@ -131,11 +123,10 @@ export async function readPage(
     picture: await drawForPhone(page, page.area, LONGEST_SIDE),
     isBetterSeen:
       isScan ||
-      isCrowded ||
+      isArtwork ||
       isMarkedUp ||
       glyphs.some(glyph => EQUATION_SIGN.test(glyph.text)) ||
       arrangement.isUnsure ||
-      artworkCount > MOST_ARTWORK ||
       sumBy(backgrounds, extentOf) > extentOf(page.area) / 10 ||
       text.oddCount > glyphs.length * MOST_ODD_SHARE,
   };

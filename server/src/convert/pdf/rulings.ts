@@ -1,4 +1,5 @@
 import { partition, range, sortBy } from 'es-toolkit';
+import { overlapping } from '../cutWhere';
 import type { GridCell } from '../layout/parts';
 import type { Area } from '../types';
 import {
@@ -34,34 +35,17 @@ const flip = ({ left, top, right, bottom }: Area): Area => ({
   bottom: right,
 });
 
-/** Sorts by `startOf`, and cuts wherever an item starts clear of all before it. */
-function runsOf<Item>(
-  items: Item[],
-  startOf: (item: Item) => number,
-  endOf = startOf,
-  slack = SLACK,
-): Item[][] {
-  const runs: Item[][] = [];
-  let end = -Infinity;
-  for (const item of items.toSorted(
-    (one, other) => startOf(one) - startOf(other),
-  )) {
-    if (startOf(item) > end + slack) {
-      runs.push([]);
-    }
-    runs.at(-1)?.push(item);
-    end = Math.max(end, endOf(item));
-  }
-  return runs;
-}
-
 const joinLevel = (pieces: Area[]): Area[] =>
-  runsOf(pieces, piece => middleOf(piece)[1], undefined, 0.5)
+  overlapping(
+    pieces,
+    piece => middleOf(piece)[1],
+    piece => middleOf(piece)[1] + 0.5,
+  )
     .flatMap(row =>
-      runsOf(
+      overlapping(
         row,
         piece => piece.left,
-        piece => piece.right,
+        piece => piece.right + SLACK,
       ),
     )
     .map(around)
@@ -74,7 +58,11 @@ export function joinRules(pieces: Area[]): Area[] {
 }
 
 const distinct = (places: number[]): number[] =>
-  runsOf(places, place => place).map(([first = 0]) => first);
+  overlapping(
+    places,
+    place => place,
+    place => place + SLACK,
+  ).map(([first = 0]) => first);
 
 function cellsOf(rules: Area[]): RuledCell[] {
   const [level, upright] = partition(rules, isLevel);

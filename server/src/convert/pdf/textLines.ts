@@ -61,13 +61,19 @@ export function phrasesOf(glyphs: Glyph[]): Phrase[] {
   }));
 }
 
+/** Latin letters borrowed from another font stand unevenly, and a space would break an address. */
+const isInAddress = (word: string, next: Glyph): boolean =>
+  /(^|[:(])ht$|(http|www)[!-~]*$/.test(word + next.text);
+
 function lineOf(phrases: Phrase[]): TextLine {
   const spans: Span[] = [];
   const gaps: Area[] = [];
   let last: Glyph | undefined;
   let hasSpace = false;
+  let word = '';
   const add = (text: string, { format, size }: Glyph): void => {
     const open = spans.at(-1);
+    word = text.trim() && word.slice(-200) + text;
     if (open?.format === format) {
       open.text += text;
     } else {
@@ -85,7 +91,10 @@ function lineOf(phrases: Phrase[]): TextLine {
     if (last && gap >= WIDE_GAP) {
       add('    ', last);
       gaps.push({ ...glyph, left: last.right, right: glyph.left });
-    } else if (last && (hasSpace || gap >= wordGap)) {
+    } else if (
+      last &&
+      (hasSpace || gap >= wordGap + (isInAddress(word, glyph) ? WORD_GAP : 0))
+    ) {
       add(' ', last);
     }
     add(glyph.text, glyph);

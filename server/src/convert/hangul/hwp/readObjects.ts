@@ -41,6 +41,7 @@ export function anchorOf(control: Buffer): Anchor {
     from: ['PAPER', 'PAGE', 'PARA'][bits(flags, 3, 2)],
     isFromTop: bits(flags, 5, 3) === 0,
     offset: points(control.readInt32LE(8)),
+    height: sizeAt(control, 16).height,
   };
 }
 

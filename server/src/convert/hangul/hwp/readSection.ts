@@ -134,7 +134,6 @@ function readParagraph(
   const lines = entriesOf(paragraph, TAG.lines, 36, word => ({
     firstCharacter: word(0),
     top: points(word(1)),
-    height: points(word(2)),
     width: points(word(7)),
   }));
   const writer = new ParagraphWriter(

@@ -41,6 +41,7 @@ export function anchorOf(object: XmlElement): Anchor {
     from: vertRelTo,
     isFromTop: vertAlign === 'TOP',
     offset: points(numberOf(position, 'vertOffset')),
+    height: sizeOf(object).height,
   };
 }
 

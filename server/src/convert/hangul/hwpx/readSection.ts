@@ -112,7 +112,6 @@ export function readSection(
     const lines = childrenOf(childOf(paragraph, 'linesegarray')).map(line => ({
       firstCharacter: numberOf(line, 'textpos'),
       top: points(numberOf(line, 'vertpos')),
-      height: points(numberOf(line, 'vertsize')),
       width: points(numberOf(line, 'horzsize')),
     }));
     const writer = new ParagraphWriter(

@@ -1,0 +1,25 @@
+import { markerOf, startOf } from './lines';
+import type { Paragraph } from './parts';
+
+const SMALLEST_STEP = 4;
+
+/** Turns the page's indents into levels, since a phone has room for only a little of each. */
+export class Outline {
+  private open: { marker: string; start: number }[] = [];
+
+  levelOf(line: Paragraph): number {
+    const [marker, start] = [markerOf(line), startOf(line)];
+    // Items of one kind are level, however their writer lined them up.
+    const sibling = this.open.findIndex(item => item.marker === marker);
+    const outer =
+      sibling < 0
+        ? this.open.filter(item => item.start <= start - SMALLEST_STEP)
+        : this.open.slice(0, sibling);
+    this.open = marker ? [...outer, { marker, start }] : outer;
+    return outer.length;
+  }
+
+  end(): void {
+    this.open = [];
+  }
+}
