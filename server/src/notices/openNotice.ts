@@ -1,6 +1,7 @@
 import { LIMITS, SECOND, type Notice } from '@notice-board/contract';
 import { requestAttachments } from '../attachments/requests';
 import type { Context } from '../context';
+import type { NoticeRow } from '../db/tables/notices';
 import { ignoreQueued } from '../sites/errors';
 import { intervals } from '../util/intervals';
 import { within } from '../util/waiting';
@@ -10,16 +11,23 @@ import { rereadNotice } from './reread';
 
 // Long enough for a phone that is still waiting to ask again.
 const WANTED_FOR = 2 * LIMITS.noticeWaitSeconds * SECOND;
+const INTERVALS_FOR_A_HUGE_PAGE = 6;
 
 async function readForParent(
   context: Context,
   deviceKey: number,
-  id: string,
-  openedAt: number,
+  {
+    id,
+    openedAt,
+    bodyTooLarge,
+  }: Pick<NoticeRow, 'id' | 'openedAt' | 'bodyTooLarge'>,
 ): Promise<void> {
   const { db, clock } = context;
   await requestAttachments(db, context, [id], deviceKey);
-  if (clock.now() - openedAt >= intervals(context, 1)) {
+  if (
+    clock.now() - openedAt >=
+    intervals(context, bodyTooLarge ? INTERVALS_FOR_A_HUGE_PAGE : 1)
+  ) {
     await rereadNotice(context, id, {
       lane: 'parent',
       deviceKey,
@@ -43,7 +51,7 @@ export async function openNotice(
 ): Promise<Notice> {
   const { db, log } = context;
   let row = await findFollowedNotice(db, deviceKey, id);
-  const reading = readForParent(context, deviceKey, id, row.openedAt)
+  const reading = readForParent(context, deviceKey, row)
     .catch(ignoreQueued)
     .catch(error =>
       log.error({ err: error, id }, 'could not read an opened notice'),

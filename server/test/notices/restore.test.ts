@@ -1,7 +1,20 @@
 import { DAY, HOUR, isReadAs, MINUTE } from '@notice-board/contract';
 import { expect, test } from 'vitest';
 import { tablesInOrder } from '../../src/db/tableOrder';
-import { followedClass, pass, postDaily, titlesOf } from '../support/scene';
+import {
+  createReleasedDatabase,
+  RELEASED,
+  replayReleasedSites,
+} from '../support/released';
+import {
+  allNotices,
+  followedClass,
+  pass,
+  postDaily,
+  serverForTest,
+  titlesOf,
+} from '../support/scene';
+import { phoneWithId } from '../support/server';
 
 /** Gives the way to put the database back as it is now. */
 async function backUp(server) {
@@ -26,6 +39,25 @@ async function backUp(server) {
     });
     await server.restart();
   };
+}
+
+async function emptyAndSaveAgain(
+  server,
+  phone,
+  { id, label, schoolId, classId, subscriptions },
+) {
+  for (const table of ['pushes', 'students', 'boards']) {
+    await server.context.db.deleteFrom(table).execute();
+  }
+  const followedAt = { classNotice: subscriptions[0].followedAt };
+  await phone.call('POST', '/students', {
+    id,
+    label,
+    schoolId,
+    classId,
+    followedAt,
+  });
+  await pass(server, 0);
 }
 
 test('back up, post A, restore, post B: both are listed, and A’s push is the one already shown', async () => {
@@ -66,7 +98,7 @@ test('a correction after a restore has a version that no earlier one had', async
 });
 
 test('after the database is emptied, the same notices are read and unread', async () => {
-  const { server, school, board, phone, student, notices, subscription } =
+  const { server, board, phone, student, notices, subscription } =
     await followedClass({
       prepare: scene => (scene.board.posts = []),
     });
@@ -83,22 +115,30 @@ test('after the database is emptied, the same notices are read and unread', asyn
       .map(notice => [notice.id, notice.contentKey]),
   );
 
-  for (const table of ['students', 'boards']) {
-    await server.context.db.deleteFrom(table).execute();
-  }
-  const { id, label, classId } = student;
-  await phone.call('POST', '/students', {
-    id,
-    label,
-    classId,
-    schoolId: school.id,
-    followedAt: { classNotice: before.followedAt },
-  });
-  await pass(server, 0);
+  await emptyAndSaveAgain(server, phone, student);
   const { boardId, recentNotices } = await subscription();
   expect(boardId).toBe(before.boardId);
   expect(
     recentNotices.filter(notice => !isReadAs(marks.get(notice.id), notice)),
   ).toEqual([before.recentNotices.at(-1)]);
   expect(await phone.takePushes()).toEqual([]);
+});
+
+test('the notices that 0.1.0 stored have the same order keys after the database is emptied', async () => {
+  await replayReleasedSites();
+  const server = await serverForTest({
+    database: await createReleasedDatabase(),
+    now: RELEASED.stoppedAt,
+  });
+  const phone = phoneWithId(() => server.url, RELEASED.deviceIds[0]);
+  const firstChild = async () =>
+    (await phone.call('GET', '/students')).body.items[0];
+  const orders = async () =>
+    (await allNotices(phone, (await firstChild()).subscriptions[0].boardId))
+      .filter(notice => !notice.withdrawn)
+      .map(notice => [notice.title, notice.order]);
+  const before = await orders();
+  await emptyAndSaveAgain(server, phone, await firstChild());
+  expect(before.length).toBeGreaterThan(5);
+  expect(await orders()).toEqual(before);
 });
