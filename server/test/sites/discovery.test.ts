@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { describeClass } from '../../src/sites/discovery/classLabel';
-import { link, ORIGIN, readerOf } from './support';
+import { link, ORIGIN, readerOf, sitesForTest } from './support';
 
 const MENU =
   link('/s/M01/index.do', '공 지 사 항') + link('/s/MABAC/', '가람통신문');
@@ -52,6 +52,13 @@ test.each([
     [],
     { name: '2학년 2반', grade: 2, classNo: 2, kindergarten: false },
   ],
+  ['꿈꾸는 3학년 1반', [], { grade: 3, classNo: 1 }],
+  [
+    '슬기반(3학년)',
+    ['4학년'],
+    { name: '슬기반(3학년)', grade: 3, classNo: null },
+  ],
+  ['2026학년도 3학년 4반', [], { grade: 3, classNo: 4 }],
   ['3-11', [], { grade: 3, classNo: 11 }],
   ['3학년 가반', [], { grade: 3, classNo: null }],
   ['2반', ['4학년'], { name: '4학년 2반', grade: 4, classNo: 2 }],
@@ -90,4 +97,156 @@ test('a post may be titled like a button', async () => {
     '/s/M01/list': `<ul>${['보기', '안내'].map(row).join('')}</ul>`,
   }).readList(`${ORIGIN}/s/M01/list`);
   expect(posts.map(post => post.title)).toEqual(['보기', '안내']);
+});
+
+test.each(['cookie', 'singleSignOn', 'computed'])(
+  'a home page is reached through the entrance %s',
+  async entrance => {
+    const { sites, province } = await sitesForTest();
+    const school = province.schools.nttElementary;
+    school.entrance = entrance;
+    const methods = new Set();
+    province.onRequest = ({ method }) => methods.add(method);
+    expect(await sites.listClasses(school.homepageUrl)).toHaveLength(12);
+    expect([...methods]).toEqual(['GET']);
+  },
+);
+
+const script = code => `<script>${code}</script>`;
+
+test.each([
+  [
+    'a hop that names the school and fails',
+    { '/': script(`location.href='/s/sso/go.do'`), '/s/main.do': MENU },
+  ],
+  [
+    'a hop to another host',
+    {
+      '/': script(`location.href='https://sso.test/sso/check?sysId=s'`),
+      '/s/main.do': MENU,
+    },
+  ],
+  [
+    'a computed address',
+    {
+      '/': script(`var sysId = 's'; location.href = '/' + sysId + '/main.do'`),
+      '/s/main.do': MENU,
+    },
+  ],
+  [
+    'an address computed from the host',
+    {
+      '/': script(
+        `location.href = '/' + location.host.split('.')[0] + '/main.do'`,
+      ),
+      '/school/main.do': MENU,
+    },
+  ],
+  [
+    'a page for phones',
+    {
+      '/': script(`location.href='/m/main.do'`),
+      '/m/main.do': '모바일',
+      '/main.do': MENU,
+    },
+  ],
+  [
+    'a cookie that a script sets',
+    {
+      '/': ({ cookies }) =>
+        cookies.getCookieStringSync(ORIGIN)
+          ? MENU
+          : script(`document.cookie='ok=1; path=/'; location.reload()`),
+    },
+  ],
+])('finds the boards behind %s', async (_name, pages) => {
+  expect(await boardsAt(pages)).toMatchObject({
+    schoolNotice: { sourceId: 'M01' },
+  });
+});
+
+test('a school that has left a shared host does not get the office’s boards', async () => {
+  const reader = readerOf({ '/gone': script('go()'), '/main.do': MENU });
+  await expect(reader.openSite(`${ORIGIN}/gone`)).rejects.toMatchObject({
+    reason: 'notUnderstood',
+  });
+});
+
+test.each([
+  ['', 'siteDown'],
+  ['<h1>시스템 점검 중입니다</h1>', 'notUnderstood'],
+])('the home page "%s" is %s, after one request', async (page, reason) => {
+  const reader = readerOf({ '/': page });
+  await expect(reader.openSite(`${ORIGIN}/`)).rejects.toMatchObject({ reason });
+  expect(reader.asked).toEqual(['/']);
+});
+
+test.each([
+  ['', 2026],
+  ['<h3>2025학년도 학급홈페이지</h3>', 2025],
+  [
+    '<select name="srchClasYear"><option value="2026"><option value="2025" selected></select>',
+    2025,
+  ],
+  [`<p>2027학년도 신입생 모집</p>${link('#', '2025학년도')}`, 2026],
+])(
+  'a class link with no year, under "%s", is of %i',
+  async (heading, schoolYear) => {
+    const page =
+      heading +
+      link('/s/cv/clashmpg/selectCvHmpgInfo.do?clasHmpgId=7', '3학년 1반');
+    expect(
+      await readerOf({ '/': page }).listClasses(`${ORIGIN}/`),
+    ).toMatchObject([{ sourceId: '/7', schoolYear }]);
+  },
+);
+
+const item = (menu, label, ...below) =>
+  `<li>${link(`/s/${menu}/list`, label)}<ul>${below.join('')}</ul></li>`;
+const GRADES = [
+  ['M11', 1],
+  ['M12', 2],
+];
+
+test.each([
+  ['one board', item('M11', '주간 학습 안내'), [['M11', null]]],
+  [
+    'grades under the menu',
+    item('M11', '주간학습안내', item('M11', '1학년'), item('M12', '2학년')),
+    GRADES,
+  ],
+  [
+    'grades in the labels',
+    item('M12', '2학년 주간교육계획') + item('M11', '주간학습(1학년)'),
+    GRADES,
+  ],
+  [
+    'a menu under each grade',
+    item('M21', '1학년', item('M11', '주간학습안내')) +
+      item('M22', '2학년', item('M12', '주간학습안내')),
+    GRADES,
+  ],
+  ['grades as tabs on its page', item('M12', '주간학습안내'), GRADES],
+  [
+    'grades that are other boards',
+    item('M11', '주간학습안내') +
+      item('M21', '학년앨범', item('M21', '1학년'), item('M22', '2학년')),
+    [['M11', null]],
+  ],
+  [
+    'the kindergarten’s own',
+    item('M11', '병설유치원', item('M11', '주간교육계획')),
+    [],
+  ],
+  ['a post’s title', link('/s/M01/view/3', '3학년 주간학습안내'), []],
+])('weekly plans: %s', async (_name, items, expected) => {
+  const home = `${MENU}<ul>${items}</ul>`;
+  const { weeklyPlans } = await boardsAt({
+    '/': home,
+    '/s/M11/list': home,
+    '/s/M12/list': `${home}<ul>${item('M11', '1학년')}${item('M12', '2학년')}</ul>`,
+  });
+  expect(weeklyPlans.map(board => [board.sourceId, board.grade])).toEqual(
+    expected,
+  );
 });

@@ -11,7 +11,7 @@ const isPost = ({ pathname }: URL): boolean =>
 export const boardCnts: Platform = {
   name: 'boardCnts',
   hints: { title: [], body: ['viewBox', 'conts'], pinnedRow: [] },
-  postIdPattern: /goView ?\([^)]{0,200}|boardSeq=[^"'&>]{1,40}/g,
+  postIdPattern: /goView ?\([^)]{0,200}|boardSeq=[^"'>]{1,60}/g,
   postLinks,
   isPost,
   postIdOn: post => fieldOf(post, 'boardSeq'),

@@ -1,10 +1,10 @@
 import { schoolYearAt } from '@notice-board/contract';
 import type { Element } from 'domhandler';
-import { uniqBy } from 'es-toolkit';
-import { ancestorsOf, isWithin, piecesOf } from '../../html/dom';
+import { uniq, uniqBy } from 'es-toolkit';
+import { ancestorsOf, enclosing, isWithin, piecesOf } from '../../html/dom';
 import { labelOf, menuLabelOf } from '../pages/labels';
 import { linksOf } from '../pages/links';
-import type { Page } from '../pages/page';
+import { fieldOf, type Page } from '../pages/page';
 import { isPassing, whyMissing } from '../pages/refusal';
 import { supported, type Platform, type SiteHome } from '../platform';
 import type { Visit } from '../session';
@@ -22,6 +22,8 @@ const CLASS_TAB = new RegExp(
     .join('|'),
 );
 const NOTICE_BOARD = /^(우리반|학급|오늘의|\S{1,8}반)?알림장$/;
+const YEAR_HEADING =
+  /^20\d\d ?학년도( ?(사이버 ?)?학급 ?(홈|홈페이지|목록|마당)?)?$/;
 const MOST_PAGES = 16;
 const LEVELS_IN_ROW = 3;
 const BUTTON = /^(홈페이지|홈|이동|입장|방문|보기|go|)(하기)?$/i;
@@ -37,6 +39,21 @@ function nameBeside(button: Element, otherClasses: Element[]): string {
     .join(' ');
 }
 
+/** For links that carry no year, whose pages may serve one year's class after another's. */
+function statedYear(page: Page): number | undefined {
+  const headed = uniq(
+    piecesOf(page.root).flatMap(({ text, node }) =>
+      YEAR_HEADING.test(text) && !enclosing(node, 'a', 'button')
+        ? parseInt(text, 10)
+        : [],
+    ),
+  );
+  return (
+    Number(fieldOf(page, 'srchClasYear')) ||
+    (headed.length === 1 ? headed[0] : undefined)
+  );
+}
+
 function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
   const links = ownLinks(home, page).flatMap(({ element, url }) => {
     const address = url && home.platform.classes?.classAt(url);
@@ -50,6 +67,7 @@ function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
       BUTTON.test(label) ? [] : sourceId,
     ),
   );
+  const pageYear = statedYear(page) ?? schoolYearAt(now);
   return links
     .flatMap(link => {
       if (!BUTTON.test(link.label)) {
@@ -68,20 +86,12 @@ function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
         label.length <= LONGEST_LABEL &&
         !CLASS_MENU.test(label.replaceAll(' ', '')),
     )
-    .map(
-      ({
-        element,
-        label,
-        sourceId,
-        homeUrl,
-        schoolYear = schoolYearAt(now),
-      }) => ({
-        ...describeClass(label, headingsAbove(element)),
-        sourceId,
-        homeUrl,
-        schoolYear,
-      }),
-    );
+    .map(({ element, label, sourceId, homeUrl, schoolYear = pageYear }) => ({
+      ...describeClass(label, headingsAbove(element)),
+      sourceId,
+      homeUrl,
+      schoolYear,
+    }));
 }
 
 /** This year's classes and next year's, or the newest when the school has not made this year's yet. */

@@ -1,4 +1,4 @@
-import { groupBy, maxBy, uniqBy } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 import { webUrl } from '../../html/urls';
 import { linksOf } from '../pages/links';
 import type { Page } from '../pages/page';
@@ -10,7 +10,6 @@ import { asSourceError, SourceError } from '../errors';
 import { cookiesSetBy, usualHomes, waysOn } from './stubs';
 
 const MOST_STUBS = 5;
-const MOST_GUESSES = 3;
 // A page with fewer of a site's links may be a stub that carries a banner or two.
 const LINKS_OF_A_MENU = 4;
 
@@ -96,15 +95,13 @@ async function* pagesFrom(
     }
     next = waysOn(page).find(isNew);
   }
-  const [first] = stubs;
+  const [first, ...later] = stubs;
   // A site that is down is not asked for more.
   if (
     first &&
     (waysOn(first).length > 0 || !isPassing(whyMissing(first, 'home page')))
   ) {
-    for (const url of uniqBy(usualHomes(passed, stubs), String)
-      .filter(isNew)
-      .slice(0, MOST_GUESSES)) {
+    for (const url of usualHomes(passed, [first, ...later]).filter(isNew)) {
       const page = await open(url);
       if (!(page instanceof SourceError) && recognise(page)) {
         yield page;

@@ -32,7 +32,7 @@ function postIdOf(
 export const ntt: Platform = {
   name: 'ntt',
   hints: { title: [], body: ['bbsV_cont'], pinnedRow: [] },
-  postIdPattern: /(?:data-id=["']?|nttSn=)[^"'&>]{1,40}/g,
+  postIdPattern: /(?:data-id=["']?|nttSn=)[^"'>]{1,60}/g,
   files,
   classes,
   meals,

@@ -160,8 +160,10 @@ export function attachmentsOf(
   return {
     attachments,
     hasUnlistedFiles:
-      attachments.length <
-        uniqBy(scripted, file => file.url?.href ?? file).length ||
+      scripted.some(
+        ({ name, url }) =>
+          !(name && url) && !attachments.some(file => file.name === name),
+      ) ||
       (attachments.length === 0 &&
         links.some(({ element, url }) =>
           (url ? inLists : inPost).has(element),

@@ -12,6 +12,12 @@ import { maintenanceIn, refusalIn, statedRefusal, whyMissing } from './refusal';
 
 export type AskedPost = Partial<Pick<PostAddress, 'sourcePostId' | 'title'>>;
 
+interface ShownPost {
+  heading: PostHeading;
+  body: AnyNode[];
+  hasKnownSkin: boolean;
+}
+
 // A sentence that a site puts in place of a body, and that no teacher posts alone.
 const WITHHELD =
   /^(해당 |이 |본 |현재 )?((게시[물글판]|글)\S{0,2} ?)?(대한 )?((비공개|비밀|삭제된|존재하지 않는)[^.]{0,8}(게시물|글)입니다|삭제되었거나[^.]{0,30}|((접근|읽기|읽을|열람|보기) ?)?권한이 없습니다|로그인이 필요합니다|(시스템|서버|서비스) ?점검 ?중입니다)\.?$/;
@@ -34,6 +40,13 @@ function isListRow(
   );
 }
 
+/** A list may cut a title short, or put a category before it. */
+function isTitled({ title }: PostHeading, listed: string): boolean {
+  return squeeze(title).includes(
+    squeeze(withoutEllipsis(listed).replace(/^\[.{1,10}?\](?=.)/, '')),
+  );
+}
+
 function leadsToList(page: Page): SourceError {
   return new SourceError(
     'removed',
@@ -53,20 +66,49 @@ export function whyNoPost(page: Page, platform: Platform): SourceError {
     : whyMissing(page, 'post');
 }
 
+/** A site may dress its own notice as a post. Only the listed title tells that from a teacher's post on the subject. */
+function siteNoticeIn(
+  page: Page,
+  { heading, body, hasKnownSkin }: ShownPost,
+  listed: string | undefined,
+): SourceError | undefined {
+  const opening = piecesOf(body, PIECES_IN_NOTICE)
+    .map(({ text }) => text)
+    .join(' ');
+  const words = `${heading.title} ${opening}`;
+  const isListed = listed !== undefined && isTitled(heading, listed);
+  if (isListed && maintenanceIn(heading.title)) {
+    const isCut = withoutEllipsis(listed) !== listed;
+    return isCut || maintenanceIn(listed) ? undefined : maintenanceIn(words);
+  }
+  if (WITHHELD.test(opening)) {
+    return refusalIn(opening);
+  }
+  if (isListed) {
+    return undefined;
+  }
+  if (
+    hasKnownSkin ||
+    heading.following.some(({ text }) => BOARD_BUTTON.test(text))
+  ) {
+    return listed === undefined ? undefined : maintenanceIn(words);
+  }
+  return (
+    refusalIn(words) ??
+    (listed === undefined ? undefined : whyMissing(page, 'post'))
+  );
+}
+
 /** Why a page that has a title, a date and a body is still not the post that was asked for. */
 export function whyNotThePost(
   page: Page,
   platform: Platform,
-  {
-    heading,
-    body,
-    hasKnownSkin,
-  }: { heading: PostHeading; body: AnyNode[]; hasKnownSkin: boolean },
+  shown: ShownPost,
   asked: AskedPost,
 ): SourceError | undefined {
   const shownId = platform.postIdOn(page);
   const ownId = asked.sourcePostId || shownId;
-  if (isListRow(heading, platform, ownId)) {
+  if (isListRow(shown.heading, platform, ownId)) {
     return leadsToList(page);
   }
   if (!shownId && !platform.isPost(page.url)) {
@@ -75,31 +117,5 @@ export function whyNotThePost(
   if (shownId && shownId !== ownId) {
     return new SourceError('notUnderstood', `${page.url} shows another post.`);
   }
-  const opening = piecesOf(body, PIECES_IN_NOTICE)
-    .map(({ text }) => text)
-    .join(' ');
-  const isListedTitle =
-    asked.title !== undefined &&
-    squeeze(heading.title).includes(squeeze(withoutEllipsis(asked.title)));
-  const isAboutMaintenance = maintenanceIn(asked.title ?? '');
-  if (WITHHELD.test(opening) && !isAboutMaintenance) {
-    return refusalIn(opening);
-  }
-  if (isListedTitle) {
-    return undefined;
-  }
-  // From here on either the teacher changed the title, or the site shows a notice of its own.
-  const isOnBoard =
-    hasKnownSkin ||
-    heading.following.some(({ text }) => BOARD_BUTTON.test(text));
-  const words = `${heading.title} ${opening}`;
-  if (isOnBoard) {
-    return asked.title === undefined || isAboutMaintenance
-      ? undefined
-      : maintenanceIn(words);
-  }
-  return (
-    refusalIn(words) ??
-    (asked.title === undefined ? undefined : whyMissing(page, 'post'))
-  );
+  return siteNoticeIn(page, shown, asked.title);
 }

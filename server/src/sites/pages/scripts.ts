@@ -4,9 +4,10 @@ import { decodeHTMLStrict } from 'entities';
 import { elementsIn } from '../../html/dom';
 
 /** A string literal in any of the three kinds of quotes. */
-export const LITERAL = String.raw`(?:"(?:[^"\\\n]|\\.){0,1000}"|'(?:[^'\\\n]|\\.){0,1000}'|\x60(?:(?!\$\{)[^\x60\\]|\\.){0,1000}\x60)`;
-const LITERALS = new RegExp(LITERAL, 'g');
-const JOINED_LITERALS = new RegExp(`^${LITERAL}(?:\\s*\\+\\s*${LITERAL})*$`);
+const LITERAL = String.raw`(?:"(?:[^"\\\n]|\\.){0,1000}"|'(?:[^'\\\n]|\\.){0,1000}'|\x60(?:(?!\$\{)[^\x60\\]|\\.){0,1000}\x60)`;
+/** A literal, or several that are joined by `+`. */
+export const STRING = String.raw`${LITERAL}(?:\s*\+\s*${LITERAL}){0,20}`;
+const ONLY_STRING = new RegExp(`^${STRING}$`);
 const ARGUMENT = new RegExp(
   String.raw`((?:${LITERAL}|\([^()]{0,500}\)|[^,()'"\x60]){0,200})([,)])`,
   'y',
@@ -21,7 +22,7 @@ export function scriptsIn(nodes: AnyNode | readonly AnyNode[]): string {
     .replace(/^[ \t]*(\/\/.*|\/\*[^]*?(\*\/|$(?![^])))/gm, '');
 }
 
-export function unquote(literal: string): string {
+function unquote(literal: string): string {
   return decodeHTMLStrict(
     literal
       .slice(1, -1)
@@ -33,13 +34,21 @@ export function unquote(literal: string): string {
   );
 }
 
-export function stringsIn(script: string): string[] {
-  return script.match(LITERALS)?.map(unquote) ?? [];
+export function valueOfString(source: string): string {
+  return source.match(new RegExp(LITERAL, 'g'))?.map(unquote).join('') ?? '';
+}
+
+/** The strings in a script, or only those that follow a pattern. */
+export function stringsIn(script: string, before = /(?:)/): string[] {
+  const form = new RegExp(`(?:${before.source})(${STRING})(\\s*\\+)?`, 'g');
+  return [...script.matchAll(form)].flatMap(([, source = '', goesOn]) =>
+    goesOn ? [] : valueOfString(source),
+  );
 }
 
 function valueOf(argument: string): string | undefined {
-  if (JOINED_LITERALS.test(argument)) {
-    return stringsIn(argument).join('');
+  if (ONLY_STRING.test(argument)) {
+    return valueOfString(argument);
   }
   return /^\d+$/.test(argument) ? argument : undefined;
 }
