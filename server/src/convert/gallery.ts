@@ -19,10 +19,7 @@ export class Gallery {
     links.forEach(link => this.links.add(link));
   }
 
-  add({
-    strips,
-    links,
-  }: PreparedPicture): Picture & { width: number; height: number } {
+  add({ strips, links }: PreparedPicture): ShownPicture {
     const images = strips.map(strip => ({
       address: this.addressPrefix + (this.strips.push(strip) - 1),
       width: strip.width,
