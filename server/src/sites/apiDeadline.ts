@@ -1,11 +1,13 @@
-import { SECOND } from '@notice-board/contract';
+import { MINUTE, SECOND } from '@notice-board/contract';
 import { within } from '../util/waiting';
 import type { Demand } from './budget/demand';
 import { QueuedError, SourceError } from './errors';
 
 // The app takes 15 s of silence for being offline, which a slow school site must not cause.
 const PARENT_PATIENCE = 10 * SECOND;
+// The app asks again by itself after `queued`. After a failure it is the parent who does.
 const TIME_TO_ASK_AGAIN = 10 * SECOND;
+const TIME_TO_TRY_AGAIN = 2 * MINUTE;
 // An idle server's turns are a few hundredths of a second apart.
 const NEGLIGIBLE_WAIT = SECOND;
 
@@ -55,8 +57,12 @@ export async function withApiDeadline<Result>(
   if (done) {
     return done.result;
   }
-  setTimeout(() => unwanted.abort(), TIME_TO_ASK_AGAIN).unref();
-  throw timeInLine.read() > NEGLIGIBLE_WAIT
+  const wasInLine = timeInLine.read() > NEGLIGIBLE_WAIT;
+  setTimeout(
+    () => unwanted.abort(),
+    wasInLine ? TIME_TO_ASK_AGAIN : TIME_TO_TRY_AGAIN,
+  ).unref();
+  throw wasInLine
     ? new QueuedError()
     : new SourceError('siteDown', 'The school’s site is slow.');
 }

@@ -169,3 +169,15 @@ test('a parent who asks again keeps their place, and one who does not costs no r
     later: expect.any(Number),
   });
 });
+
+test('a site that takes 8 s a page is read to the end, so that trying again finds it done', async () => {
+  const { turn, counts } = oneProcess();
+  withApiDeadline(1, async demand => {
+    for (let page = 0; page < 5; page++) {
+      await turn('page', demand);
+      await delay(8 * SECOND);
+    }
+  }).catch(() => {});
+  await pass(40 * SECOND);
+  expect(counts().page).toBe(5);
+});

@@ -3,6 +3,8 @@ import { pino } from 'pino';
 import { onTestFinished, vi } from 'vitest';
 import { perform } from '../../../bench/load/stage';
 import { createService } from '../../src/cli/service';
+import { Converter } from '../../src/convert/converter';
+import { UnreadableFile } from '../../src/convert/unreadable';
 import { readSettings } from '../../src/settings';
 import { Downloader } from '../../src/sites/http/download';
 import { createTestDatabase } from '../support/database';
@@ -45,6 +47,10 @@ export async function simulate(scenario, scale, environment) {
     setTimeout(() => controller.abort(), milliseconds);
     return controller.signal;
   });
+  // Worker processes live in real time.
+  vi.spyOn(Converter.prototype, 'run').mockRejectedValue(
+    new UnreadableFile('unsupported', 'Not converted in a simulation.'),
+  );
   const underWay = new Set();
   const holdingTheClock = work => {
     underWay.add(work);

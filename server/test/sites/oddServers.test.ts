@@ -45,7 +45,9 @@ test.each([
 ])('a Location that is %s is followed', async (_name, location, expected) => {
   const url = await siteThat((response, request) =>
     request.url.endsWith('list')
-      ? response.writeHead(302, { location }).end()
+      ? response
+          .writeHead(302, { location, 'set-cookie': 'name=\xc7\xd0; Path=/' })
+          .end()
       : response.end(request.url),
   );
   expect(await read(url)).toBe(expected);
