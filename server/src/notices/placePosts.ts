@@ -91,7 +91,7 @@ function placeBySerial(
       row.position =
         above === undefined ? Math.max(top, below) + 1 : (below + above) / 2;
       others.push(row);
-    } else if (row.isNew) {
+    } else if (row.isNew || row.position >= (above ?? Infinity)) {
       row.position =
         (above ?? top + UNREAD_PAGES) - (isWhole ? 1 : UNREAD_PAGES);
       others.push(row);
@@ -129,11 +129,19 @@ export function placePosts(
   const unlisted = stored
     .filter(notice => hasItsId(notice) && !listed.has(notice))
     .map(placeOfRow);
-  const [loose, fixed] = partition(
-    [...posts.filter(post => post.pinned).map(placeOfRow), ...unlisted],
-    ({ isNew, position }) => isNew || position < (completeDownTo ?? -Infinity),
-  );
+  const pinned = posts.filter(post => post.pinned).map(placeOfRow);
   placeInSequence(sequence, unlisted, top);
+  const isOvertaken = ({ serial, position }: Place): boolean =>
+    sequence.some(
+      row => row.isNew && row.serial < serial && row.position >= position,
+    );
+  const [loose, fixed] = partition(
+    [...pinned, ...unlisted],
+    place =>
+      place.isNew ||
+      place.position < (completeDownTo ?? -Infinity) ||
+      (pinned.includes(place) && isOvertaken(place)),
+  );
   placeBySerial(loose, [...sequence, ...fixed], top, toEnd);
   return row => placeOfRow(row).position;
 }
