@@ -12,14 +12,20 @@ export const NoticeBody = memo(function Body({
   html: string;
 }): ReactElement {
   const width = useContext(FrameWidth);
-  const { inSight, rest } = useMemo(() => portionsOf(html), [html]);
+  const { inSight, rest, glimpse } = useMemo(() => portionsOf(html), [html]);
   const isWhole = useAfterFirstFrame();
   return (
     // An edit must not reuse the sizes that were measured for the old body.
     <View key={html} role="article" aria-busy={!isWhole} style={styles.blocks}>
-      <RenderHTMLSource source={{ html: inSight }} contentWidth={width} />
-      {isWhole && rest !== '' && (
-        <RenderHTMLSource source={{ html: rest }} contentWidth={width} />
+      {[inSight, isWhole ? rest : glimpse].map(
+        (portion, index) =>
+          portion !== '' && (
+            <RenderHTMLSource
+              key={index}
+              source={{ html: portion }}
+              contentWidth={width}
+            />
+          ),
       )}
     </View>
   );

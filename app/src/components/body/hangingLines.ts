@@ -6,7 +6,7 @@ const BULLET = String.raw`[①-⓿❶-➓㉠-㉻■-◿※•‣·∙・★☆�
 const MARKER = new RegExp(
   String.raw`^\s{0,6}(?:${COUNTER}|${BULLET})\s{0,2}(?=\S)`,
 );
-const LEFT_ALIGNED = /^<p>([^]*)<\/p>$/;
+const LEFT_ALIGNED = /^<p>([^]*?)(?:<\/p>)?$/;
 /** A shorter line fits the narrowest screen in large text. */
 const SHORTEST_WRAPPING = 12;
 
