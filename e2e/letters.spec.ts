@@ -25,7 +25,11 @@ const shelved = page =>
   page.evaluate(
     () =>
       new Promise(resolve => {
-        indexedDB.open('letters').onsuccess = ({ target: { result } }) => {
+        const opening = indexedDB.open('letters');
+        // It is the app's to create.
+        opening.onupgradeneeded = () => opening.transaction.abort();
+        opening.onerror = () => resolve([]);
+        opening.onsuccess = ({ target: { result } }) => {
           result
             .transaction('entries')
             .objectStore('entries')

@@ -2,7 +2,7 @@ import type {
   AttachmentContent,
   NoticeAttachment,
 } from '@notice-board/contract';
-import { union } from 'es-toolkit';
+import { partition, sortBy, union } from 'es-toolkit';
 import { isPrintOf, type NamedLetter } from '../../utils/sameLetter';
 
 export type LetterAnswer = AttachmentContent | 'notLoaded';
@@ -63,18 +63,19 @@ export function lettersOf(
       };
     }
   }
-  return [...letters];
+  return sortBy(
+    [...letters],
+    [letter => Math.min(...letter.files.map(file => files.indexOf(file)))],
+  );
 }
 
 const MOST_OPEN_PICTURES = 10;
 
-/** Pictures show in place. Of the documents, the first that can be read is open. */
+/** Pictures show in place. Of the documents, the first that is or may become readable is open. */
 export function openAtFirst(letters: readonly Letter[]): Letter[] {
-  const ready = letters.filter(letter => letter.state === 'ready');
-  return [
-    ...ready.filter(({ content }) => content.kind !== 'image').slice(0, 1),
-    ...ready
-      .filter(({ content }) => content.kind === 'image')
-      .slice(0, MOST_OPEN_PICTURES),
-  ];
+  const [pictures, documents] = partition(
+    letters.filter(({ state }) => state === 'ready' || state === 'pending'),
+    letter => letter.state === 'ready' && letter.content.kind === 'image',
+  );
+  return [...documents.slice(0, 1), ...pictures.slice(0, MOST_OPEN_PICTURES)];
 }
