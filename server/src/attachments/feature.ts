@@ -6,27 +6,18 @@ import {
   noticeDetailQuerySchema,
   SECOND,
 } from '@notice-board/contract';
-import type { FastifyReply } from 'fastify';
 import type { Context, Feature } from '../context';
-import type { OpenFile } from '../files/fileStore';
+import { sendFile } from '../files/sendFile';
 import { Conversions } from './conversions';
 import { AttachmentFetcher } from './fetcher';
 import { AttachmentQueue } from './queue';
 import { AttachmentServing } from './serving';
 
-function sendPicture(
-  reply: FastifyReply,
-  { stream, size }: OpenFile,
-): FastifyReply {
-  return reply
-    .type('image/jpeg')
-    .headers({
-      'content-length': size,
-      'cache-control': 'private, max-age=2592000',
-      'x-content-type-options': 'nosniff',
-    })
-    .send(stream);
-}
+const PICTURE_HEADERS = {
+  'content-type': 'image/jpeg',
+  'cache-control': 'private, max-age=2592000',
+  'x-content-type-options': 'nosniff',
+};
 
 export function attachmentsFeature(context: Context): Feature {
   const stopping = new AbortController();
@@ -54,7 +45,7 @@ export function attachmentsFeature(context: Context): Feature {
           },
         },
         async ({ params }, reply) =>
-          sendPicture(reply, await serving.picture(params.id)),
+          sendFile(reply, await serving.picture(params.id), PICTURE_HEADERS),
       );
       api.get(
         '/pictures/:id/:part',
@@ -65,7 +56,11 @@ export function attachmentsFeature(context: Context): Feature {
           },
         },
         async ({ params }, reply) =>
-          sendPicture(reply, await serving.picture(params.id, params.part)),
+          sendFile(
+            reply,
+            await serving.picture(params.id, params.part),
+            PICTURE_HEADERS,
+          ),
       );
     },
     deviceRoutes: api => {

@@ -1,5 +1,4 @@
-import { open } from 'node:fs/promises';
-import type { Readable } from 'node:stream';
+import { open, type FileHandle } from 'node:fs/promises';
 import cacache, { type CacheObject } from 'cacache';
 import { groupBy, Mutex } from 'es-toolkit';
 import { isPostgresUrl, type Settings } from '../settings';
@@ -15,8 +14,9 @@ const removeEntry: (
   options: { removeFully: boolean },
 ) => Promise<unknown> = cacache.rm.entry;
 
+/** The caller closes it. */
 export interface OpenFile {
-  stream: Readable;
+  handle: FileHandle;
   size: number;
 }
 
@@ -63,8 +63,14 @@ export class FileStore {
     if (!entry || !handle) {
       return undefined;
     }
+    // A power cut can leave a file short, and cacache never writes over one.
+    if ((await handle.stat()).size !== entry.size) {
+      await handle.close();
+      await cacache.rm.content(this.folder, entry.integrity);
+      return undefined;
+    }
     this.openedAt.set(key, Date.now());
-    return { stream: handle.createReadStream(), size: entry.size };
+    return { handle, size: entry.size };
   }
 
   /** Removes the files whose keys `findUnwanted` gives back. */

@@ -1,7 +1,7 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, truncate } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
+import cacache from 'cacache';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { FileStore } from '../../src/files/fileStore';
 import { readSettings } from '../../src/settings';
@@ -16,23 +16,26 @@ async function megabyteOfDisk() {
     clock.mockRestore();
     return rm(folder, { recursive: true });
   });
-  return () =>
-    new FileStore(readSettings({ FILES_FOLDER: folder, FILES_QUOTA_MB: '1' }));
+  const settings = readSettings({ FILES_FOLDER: folder, FILES_QUOTA_MB: '1' });
+  return {
+    folder,
+    store: new FileStore(settings),
+    restarted: new FileStore(settings),
+  };
 }
 
 async function kept(store, keys) {
   let found = '';
   for (const key of keys) {
     const file = await store.open(key);
-    found +=
-      file && (await buffer(file.stream)).length === file.size ? key : '';
+    found += file ? key : '';
+    await file?.handle.close();
   }
   return found;
 }
 
 test('the files that were unused longest make room, also after a restart', async () => {
-  const start = await megabyteOfDisk();
-  const store = start();
+  const { store, restarted } = await megabyteOfDisk();
   for (const key of 'abcd') {
     await store.put(key, quarter(key));
   }
@@ -40,7 +43,6 @@ test('the files that were unused longest make room, also after a restart', async
   await store.put('e', quarter('e'));
   expect(await kept(store, 'abcde')).toBe('ade');
 
-  const restarted = start();
   await Promise.all([...'fghij'].map(key => restarted.put(key, quarter(key))));
   expect(await kept(restarted, 'adefghij')).toMatch(/^g?hij$/);
   await expect(restarted.put('k', Buffer.alloc(2 ** 21))).rejects.toThrow(
@@ -49,9 +51,18 @@ test('the files that were unused longest make room, also after a restart', async
 });
 
 test('removing one key leaves another with the same bytes', async () => {
-  const store = (await megabyteOfDisk())();
+  const { store } = await megabyteOfDisk();
   await store.put('a', quarter(0));
   await store.put('b', quarter(0));
   await store.sweep(async () => ['a']);
   expect(await kept(store, 'ab')).toBe('b');
+});
+
+test('a file that was cut short counts as missing, and can be stored again', async () => {
+  const { store, folder } = await megabyteOfDisk();
+  await store.put('a', quarter(0));
+  await truncate((await cacache.get.info(folder, 'a')).path, 10);
+  expect(await kept(store, 'a')).toBe('');
+  await store.put('a', quarter(0));
+  expect(await kept(store, 'a')).toBe('a');
 });

@@ -1,6 +1,8 @@
+import { createCipheriv } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { DAY } from '@notice-board/contract';
 import { DEMO_FILES, drawQrCode, qrCodeOf } from '@notice-board/stand-in';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { addressesIn, classWithFiles, pasted, picture } from './support';
 
@@ -53,6 +55,33 @@ test('a fetched picture has its true shape, its strips and its QR links', async 
     width: 1000,
     height: 6000,
   });
+});
+
+test('a picture of many chunks reaches each of several readers whole', async () => {
+  const { server, publish, pictures } = await classWithFiles();
+  const seed = Buffer.alloc(16);
+  const noise = createCipheriv('aes-128-ctr', seed, seed).update(
+    Buffer.alloc(3e6),
+  );
+  const photo = await sharp(noise, {
+    raw: { width: 1000, height: 1000, channels: 3 },
+  })
+    .png()
+    .toBuffer();
+  pictures.set('/files/a.png', photo);
+  const { notice } = await publish({ body: '<img src="/files/a.png">' });
+  const [prepared] = (
+    await server.context.converter.run('readFile', [photo, ''])
+  ).pictures;
+  const [leaving, ...staying] = await Promise.all(
+    Array.from({ length: 4 }, () =>
+      fetch(server.url + addressesIn(notice.bodyHtml)[0]),
+    ),
+  );
+  await leaving.body.cancel();
+  for (const answer of staying) {
+    expect(Buffer.compare(await answer.bytes(), prepared.bytes)).toBe(0);
+  }
 });
 
 test('pictures that the disk lacks are made again, once for all who ask', async () => {
