@@ -1,4 +1,5 @@
 import { cutToLength, LIMITS, type Home } from '@notice-board/contract';
+import { omit } from 'es-toolkit';
 import { i18n } from '../i18n';
 import type { Call, Failure } from '../services/http';
 import { store } from '../store';
@@ -15,13 +16,17 @@ const isRefusal = (call: Call, { offline, status, code }: Failure): boolean =>
   code !== 'unknown_device' &&
   (code !== 'not_found' || call.method === 'POST');
 
-/** Twins whose names were swapped each duplicate the other's old row, until one steps aside. */
-function withStandInLabel(call: Call): Call {
-  const start = cutToLength(
-    call.data.label,
-    LIMITS.labelLength - STAND_IN_MARK.length,
-  );
-  return { ...call, data: { ...call.data, label: start + STAND_IN_MARK } };
+/** A save that is nearly right, so that the child's notices arrive meanwhile. */
+function secondBest(call: Call, { code }: Failure): Call | undefined {
+  const { label, classId, extraBoardIds } = call.data ?? {};
+  // Twins whose names were swapped each duplicate the other's old row, until one steps aside.
+  if (code === 'duplicate_student') {
+    const start = cutToLength(label, LIMITS.labelLength - STAND_IN_MARK.length);
+    return { ...call, data: { ...call.data, label: start + STAND_IN_MARK } };
+  }
+  return code === 'invalid_request' && classId && extraBoardIds.length > 0
+    ? { ...call, data: omit(call.data, ['extraBoardIds']) }
+    : undefined;
 }
 
 /** One attempt to make the server's copy match the parent's choices, over as many rounds as help. */
@@ -47,15 +52,14 @@ export class Mending {
     return hasChanged;
   }
 
-  private async apply(call: Call, mayStepAside = true): Promise<boolean> {
+  private async apply(call: Call, isSecondBest = false): Promise<boolean> {
     if (this.wasAccepted(call)) {
       return false;
     }
     const { error } = await this.caller.send(call);
     this.failures.set(JSON.stringify(call), error);
-    return error?.code === 'duplicate_student' && mayStepAside
-      ? this.apply(withStandInLabel(call), false)
-      : !error;
+    const other = error && !isSecondBest && secondBest(call, error);
+    return other ? this.apply(other, true) : !error;
   }
 
   private wasAccepted(call: Call): boolean {

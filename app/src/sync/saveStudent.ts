@@ -6,6 +6,7 @@ import { store } from '../store';
 import type { Child } from '../store/child';
 import { family } from '../store/family';
 import { writeDurableState } from '../store/persistence';
+import { selectHasUnsent } from '../store/selectors';
 import { insist, type Asker } from './callBackend';
 import type { Caller } from './caller';
 import { withFamilyLock } from './familyLock';
@@ -46,6 +47,10 @@ export async function saveStudent(
   form: NewStudent,
   asker: Asker,
 ): Promise<Outcome<null>> {
+  // A deleted child that the server still holds would count against the limits.
+  if (selectHasUnsent(store.getState())) {
+    await syncFamily();
+  }
   const { error } = await insist(
     caller =>
       withFamilyLock(async () => {

@@ -1,6 +1,6 @@
 import type { Home } from '@notice-board/contract';
 import { ENDPOINTS } from '../services/endpoints';
-import { send, type Outcome } from '../services/http';
+import { send, type Failure, type Outcome } from '../services/http';
 import { store } from '../store';
 import { connection } from '../store/connection';
 import { device } from '../store/device';
@@ -28,36 +28,25 @@ async function fetchHome(caller: Caller): Promise<Outcome<Home>> {
   return error ? { error } : caller.send(ENDPOINTS.home());
 }
 
-/** Tells whether another round is needed. */
-async function readAndMend(caller: Caller, mending: Mending): Promise<boolean> {
+/** Gives the failure, when Home could not be loaded. */
+async function mendServer(caller: Caller, mending: Mending): Promise<Failure | undefined> {
   const { children } = store.getState().family;
   const { data: copy, error } = await fetchHome(caller);
   if (error) {
     if (error.offline && !caller.isErased) {
       store.dispatch(connection.actions.lost());
     }
-    return false;
+    return error;
   }
-  return withFamilyLock(async () => {
-    if (caller.isErased) {
-      return false;
-    }
-    // A save overtook the answer.
-    if (store.getState().family.children !== children) {
+  const isWorthReadingAgain = await withFamilyLock(async () => {
+    // A save or an erasure overtook the answer.
+    if (caller.isErased || store.getState().family.children !== children) {
       return true;
     }
     store.dispatch(homeAnswered(copy));
     return mending.round(copy);
   });
-}
-
-async function mendServer(): Promise<void> {
-  const caller = new Caller();
-  const mending = new Mending(caller);
-  let isUnsettled = true;
-  while (isUnsettled) {
-    isUnsettled = await readAndMend(caller, mending);
-  }
+  return isWorthReadingAgain ? mendServer(caller, mending) : undefined;
 }
 
 async function eraseOnServer(): Promise<void> {
@@ -71,16 +60,18 @@ async function eraseOnServer(): Promise<void> {
 }
 
 const inTurn = oneAtATime();
-let next: Promise<unknown> | undefined;
+let next: Promise<Failure | undefined> | undefined;
 
 /**
  * Loads Home, and makes the server's copy match the parent's choices. A run that is under way may
  * be out of date, so callers share the one that follows it.
  */
-export async function syncFamily(): Promise<void> {
-  next ??= inTurn(() => {
+export function syncFamily(): Promise<Failure | undefined> {
+  next ??= inTurn(async () => {
     next = undefined;
-    return Promise.all([eraseOnServer(), mendServer()]);
+    const caller = new Caller();
+    const [failure] = await Promise.all([mendServer(caller, new Mending(caller)), eraseOnServer()]);
+    return failure;
   });
-  await next;
+  return next;
 }

@@ -5,7 +5,6 @@ import { AppText } from '../../components/common/AppText';
 import { Inline } from '../../components/common/Inline';
 import { Pill } from '../../components/common/Pill';
 import { Surface } from '../../components/common/Surface';
-import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { formatDay } from '../../utils/formatDate';
 
@@ -13,15 +12,17 @@ const TONES = {
   breakfast: 'warning',
   lunch: 'success',
   dinner: 'info',
+  other: 'neutral',
 } as const;
 
 function MealCell({ meal }: { meal: Meal }): ReactElement {
   const { t } = useTranslation();
-  const tone = TONES[meal.mealType];
+  const type = meal.mealType in TONES ? meal.mealType : 'other';
+  const tone = TONES[type];
   return (
     <Surface variant="row" edge={tone} style={styles.cell}>
       <Inline wrap style={styles.spread}>
-        <Pill tone={tone} label={t(`meals.type.${meal.mealType}`)} />
+        <Pill tone={tone} label={t(`meals.type.${type}`)} />
         {meal.kcal !== null && (
           <AppText variant="meta" color="secondary">
             {t('meals.kcal', { kcal: meal.kcal })}
@@ -60,13 +61,14 @@ function MealCell({ meal }: { meal: Meal }): ReactElement {
 
 export function DayMenu({
   date,
+  isToday,
   meals,
 }: {
   date: SeoulDate;
+  isToday: boolean;
   meals: Meal[];
 }): ReactElement {
   const { t } = useTranslation();
-  const isToday = useToday() === date;
   const day = formatDay(date, 'short');
   return (
     <View role="group" aria-label={day} style={styles.cell}>

@@ -1,56 +1,51 @@
-import { weekFrom, type SeoulDate } from '@notice-board/contract';
-import type { ReactElement } from 'react';
+import { weekFrom } from '@notice-board/contract';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Callout } from '../../components/common/Callout';
 import { TitledCard } from '../../components/common/TitledCard';
 import { LoadFailure } from '../../components/shared/LoadFailure';
 import { LoadingRows } from '../../components/shared/LoadingRows';
-import { useMealWeek } from '../../hooks/useMealWeek';
+import { useReveal } from '../../components/shared/ScrollPage';
+import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
-import { useAppSelector } from '../../store';
-import { selectIsOffline } from '../../store/selectors';
-import { formatUpdatedAt } from '../../utils/formatDate';
 import { DayMenu } from './DayMenu';
+import type { MealsState } from './useMeals';
 
-export function WeekMenu({
-  schoolId,
-  sunday,
-}: {
-  schoolId: string;
-  sunday: SeoulDate;
-}): ReactElement {
+export function WeekMenu({ sunday, week, failure, retry, isWaitingInLine }: MealsState): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useAppSelector(selectIsOffline);
-  const { week, failure, retry } = useMealWeek(schoolId, sunday);
+  const today = useToday();
+  const reveal = useReveal();
+  const todayView = useRef<View>(null);
+  const isRevealed = useRef(false);
+  function revealToday(): void {
+    if (!isRevealed.current) {
+      isRevealed.current = true;
+      reveal?.(todayView.current);
+    }
+  }
+
   if (!week) {
     return failure ? (
       <LoadFailure {...failure} title={t('meals.failed')} onRetry={retry} />
     ) : (
-      <LoadingRows height={120} />
+      <>
+        {isWaitingInLine && <Callout icon="time-outline" title={t('meals.inLine')} />}
+        <LoadingRows height={120} />
+      </>
     );
   }
-  const isStale = !isOffline && Date.parse(week.expiresAt) <= Date.now();
   const legend = t('meals.legend')
     .split(',')
     .map((name, index) => `${index + 1}\u00a0${name}`);
 
   return (
     <>
-      {isStale && (
-        <Callout
-          tone="warning"
-          title={t('common.lastUpdated', {
-            time: formatUpdatedAt(Date.parse(week.fetchedAt), Date.now()),
-          })}
-          message={t('meals.stale')}
-        />
-      )}
+      {failure && <Callout tone="warning" title={t('meals.stale')} />}
       {weekFrom(sunday).map(date => (
-        <DayMenu
-          key={date}
-          date={date}
-          meals={week.items.filter(meal => meal.date === date)}
-        />
+        <View key={date} {...(date === today && { ref: todayView, onLayout: revealToday })}>
+          <DayMenu date={date} isToday={date === today} meals={week.items.filter(meal => meal.date === date)} />
+        </View>
       ))}
       <TitledCard
         icon="information-circle-outline"

@@ -57,7 +57,11 @@ async function askForPushes(
   const state = store.getState();
   const age = Date.now() - (selectLastRefresh(state) ?? 0);
   if (!state.connection.isAnswered || selectHasUnsent(state) || age > HOUR) {
-    await syncFamily();
+    const failure = await syncFamily();
+    // A fault in the server's Home alone must not stop the alerts.
+    if (failure && (failure.status ?? 0) < 500) {
+      throw failure;
+    }
   }
   refuseWhileBehind();
   const { data, error } = await new Caller().send<List<Push>>({
