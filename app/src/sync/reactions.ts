@@ -22,7 +22,9 @@ reactions.startListening({
     settings.actions.quietTimesChosen,
     settings.actions.permissionAnswered,
   ),
-  effect: syncFamily,
+  effect: async () => {
+ await syncFamily();
+},
 });
 
 reactions.startListening({

@@ -29,7 +29,10 @@ async function fetchHome(caller: Caller): Promise<Outcome<Home>> {
 }
 
 /** Gives the failure, when Home could not be loaded. */
-async function mendServer(caller: Caller, mending: Mending): Promise<Failure | undefined> {
+async function mendServer(
+  caller: Caller,
+  mending: Mending,
+): Promise<Failure | undefined> {
   const { children } = store.getState().family;
   const { data: copy, error } = await fetchHome(caller);
   if (error) {
@@ -70,7 +73,10 @@ export function syncFamily(): Promise<Failure | undefined> {
   next ??= inTurn(async () => {
     next = undefined;
     const caller = new Caller();
-    const [failure] = await Promise.all([mendServer(caller, new Mending(caller)), eraseOnServer()]);
+    const [failure] = await Promise.all([
+      mendServer(caller, new Mending(caller)),
+      eraseOnServer(),
+    ]);
     return failure;
   });
   return next;

@@ -132,14 +132,18 @@ export class RunningApp {
 
   call(endpoint, argument) {
     return this.attempt(({ store, backend, IN_BACKGROUND }) =>
-      store.dispatch(backend.endpoints[endpoint].initiate(argument, IN_BACKGROUND)),
+      store.dispatch(
+        backend.endpoints[endpoint].initiate(argument, IN_BACKGROUND),
+      ),
     );
   }
 
   /** As the system's background fetch does. */
   async wakeUp() {
     await this.attempt(code =>
-      code.runBackgroundFetch(new AbortController().signal).catch(error => error),
+      code
+        .runBackgroundFetch(new AbortController().signal)
+        .catch(error => error),
     );
     await this.untilIdle();
   }

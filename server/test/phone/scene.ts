@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { copyFileSync, rmSync } from 'node:fs';
 import { onTestFinished } from 'vitest';
 import { backUp } from '../../src/cli/backup';
+import { importProvince } from '../../src/cli/importProvince';
 import { createTestDatabase } from '../support/database';
 import { serverForTest } from '../support/scene';
 import { phoneWithId } from '../support/server';
@@ -14,6 +15,7 @@ export async function serverAndApp() {
     database,
     environment: { DEVICE_REQUESTS_PER_MINUTE: '1000000' },
   });
+  await importProvince(server.context, server.province);
   const takeBackup = () => {
     const file = `${database.url}.${randomUUID()}`;
     backUp(database.url, file);
@@ -38,7 +40,9 @@ export async function serverAndApp() {
     async restore(backup) {
       await app.untilIdle();
       await server.restart(() => {
-        ['-wal', '-shm'].forEach(end => rmSync(database.url + end, { force: true }));
+        ['-wal', '-shm'].forEach(end =>
+          rmSync(database.url + end, { force: true }),
+        );
         copyFileSync(backup, database.url);
       });
     },

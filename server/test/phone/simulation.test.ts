@@ -61,26 +61,37 @@ async function findPlaces({ server, asDevice }) {
   const { elementary: school, middle } = server.province.schools;
   const { body } = await asDevice().call('GET', `/schools/${school.id}/boards`);
   const letters = body.items.find(board => board.kind === 'homeLetter');
-  const homeLetter = school.board('homeLetter');
+  const homeLetter = school.board('가정통신문');
   const places = [
     {
       form: { schoolId: middle.id, classId: null, extraBoardIds: [] },
       boards: {
-        schoolNotice: middle.board('schoolNotice'),
-        homeLetter: middle.board('homeLetter'),
+        schoolNotice: middle.board('공지사항'),
+        homeLetter: middle.board('가정통신문'),
       },
     },
     {
-      form: { schoolId: school.id, classId: null, extraBoardIds: [letters.id], grade: 2 },
+      form: {
+        schoolId: school.id,
+        classId: null,
+        extraBoardIds: [letters.id],
+        grade: 2,
+      },
       boards: { homeLetter },
     },
   ];
   for (const name of ['1학년 1반', '3학년 2반']) {
-    const form = { schoolId: school.id, classId: await asDevice().classId(school.id, name) };
+    const form = {
+      schoolId: school.id,
+      classId: await asDevice().classId(school.id, name),
+    };
     const classNotice = school.board(name);
     places.push(
       { form: { ...form, extraBoardIds: [] }, boards: { classNotice } },
-      { form: { ...form, extraBoardIds: [letters.id] }, boards: { classNotice, homeLetter } },
+      {
+        form: { ...form, extraBoardIds: [letters.id] },
+        boards: { classNotice, homeLetter },
+      },
     );
   }
   return places;
@@ -98,25 +109,42 @@ class Parent {
   wantsAlert({ board, title }, children = [...this.children.values()]) {
     return children.some(({ id, place }) =>
       Object.entries(place.boards).some(([kind, followed]) => {
-        const { pushEnabled, mutedWords } = this.children.get(id)?.alerts[kind] ?? UNTOUCHED;
-        return followed === board && pushEnabled && !mutedWords.some(word => title.includes(word));
+        const { pushEnabled, mutedWords } =
+          this.children.get(id)?.alerts[kind] ?? UNTOUCHED;
+        return (
+          followed === board &&
+          pushEnabled &&
+          !mutedWords.some(word => title.includes(word))
+        );
       }),
     );
   }
 
   isQuietAt(instant) {
     const { enabled, start, end } = this.quiet;
-    const now = new Date(instant).toLocaleTimeString('en-GB', { timeZone: 'Asia/Seoul' });
-    return enabled && (start <= end ? start <= now && now < end : start <= now || now < end);
+    const now = new Date(instant).toLocaleTimeString('en-GB', {
+      timeZone: 'Asia/Seoul',
+    });
+    return (
+      enabled &&
+      (start <= end ? start <= now && now < end : start <= now || now < end)
+    );
   }
 
   get expected() {
-    return sortBy([...this.children.values()], ['id']).map(({ id, label, place, alerts }) => ({
-      id,
-      label,
-      ...pick(place.form, ['schoolId', 'classId']),
-      alerts: Object.fromEntries(Object.keys(place.boards).map(kind => [kind, alerts[kind] ?? UNTOUCHED])),
-    }));
+    return sortBy([...this.children.values()], ['id']).map(
+      ({ id, label, place, alerts }) => ({
+        id,
+        label,
+        ...pick(place.form, ['schoolId', 'classId']),
+        alerts: Object.fromEntries(
+          Object.keys(place.boards).map(kind => [
+            kind,
+            alerts[kind] ?? UNTOUCHED,
+          ]),
+        ),
+      }),
+    );
   }
 }
 
@@ -124,7 +152,10 @@ const choicesIn = students =>
   sortBy(students, ['id']).map(student => ({
     ...pick(student, ['id', 'label', 'schoolId', 'classId']),
     alerts: Object.fromEntries(
-      student.subscriptions.map(board => [board.kind, pick(board, ['pushEnabled', 'mutedWords'])]),
+      student.subscriptions.map(board => [
+        board.kind,
+        pick(board, ['pushEnabled', 'mutedWords']),
+      ]),
     ),
   }));
 
@@ -134,7 +165,9 @@ test.each(SEEDS)(
     const scene = await serverAndApp();
     const { server, app, asDevice } = scene;
     const places = await findPlaces(scene);
-    const boards = [...new Set(places.flatMap(place => Object.values(place.boards)))];
+    const boards = [
+      ...new Set(places.flatMap(place => Object.values(place.boards))),
+    ];
     const backups = [scene.emptyDatabase];
     const posts = new Map();
     const unwanted = [];
@@ -157,7 +190,11 @@ test.each(SEEDS)(
     async function save(child) {
       const { id, label, place } = child;
       parent.unconfirmed.push(child);
-      const outcome = await app.call('saveStudent', { id, label, ...place.form });
+      const outcome = await app.call('saveStudent', {
+        id,
+        label,
+        ...place.form,
+      });
       if (outcome && !outcome.error) {
         parent.unconfirmed.pop();
         parent.children.set(id, child);
@@ -165,7 +202,10 @@ test.each(SEEDS)(
     }
     function noticeTakenInChildren() {
       for (const child of parent.unconfirmed) {
-        if (!parent.children.has(child.id) && app.students.some(({ id }) => id === child.id)) {
+        if (
+          !parent.children.has(child.id) &&
+          app.students.some(({ id }) => id === child.id)
+        ) {
           parent.children.set(child.id, child);
         }
       }
@@ -177,7 +217,9 @@ test.each(SEEDS)(
     function changeAlerts(child, number, change) {
       const kind = oneOf(Object.keys(child.place.boards), number);
       child.alerts[kind] = { ...UNTOUCHED, ...child.alerts[kind], ...change };
-      return app.choose(({ family }) => family.actions.alertsChanged({ studentId: child.id, kind, ...change }));
+      return app.choose(({ family }) =>
+        family.actions.alertsChanged({ studentId: child.id, kind, ...change }),
+      );
     }
     function restore(backup) {
       // A backup also brings back an erased device, which only its expiry removes.
@@ -186,19 +228,28 @@ test.each(SEEDS)(
     }
 
     const actions = {
-      add: ({ label, place }) => save({ id: `child-${++serial}`, label, place, alerts: {} }),
-      edit: ({ child, label, place, isOn }) => child && save({ ...child, ...(isOn ? { label } : { place }) }),
+      add: ({ label, place }) =>
+        save({ id: `child-${++serial}`, label, place, alerts: {} }),
+      edit: ({ child, label, place, isOn }) =>
+        child && save({ ...child, ...(isOn ? { label } : { place }) }),
       async remove({ child }) {
         if (parent.children.delete(child?.id)) {
-          parent.unconfirmed = parent.unconfirmed.filter(({ id }) => id !== child.id);
+          parent.unconfirmed = parent.unconfirmed.filter(
+            ({ id }) => id !== child.id,
+          );
           await app.choose(({ family }) => family.actions.deleted(child.id));
         }
       },
-      switchPush: ({ child, number, isOn }) => child && changeAlerts(child, number, { pushEnabled: isOn }),
-      mute: ({ child, number, isOn }) => child && changeAlerts(child, number, { mutedWords: isOn ? ['채용'] : [] }),
+      switchPush: ({ child, number, isOn }) =>
+        child && changeAlerts(child, number, { pushEnabled: isOn }),
+      mute: ({ child, number, isOn }) =>
+        child &&
+        changeAlerts(child, number, { mutedWords: isOn ? ['채용'] : [] }),
       setQuiet({ quiet }) {
         parent.quiet = { ...quiet };
-        return app.choose(({ settings }) => settings.actions.quietTimesChosen({ ...quiet }));
+        return app.choose(({ settings }) =>
+          settings.actions.quietTimesChosen({ ...quiet }),
+        );
       },
       post({ number, isOn }) {
         post(oneOf(boards, number), isOn ? '채용' : '소식');
@@ -206,7 +257,8 @@ test.each(SEEDS)(
       },
       read: ({ number }) =>
         app.choose(({ readMarks, selectSubscriptions }) => {
-          const notices = oneOf(selectSubscriptions(app.state), number)?.recentNotices ?? [];
+          const notices =
+            oneOf(selectSubscriptions(app.state), number)?.recentNotices ?? [];
           notices.forEach(({ id }) => parent.readIds.add(id));
           return readMarks.actions.read(notices);
         }),
@@ -219,11 +271,16 @@ test.each(SEEDS)(
         erasedIds.push(app.state.device.id);
         parent = new Parent();
         await app.code.eraseEverything();
-        await app.choose(({ settings }) => settings.actions.permissionAnswered('sync'));
+        await app.choose(({ settings }) =>
+          settings.actions.permissionAnswered('sync'),
+        );
       },
     };
 
-    for (const { action, picks, fates, isImpatient, ...rest } of fc.sample(step, { seed, numRuns: STEPS, unbiased: true })) {
+    for (const { action, picks, fates, isImpatient, ...rest } of fc.sample(
+      step,
+      { seed, numRuns: STEPS, unbiased: true },
+    )) {
       app.fates = fates;
       await actions[action]({
         ...rest,
@@ -248,10 +305,15 @@ test.each(SEEDS)(
     noticeTakenInChildren();
 
     // A server that lacked one child can have accepted its double. That refusal is shown, and the parent renames.
-    for (const [subject, { refusal }] of Object.entries(app.state.serverCopy.unapplied)) {
+    for (const [subject, { refusal }] of Object.entries(
+      app.state.serverCopy.unapplied,
+    )) {
       const child = parent.children.get(subject.replace('child/', ''));
       const doubles = parent.expected.filter(
-        other => other.label === child.label && other.classId === child.place.form.classId && other.schoolId === child.place.form.schoolId,
+        other =>
+          other.label === child.label &&
+          other.classId === child.place.form.classId &&
+          other.schoolId === child.place.form.schoolId,
       );
       expect([refusal, doubles.length > 1]).toEqual([expect.any(String), true]);
       await save({ ...child, label: child.id });
@@ -262,7 +324,10 @@ test.each(SEEDS)(
     expect(choicesIn(app.students)).toEqual(parent.expected);
     expect(choicesIn(copy.items)).toEqual(parent.expected);
     expect(app.state.settings.quiet).toEqual(parent.quiet);
-    expect(copy.device).toMatchObject({ pushToken: 'sync', quietHours: parent.quiet });
+    expect(copy.device).toMatchObject({
+      pushToken: 'sync',
+      quietHours: parent.quiet,
+    });
     expect(app.state.serverCopy.unapplied).toEqual({});
     for (const id of erasedIds) {
       expect((await asDevice(id).call('GET', '/students')).status).toBe(401);
@@ -272,13 +337,21 @@ test.each(SEEDS)(
     await server.poll();
     await app.wakeUp();
     const before = parent.alerted.length;
-    const last = boards.flatMap(board => [post(board, '채용'), post(board, '소식')]);
+    const last = boards.flatMap(board => [
+      post(board, '채용'),
+      post(board, '소식'),
+    ]);
     await server.poll();
     await app.wakeUp();
     expect(parent.alerted.slice(before).sort()).toEqual(
-      last.filter(made => parent.wantsAlert(made)).map(made => made.title).sort(),
+      last
+        .filter(made => parent.wantsAlert(made))
+        .map(made => made.title)
+        .sort(),
     );
     expect(unwanted).toEqual([]);
-    expect([...parent.readIds].filter(id => app.code.selectIsUnread(app.state, id))).toEqual([]);
+    expect(
+      [...parent.readIds].filter(id => app.code.selectIsUnread(app.state, id)),
+    ).toEqual([]);
   },
 );

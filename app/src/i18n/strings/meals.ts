@@ -27,7 +27,12 @@ export const meals = defineStrings({
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
     thisWeek: 'Go to this week',
-    type: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', other: 'Meal' },
+    type: {
+      breakfast: 'Breakfast',
+      lunch: 'Lunch',
+      dinner: 'Dinner',
+      other: 'Meal',
+    },
     kcal: '{{kcal}} kcal',
     legendCaution: 'A dish with no number may still hold allergens.',
     dishWithAllergens: '{{dish}}, allergens {{numbers}}',

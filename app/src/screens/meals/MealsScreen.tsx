@@ -14,7 +14,9 @@ import { useMeals } from './useMeals';
 import { WeekMenu } from './WeekMenu';
 import { WeekPicker } from './WeekPicker';
 
-export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactElement {
+export function MealsScreen({
+  route: { params },
+}: ScreenProps<'Meals'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const state = useMeals(params?.studentId);
@@ -34,7 +36,13 @@ export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactE
       {student ? (
         <ScrollPage key={isPinned ? student.schoolId + sunday : undefined}>
           {!isPinned && heading}
-          {goTo.thisWeek && <AppButton variant="tinted" label={t('meals.thisWeek')} onPress={goTo.thisWeek} />}
+          {goTo.thisWeek && (
+            <AppButton
+              variant="tinted"
+              label={t('meals.thisWeek')}
+              onPress={goTo.thisWeek}
+            />
+          )}
           <WeekMenu {...state} />
         </ScrollPage>
       ) : (

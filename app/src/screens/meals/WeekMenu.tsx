@@ -12,7 +12,13 @@ import { useTranslation } from '../../i18n';
 import { DayMenu } from './DayMenu';
 import type { MealsState } from './useMeals';
 
-export function WeekMenu({ sunday, week, failure, retry, isWaitingInLine }: MealsState): ReactElement {
+export function WeekMenu({
+  sunday,
+  week,
+  failure,
+  retry,
+  isWaitingInLine,
+}: MealsState): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const reveal = useReveal();
@@ -30,7 +36,9 @@ export function WeekMenu({ sunday, week, failure, retry, isWaitingInLine }: Meal
       <LoadFailure {...failure} title={t('meals.failed')} onRetry={retry} />
     ) : (
       <>
-        {isWaitingInLine && <Callout icon="time-outline" title={t('meals.inLine')} />}
+        {isWaitingInLine && (
+          <Callout icon="time-outline" title={t('meals.inLine')} />
+        )}
         <LoadingRows height={120} />
       </>
     );
@@ -43,8 +51,15 @@ export function WeekMenu({ sunday, week, failure, retry, isWaitingInLine }: Meal
     <>
       {failure && <Callout tone="warning" title={t('meals.stale')} />}
       {weekFrom(sunday).map(date => (
-        <View key={date} {...(date === today && { ref: todayView, onLayout: revealToday })}>
-          <DayMenu date={date} isToday={date === today} meals={week.items.filter(meal => meal.date === date)} />
+        <View
+          key={date}
+          {...(date === today && { ref: todayView, onLayout: revealToday })}
+        >
+          <DayMenu
+            date={date}
+            isToday={date === today}
+            meals={week.items.filter(meal => meal.date === date)}
+          />
         </View>
       ))}
       <TitledCard

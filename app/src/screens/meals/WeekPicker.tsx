@@ -8,7 +8,14 @@ import { useTranslation } from '../../i18n';
 import { formatDay, formatUpdatedAt } from '../../utils/formatDate';
 import type { MealsState } from './useMeals';
 
-export function WeekPicker({ students, student, chooseStudent, sunday, goTo, week }: MealsState): ReactElement {
+export function WeekPicker({
+  students,
+  student,
+  chooseStudent,
+  sunday,
+  goTo,
+  week,
+}: MealsState): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -20,17 +27,29 @@ export function WeekPicker({ students, student, chooseStudent, sunday, goTo, wee
         />
       )}
       <Inline>
-        <DiscButton icon="chevron-back" label={t('meals.previousWeek')} disabled={!goTo.previous} onPress={goTo.previous} />
+        <DiscButton
+          icon="chevron-back"
+          label={t('meals.previousWeek')}
+          disabled={!goTo.previous}
+          onPress={goTo.previous}
+        />
         <Rest aria-live="polite">
           <AppText variant="card" centered>
-            {formatDay(sunday, 'monthDay')} – {formatDay(addDays(sunday, 6), 'monthDay')}
+            {formatDay(sunday, 'monthDay')} –{' '}
+            {formatDay(addDays(sunday, 6), 'monthDay')}
           </AppText>
           <AppText variant="meta" color="secondary" centered>
             {student?.school.name}
-            {week && ` · ${t('meals.readAt', { time: formatUpdatedAt(Date.parse(week.fetchedAt), Date.now()) })}`}
+            {week &&
+              ` · ${t('meals.readAt', { time: formatUpdatedAt(Date.parse(week.fetchedAt), Date.now()) })}`}
           </AppText>
         </Rest>
-        <DiscButton icon="chevron-forward" label={t('meals.nextWeek')} disabled={!goTo.next} onPress={goTo.next} />
+        <DiscButton
+          icon="chevron-forward"
+          label={t('meals.nextWeek')}
+          disabled={!goTo.next}
+          onPress={goTo.next}
+        />
       </Inline>
     </>
   );

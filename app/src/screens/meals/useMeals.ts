@@ -27,7 +27,8 @@ export function useMeals(firstStudentId: string | undefined): MealsState {
   const [studentId, chooseStudent] = useState(firstStudentId);
   const [weeksAhead, setWeeksAhead] = useState(0);
   const student = students.find(({ id }) => id === studentId) ?? students[0];
-  const sundayOf = (weeks: number): SeoulDate => addDays(weekStart(today), 7 * weeks);
+  const sundayOf = (weeks: number): SeoulDate =>
+    addDays(weekStart(today), 7 * weeks);
   const wayTo = (weeks: number): (() => void) | undefined =>
     weeks !== weeksAhead && isMealWeekInReach(sundayOf(weeks), Date.now())
       ? () => setWeeksAhead(weeks)
@@ -40,7 +41,13 @@ export function useMeals(firstStudentId: string | undefined): MealsState {
     student,
     chooseStudent,
     sunday,
-    goTo: { previous: wayTo(weeksAhead - 1), next: wayTo(weeksAhead + 1), thisWeek: wayTo(0) },
-    isWaitingInLine: useAppSelector(state => selectIsWaitingInLine(state, 'meals')),
+    goTo: {
+      previous: wayTo(weeksAhead - 1),
+      next: wayTo(weeksAhead + 1),
+      thisWeek: wayTo(0),
+    },
+    isWaitingInLine: useAppSelector(state =>
+      selectIsWaitingInLine(state, 'meals'),
+    ),
   };
 }
