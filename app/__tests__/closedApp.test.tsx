@@ -1,21 +1,26 @@
 import notifee, {
+  AlarmType,
   AndroidGroupAlertBehavior,
   EventType,
 } from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import { matchService } from '../src/services/push/backgroundRunners';
-import { registerBackgroundTasks } from '../src/services/push/backgroundTasks';
-import { Listener } from '../src/services/push/listener';
-import { phoneGateway } from '../src/services/push/phoneGateway';
-import { durableStorage } from '../src/services/storage';
+import { durableStorage } from '../src/storage/databases';
 import { store } from '../src/store';
+import { cache } from '../src/store/cache';
 import { family } from '../src/store/family';
+import { keptNotices } from '../src/store/keptNotices';
 import { readMarks } from '../src/store/readMarks';
+import { selectStudents } from '../src/store/selectors';
 import { settings } from '../src/store/settings';
+import { matchService } from '../src/sync/push/backgroundRunners';
+import { registerBackgroundTasks } from '../src/sync/push/backgroundTasks';
+import { Listener } from '../src/sync/push/listener';
+import { phoneGateway } from '../src/sync/push/phoneGateway';
+import { syncFamily } from '../src/sync/syncFamily';
 import { freshInstall, openApp, PUSH, tap } from './support/openApp';
-import { STUDENT } from './support/standInApi';
+import { NOTICE } from './support/standInApi';
 
 // notifee's own check of a notification, which on a phone runs before the native call.
 jest.mock('@notifee/react-native/dist/utils', () => ({
@@ -25,6 +30,7 @@ jest.mock('@notifee/react-native/dist/utils', () => ({
 }));
 const validate =
   require('@notifee/react-native/dist/validators/validateNotification').default;
+const validateTrigger = require('@notifee/react-native/dist/validators/validateTrigger').default;
 
 registerBackgroundTasks();
 const [[wakeUp]] = BackgroundFetch.registerHeadlessTask.mock.calls;
@@ -45,10 +51,8 @@ beforeEach(async () => {
   Platform.OS = 'android';
   AppState.currentState = 'background';
   api = await freshInstall();
-  store.dispatch(family.actions.saved(STUDENT));
-  store.dispatch(
-    settings.actions.changed({ pushToken: 'sync', sentRegistration: '{}' }),
-  );
+  store.dispatch(settings.actions.permissionAnswered('sync'));
+  await syncFamily();
   tray = new Map();
   notifee.displayNotification.mockImplementation(async shown =>
     tray.set(shown.id, validate(shown) && shown),
@@ -68,7 +72,7 @@ test('two posts while the phone is off and one after it make three alerts, each 
     pushOf('둘'),
     pushOf('이미 읽은 글'),
   ];
-  store.dispatch(readMarks.actions.marked([read.id]));
+  store.dispatch(readMarks.actions.read([{ ...NOTICE, id: read.id }]));
   api.pushes = [first, second, read];
   await wakeUp({ taskId: 'fetch' });
   api.pushes = [first, pushOf('셋')];
@@ -116,23 +120,96 @@ test('without permission a closed app leaves its pushes on the server', async ()
 
 test('a restore that was turned away is made again with the app closed, quiet hours too', async () => {
   api.students = [];
+  api.device.quietHours = { ...api.device.quietHours, end: '05:00' };
   api.faults = {
-    'POST /push/sync': [401],
+    'GET /students': [401],
     'POST /students': 429,
     'PUT /devices/me/quiet-hours': 429,
   };
   await wakeUp({ taskId: 'fetch' });
-  expect(store.getState().family).toMatchObject({
-    unrestoredIds: ['s1'],
-    students: [{ subscriptions: [{ status: 'ok' }] }],
+  expect(selectStudents(store.getState())).toMatchObject([{ subscriptions: [{ status: 'ok' }] }]);
+  expect(api.calls.map(({ call }) => call)).not.toContain('POST /push/sync');
+
+  api.faults = {};
+  await wakeUp({ taskId: 'fetch' });
+  expect(api).toMatchObject({ students: [{ id: 's1' }], device: { quietHours: { end: '07:00' } } });
+  expect(store.getState().serverCopy.unapplied).toEqual({});
+});
+
+test('a fault in Home alone does not stop the alerts', async () => {
+  api.faults = { 'GET /students': 500 };
+  api.pushes = [pushOf('글')];
+  await wakeUp({ taskId: 'fetch' });
+  expect(alerts()).toHaveLength(1);
+});
+
+test.each([
+  ['android', { body: '5월 13일', android: { style: { text: '5월 13일<br>받아쓰기 &lt;9회&gt;' } } }],
+  ['ios', { body: '5월 13일\n받아쓰기 <9회>' }],
+])('on %s the preview is the expanded text, as typed', async (os, shown) => {
+  Platform.OS = os;
+  api.pushes = [{ ...pushOf('5월 13일'), preview: '받아쓰기 <9회>' }];
+  await wakeUp({ taskId: 'fetch' });
+  expect(alerts()).toMatchObject([shown]);
+});
+
+describe('a reminder', () => {
+  const { kept, reminderSet, done } = keptNotices.actions;
+  const tomorrow = Date.now() + 86_400_000;
+  let triggers;
+  const after = async action => {
+    await act(async () => {
+      store.dispatch(action);
+      await new Promise(setImmediate);
+    });
+    return [...triggers.values()];
+  };
+
+  beforeEach(() => {
+    triggers = new Map();
+    notifee.createTriggerNotification.mockImplementation(async (notification, trigger) =>
+      triggers.set(validate(notification).id, { notification, ...validateTrigger(trigger) }),
+    );
+    notifee.getTriggerNotificationIds.mockImplementation(async () => [...triggers.keys()]);
+    notifee.cancelNotification.mockImplementation(async id => [triggers, tray].map(place => place.delete(id)));
+    store.dispatch(readMarks.actions.read([NOTICE]));
+    store.dispatch(kept({ notice: NOTICE, studentId: 's1' }));
   });
 
-  Object.assign(api, { faults: {}, calls: [] });
-  await wakeUp({ taskId: 'fetch' });
-  expect(api.calls.map(({ call }) => call)).toEqual(
-    expect.arrayContaining(['POST /students', 'PUT /devices/me/quiet-hours']),
-  );
-  expect(store.getState().family.unrestoredIds).toEqual([]);
+  test('is an inexact alarm that follows its time, its notice and its child', async () => {
+    await after(reminderSet({ noticeId: 'n1', remindAt: tomorrow - 1000 }));
+    expect(await after(reminderSet({ noticeId: 'n1', remindAt: tomorrow }))).toMatchObject([
+      {
+        timestamp: tomorrow,
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        notification: { title: '민준 · To do', body: '내일 준비물' },
+      },
+    ]);
+    expect(await after(cache.actions.cleared())).toHaveLength(1);
+    expect(await after(cache.actions.noticesFetched([{ ...NOTICE, withdrawn: true }]))).toMatchObject([
+      { notification: { body: 'Withdrawn by the school: 내일 준비물' } },
+    ]);
+    expect(await after(family.actions.deleted('s1'))).toEqual([]);
+  });
+
+  test('opens its notice though that notice’s alert was tapped before, and stays in the tray until ticked off', async () => {
+    const [{ notification }] = await after(reminderSet({ noticeId: 'n1', remindAt: tomorrow }));
+    triggers.clear();
+    tray.set(notification.id, notification);
+    const open = jest.fn();
+    const stop = phoneGateway.onOpen(open);
+    for (const { data } of [{ data: { ...PUSH, ...PUSH.data } }, notification, notification]) {
+      await reportEvent({ type: EventType.PRESS, detail: { notification: { data } } });
+    }
+    stop();
+    expect(open.mock.calls).toMatchObject([[PUSH], [{ data: PUSH.data }]]);
+
+    api.pushes = [pushOf('글')];
+    await wakeUp({ taskId: 'fetch' });
+    expect(tray.has(notification.id)).toBe(true);
+    await after(done('n1'));
+    expect(tray.has(notification.id)).toBe(false);
+  });
 });
 
 test('a push that sounded in the background does not also wait as a banner', async () => {
@@ -175,7 +252,7 @@ test('a tap that starts the app opens its notice once, clears its alert, and Bac
   await tap('Back');
   await act(() => reportEvent(tapped));
   expect(screen.getByLabelText('Add student')).toBeOnTheScreen();
-  expect(await durableStorage.getItem('v1/openedPushes')).toContain(
+  expect(await durableStorage.getItem('v2/openedPushes')).toContain(
     notification.id,
   );
 });

@@ -1,75 +1,105 @@
 import { waitFor } from '@testing-library/react-native';
 import { store } from '../src/store';
-import { backend, IN_BACKGROUND } from '../src/sync/backend';
+import { cache } from '../src/store/cache';
+import { family } from '../src/store/family';
+import { readMarks } from '../src/store/readMarks';
+import { selectIsOffline, selectIsWaitingInLine, selectStudents } from '../src/store/selectors';
+import { selectIsAlertWanted, selectIsUnread } from '../src/store/unread';
+import { backend } from '../src/sync/backend';
 import { eraseEverything } from '../src/sync/eraseEverything';
-import { freshInstall } from './support/openApp';
-import { STUDENT } from './support/standInApi';
+import { syncFamily } from '../src/sync/syncFamily';
+import { freshInstall, PUSH } from './support/openApp';
+import { NOTICE, STUDENT } from './support/standInApi';
 
-const { students, saveStudent, deleteStudent } = backend.endpoints;
-const refresh = () =>
-  store.dispatch(students.initiate(undefined, IN_BACKGROUND));
-const labels = () => store.getState().family.students.map(({ label }) => label);
+const { saveStudent, classes } = backend.endpoints;
+const labelsOf = students => students.map(({ label }) => label).sort();
+const bothSides = () => [selectStudents(store.getState()), api.students].map(labelsOf);
+const rename = label => store.dispatch(saveStudent.initiate({ id: 's1', label, schoolId: 'e1', classId: 'c1' }));
 
 let api;
 
-/** Holds back the call's next answer. Gives the way to let it through. */
-function holdAnswer(call) {
-  const usual = api.pages[call];
-  const held = {};
-  api.pages[call] = body => {
-    api.pages[call] = usual;
-    const answer = usual(body);
-    return new Promise(resolve => (held.release = () => resolve(answer)));
-  };
-  return waitFor(() => expect(held.release).toBeDefined()).then(() => held);
-}
-
 beforeEach(async () => {
   api = await freshInstall();
-  const without = id => api.students.filter(student => student.id !== id);
   api.students = [STUDENT, { ...STUDENT, id: 's2', label: '서연' }];
-  api.pages = {
-    'GET /students': () => ({ items: api.students }),
-    'POST /students': body => {
-      api.students = [...without(body.id), { ...STUDENT, ...body }];
-      return api.students.at(-1);
-    },
-    'DELETE /students/s2': () => (api.students = without('s2')),
-    'DELETE /devices/me': () => (api.students = []),
-  };
-  await refresh();
+  await syncFamily();
 });
 
 test('a slow answer does not bring the students back after Delete my data', async () => {
-  const holding = holdAnswer('GET /students');
-  const refreshed = refresh();
-  const { release } = await holding;
+  const holding = api.holdAnswer('GET /students');
+  syncFamily();
+  const release = await holding;
   await eraseEverything();
+  api.students = [];
   release();
-  await refreshed;
-  await refresh();
-  expect([labels(), api.students]).toEqual([[], []]);
+  await syncFamily();
+  expect(bothSides()).toEqual([[], []]);
+});
+
+test('a save that waits in line is not made after Delete my data', async () => {
+  api.faults = { 'PUT /students/s1': 'queued' };
+  const saved = rename('첫째');
+  await waitFor(() => expect(selectIsWaitingInLine(store.getState(), 'saveStudent')).toBe(true));
+  await eraseEverything();
+  Object.assign(api, { faults: {}, students: [] });
+  await saved;
+  await syncFamily();
+  expect(bothSides()).toEqual([[], []]);
 });
 
 test('a student who is deleted during a restore stays deleted', async () => {
   Object.assign(api, { students: [], faults: { 'GET /students': [401] } });
-  const holding = holdAnswer('POST /students');
-  const refreshed = refresh();
-  const { release } = await holding;
-  const deleted = store.dispatch(deleteStudent.initiate('s2'));
-  await new Promise(setImmediate);
+  const holding = api.holdAnswer('POST /students');
+  syncFamily();
+  const release = await holding;
+  store.dispatch(family.actions.deleted('s2'));
   release();
-  await Promise.all([refreshed, deleted]);
-  await refresh();
-  expect(labels()).toEqual(['민준']);
+  await syncFamily();
+  expect(bothSides()).toEqual([['민준'], ['민준']]);
 });
 
 test('an edit that finds the device forgotten is saved, and not overwritten by the restore', async () => {
   api.students = [];
   api.faults = { 'PUT /students/s1': [401, 404] };
-  await store
-    .dispatch(saveStudent.initiate({ id: 's1', label: '첫째', schoolId: 'e1' }))
-    .unwrap();
-  await refresh();
-  expect(labels()).toEqual(['첫째', '서연']);
+  await rename('첫째').unwrap();
+  await syncFamily();
+  expect(bothSides()).toEqual(Array(2).fill(['서연', '첫째']));
+});
+
+test('a change that the server accepts but does not keep is reported, and not sent without end', async () => {
+  api.pages['PATCH /subscriptions/u1'] = () => ({});
+  store.dispatch(family.actions.alertsChanged({ studentId: 's1', kind: 'classNotice', pushEnabled: false }));
+  await syncFamily();
+  expect(store.getState().serverCopy.unapplied['child/s1'].refusal).toBe('The server did not keep this choice.');
+  expect(api.calls.filter(({ call }) => call.startsWith('PATCH'))).toHaveLength(1);
+});
+
+test('a queued call is never offline, and is asked again for as long as a screen wants it', async () => {
+  jest.useFakeTimers();
+  const status = () => [selectIsWaitingInLine(store.getState(), 'classes'), selectIsOffline(store.getState())];
+  api.faults = { all: 'queued' };
+  const [kept, left] = ['e1', 'e2'].map(id => store.dispatch(classes.initiate(id)));
+  await jest.advanceTimersByTimeAsync(100);
+  expect(status()).toEqual([true, false]);
+
+  left.unsubscribe();
+  await jest.advanceTimersByTimeAsync(6000);
+  Object.assign(api, { faults: {}, calls: [] });
+  await jest.advanceTimersByTimeAsync(100);
+  jest.useRealTimers();
+  expect(api.calls).toMatchObject([{ call: 'GET /schools/e1/classes' }]);
+  expect((await kept).isSuccess).toBe(true);
+  expect(status()).toEqual([false, false]);
+});
+
+test('a notice of any age can be marked unread, brings no alert then, and stops counting once withdrawn', () => {
+  const old = { ...NOTICE, id: 'old' };
+  const unread = () => ['n1', 'old'].filter(id => selectIsUnread(store.getState(), id));
+  store.dispatch(readMarks.actions.read([NOTICE, old]));
+  expect(unread()).toEqual([]);
+  [NOTICE, old].forEach(notice => store.dispatch(readMarks.actions.unread(notice)));
+  expect(unread()).toEqual(['n1', 'old']);
+  expect(selectIsAlertWanted(store.getState(), PUSH.data)).toBe(false);
+  store.dispatch(readMarks.actions.read([NOTICE]));
+  store.dispatch(cache.actions.noticesFetched([{ ...old, withdrawn: true }]));
+  expect(unread()).toEqual([]);
 });

@@ -36,14 +36,19 @@ export async function freshInstall() {
   return installStandInApi();
 }
 
+/** Opens the app on whatever the store holds. */
+export function showApp(until, gateway = createLocalGateway()) {
+  render(<App gateway={gateway} />);
+  return screen.findByText(until);
+}
+
 export async function openApp({
   gateway = createLocalGateway(),
   until = 'No meal posted.',
   ...pages
 } = {}) {
   const api = Object.assign(await freshInstall(), pages);
-  render(<App gateway={gateway} />);
-  await screen.findByText(until);
+  await showApp(until, gateway);
   return { api, gateway };
 }
 

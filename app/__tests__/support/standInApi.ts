@@ -155,6 +155,15 @@ export function installStandInApi() {
         : { items: api.pushes };
     },
   };
+  /** Holds back the call's next answer. Once it is asked for, gives the way to let it through. */
+  api.holdAnswer = call =>
+    new Promise(onAsked => {
+      api.pages[call] = (...request) => {
+        delete api.pages[call];
+        const answer = pages[call](...request);
+        return new Promise(resolve => onAsked(() => resolve(answer)));
+      };
+    });
   httpClient.defaults.adapter = async config => {
     const call = `${config.method.toUpperCase()} ${config.url}`;
     const body = config.data && JSON.parse(config.data);
@@ -183,7 +192,7 @@ export function installStandInApi() {
       status: 200,
       headers: {},
       config,
-      data: JSON.stringify((await page?.(body, config)) ?? {}),
+      data: JSON.stringify((await page?.(body, config)) ?? { items: [] }),
     };
   };
   return api;

@@ -7,11 +7,11 @@ export interface StorageHealth {
   isWriteFailing: boolean;
 }
 
-/** Format 1 held all children under this name. */
-const WHOLE_FAMILY = 'family';
+/** Format 1 held all children in one value, so what is lost of it bears no id. */
+const UNNAMED = /^(family|child\/\d{1,2})$/;
 
 export const heldChildren = (name: string): boolean =>
-  name === WHOLE_FAMILY || name.startsWith('child/');
+  UNNAMED.test(name) || name.startsWith('child/');
 
 const initialState: StorageHealth = { unreadable: [], isWriteFailing: false };
 
@@ -28,11 +28,7 @@ export const storageHealth = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(homeAnswered, (state, { payload: { items } }) => {
-      const recovered = items.flatMap(({ id }) => [
-        WHOLE_FAMILY,
-        `child/${id}`,
-      ]);
-      const rest = state.unreadable.filter(name => !recovered.includes(name));
+      const rest = state.unreadable.filter(name => !items.some(({ id }) => UNNAMED.test(name) || name === `child/${id}`));
       if (rest.length < state.unreadable.length) {
         state.unreadable = rest;
       }

@@ -25,7 +25,8 @@ async function parentOfOne(prepare?) {
     await app.wakeUp();
   };
   await save('a', '민준', '3학년 2반');
-  await pollAndWake();
+  await server.runJobs();
+  await app.wakeUp();
   const { boardId } = app.students[0].subscriptions[0];
   return {
     ...scene,

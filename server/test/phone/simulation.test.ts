@@ -175,16 +175,18 @@ test.each(SEEDS)(
     let parent = new Parent();
     let serial = 0;
 
-    app.onAlert = ({ body: title }) => {
+    app.onAlert = ({ id, body: title }) => {
+      // The site's sample posts share their titles.
+      const name = posts.has(title) ? title : id;
       const candidates = [...parent.children.values(), ...parent.unconfirmed];
       if (
-        parent.alerted.includes(title) ||
+        parent.alerted.includes(name) ||
         parent.isQuietAt(server.clock.now()) ||
         (posts.has(title) && !parent.wantsAlert(posts.get(title), candidates))
       ) {
         unwanted.push(title);
       }
-      parent.alerted.push(title);
+      parent.alerted.push(name);
     };
 
     async function save(child) {
