@@ -30,7 +30,8 @@ jest.mock('@notifee/react-native/dist/utils', () => ({
 }));
 const validate =
   require('@notifee/react-native/dist/validators/validateNotification').default;
-const validateTrigger = require('@notifee/react-native/dist/validators/validateTrigger').default;
+const validateTrigger =
+  require('@notifee/react-native/dist/validators/validateTrigger').default;
 
 registerBackgroundTasks();
 const [[wakeUp]] = BackgroundFetch.registerHeadlessTask.mock.calls;
@@ -127,12 +128,17 @@ test('a restore that was turned away is made again with the app closed, quiet ho
     'PUT /devices/me/quiet-hours': 429,
   };
   await wakeUp({ taskId: 'fetch' });
-  expect(selectStudents(store.getState())).toMatchObject([{ subscriptions: [{ status: 'ok' }] }]);
+  expect(selectStudents(store.getState())).toMatchObject([
+    { subscriptions: [{ status: 'ok' }] },
+  ]);
   expect(api.calls.map(({ call }) => call)).not.toContain('POST /push/sync');
 
   api.faults = {};
   await wakeUp({ taskId: 'fetch' });
-  expect(api).toMatchObject({ students: [{ id: 's1' }], device: { quietHours: { end: '07:00' } } });
+  expect(api).toMatchObject({
+    students: [{ id: 's1' }],
+    device: { quietHours: { end: '07:00' } },
+  });
   expect(store.getState().serverCopy.unapplied).toEqual({});
 });
 
@@ -144,7 +150,13 @@ test('a fault in Home alone does not stop the alerts', async () => {
 });
 
 test.each([
-  ['android', { body: '5월 13일', android: { style: { text: '5월 13일<br>받아쓰기 &lt;9회&gt;' } } }],
+  [
+    'android',
+    {
+      body: '5월 13일',
+      android: { style: { text: '5월 13일<br>받아쓰기 &lt;9회&gt;' } },
+    },
+  ],
   ['ios', { body: '5월 13일\n받아쓰기 <9회>' }],
 ])('on %s the preview is the expanded text, as typed', async (os, shown) => {
   Platform.OS = os;
@@ -167,18 +179,28 @@ describe('a reminder', () => {
 
   beforeEach(() => {
     triggers = new Map();
-    notifee.createTriggerNotification.mockImplementation(async (notification, trigger) =>
-      triggers.set(validate(notification).id, { notification, ...validateTrigger(trigger) }),
+    notifee.createTriggerNotification.mockImplementation(
+      async (notification, trigger) =>
+        triggers.set(validate(notification).id, {
+          notification,
+          ...validateTrigger(trigger),
+        }),
     );
-    notifee.getTriggerNotificationIds.mockImplementation(async () => [...triggers.keys()]);
-    notifee.cancelNotification.mockImplementation(async id => [triggers, tray].map(place => place.delete(id)));
+    notifee.getTriggerNotificationIds.mockImplementation(async () => [
+      ...triggers.keys(),
+    ]);
+    notifee.cancelNotification.mockImplementation(async id =>
+      [triggers, tray].map(place => place.delete(id)),
+    );
     store.dispatch(readMarks.actions.read([NOTICE]));
     store.dispatch(kept({ notice: NOTICE, studentId: 's1' }));
   });
 
   test('is an inexact alarm that follows its time, its notice and its child', async () => {
     await after(reminderSet({ noticeId: 'n1', remindAt: tomorrow - 1000 }));
-    expect(await after(reminderSet({ noticeId: 'n1', remindAt: tomorrow }))).toMatchObject([
+    expect(
+      await after(reminderSet({ noticeId: 'n1', remindAt: tomorrow })),
+    ).toMatchObject([
       {
         timestamp: tomorrow,
         alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
@@ -186,20 +208,33 @@ describe('a reminder', () => {
       },
     ]);
     expect(await after(cache.actions.cleared())).toHaveLength(1);
-    expect(await after(cache.actions.noticesFetched([{ ...NOTICE, withdrawn: true }]))).toMatchObject([
+    expect(
+      await after(
+        cache.actions.noticesFetched([{ ...NOTICE, withdrawn: true }]),
+      ),
+    ).toMatchObject([
       { notification: { body: 'Withdrawn by the school: 내일 준비물' } },
     ]);
     expect(await after(family.actions.deleted('s1'))).toEqual([]);
   });
 
   test('opens its notice though that notice’s alert was tapped before, and stays in the tray until ticked off', async () => {
-    const [{ notification }] = await after(reminderSet({ noticeId: 'n1', remindAt: tomorrow }));
+    const [{ notification }] = await after(
+      reminderSet({ noticeId: 'n1', remindAt: tomorrow }),
+    );
     triggers.clear();
     tray.set(notification.id, notification);
     const open = jest.fn();
     const stop = phoneGateway.onOpen(open);
-    for (const { data } of [{ data: { ...PUSH, ...PUSH.data } }, notification, notification]) {
-      await reportEvent({ type: EventType.PRESS, detail: { notification: { data } } });
+    for (const { data } of [
+      { data: { ...PUSH, ...PUSH.data } },
+      notification,
+      notification,
+    ]) {
+      await reportEvent({
+        type: EventType.PRESS,
+        detail: { notification: { data } },
+      });
     }
     stop();
     expect(open.mock.calls).toMatchObject([[PUSH], [{ data: PUSH.data }]]);
@@ -234,7 +269,7 @@ test('background fetch restarts the service where Android allows it, and the ser
   api.pushes = [pushOf('서비스가 받은 글')];
   const service = runService();
   await waitFor(() => expect(alerts()).toHaveLength(1));
-  store.dispatch(settings.actions.changed({ backgroundService: false }));
+  store.dispatch(settings.actions.serviceSwitched(false));
   await Promise.all([matchService(), service]);
   expect(notifee.stopForegroundService).toHaveBeenCalled();
 });

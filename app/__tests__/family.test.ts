@@ -3,7 +3,11 @@ import { store } from '../src/store';
 import { cache } from '../src/store/cache';
 import { family } from '../src/store/family';
 import { readMarks } from '../src/store/readMarks';
-import { selectIsOffline, selectIsWaitingInLine, selectStudents } from '../src/store/selectors';
+import {
+  selectIsOffline,
+  selectIsWaitingInLine,
+  selectStudents,
+} from '../src/store/selectors';
 import { selectIsAlertWanted, selectIsUnread } from '../src/store/unread';
 import { backend } from '../src/sync/backend';
 import { eraseEverything } from '../src/sync/eraseEverything';
@@ -13,8 +17,12 @@ import { NOTICE, STUDENT } from './support/standInApi';
 
 const { saveStudent, classes } = backend.endpoints;
 const labelsOf = students => students.map(({ label }) => label).sort();
-const bothSides = () => [selectStudents(store.getState()), api.students].map(labelsOf);
-const rename = label => store.dispatch(saveStudent.initiate({ id: 's1', label, schoolId: 'e1', classId: 'c1' }));
+const bothSides = () =>
+  [selectStudents(store.getState()), api.students].map(labelsOf);
+const rename = label =>
+  store.dispatch(
+    saveStudent.initiate({ id: 's1', label, schoolId: 'e1', classId: 'c1' }),
+  );
 
 let api;
 
@@ -38,7 +46,9 @@ test('a slow answer does not bring the students back after Delete my data', asyn
 test('a save that waits in line is not made after Delete my data', async () => {
   api.faults = { 'PUT /students/s1': 'queued' };
   const saved = rename('첫째');
-  await waitFor(() => expect(selectIsWaitingInLine(store.getState(), 'saveStudent')).toBe(true));
+  await waitFor(() =>
+    expect(selectIsWaitingInLine(store.getState(), 'saveStudent')).toBe(true),
+  );
   await eraseEverything();
   Object.assign(api, { faults: {}, students: [] });
   await saved;
@@ -67,17 +77,32 @@ test('an edit that finds the device forgotten is saved, and not overwritten by t
 
 test('a change that the server accepts but does not keep is reported, and not sent without end', async () => {
   api.pages['PATCH /subscriptions/u1'] = () => ({});
-  store.dispatch(family.actions.alertsChanged({ studentId: 's1', kind: 'classNotice', pushEnabled: false }));
+  store.dispatch(
+    family.actions.alertsChanged({
+      studentId: 's1',
+      kind: 'classNotice',
+      pushEnabled: false,
+    }),
+  );
   await syncFamily();
-  expect(store.getState().serverCopy.unapplied['child/s1'].refusal).toBe('The server did not keep this choice.');
-  expect(api.calls.filter(({ call }) => call.startsWith('PATCH'))).toHaveLength(1);
+  expect(store.getState().serverCopy.unapplied['child/s1'].refusal).toBe(
+    'The server did not keep this choice.',
+  );
+  expect(api.calls.filter(({ call }) => call.startsWith('PATCH'))).toHaveLength(
+    1,
+  );
 });
 
 test('a queued call is never offline, and is asked again for as long as a screen wants it', async () => {
   jest.useFakeTimers();
-  const status = () => [selectIsWaitingInLine(store.getState(), 'classes'), selectIsOffline(store.getState())];
+  const status = () => [
+    selectIsWaitingInLine(store.getState(), 'classes'),
+    selectIsOffline(store.getState()),
+  ];
   api.faults = { all: 'queued' };
-  const [kept, left] = ['e1', 'e2'].map(id => store.dispatch(classes.initiate(id)));
+  const [kept, left] = ['e1', 'e2'].map(id =>
+    store.dispatch(classes.initiate(id)),
+  );
   await jest.advanceTimersByTimeAsync(100);
   expect(status()).toEqual([true, false]);
 
@@ -93,10 +118,13 @@ test('a queued call is never offline, and is asked again for as long as a screen
 
 test('a notice of any age can be marked unread, brings no alert then, and stops counting once withdrawn', () => {
   const old = { ...NOTICE, id: 'old' };
-  const unread = () => ['n1', 'old'].filter(id => selectIsUnread(store.getState(), id));
+  const unread = () =>
+    ['n1', 'old'].filter(id => selectIsUnread(store.getState(), id));
   store.dispatch(readMarks.actions.read([NOTICE, old]));
   expect(unread()).toEqual([]);
-  [NOTICE, old].forEach(notice => store.dispatch(readMarks.actions.unread(notice)));
+  [NOTICE, old].forEach(notice =>
+    store.dispatch(readMarks.actions.unread(notice)),
+  );
   expect(unread()).toEqual(['n1', 'old']);
   expect(selectIsAlertWanted(store.getState(), PUSH.data)).toBe(false);
   store.dispatch(readMarks.actions.read([NOTICE]));

@@ -29,10 +29,15 @@ test('quiet hours that get a 429 are marked as not yet applied, and tried again'
 
 test('a refusal with a code that the app does not know is shown in the server’s words, and is not being offline', async () => {
   const { api } = await openApp();
-  api.faults[QUIET_HOURS] = { status: 409, data: { code: 'policy', message: 'The office sets these hours.' } };
+  api.faults[QUIET_HOURS] = {
+    status: 409,
+    data: { code: 'policy', message: 'The office sets these hours.' },
+  };
   await tap('Settings');
   await tap('Quiet hours');
-  expect(await screen.findByText('The office sets these hours.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The office sets these hours.'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(/Last updated/)).toBeNull();
 });
 
@@ -40,7 +45,15 @@ test('extra boards have switches, one of an unknown kind too, and a switch works
   const subscriptions = [
     BOARD,
     { ...BOARD, id: 'u2', boardId: 'b2', kind: 'homeLetter', extra: true },
-    { ...BOARD, id: 'u3', boardId: 'b3', kind: 'busRoute', extra: true, status: 'unavailable', reason: 'flood' },
+    {
+      ...BOARD,
+      id: 'u3',
+      boardId: 'b3',
+      kind: 'busRoute',
+      extra: true,
+      status: 'unavailable',
+      reason: 'flood',
+    },
   ];
   const { api } = await openApp({ students: [{ ...STUDENT, subscriptions }] });
   expect(screen.queryByText(/busRoute|flood/)).toBeNull();
@@ -49,14 +62,21 @@ test('extra boards have switches, one of an unknown kind too, and a switch works
   await tap('Push for 민준 · Home letter');
   await tap('Push for 민준 · Board');
   expect(screen.getByLabelText('Push for 민준 · Board')).not.toBeChecked();
-  expect(screen.getByText(/applies once you are back online/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/applies once you are back online/),
+  ).toBeOnTheScreen();
   api.faults = {};
   await act(syncFamily);
-  expect(api.students[0].subscriptions.map(board => board.pushEnabled)).toEqual([true, false, false]);
+  expect(api.students[0].subscriptions.map(board => board.pushEnabled)).toEqual(
+    [true, false, false],
+  );
 });
 
 test('when only the meals call answers 500, only lunch says so', async () => {
-  await openApp({ faults: { 'GET /schools/e1/meals': 500 }, until: 'Could not load meals' });
+  await openApp({
+    faults: { 'GET /schools/e1/meals': 500 },
+    until: 'Could not load meals',
+  });
   expect(screen.getByLabelText('Add student')).toBeEnabled();
   expect(screen.queryByText(/Last updated/)).toBeNull();
 });
@@ -64,7 +84,9 @@ test('when only the meals call answers 500, only lunch says so', async () => {
 test('a phone that gets lunch with Home stores the week too', async () => {
   const lunch = { date: seoulDate(Date.now()), meal: null };
   await openApp({ students: [{ ...STUDENT, lunch }] });
-  await waitFor(() => expect(Object.keys(store.getState().cache.meals)).toHaveLength(1));
+  await waitFor(() =>
+    expect(Object.keys(store.getState().cache.meals)).toHaveLength(1),
+  );
 });
 
 test('nothing is claimed while the server hangs at start', async () => {

@@ -19,7 +19,6 @@ export interface MealWeek {
 export function useMealWeek(
   schoolId: string | undefined,
   sunday: SeoulDate,
-  _bridge?: boolean,
 ): MealWeek {
   const week = useAppSelector(
     state => state.cache.meals[mealKey(schoolId ?? '', sunday)],

@@ -17,7 +17,6 @@ export interface ReadMarks {
   >;
   /** These count as unread however old they are, and whatever mark they have. */
   markedUnread: MarkedUnread[];
-  [bridge: string]: unknown;
 }
 
 /** The content key that was read. Undefined for a notice that was never read. */
@@ -73,7 +72,6 @@ export const readMarks = createSlice({
         unmark(state, notices);
       },
     },
-    marked(_state, _action: PayloadAction<string[]>) {},
     unread(state, { payload: notice }: PayloadAction<MarkedUnread>) {
       unmark(state, [notice]);
       state.markedUnread.push(

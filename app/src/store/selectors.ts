@@ -121,12 +121,3 @@ export const selectHoldsPushes = (state: State): boolean =>
 export const selectIsFamilyUnknown = (state: State): boolean =>
   !state.connection.isAnswered &&
   state.storageHealth.unreadable.some(heldChildren);
-
-/** @deprecated It is in ./unread. */
-export const selectUnreadIds = (
-  state: State,
-  boards: readonly Subscription[],
-): string[] =>
-  uniq(boards.flatMap(board => board.recentNoticeIds)).filter(
-    id => !Object.values(state.readMarks.shards).some(shard => shard[id]),
-  );

@@ -28,7 +28,10 @@ export const storageHealth = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(homeAnswered, (state, { payload: { items } }) => {
-      const rest = state.unreadable.filter(name => !items.some(({ id }) => UNNAMED.test(name) || name === `child/${id}`));
+      const rest = state.unreadable.filter(
+        name =>
+          !items.some(({ id }) => UNNAMED.test(name) || name === `child/${id}`),
+      );
       if (rest.length < state.unreadable.length) {
         state.unreadable = rest;
       }

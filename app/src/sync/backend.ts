@@ -2,7 +2,6 @@ import type {
   List,
   MealList,
   NewStudent,
-  Notice,
   School,
   SchoolClass,
   SchoolQuery,
@@ -17,7 +16,6 @@ import { callBackend } from './callBackend';
 import {
   fetchFirstPage,
   fetchLaterPage,
-  fetchNotice,
   type BoardRevision,
 } from './fetchNotices';
 import { saveStudent } from './saveStudent';
@@ -30,11 +28,6 @@ export const backend = createApi({
   keepUnusedDataFor: 5,
   endpoints: build => ({
     saveStudent: build.mutation<null, NewStudent>({ queryFn: saveStudent }),
-    deleteStudent: build.mutation<unknown, string>({
-      queryFn: (id, { dispatch }) => ({
-        data: dispatch({ type: 'family/deleted', payload: id }),
-      }),
-    }),
     schools: build.query<List<School>, SchoolQuery>({
       query: ENDPOINTS.schools,
     }),
@@ -58,33 +51,6 @@ export const backend = createApi({
     firstPage: build.query<null, BoardRevision>({ queryFn: fetchFirstPage }),
     laterPage: build.query<null, { boardId: string; cursor: string }>({
       queryFn: fetchLaterPage,
-    }),
-    notice: build.query<null, string>({ queryFn: fetchNotice }),
-    noticeSearch: build.infiniteQuery<
-      List<string>,
-      { boardId: string; q: string },
-      string
-    >({
-      infiniteQueryOptions: {
-        initialPageParam: '',
-        getNextPageParam: page => page.nextCursor,
-      },
-      queryFn: async (
-        { queryArg: { boardId, q }, pageParam: cursor },
-        access,
-      ) => {
-        const { data, error } = await callBackend<List<Notice>>(
-          ENDPOINTS.boardNotices(boardId, { q, cursor }),
-          access,
-        );
-        if (error) {
-          return { error };
-        }
-        access.dispatch(cache.actions.noticesFetched(data.items));
-        return {
-          data: { ...data, items: data.items.map(notice => notice.id) },
-        };
-      },
     }),
   }),
 });

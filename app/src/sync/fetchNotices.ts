@@ -77,14 +77,8 @@ export async function fetchLaterPage(
   return { data: null };
 }
 
-export async function fetchNotice(
-  id: string,
-  asker?: Asker,
-): Promise<Outcome<null>> {
-  const { data, error } = await callBackend<Notice>(
-    ENDPOINTS.notice(id),
-    asker,
-  );
+export async function fetchNotice(id: string): Promise<Outcome<null>> {
+  const { data, error } = await callBackend<Notice>(ENDPOINTS.notice(id));
   if (error) {
     return { error };
   }

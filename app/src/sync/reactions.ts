@@ -10,6 +10,7 @@ import { settings } from '../store/settings';
 import type { State } from '../store/state';
 import { backend, IN_BACKGROUND } from './backend';
 import { fetchNotice } from './fetchNotices';
+import { keepLettersOffline } from './offlineLetters';
 import { matchReminders } from './reminders';
 import { syncFamily } from './syncFamily';
 
@@ -23,8 +24,8 @@ reactions.startListening({
     settings.actions.permissionAnswered,
   ),
   effect: async () => {
- await syncFamily();
-},
+    await syncFamily();
+  },
 });
 
 reactions.startListening({
@@ -102,4 +103,14 @@ reactions.startListening({
     now.family.children !== before.family.children ||
     now.settings.pushToken !== before.settings.pushToken,
   effect: () => matchReminders().catch(noop),
+});
+
+reactions.startListening({
+  matcher: isAnyOf(
+    cache.actions.firstPageFetched,
+    cache.actions.noticesFetched,
+    cache.actions.narrowedTo,
+    keptNotices.actions.kept,
+  ),
+  effect: keepLettersOffline,
 });

@@ -5,7 +5,7 @@ import { store } from '../store';
 import { selectKeptNotices } from '../store/keptNotices';
 import { selectStudent } from '../store/selectors';
 import type { State } from '../store/state';
-import { oneAtATime } from '../utils/oneAtATime';
+import { sharingNextRun } from '../utils/oneAtATime';
 
 function selectReminders(state: State): Reminder[] {
   return selectKeptNotices(state).flatMap(({ notice, studentId, remindAt }) =>
@@ -27,20 +27,16 @@ function selectReminders(state: State): Reminder[] {
   );
 }
 
-const inTurn = oneAtATime();
-
 /** Makes the system's reminders those of the kept notices. One that is past may still be on its way, so it is left alone. */
-export function matchReminders(): Promise<void> {
-  return inTurn(async () => {
-    const known = await notifier.listReminderIds();
-    const wanted = selectReminders(store.getState());
-    await Promise.all([
-      ...known
-        .filter(id => !wanted.some(reminder => reminder.id === id))
-        .map(notifier.cancelReminder),
-      ...wanted
-        .filter(({ at }) => at > Date.now())
-        .map(notifier.scheduleReminder),
-    ]);
-  });
-}
+export const matchReminders = sharingNextRun(async () => {
+  const known = await notifier.listReminderIds();
+  const wanted = selectReminders(store.getState());
+  await Promise.all([
+    ...known
+      .filter(id => !wanted.some(reminder => reminder.id === id))
+      .map(notifier.cancelReminder),
+    ...wanted
+      .filter(({ at }) => at > Date.now())
+      .map(notifier.scheduleReminder),
+  ]);
+});

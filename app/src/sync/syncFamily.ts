@@ -7,7 +7,7 @@ import { device } from '../store/device';
 import { homeAnswered } from '../store/homeAnswered';
 import { writeDurableState } from '../store/persistence';
 import { selectLastRefresh } from '../store/selectors';
-import { oneAtATime } from '../utils/oneAtATime';
+import { sharingNextRun } from '../utils/oneAtATime';
 import { Caller } from './caller';
 import { registrationOf } from './differences';
 import { withFamilyLock } from './familyLock';
@@ -28,7 +28,6 @@ async function fetchHome(caller: Caller): Promise<Outcome<Home>> {
   return error ? { error } : caller.send(ENDPOINTS.home());
 }
 
-/** Gives the failure, when Home could not be loaded. */
 async function mendServer(
   caller: Caller,
   mending: Mending,
@@ -62,22 +61,12 @@ async function eraseOnServer(): Promise<void> {
   }
 }
 
-const inTurn = oneAtATime();
-let next: Promise<Failure | undefined> | undefined;
-
-/**
- * Loads Home, and makes the server's copy match the parent's choices. A run that is under way may
- * be out of date, so callers share the one that follows it.
- */
-export function syncFamily(): Promise<Failure | undefined> {
-  next ??= inTurn(async () => {
-    next = undefined;
-    const caller = new Caller();
-    const [failure] = await Promise.all([
-      mendServer(caller, new Mending(caller)),
-      eraseOnServer(),
-    ]);
-    return failure;
-  });
-  return next;
-}
+/** Loads Home, and makes the server's copy match the parent's choices. Gives the failure, when Home could not be loaded. */
+export const syncFamily = sharingNextRun(async () => {
+  const caller = new Caller();
+  const [failure] = await Promise.all([
+    mendServer(caller, new Mending(caller)),
+    eraseOnServer(),
+  ]);
+  return failure;
+});

@@ -14,3 +14,16 @@ export function oneAtATime(): <Result>(
     }
   };
 }
+
+/** Runs take turns. One that is under way may be out of date, so callers share the run that follows it. */
+export function sharingNextRun<Result>(
+  run: () => Promise<Result>,
+): () => Promise<Result> {
+  const inTurn = oneAtATime();
+  let next: Promise<Result> | undefined;
+  return () =>
+    (next ??= inTurn(() => {
+      next = undefined;
+      return run();
+    }));
+}

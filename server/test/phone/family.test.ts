@@ -15,7 +15,13 @@ async function parentOfOne(prepare?) {
   prepare?.(board);
   const save = async (id, label, className, rest = {}) => {
     const classId = await asDevice().classId(school.id, className);
-    const { error } = await app.call('saveStudent', { id, label, schoolId: school.id, classId, ...rest });
+    const { error } = await app.call('saveStudent', {
+      id,
+      label,
+      schoolId: school.id,
+      classId,
+      ...rest,
+    });
     expect(error).toBeUndefined();
     await app.untilIdle();
   };
@@ -36,9 +42,18 @@ async function parentOfOne(prepare?) {
     save,
     pollAndWake,
     copy: async () => (await asDevice().call('GET', '/students')).body,
-    rows: () => app.state.cache.boards[boardId].ids.map(id => app.state.cache.notices[id]),
+    rows: () =>
+      app.state.cache.boards[boardId].ids.map(
+        id => app.state.cache.notices[id],
+      ),
     switchOff: () =>
-      app.choose(({ family }) => family.actions.alertsChanged({ studentId: 'a', kind: 'classNotice', pushEnabled: false })),
+      app.choose(({ family }) =>
+        family.actions.alertsChanged({
+          studentId: 'a',
+          kind: 'classNotice',
+          pushEnabled: false,
+        }),
+      ),
   };
 }
 
@@ -74,7 +89,8 @@ test.each(['restored', 'emptied'])(
   async mishap => {
     const scene = await parentOfOne();
     const { app, board, pollAndWake, rows } = scene;
-    const backup = mishap === 'restored' ? scene.takeBackup() : scene.emptyDatabase;
+    const backup =
+      mishap === 'restored' ? scene.takeBackup() : scene.emptyDatabase;
     board.post({ title: 'A' });
     await pollAndWake();
     const [notice] = rows();
@@ -85,8 +101,16 @@ test.each(['restored', 'emptied'])(
     board.post({ title: 'B' });
     await pollAndWake();
     expect(
-      rows().slice(0, 2).map(({ id, title }) => [title, app.code.selectIsUnread(app.state, id)]),
-    ).toEqual([['B', true], ['A', false]]);
+      rows()
+        .slice(0, 2)
+        .map(({ id, title }) => [
+          title,
+          app.code.selectIsUnread(app.state, id),
+        ]),
+    ).toEqual([
+      ['B', true],
+      ['A', false],
+    ]);
     expect(app.alerts).toEqual(['A', 'B']);
   },
 );
@@ -108,18 +132,27 @@ test('quiet hours that were moved offline hold the post that was made meanwhile'
 
 test('a switch carries over to another class, and through a school with no such board', async () => {
   const { server, app, save, switchOff, copy } = await parentOfOne();
-  const isOff = [{ subscriptions: [{ kind: 'classNotice', pushEnabled: false }] }];
+  const isOff = [
+    { subscriptions: [{ kind: 'classNotice', pushEnabled: false }] },
+  ];
   await switchOff();
   await save('a', '민준', '4학년 1반');
   expect([app.students, (await copy()).items]).toMatchObject([isOff, isOff]);
-  await app.call('saveStudent', { id: 'a', label: '민준', schoolId: server.province.schools.middle.id });
-  expect(app.students[0].subscriptions.map(board => board.pushEnabled)).toEqual([true, true]);
+  await app.call('saveStudent', {
+    id: 'a',
+    label: '민준',
+    schoolId: server.province.schools.middle.id,
+  });
+  expect(app.students[0].subscriptions.map(board => board.pushEnabled)).toEqual(
+    [true, true],
+  );
   await save('a', '민준', '1학년 1반');
   expect([app.students, (await copy()).items]).toMatchObject([isOff, isOff]);
 });
 
 test('a child that cannot be restored stays, with the refusal, until its school answers again', async () => {
-  const { server, app, school, restore, emptyDatabase, copy } = await parentOfOne();
+  const { server, app, school, restore, emptyDatabase, copy } =
+    await parentOfOne();
   school.fault = 'login';
   await restore(emptyDatabase);
   await app.wakeUp();
@@ -139,7 +172,9 @@ test('a child that cannot be restored stays, with the refusal, until its school 
 test('an extra board that the school has dropped does not keep the class from being restored', async () => {
   const scene = await parentOfOne();
   const { app, school, board } = scene;
-  const { body } = await scene.asDevice().call('GET', `/schools/${school.id}/boards`);
+  const { body } = await scene
+    .asDevice()
+    .call('GET', `/schools/${school.id}/boards`);
   const letters = body.items.find(({ kind }) => kind === 'homeLetter');
   await scene.save('a', '민준', '3학년 2반', { extraBoardIds: [letters.id] });
   school.boards.splice(school.boards.indexOf(school.board('가정통신문')), 1);
@@ -158,10 +193,15 @@ test('loaded rows and kept notices follow corrections and withdrawals, with no s
   const { server, app, board, boardId, pollAndWake, rows } = scene;
   const fee = board.post({ title: '체험학습비', body: '10,000원' });
   await pollAndWake();
-  await app.call('laterPage', { boardId, cursor: app.state.cache.boards[boardId].nextCursor });
+  await app.call('laterPage', {
+    boardId,
+    cursor: app.state.cache.boards[boardId].nextCursor,
+  });
   const rowOf = post => rows().find(({ title }) => title === post.title);
   await app.choose(code => code.readMarks.actions.read(rows()));
-  await app.choose(code => code.keptNotices.actions.kept({ notice: rowOf(fee), studentId: 'a' }));
+  await app.choose(code =>
+    code.keptNotices.actions.kept({ notice: rowOf(fee), studentId: 'a' }),
+  );
 
   fee.body = '15,000원';
   older[0].body = '8시 40분까지';
@@ -175,17 +215,20 @@ test('loaded rows and kept notices follow corrections and withdrawals, with no s
     { bodyText: '8시 40분까지' },
     { withdrawn: true },
   ]);
-  expect(app.code.selectUnreadIds(app.state, app.students[0].subscriptions)).toEqual(
-    [fee, older[0]].map(post => rowOf(post).id),
-  );
-  expect(app.code.selectKeptNotices(app.state).map(app.code.isCorrectedSinceKept)).toEqual([true]);
+  expect(
+    app.code.selectUnreadIds(app.state, app.students[0].subscriptions),
+  ).toEqual([fee, older[0]].map(post => rowOf(post).id));
+  expect(
+    app.code.selectKeptNotices(app.state).map(app.code.isCorrectedSinceKept),
+  ).toEqual([true]);
   expect(app.alerts).toEqual(['체험학습비']);
 });
 
 test.each(['answerLost', 'requestLost', 'killed'])(
   'Delete my data leaves no trace, though its call ends as %s',
   async fate => {
-    const { server, app, board, pollAndWake, asDevice, rows } = await parentOfOne();
+    const { server, app, board, pollAndWake, asDevice, rows } =
+      await parentOfOne();
     board.post({ title: '새 글' });
     await pollAndWake();
     const traces = [app.state.device.id, '민준', rows()[0].id];
@@ -196,9 +239,15 @@ test.each(['answerLost', 'requestLost', 'killed'])(
     app.fates = [];
     await app.wakeUp();
 
-    expect((await asDevice(traces[0]).call('GET', '/students')).status).toBe(401);
-    expect(await server.context.db.selectFrom('students').selectAll().execute()).toEqual([]);
-    const stored = JSON.stringify([...app.databases.values()].map(texts => [...texts]));
+    expect((await asDevice(traces[0]).call('GET', '/students')).status).toBe(
+      401,
+    );
+    expect(
+      await server.context.db.selectFrom('students').selectAll().execute(),
+    ).toEqual([]);
+    const stored = JSON.stringify(
+      [...app.databases.values()].map(texts => [...texts]),
+    );
     expect(traces.filter(trace => stored.includes(trace))).toEqual([]);
   },
 );

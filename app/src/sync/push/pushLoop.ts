@@ -22,6 +22,7 @@ import {
 import { selectWasRead } from '../../store/unread';
 import { Caller } from '../caller';
 import { fetchNotice } from '../fetchNotices';
+import { keepLettersOffline } from '../offlineLetters';
 import { syncFamily } from '../syncFamily';
 import { Listener } from './listener';
 import { SyncRoutine } from './syncRoutine';
@@ -123,4 +124,5 @@ export async function syncOnce(signal: AbortSignal): Promise<void> {
   }
   await routine.run(0, signal);
   await prefetching;
+  await keepLettersOffline();
 }
