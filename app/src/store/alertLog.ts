@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { noticesRenamed } from './noticesRenamed';
 
 // Far more than the pushes of the days for which a server, or its backup, may send one again.
 const MOST_IDS = 5000;
@@ -19,4 +20,13 @@ export const alertLog = createSlice({
       state.openedPushes = [...state.openedPushes, id].slice(-MOST_IDS);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(noticesRenamed, ({ shownPushes }, { payload }) => {
+      const shown = new Set(shownPushes);
+      shownPushes.push(
+        ...payload
+          .filter(({ formerId }) => shown.has(formerId))
+          .map(({ id }) => id),
+      );
+    }),
 });

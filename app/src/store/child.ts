@@ -4,7 +4,7 @@ import type {
   Student,
   Subscription,
 } from '@notice-board/contract';
-import { isEqual, mapValues, keyBy, pick } from 'es-toolkit';
+import { isEqual, mapValues, keyBy, omit, pick } from 'es-toolkit';
 
 /** A student as the parent chose it, with what the server last said of its school and class. */
 export interface Child extends Omit<Student, 'subscriptions'> {
@@ -14,7 +14,24 @@ export interface Child extends Omit<Student, 'subscriptions'> {
   followedAt: Partial<Record<BoardKind, string>>;
 }
 
-export type FollowedBoard = Omit<Subscription, 'recentNoticeIds'>;
+export interface FollowedBoard extends Omit<Subscription, 'recentNoticeIds'> {
+  /** After the board's id changed: the ids that its notices had, by their `order`, which stays. */
+  formerIds?: Record<string, string>;
+}
+
+export function followedBoardOf(
+  told: Subscription,
+  before: FollowedBoard | undefined,
+): FollowedBoard {
+  const board = omit(told, ['recentNoticeIds']);
+  const replaced =
+    before?.boardId === told.boardId ? [] : (before?.recentNotices ?? []);
+  const formerIds = {
+    ...before?.formerIds,
+    ...Object.fromEntries(replaced.map(({ order, id }) => [order, id])),
+  };
+  return Object.keys(formerIds).length > 0 ? { ...board, formerIds } : board;
+}
 
 export const alertsOf = (board: AlertChoice): AlertChoice =>
   pick(board, ['pushEnabled', 'mutedWords']);

@@ -1,8 +1,15 @@
 import type { AlertChoice, BoardKind, Student } from '@notice-board/contract';
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import { isEqual, omit, pick, union, uniqBy } from 'es-toolkit';
-import { childOf, isSamePlace, type Child, type FollowedBoard } from './child';
+import { isEqual, omitBy, pick, union, uniqBy } from 'es-toolkit';
+import {
+  childOf,
+  followedBoardOf,
+  isSamePlace,
+  type Child,
+  type FollowedBoard,
+} from './child';
 import { homeAnswered } from './homeAnswered';
+import { noticesRenamed } from './noticesRenamed';
 
 export interface Family {
   children: Record<string, Child>;
@@ -24,10 +31,16 @@ const unlessEqual = <Value>(before: Value | undefined, now: Value): Value =>
 
 function put(draft: Family, child: Child, { subscriptions }: Student): void {
   const { children, boards } = current(draft);
-  const before = boards[child.id] ?? [];
+  const hasMoved = !isSamePlace(children[child.id] ?? child, child);
+  const before = hasMoved ? [] : (boards[child.id] ?? []);
   const chosen = uniqBy(
     [
-      ...subscriptions.map(board => omit(board, ['recentNoticeIds'])),
+      ...subscriptions.map(board =>
+        followedBoardOf(
+          board,
+          before.find(({ kind }) => kind === board.kind),
+        ),
+      ),
       ...before.filter(board => board.extra),
     ].filter(
       ({ extra, boardId }) => !extra || child.extraBoardIds.includes(boardId),
@@ -92,9 +105,18 @@ export const family = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(homeAnswered, (state, { payload }) => {
-      payload.items
-        .filter(({ id }) => !state.deletedIds.includes(id))
-        .forEach(student => learn(state, student));
-    }),
+    builder
+      .addCase(homeAnswered, (state, { payload }) => {
+        payload.items
+          .filter(({ id }) => !state.deletedIds.includes(id))
+          .forEach(student => learn(state, student));
+      })
+      .addCase(noticesRenamed, (state, { payload }) => {
+        const found = new Set(payload.map(({ formerId }) => formerId));
+        for (const board of Object.values(state.boards).flat()) {
+          board.formerIds &&= omitBy(board.formerIds, id =>
+            found.has(id),
+          ) as Record<string, string>;
+        }
+      }),
 });

@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { isEqual, sortBy } from 'es-toolkit';
 import { cache } from './cache';
+import { noticesRenamed } from './noticesRenamed';
 
 export interface KeptNotice {
   /** As last heard of, so it opens offline and after "Clear cache". */
@@ -60,17 +61,29 @@ export const keptNotices = createSlice({
       change(state, payload),
   },
   extraReducers: builder =>
-    builder.addCase(cache.actions.noticesFetched, (state, { payload }) => {
-      for (const notice of payload) {
-        const kept = state[notice.id];
-        // A server that started afresh lists a post before it has read the body.
-        const knowsLess =
-          notice.bodyPending && !notice.withdrawn && !kept?.notice.bodyPending;
-        if (kept && !knowsLess && !isEqual(kept.notice, notice)) {
-          kept.notice = notice;
+    builder
+      .addCase(cache.actions.noticesFetched, (state, { payload }) => {
+        for (const notice of payload) {
+          const kept = state[notice.id];
+          // A server that started afresh lists a post before it has read the body.
+          const knowsLess =
+            notice.bodyPending &&
+            !notice.withdrawn &&
+            !kept?.notice.bodyPending;
+          if (kept && !knowsLess && !isEqual(kept.notice, notice)) {
+            kept.notice = notice;
+          }
         }
-      }
-    }),
+      })
+      .addCase(noticesRenamed, (state, { payload }) => {
+        for (const { formerId, ...names } of payload) {
+          const kept = state[formerId];
+          if (kept) {
+            delete state[formerId];
+            state[names.id] = { ...kept, notice: { ...kept.notice, ...names } };
+          }
+        }
+      }),
 });
 
 interface Root {

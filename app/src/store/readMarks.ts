@@ -3,6 +3,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { groupBy, pick } from 'es-toolkit';
 import { shardOf } from '../storage/familyFormat';
 import { cache } from './cache';
+import { noticesRenamed } from './noticesRenamed';
 
 // All shards together hold more than 30 boards can count as unread.
 const MOST_MARKS_IN_A_SHARD = 1200;
@@ -72,6 +73,7 @@ export const readMarks = createSlice({
         unmark(state, notices);
       },
     },
+    restored: (_state, { payload }: PayloadAction<ReadMarks>) => payload,
     unread(state, { payload: notice }: PayloadAction<MarkedUnread>) {
       unmark(state, [notice]);
       state.markedUnread.push(
@@ -80,10 +82,23 @@ export const readMarks = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(cache.actions.noticesFetched, (state, { payload }) =>
-      unmark(
-        state,
-        payload.filter(notice => notice.withdrawn),
-      ),
-    ),
+    builder
+      .addCase(cache.actions.noticesFetched, (state, { payload }) =>
+        unmark(
+          state,
+          payload.filter(notice => notice.withdrawn),
+        ),
+      )
+      .addCase(noticesRenamed, ({ shards, markedUnread }, { payload }) => {
+        for (const { formerId, ...names } of payload) {
+          const mark = shards[shardOf(formerId)]?.[formerId];
+          if (mark) {
+            (shards[shardOf(names.id)] ??= {})[names.id] = mark;
+          }
+          Object.assign(
+            markedUnread.find(({ id }) => id === formerId) ?? {},
+            names,
+          );
+        }
+      }),
 });

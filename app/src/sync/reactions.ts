@@ -5,6 +5,7 @@ import { cache } from '../store/cache';
 import { family } from '../store/family';
 import { homeAnswered } from '../store/homeAnswered';
 import { keptNotices, selectKeptNotices } from '../store/keptNotices';
+import { noticesRenamed } from '../store/noticesRenamed';
 import { selectStudents, selectSubscriptions } from '../store/selectors';
 import { settings } from '../store/settings';
 import type { State } from '../store/state';
@@ -32,6 +33,23 @@ reactions.startListening({
   matcher: isAnyOf(homeAnswered, family.actions.saved, family.actions.deleted),
   effect: () => {
     store.dispatch(cache.actions.narrowedTo(selectStudents(store.getState())));
+  },
+});
+
+reactions.startListening({
+  actionCreator: homeAnswered,
+  effect: () => {
+    const renamed = Object.values(store.getState().family.boards)
+      .flat()
+      .flatMap(({ boardId, recentNotices, formerIds }) =>
+        recentNotices.flatMap(({ id, order }) => {
+          const formerId = formerIds?.[order];
+          return formerId ? { formerId, id, boardId } : [];
+        }),
+      );
+    if (renamed.length > 0) {
+      store.dispatch(noticesRenamed(renamed));
+    }
   },
 });
 
