@@ -40,6 +40,9 @@ export const sizeOf = ({ left, top, right, bottom }: Area): Size => ({
   height: bottom - top,
 });
 
+export const shortSideOf = (area: Area): number =>
+  Math.min(sizeOf(area).width, sizeOf(area).height);
+
 export const extentOf = (area: Area): number =>
   sizeOf(area).width * sizeOf(area).height;
 

@@ -6,7 +6,7 @@ import {
   around,
   between,
   overlapOf,
-  sizeOf,
+  shortSideOf,
   within,
   type Placing,
   type Point,
@@ -63,11 +63,8 @@ function straightLines(path: number, place: Placing): Area[] {
     }
     last = point;
   }
-  return lines.filter(line => thicknessOf(line) <= STRAIGHT);
+  return lines.filter(line => shortSideOf(line) <= STRAIGHT);
 }
-
-const thicknessOf = (area: Area): number =>
-  Math.min(sizeOf(area).width, sizeOf(area).height);
 
 export function readDrawing(page: Page): Drawing {
   const drawing: Drawing = {
@@ -85,7 +82,7 @@ export function readDrawing(page: Page): Drawing {
     if (isStroked && shadeOf(colourOf(path, 'Stroke'))) {
       straightLines(path, place).forEach(line => drawing.rules.push(line));
     }
-    if (fill && thicknessOf(area) <= THICKEST_RULE) {
+    if (fill && shortSideOf(area) <= THICKEST_RULE) {
       drawing.rules.push(area);
     } else if (
       isFilled &&

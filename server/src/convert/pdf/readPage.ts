@@ -5,12 +5,21 @@ import { preparePixels } from '../pictures/prepare';
 import { LONGEST_SIDE, phoneScale } from '../pictures/strips';
 import type { Area, PreparedPicture } from '../types';
 import { Arrangement, type Placed } from './arrange';
-import { around, clusters, extentOf, sizeOf, touches } from './geometry';
+import {
+  around,
+  clusters,
+  extentOf,
+  middleOf,
+  overlapOf,
+  shortSideOf,
+  sizeOf,
+  touches,
+} from './geometry';
 import { glyphsIn, markRuledText, restyle } from './markText';
 import type { Page } from './page';
 import { readAnnotations, readDrawing } from './readDrawing';
 import { readGlyphs } from './readGlyphs';
-import { findRulings, joinRules } from './rulings';
+import { findRulings, joinRules, passThrough } from './rulings';
 import type { SpareFont } from './spareFont';
 import { isInk } from './textLines';
 
@@ -48,20 +57,21 @@ function drawForPhone(
   );
 }
 
-/** Pictures are often stored in slices, which touch and share two edges. */
-const areSlices = (one: Area, other: Area): boolean =>
-  touches(one, other, 0.5) &&
-  (['left', 'top', 'right', 'bottom'] as const).filter(
-    edge => Math.abs(one[edge] - other[edge]) < 0.5,
-  ).length >= 2;
+/** Pictures are often stored in slices, which share two edges and meet with no line between them. */
+function areSlices(one: Area, other: Area, rules: Area[]): boolean {
+  return (
+    touches(one, other, 0.5) &&
+    (['left', 'top', 'right', 'bottom'] as const).filter(
+      edge => Math.abs(one[edge] - other[edge]) < 0.5,
+    ).length >= 2 &&
+    !passThrough(rules, middleOf(overlapOf(one, other)))
+  );
+}
 
-const figureAreas = (images: Area[]): Area[] =>
-  clusters(images, areSlices)
+const figureAreas = (images: Area[], rules: Area[]): Area[] =>
+  clusters(images, (one, other) => areSlices(one, other, rules))
     .map(around)
-    .filter(
-      area =>
-        Math.min(sizeOf(area).width, sizeOf(area).height) >= SMALLEST_FIGURE,
-    );
+    .filter(area => shortSideOf(area) >= SMALLEST_FIGURE);
 
 /** It is cut from the drawn page, so that it has its mask and whatever was drawn over it. */
 async function figureAt(page: Page, area: Area): Promise<Placed> {
@@ -93,7 +103,7 @@ export async function readPage(
   links.forEach(link => restyle(glyphsIn(link, glyphs), { href: link.href }));
 
   const rules = joinRules(pieces);
-  const areas = figureAreas(images.slice(0, MOST_IMAGE_PIECES));
+  const areas = figureAreas(images.slice(0, MOST_IMAGE_PIECES), rules);
   const isArtwork =
     artworkCount > MOST_ARTWORK ||
     rules.length > MOST_RULES ||

@@ -57,6 +57,9 @@ export function joinRules(pieces: Area[]): Area[] {
   return [...joinLevel(level), ...joinLevel(upright.map(flip)).map(flip)];
 }
 
+export const passThrough = (rules: Area[], point: Point): boolean =>
+  rules.some(rule => touches(rule, between(point, point), SLACK));
+
 const distinct = (places: number[]): number[] =>
   overlapping(
     places,
@@ -77,10 +80,8 @@ function cellsOf(rules: Area[]): RuledCell[] {
     at(xs, column),
     at(ys, row),
   ];
-  const isOpen = (lines: Area[], column: number, row: number): boolean => {
-    const spot = between(point(column, row), point(column, row));
-    return !lines.some(line => touches(line, spot, SLACK));
-  };
+  const isOpen = (lines: Area[], column: number, row: number): boolean =>
+    !passThrough(lines, point(column, row));
   const covered = new Set<number>();
   const cells: RuledCell[] = [];
   for (const index of range(columns * rows > MOST_CELLS ? 0 : columns * rows)) {
