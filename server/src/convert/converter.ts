@@ -1,11 +1,12 @@
 import PQueue from 'p-queue';
-import { MEGABYTE, MOST_MILLISECONDS, MOST_WORKER_BYTES } from './limits';
+import { MEGABYTE, MOST_WORKER_BYTES } from './limits';
 import type { Tasks } from './tasks';
 import { UnreadableFile } from './unreadable';
 import type { Reply, Request } from './worker';
 import { WorkerProcess } from './workerProcess';
 
 const WORKERS = 2;
+const IDLE_MS = 30_000;
 // WebAssembly never returns memory, so a worker that has grown is replaced.
 const MOST_RESIDENT_BYTES = 200 * MEGABYTE;
 
@@ -15,10 +16,6 @@ export class Converter {
   private readonly closing = new AbortController();
   private readonly workers = new Set<WorkerProcess>();
   private readonly idle = new Map<WorkerProcess, NodeJS.Timeout>();
-
-  constructor(
-    private readonly times = { deadlineMs: MOST_MILLISECONDS, idleMs: 30_000 },
-  ) {}
 
   /** Rejects with `UnreadableFile` when the input is at fault. Any other failure may pass. */
   run<Task extends keyof Tasks>(
@@ -43,6 +40,7 @@ export class Converter {
     const reply =
       (await this.attempt(request, warm)) ?? (await this.attempt(request));
     if (!reply) {
+      this.closing.signal.throwIfAborted();
       throw new UnreadableFile(
         'tooLarge',
         `The file needs over ${MOST_WORKER_BYTES / MEGABYTE} MB to read, or crashes its reader.`,
@@ -64,7 +62,7 @@ export class Converter {
     this.workers.add(worker);
     let reply: Reply | undefined;
     try {
-      reply = await worker.ask(request, this.times.deadlineMs);
+      reply = await worker.ask(request);
       return reply;
     } catch (error) {
       throw this.closing.signal.reason ?? error;
@@ -76,7 +74,7 @@ export class Converter {
       ) {
         this.idle.set(
           worker,
-          setTimeout(() => void this.dismiss(worker), this.times.idleMs),
+          setTimeout(() => void this.dismiss(worker), IDLE_MS),
         );
       } else {
         await this.dismiss(worker);

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { join } from 'node:path';
+import { MOST_MILLISECONDS } from './limits';
 import { UnreadableFile } from './unreadable';
 import type { Reply, Request } from './worker';
 
@@ -40,18 +41,18 @@ export class WorkerProcess {
   }
 
   /** Gives nothing if the process crashes or runs out of memory. */
-  async ask(request: Request, deadlineMs: number): Promise<Reply | undefined> {
+  async ask(request: Request): Promise<Reply | undefined> {
     if (!(await this.started)) {
       throw new Error(`The worker ${ENTRY} did not start.`);
     }
-    const deadline = setTimeout(() => void this.end(), deadlineMs);
+    const deadline = setTimeout(() => void this.end(), MOST_MILLISECONDS);
     this.child.send(request);
     const reply = await this.nextMessage();
     clearTimeout(deadline);
     if (!reply && this.child.killed) {
       throw new UnreadableFile(
         'tooLarge',
-        `The file takes over ${deadlineMs / 1000} seconds to read.`,
+        `The file takes over ${MOST_MILLISECONDS / 1000} seconds to read.`,
       );
     }
     return reply;

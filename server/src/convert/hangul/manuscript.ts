@@ -19,6 +19,8 @@ export class Manuscript {
   outlineId = 0;
   /** How far under the paper's edge the present section's text begins. */
   topMargin = 0;
+  /** The text lies in a deletion that the writer tracked and never accepted. */
+  isDeleted = false;
   /** The open fields, each with its address if it is a link. */
   readonly fields: (string | undefined)[] = [];
   readonly margins: Part[][] = [];

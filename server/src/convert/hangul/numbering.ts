@@ -22,7 +22,13 @@ const NUMERALS_BY_NAME = new Map<string, Numerals>([
   ['LATIN_SMALL', NUMERALS['lower-alpha']],
   ['CIRCLED_LATIN_CAPITAL', series('Ⓐ', 26)],
   ['CIRCLED_LATIN_SMALL', series('ⓐ', 26)],
-  ['HANGUL_SYLLABLE', NUMERALS.hangul],
+  [
+    'HANGUL_SYLLABLE',
+    count =>
+      '가나다라마바사아자차카타파하거너더러머버서어저처커터퍼허'.charAt(
+        count - 1,
+      ),
+  ],
   ['CIRCLED_HANGUL_SYLLABLE', series('㉮', 14)],
   ['HANGUL_JAMO', NUMERALS['hangul-consonant']],
   ['CIRCLED_HANGUL_JAMO', series('㉠', 14)],

@@ -74,6 +74,7 @@ export class ParagraphWriter {
         format: {
           ...format,
           ...extra,
+          strike: format.strike || this.manuscript.isDeleted,
           highlight: this.pen ?? format.highlight,
           href: this.manuscript.fields.at(-1),
         },

@@ -13,15 +13,17 @@ export async function preparePixels(pixels: Pixels): Promise<PreparedPicture> {
   return { strips, links };
 }
 
-export async function preparePicture(
+export const decodeForPhone = (
   bytes: Uint8Array,
-  view: View = {},
-): Promise<PreparedPicture> {
-  return preparePixels(
-    await decodePicture(
-      bytes,
-      (width, height) => Math.min(1, phoneScale(width, height, WIDEST)),
-      view,
-    ),
+  view?: View,
+): Promise<Pixels> =>
+  decodePicture(
+    bytes,
+    (width, height) => Math.min(1, phoneScale(width, height, WIDEST)),
+    view,
   );
-}
+
+export const preparePicture = async (
+  bytes: Uint8Array,
+  view?: View,
+): Promise<PreparedPicture> => preparePixels(await decodeForPhone(bytes, view));

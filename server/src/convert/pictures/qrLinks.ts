@@ -1,7 +1,7 @@
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { webUrl } from '../../html/urls';
 import { readPackageFile } from '../packageFile';
-import type { Pixels } from './decode';
+import { fromPixels, toPixels, type Pixels } from './decode';
 import { LONGEST_SIDE, rowsOf } from './strips';
 
 prepareZXingModule({
@@ -10,8 +10,17 @@ prepareZXingModule({
   },
 });
 
+const SMALL_SIDE = 300;
+
+/** A code with under two pixels to a module is read only once it is smoothed. */
+const enlarged = async (pixels: Pixels): Promise<Pixels> =>
+  Math.max(pixels.width, pixels.height) < SMALL_SIDE
+    ? toPixels(fromPixels(pixels).resize(3 * pixels.width))
+    : pixels;
+
 /** The web addresses in a picture's QR codes. Nothing visits them. */
-export async function qrLinks(pixels: Pixels): Promise<string[]> {
+export async function qrLinks(picture: Pixels): Promise<string[]> {
+  const pixels = await enlarged(picture);
   const links = new Set<string>();
   // A tall picture is read in overlapping parts, so that no code is cut in all of them.
   const step = LONGEST_SIDE / 2;

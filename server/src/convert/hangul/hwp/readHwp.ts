@@ -23,10 +23,7 @@ const EMBEDDED_FILE = 1;
 type StreamAt = (path: string) => Buffer | undefined;
 
 /** Gives a function that inflates streams until they come to `limit` bytes in all. */
-export function inflater(
-  part: string,
-  limit: number,
-): (stream: Uint8Array) => Buffer {
+function inflater(part: string, limit: number): (stream: Uint8Array) => Buffer {
   let left = limit;
   return stream => {
     try {

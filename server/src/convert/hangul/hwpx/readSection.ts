@@ -66,6 +66,10 @@ function pour(
     case 'markpenBegin':
     case 'markpenEnd':
       return writer.highlight(node.attributes.color);
+    case 'deleteBegin':
+    case 'deleteEnd':
+      manuscript.isDeleted = node.name === 'deleteBegin';
+      return;
     case 'fieldBegin':
       return writer.beginField(
         node.attributes.type === 'HYPERLINK'
