@@ -43,12 +43,12 @@ async function cluster() {
     await pass(seconds);
     return counts();
   };
-  const busiestSecond = () =>
+  const mostTurnsWithin = span =>
     mostWithin(
-      SECOND,
+      span,
       turns.map(({ at }) => at),
     );
-  return { start, pass, measure, counts, busiestSecond, db };
+  return { start, pass, measure, counts, mostTurnsWithin, db };
 }
 
 test('idle processes leave the whole rate to the busy one, and get a parent’s turns within seconds', async () => {
@@ -86,7 +86,7 @@ test('lanes and devices get their shares wherever their requests wait', async ()
 });
 
 test('the rate is never exceeded while processes start, stall, come back and stop', async () => {
-  const { start, pass, measure, busiestSecond } = await cluster();
+  const { start, pass, measure, mostTurnsWithin } = await cluster();
   const processes = [];
   for (const name of ['first', 'second', 'third']) {
     processes.push(await start());
@@ -105,7 +105,9 @@ test('the rate is never exceeded while processes start, stall, come back and sto
   [survivor.stalled, killed.stalled, stopped.stalled] = [false, true, true];
   await stopped.feature.stop();
   await pass(3);
-  expect(busiestSecond()).toBe(20);
+  expect(mostTurnsWithin(SECOND)).toBe(20);
+  // Turns are 51 ms apart, and none is taken more than 25 ms late.
+  expect(mostTurnsWithin(26)).toBe(1);
   expect(await measure(2)).toEqual({ first: expect.toBeOneOf([39, 40]) });
 });
 

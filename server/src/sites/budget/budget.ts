@@ -28,9 +28,9 @@ export class Budget {
       this.schedulers.get(server) ??
       new Scheduler({
         perSecond: this.requestsPerSecond,
-        isOurs: turn =>
+        isOurs: (turn, at) =>
           turn % this.pauses.slowdownOf(server) === 0 &&
-          this.rota.holds(server, turn),
+          this.rota.holds(server, turn, at),
         shares: () => this.rota.sharesAt(server),
       });
     this.schedulers.set(server, scheduler);

@@ -12,6 +12,14 @@ export type Plan = {
   wants: Record<string, Wants>;
 }[];
 
+interface ReplacedPlan {
+  plan: Plan;
+  successor: Plan;
+  /** How long each other process may go on taking its turns by this plan. */
+  followedUntil: Map<string | undefined, number>;
+  forgetAt: number;
+}
+
 function portionsOf(
   plan: Plan,
   server: string,
@@ -44,7 +52,7 @@ export class Rota {
   /** Called when a turn is first lost because the plans were not read in time. */
   onLapse?: () => void;
   private current: Plan = [];
-  private replaced: { plan: Plan; bindsUntil: number }[] = [];
+  private replaced: ReplacedPlan[] = [];
   /** Unset in a process that has no database, and so no others to share with. */
   private trustedUntil?: number;
 
@@ -52,39 +60,24 @@ export class Rota {
   async follow(read: () => Promise<Plan[]>): Promise<Plan> {
     this.trustedUntil ??= 0;
     const askedAt = Date.now();
-    const plans = await read();
-    const now = Date.now();
-    this.replaced = this.replaced.filter(({ bindsUntil }) => bindsUntil > now);
-    for (const plan of plans) {
-      // An empty plan says that every process has stopped.
-      this.replaced =
-        plan.length > 0 && this.current.length > 0
-          ? [
-              ...this.replaced,
-              { plan: this.current, bindsUntil: now + PLAN_TRUSTED_MS },
-            ]
-          : [];
-      this.current = plan;
-    }
+    this.replaced = this.replaced.filter(({ forgetAt }) => forgetAt > askedAt);
+    (await read()).forEach(plan => this.adopt(plan));
     this.trustedUntil = askedAt + PLAN_TRUSTED_MS;
     return this.current;
   }
 
-  holds(server: string, turn: number): boolean {
-    const now = Date.now();
-    if (this.trustedUntil && this.trustedUntil <= now) {
+  holds(server: string, turn: number, turnAt: number): boolean {
+    if (this.trustedUntil && this.trustedUntil <= Date.now()) {
       this.trustedUntil = 0;
       this.onLapse?.();
     }
-    const isOurs = (plan: Plan): boolean =>
-      holderOf(plan, server, turn) === this.id;
+    const mayBeAnothers = ({ plan, followedUntil }: ReplacedPlan): boolean =>
+      (followedUntil.get(holderOf(plan, server, turn)) ?? 0) >= turnAt;
     return (
       this.trustedUntil === undefined ||
-      (now < this.trustedUntil &&
-        isOurs(this.current) &&
-        this.replaced.every(
-          ({ plan, bindsUntil }) => bindsUntil <= now || isOurs(plan),
-        ))
+      (this.trustedUntil > 0 &&
+        holderOf(this.current, server, turn) === this.id &&
+        !this.replaced.some(mayBeAnothers))
     );
   }
 
@@ -93,5 +86,28 @@ export class Rota {
     const portions =
       this.current.length > 1 ? portionsOf(this.current, server) : [];
     return portions.find(({ id }) => id === this.id)?.shares ?? SHARES;
+  }
+
+  private adopt(next: Plan): void {
+    const now = Date.now();
+    const lapsesAt = now + PLAN_TRUSTED_MS;
+    const others = this.current.filter(({ id }) => id !== this.id);
+    this.replaced.push({
+      plan: this.current,
+      successor: next,
+      followedUntil: new Map(others.map(({ id }) => [id, lapsesAt])),
+      forgetAt: lapsesAt + PLAN_TRUSTED_MS,
+    });
+    // An empty plan says that every process has stopped.
+    this.replaced = next.length > 0 ? this.replaced : [];
+    this.current = next;
+    for (const { id, seenAt } of next) {
+      for (const { successor, followedUntil } of this.replaced) {
+        // A process reads before it writes, so one that has written since the successor has seen it.
+        if (!successor.some(then => then.id === id && then.seenAt === seenAt)) {
+          followedUntil.set(id, Math.min(followedUntil.get(id) ?? 0, now));
+        }
+      }
+    }
   }
 }

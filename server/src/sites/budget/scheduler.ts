@@ -20,7 +20,7 @@ const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 /** A server's turns are evenly spaced and numbered by the wall clock, so all processes count them alike. */
 interface Turns {
   perSecond: number;
-  isOurs(turn: number): boolean;
+  isOurs(turn: number, at: number): boolean;
   shares(): Shares;
 }
 
@@ -143,7 +143,7 @@ export class Scheduler {
         upcoming,
       );
       this.nextTurn = Math.min(turn + 1, upcoming);
-      if (turn === upcoming || !this.turns.isOurs(turn)) {
+      if (turn === upcoming || !this.turns.isOurs(turn, turn * gap)) {
         this.timer = setTimeout(
           () => this.giveTurns(),
           Math.max(1, Math.ceil(this.nextTurn * gap - now)),
