@@ -12,15 +12,7 @@ prepareZXingModule({
 
 const SMALL_SIDE = 300;
 
-/** A code with under two pixels to a module is read only once it is smoothed. */
-const enlarged = async (pixels: Pixels): Promise<Pixels> =>
-  Math.max(pixels.width, pixels.height) < SMALL_SIDE
-    ? toPixels(fromPixels(pixels).resize(3 * pixels.width))
-    : pixels;
-
-/** The web addresses in a picture's QR codes. Nothing visits them. */
-export async function qrLinks(picture: Pixels): Promise<string[]> {
-  const pixels = await enlarged(picture);
+async function linksIn(pixels: Pixels): Promise<string[]> {
   const links = new Set<string>();
   // A tall picture is read in overlapping parts, so that no code is cut in all of them.
   const step = LONGEST_SIDE / 2;
@@ -47,4 +39,14 @@ export async function qrLinks(picture: Pixels): Promise<string[]> {
     }
   }
   return [...links];
+}
+
+/** The web addresses in a picture's QR codes. Nothing visits them. */
+export async function qrLinks(pixels: Pixels): Promise<string[]> {
+  const links = await linksIn(pixels);
+  // A blurred code with under two pixels to a module is read only once it is enlarged.
+  return links.length === 0 &&
+    Math.max(pixels.width, pixels.height) < SMALL_SIDE
+    ? linksIn(await toPixels(fromPixels(pixels).resize(3 * pixels.width)))
+    : links;
 }
