@@ -1,4 +1,4 @@
-import { schoolYearAt } from '@notice-board/contract';
+import { schoolYearAt, seoulDate } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { Entry } from '../directory/entries';
 import type { Demand } from '../sites/budget/demand';
@@ -10,8 +10,14 @@ import { visitSchool, type Findings } from './visit';
 interface MenuList<Part extends keyof Menus> {
   part: Part;
   among(findings: Findings): Menus[Part] | SourceError;
-  /** Otherwise the caller waits for the site, and the stale list only stands in when that fails. */
+  /** Asked of a list that is over an interval old. Otherwise the caller waits for the site, and the stale list only stands in when that fails. */
   servesWhenStale(list: Menus[Part]): boolean;
+}
+
+/** At the usual interval a day, or an hour while schools are making the new year's class pages. */
+function intervalsBetweenRenewals(now: number): number {
+  const day = seoulDate(now).slice('YYYY-'.length);
+  return day >= '02-20' && day <= '03-31' ? 6 : 144;
 }
 
 /** The stored list, at once. A stale one is renewed behind the answer. */
@@ -30,9 +36,11 @@ export async function listFromMenus<Part extends 'classes' | 'boards'>(
     return stored.found;
   }
   if (isThisYears && servesWhenStale(stored.found)) {
-    sites.renewBehind(`menus ${school.id}`, log, behind =>
-      visitSchool(context, school, behind),
-    );
+    if (stored.age >= intervals(context, intervalsBetweenRenewals(now))) {
+      sites.renewBehind(`menus ${school.id}`, log, behind =>
+        visitSchool(context, school, behind),
+      );
+    }
     return stored.found;
   }
   const list = await visitSchool(context, school, demand).then(

@@ -1,4 +1,4 @@
-import { DAY } from '@notice-board/contract';
+import { DAY, HOUR } from '@notice-board/contract';
 import { uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { serverForTest } from '../support/scene';
@@ -48,6 +48,22 @@ test('a stale class list answers at once, and is renewed behind the answer', asy
   await server.context.sites.settled();
   expect(await get('classes')).toEqual(before.slice(0, -1));
 });
+
+test.each([
+  ['2026-05-13', DAY],
+  ['2026-03-03', HOUR],
+])(
+  'a class list stored on %s costs no request for %i ms',
+  async (now, freshFor) => {
+    const { server, get } = await atSchool('elementary', { now });
+    const ask = () => requestsDuring(server, () => get('classes'));
+    await ask();
+    server.clock.advance(freshFor - 1);
+    expect(await ask()).toEqual([]);
+    server.clock.advance(1);
+    expect(await ask()).not.toEqual([]);
+  },
+);
 
 test.each(['error', 'maintenance', 'blank'])(
   'what is stored outlasts a failing site (%s)',
