@@ -7,12 +7,12 @@ import type { Context } from '../context';
 import { UnreadableFile } from '../convert/unreadable';
 import type { AttachmentRow } from '../db/tables/attachments';
 import type { Demand } from '../sites/budget/demand';
-import { asSourceError, SourceError } from '../sites/errors';
+import { asSourceError, QueuedError, SourceError } from '../sites/errors';
 import { isPassing } from '../sites/pages/refusal';
 import type { Conversions } from './conversions';
 import { download, type Download } from './download';
 import { writeNoticeTexts } from './noticeTexts';
-import { nextRetry } from './requests';
+import { MOST_TIMED_RETRIES, nextRetry } from './requests';
 
 // Until then a site that is down leaves the file pending, since most such failures pass.
 const FAILURES_BEFORE_TELLING = 3;
@@ -34,21 +34,14 @@ export class AttachmentFetcher {
     private readonly stopping: AbortSignal,
   ) {}
 
-  async fetch(
-    row: AttachmentRow,
-    demand: Demand,
-    parentWaits: boolean,
-  ): Promise<void> {
+  async fetch(row: AttachmentRow, demand: Demand): Promise<void> {
     const file = await this.originalOf(row, demand).catch(asSourceError);
-    // A request that our own shutdown cut off says nothing of the site.
-    if (!this.stopping.aborted) {
-      await this.record(
-        row,
-        file instanceof SourceError
-          ? this.afterFailure(row, file)
-          : await this.convert(file, parentWaits),
-      );
-    }
+    await this.record(
+      row,
+      file instanceof SourceError
+        ? this.afterFailure(row, file)
+        : await this.convert(row, file),
+    );
   }
 
   async originalOf(
@@ -103,8 +96,8 @@ export class AttachmentFetcher {
   }
 
   private async convert(
+    row: AttachmentRow,
     file: Download,
-    parentWaits: boolean,
   ): Promise<Partial<AttachmentRow>> {
     const had = {
       digest: file.digest,
@@ -112,13 +105,22 @@ export class AttachmentFetcher {
       size: file.bytes.length,
     };
     try {
-      await this.conversions.ensure(file, parentWaits);
+      await this.conversions.ensure(file, row.wantedBy !== null);
       return { ...had, status: 'ready', reason: null };
     } catch (error) {
       if (error instanceof UnreadableFile) {
         return { ...had, status: 'unreadable', reason: error.reason };
       }
-      throw error;
+      if (this.stopping.aborted) {
+        throw new QueuedError();
+      }
+      // Neither the file nor the site is to blame, so it stays pending.
+      this.context.log.error(
+        { err: error, url: row.url },
+        'could not convert a file',
+      );
+      const failures = Math.min(row.failures + 1, MOST_TIMED_RETRIES);
+      return { failures, fetchAt: nextRetry(this.context, failures) };
     }
   }
 

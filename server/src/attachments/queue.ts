@@ -23,6 +23,7 @@ const filling = <Value>(values: Value[]): Value[] =>
 export class AttachmentQueue {
   private readonly underWay = new Map<AttachmentRow, Promise<void>>();
   private readonly share = sharedRuns<void>();
+  private mayHaveWork = false;
 
   constructor(
     private readonly context: Context,
@@ -32,13 +33,15 @@ export class AttachmentQueue {
 
   /** Starts all that has a place. Each that ends starts the next. */
   start(): Promise<void> {
+    this.mayHaveWork = true;
     return this.share('start', async () => {
-      while (!this.stopping.aborted) {
+      while (this.mayHaveWork && !this.stopping.aborted) {
+        this.mayHaveWork = false;
         const row = (await this.claim(true)) ?? (await this.claim(false));
-        if (!row) {
-          return;
+        if (row) {
+          this.underWay.set(row, this.work(row));
+          this.mayHaveWork = true;
         }
-        this.underWay.set(row, this.work(row));
       }
     });
   }
@@ -63,7 +66,7 @@ export class AttachmentQueue {
         : { lane: 'parent', deviceKey: wantedBy };
     return sites
       .share(`attachment ${id}`, asker, demand =>
-        this.fetcher.fetch(row, demand, wantedBy !== null),
+        this.fetcher.fetch(row, demand),
       )
       .catch(ignoreQueued)
       .finally(() => this.underWay.delete(row))

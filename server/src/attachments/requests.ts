@@ -7,7 +7,7 @@ import { intervals } from '../util/intervals';
 const IDS_PER_STATEMENT = 500;
 // The rest of an album is fetched as a parent's phone asks for each picture.
 const MOST_PICTURES_AHEAD = 40;
-const MOST_TIMED_RETRIES = 6;
+export const MOST_TIMED_RETRIES = 6;
 
 /** The `fetchAt` of what a parent waits for. */
 export const FOR_A_PARENT = 0;

@@ -1,5 +1,5 @@
 import { getOuterHTML } from 'domutils';
-import { pick } from 'es-toolkit';
+import { dropRightWhile, pick } from 'es-toolkit';
 import { PICTURES_PATH } from '../documents/pictureAddresses';
 import { readBlocks } from '../documents/readBlocks';
 import { withoutSessionIds } from '../documents/wording';
@@ -11,6 +11,9 @@ import type { BoardLocation, PostAddress, SitePost } from '../sites/types';
 import { digestOf } from '../util/digest';
 import { shortHash } from '../util/shortHash';
 
+const MOST_PICTURES = 300;
+const MOST_FILES = 100;
+
 export interface BodyPicture {
   /** Empty for a pasted one. */
   url: string;
@@ -19,6 +22,7 @@ export interface BodyPicture {
 
 export interface CleanedPost extends Omit<SitePost, 'body'>, WrittenDocument {
   sourceKey: string;
+  addressKey: string;
   /** `html` shows each at `/pictures/{index}`. */
   pictures: BodyPicture[];
 }
@@ -36,6 +40,34 @@ async function pictureAt(source: string): Promise<BodyPicture> {
   return { url: '', pasted: { bytes, digest: await digestOf(bytes) } };
 }
 
+async function cleanBody(
+  body: SitePost['body'],
+  postUrl: string,
+): Promise<WrittenDocument & Pick<CleanedPost, 'pictures'>> {
+  const addresses = new Map<string, string>();
+  let hasMorePictures = false;
+  const pictureAddress = (source: string): string | undefined => {
+    if (!addresses.has(source) && addresses.size < MOST_PICTURES) {
+      addresses.set(source, PICTURES_PATH + addresses.size);
+    }
+    hasMorePictures ||= !addresses.has(source);
+    return addresses.get(source);
+  };
+  const { html, text, isCut } = writeBlocks(
+    readBlocks(body, { postUrl, pictureAddress }),
+  );
+  const shown = dropRightWhile(
+    [...addresses],
+    ([, address]) => !html.includes(`"${address}"`),
+  );
+  return {
+    html,
+    text,
+    isCut: isCut || hasMorePictures,
+    pictures: await Promise.all(shown.map(([source]) => pictureAt(source))),
+  };
+}
+
 /** All the work on a post's page whose time grows with the page's size. */
 export async function cleanPost(
   location: BoardLocation,
@@ -45,19 +77,16 @@ export async function cleanPost(
 ): Promise<CleanedPost | UnreadPost> {
   try {
     const { body, ...post } = parsePost(location, address, answer, now);
-    const indexBySource = new Map<string, number>();
-    const pictureAddress = (source: string): string => {
-      const index = indexBySource.get(source) ?? indexBySource.size;
-      indexBySource.set(source, index);
-      return PICTURES_PATH + index;
-    };
     return {
       ...post,
-      ...writeBlocks(readBlocks(body, { postUrl: answer.url, pictureAddress })),
+      ...(await cleanBody(body, answer.url)),
+      attachments: post.attachments.slice(0, MOST_FILES),
+      hasUnlistedFiles:
+        post.hasUnlistedFiles || post.attachments.length > MOST_FILES,
       sourceKey: shortHash(
         withoutSessionIds(getOuterHTML(body, { encodeEntities: false })),
       ),
-      pictures: await Promise.all([...indexBySource.keys()].map(pictureAt)),
+      addressKey: shortHash(address.sourcePostId, address.url),
     };
   } catch (error) {
     return {

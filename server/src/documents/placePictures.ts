@@ -1,4 +1,5 @@
 import { isTag } from 'domhandler';
+import { sumBy } from 'es-toolkit';
 import { parseHtml } from '../html/parse';
 import type { Image } from './blocks';
 import { isIconSized } from './icons';
@@ -24,7 +25,9 @@ function placed(
     // A stated height is often untrue, so the phone measures the picture.
     return toHtml([{ type: 'picture', address: src, alt, width: statedWidth }]);
   }
-  const width = statedWidth ?? first.width;
+  const statedScale =
+    Number(attributes.height) / sumBy(strips, strip => strip.height);
+  const width = statedWidth ?? Math.ceil(first.width * (statedScale || 1));
   const scaled = (strip: Required<Image>): Image => ({
     address: strip.address,
     width,

@@ -24,10 +24,10 @@ const MOST_FRAMES = 6;
 const MOST_COLUMNS_SPANNED = 100;
 const EMBEDS = ['iframe', 'video', 'audio', 'embed'];
 
-export interface BodyOrigin {
+interface BodyOrigin {
   postUrl: string;
-  /** Gives the address under which a picture is items, from its web address or data URL. */
-  pictureAddress(source: string): string;
+  /** Gives the address under which a picture is items, from its web address or data URL. Without one it is left out. */
+  pictureAddress(source: string): string | undefined;
 }
 
 interface Place extends BodyOrigin {
@@ -141,11 +141,12 @@ function pourPicture(
     written && /^data:image\//i.test(written)
       ? written
       : webUrl(written, place.postUrl)?.href;
-  if (!source) {
+  const address = source && place.pictureAddress(source);
+  if (!address) {
     return;
   }
   const picture = {
-    address: place.pictureAddress(source),
+    address,
     alt: tidy(attribs.alt ?? ''),
     width: wholeNumber(style.width ?? attribs.width),
     height: wholeNumber(style.height ?? attribs.height),

@@ -13,7 +13,7 @@ export function tableBlock(rows: Cell[][]): Block | undefined {
 }
 
 // Cells further right are not merged downwards, which keeps a hostile table's cost in step with its size.
-const MOST_COLUMNS = 100;
+const MOST_COLUMNS = 30;
 
 export interface PlacedCell {
   cell: Cell;

@@ -45,11 +45,15 @@ export interface WrittenDocument {
 /** Writes a document as small HTML and as a plain message. The allow-list has the last word. */
 export function writeBlocks(blocks: Block[]): WrittenDocument {
   const whole = toHtml(blocks);
-  const isCut = whole.length > MOST_CHARACTERS;
-  const kept = isCut ? shorten(blocks, CHARACTERS_OF_START) : blocks;
+  // Merged cells are repeated in the text, which can make it the longer one.
+  const text = whole.length > MOST_CHARACTERS ? undefined : toText(blocks);
+  if (text !== undefined && text.length <= MOST_CHARACTERS) {
+    return { html: sanitizeHtml(whole, ALLOW_LIST), text, isCut: false };
+  }
+  const start = shorten(blocks, CHARACTERS_OF_START);
   return {
-    html: sanitizeHtml(isCut ? toHtml(kept) : whole, ALLOW_LIST),
-    text: toText(kept),
-    isCut,
+    html: sanitizeHtml(toHtml(start), ALLOW_LIST),
+    text: toText(start),
+    isCut: true,
   };
 }

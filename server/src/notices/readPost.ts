@@ -22,6 +22,7 @@ const NOTHING_OF_IT: CleanedPost = {
   text: '',
   isCut: true,
   sourceKey: '',
+  addressKey: '',
   pictures: [],
   attachments: [],
   hasUnlistedFiles: false,

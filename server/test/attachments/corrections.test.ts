@@ -124,3 +124,14 @@ test('an album is checked six pictures at a time, without downloading them, unti
   );
   expect(new Set(checks.map(({ url }) => url)).size).toBe(12);
 });
+
+test('files whose addresses change with a renumbering are no correction, even those that cannot be compared', async () => {
+  const { board, publish, anHourLater } = await classWithFiles();
+  const { notice } = await publish({
+    files: [feeLetter('10,000원'), { name: '명단.hwp', fault: 'login' }],
+  });
+  board.renumber();
+  const moved = await anHourLater();
+  expect(moved).toMatchObject({ version: 1, contentKey: notice.contentKey });
+  expect(moved.attachments[0].url).not.toBe(notice.attachments[0].url);
+});

@@ -49,3 +49,24 @@ test('three pasted 5 MB pictures keep the notice’s words', async () => {
     await Promise.all(addressesIn(notice.bodyHtml).map(imageAt)),
   ).toMatchObject(Array(3).fill({ colour: 'red' }));
 });
+
+test('an endless answer leaves a stored notice as it was', async () => {
+  const { publish, anHourLater } = await classWithFiles();
+  const { post, notice } = await publish({ body: '참가비는 10,000원' });
+  post.fault = 'endless';
+  expect(await anHourLater()).toEqual(notice);
+});
+
+test('of more pictures than a notice may have, the first are shown as only those', async () => {
+  const { server, board, listed } = await classWithFiles();
+  board.post({
+    title: '사진첩',
+    body: `${range(301)
+      .map(index => `<img src="/files/${index}.png">`)
+      .join('')}끝`,
+  });
+  await server.poll();
+  const notice = await listed('사진첩');
+  expect(notice).toMatchObject({ bodyTooLarge: true, bodyText: '끝' });
+  expect(addressesIn(notice.bodyHtml)).toHaveLength(300);
+});

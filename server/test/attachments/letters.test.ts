@@ -171,7 +171,7 @@ test.each(['error', 'maintenance'])(
   },
 );
 
-test('a fetch that was lost with its worker is done again when its lease ends', async () => {
+test('a worker that fails to start blames no file, and the retry outlives a restart', async () => {
   const { server, publish, listed } = await classWithFiles();
   vi.spyOn(server.context.converter, 'run').mockRejectedValueOnce(
     new Error('no worker'),

@@ -7,6 +7,7 @@ const NOTICE_COLUMNS = [
   ['hasUnlistedFiles', 'integer', 0],
   ['contentKey', 'text', ''],
   ['sourceKey', 'text', ''],
+  ['addressKey', 'text', ''],
   ['preview', 'text', ''],
 ] as const;
 

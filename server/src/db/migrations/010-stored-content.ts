@@ -7,6 +7,8 @@ const BATCH = 500;
 
 interface StoredNotice {
   id: string;
+  sourcePostId: string;
+  sourceUrl: string;
   title: string;
   postedAt: string;
   bodyText: string;
@@ -14,7 +16,11 @@ interface StoredNotice {
 }
 
 type Db = Kysely<{
-  notices: StoredNotice & { storedAt: number; preview: string };
+  notices: StoredNotice & {
+    storedAt: number;
+    preview: string;
+    addressKey: string;
+  };
   pictures: {
     token: string;
     noticeId: string;
@@ -58,7 +64,14 @@ async function writeTexts(db: Db, notices: StoredNotice[]): Promise<void> {
   for (const notice of notices) {
     await db
       .updateTable('notices')
-      .set({ preview: previewOf(notice) })
+      .set({
+        preview: previewOf(notice),
+        addressKey: hash(
+          'sha256',
+          `${notice.sourcePostId}\n${notice.sourceUrl}`,
+          'base64url',
+        ).slice(0, 16),
+      })
       .where('id', '=', notice.id)
       .execute();
   }
@@ -140,7 +153,15 @@ export async function moveStoredContent(
   for (let after: string | undefined = ''; after !== undefined;) {
     const notices: StoredNotice[] = await db
       .selectFrom('notices')
-      .select(['id', 'title', 'postedAt', 'bodyText', 'attachments'])
+      .select([
+        'id',
+        'sourcePostId',
+        'sourceUrl',
+        'title',
+        'postedAt',
+        'bodyText',
+        'attachments',
+      ])
       .where('id', '>', after)
       .orderBy('id')
       .limit(BATCH)

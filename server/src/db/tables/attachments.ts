@@ -19,6 +19,8 @@ export interface ContentColumns {
   contentKey: string;
   /** A digest of the post before cleaning. While it stays, the words were not corrected. */
   sourceKey: string;
+  /** A digest of the id and address that the post had at that read. */
+  addressKey: string;
   preview: string;
 }
 
