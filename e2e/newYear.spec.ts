@@ -1,0 +1,61 @@
+import { expect, test } from './support/fixtures';
+import { button, childCard, visibleText } from './support/steps';
+import { addWithBoards } from './support/threeChildren';
+
+async function openOn(date, { page, server }) {
+  server.clock.set(`${date}T09:00:00+09:00`);
+  await page.clock.setSystemTime(server.clock.now());
+  await page.reload();
+}
+
+async function pickAndSave(page, prompt, className) {
+  await button(page, prompt).click();
+  await page.getByRole('radio', { name: className, exact: true }).click();
+  await button(page, 'Save').click();
+}
+
+test('in March the card waits for the new classes, then suggests the next grade and keeps the child', async ({ page, app, server }) => {
+  await app.addChild();
+  const [{ id }] = await app.students();
+  await openOn('2027-03-02', { page, server });
+  await expect(visibleText(page, 'The new classes are not open yet')).toBeVisible();
+  await expect(button(page, /^Pick a grade/)).toHaveCount(0);
+
+  server.province.schools.elementary.openSchoolYear(2027);
+  await openOn('2027-03-05', { page, server });
+  await pickAndSave(page, 'Pick a grade 4 class', '4학년 1반');
+  await expect(childCard(page, '민준')).toContainText('4학년 1반');
+  await expect(visibleText(page, /new school year|not open yet/)).toHaveCount(0);
+  expect(await app.students()).toMatchObject([{ id, schoolYear: 2027 }]);
+});
+
+test('in March each kind of school leads to its next step, and the prompt clears where class links name no year', async ({ page, app, server }) => {
+  const { elementary, nttElementary, kindergarten, special } = server.province.schools;
+  nttElementary.reusesClassAddresses = true;
+  for (const [label, school, className] of [
+    ['첫째', special, '중학교 1학년 1반'],
+    ['둘째', elementary, '6학년 1반'],
+    ['셋째', nttElementary, '3학년 1반'],
+    ['넷째', kindergarten, '꽃잎반'],
+  ]) {
+    await addWithBoards(app.phone, label, school, className, []);
+    school.openSchoolYear(2027);
+  }
+  await openOn('2027-03-02', { page, server });
+
+  await pickAndSave(page, 'Pick a 중학교 grade 2 class', '중학교 2학년 1반');
+  await pickAndSave(page, 'Pick a grade 4 class', '4학년 2반');
+  await expect(childCard(page, '셋째')).toContainText('4학년 2반');
+  await expect(button(page, /^Pick .*grade/)).toHaveCount(0);
+
+  const dialog = page.getByRole('dialog');
+  await button(page, 'Pick a middle school').click();
+  await dialog.getByRole('textbox').fill('누리');
+  await expect(button(dialog, /^누리/)).toHaveText([/^누리중학교/]);
+  await button(dialog, /^누리/).click();
+  await button(page, 'Save').click();
+  await expect(childCard(page, '둘째')).toContainText('누리중학교');
+  await button(page, 'Pick an elementary school').click();
+  await dialog.getByRole('textbox').fill('누리');
+  await expect(button(dialog, /^누리/)).toHaveText([/^누리초등학교/]);
+});
