@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, childCard, fillClassStudent, noticeRows, pickSchool, visibleText } from './support/steps';
+import { button, childCard, fillClassStudent, noticeRows, openOn, pickSchool, visibleText } from './support/steps';
 
 const nameField = page => page.getByRole('textbox', { name: 'Name or nickname' });
 const chip = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -48,12 +48,9 @@ test('search drops a stale reply, and says when no school is found or its classe
 
   server.province.schools.special.fault = 'login';
   await button(page, 'Close').click();
-  await nameField(page).fill('민준');
   await pickSchool(page, 'Special', 'ㅎㅇ', '한울학교');
   await expect(page.getByRole('dialog')).toContainText('only after a login');
-  await button(page, 'Close').click();
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('nothing to follow');
+  await expect(visibleText(page, 'no class pages')).toHaveCount(0);
   expect(await app.students()).toEqual([]);
 });
 
@@ -77,12 +74,12 @@ test('errors come into view and go with their cause, a stray tap loses nothing, 
   expect((await app.students()).map(kindsOf)).toEqual([['classNotice', 'homeLetter', 'weeklyPlan']]);
 });
 
-test('a school without class pages is saved with its boards, and lists only the child’s weekly plan', async ({ page, app }) => {
+test('a school without class pages is saved with its boards, lists only the child’s weekly plan, and moves on in March', async ({ page, app, server }) => {
   await button(page, 'Add student').click();
   await nameField(page).fill('민준');
   await pickSchool(page, 'Elementary', '솔내', '솔내초등학교');
-  await expect(page.getByRole('dialog').getByRole('status')).toHaveText(/This school has no class pages that we can read$/);
-  await button(page, 'Continue without a class').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('status')).toHaveText(/This school has no class pages that we can read$/);
   await boardSwitch(page, 'Home letter').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Switch on at least one board.');
@@ -94,6 +91,14 @@ test('a school without class pages is saved with its boards, and lists only the 
   await expect(page.getByRole('tab')).toHaveCount(0);
   expect((await noticeRows(page).boundingBox()).y).toBeLessThan(150);
   expect(await app.students()).toMatchObject([{ classId: null, grade: 2 }]);
+
+  await openOn('2027-03-02', { page, server });
+  await button(page, 'Change the grade').click();
+  await expect(chip(page, '3학년')).toBeChecked();
+  await button(page, 'Save').click();
+  await expect(childCard(page, '민준')).toBeVisible();
+  await expect(button(page, 'Change the grade')).toHaveCount(0);
+  expect(await app.students()).toMatchObject([{ grade: 3, schoolYear: 2027 }]);
 });
 
 test('a wait in our own line is named as that, and a save under way offers no way out', async ({ page, app }) => {

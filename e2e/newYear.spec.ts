@@ -1,12 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { button, childCard, visibleText } from './support/steps';
+import { button, childCard, openOn, visibleText } from './support/steps';
 import { addWithBoards } from './support/threeChildren';
-
-async function openOn(date, { page, server }) {
-  server.clock.set(`${date}T09:00:00+09:00`);
-  await page.clock.setSystemTime(server.clock.now());
-  await page.reload();
-}
 
 async function pickAndSave(page, prompt, className) {
   await button(page, prompt).click();

@@ -1,8 +1,9 @@
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' });
 
+/** An alert and a kept notice also begin with the child's name, but then a dot. */
 export const childCard = (page, label) =>
-  button(page, new RegExp(`^${label} .*(학교|유치원)`));
+  button(page, new RegExp(`^${label} (?!·).*(학교|유치원)`));
 
 export const noticeRows = page =>
   page.getByTestId('notice-row').filter({ visible: true });
@@ -39,3 +40,10 @@ const API =
 /** Like airplane mode, except that the app's own files still load. */
 export const cutNetwork = page => page.route(API, route => route.abort());
 export const restoreNetwork = page => page.unroute(API);
+
+export async function openOn(date, { page, server }) {
+  server.clock.set(`${date}T09:00:00+09:00`);
+  await page.clock.setSystemTime(server.clock.now());
+  await page.reload();
+}
+

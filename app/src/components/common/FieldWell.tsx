@@ -36,6 +36,7 @@ export function FieldWell({
 const useStyles = themedStyles(palette => ({
   well: {
     minHeight: 50,
+    flexGrow: 1,
     paddingLeft: 14,
     paddingRight: 4,
     gap: 10,

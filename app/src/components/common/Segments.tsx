@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
@@ -13,7 +13,7 @@ export interface SegmentsProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-/** They share the width, and scroll sideways when they need more. */
+/** They share the width, and take a second line rather than hide one. */
 export function Segments<Value extends string>({
   options,
   selected,
@@ -22,15 +22,7 @@ export function Segments<Value extends string>({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.track}
-      contentContainerStyle={styles.content}
-    >
-      <View role="tablist" style={styles.row}>
+<View role="tablist" style={styles.track}>
         {options.map(({ value, label, unread = 0 }) => (
           <Press
             key={value}
@@ -53,30 +45,30 @@ export function Segments<Value extends string>({
           </Press>
         ))}
       </View>
-    </ScrollView>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   track: {
-    flexGrow: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
     borderRadius: 18,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  content: { flexGrow: 1 },
-  row: { flexGrow: 1, flexDirection: 'row', padding: 3 },
   segment: {
     minHeight: SPACE.target,
+    maxWidth: '100%',
     flexGrow: 1,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     paddingVertical: 6,
     borderRadius: 14,
     flexDirection: 'row',
     justifyContent: 'center',
     alignItems: 'center',
-    gap: 6,
+    gap: 4,
   },
   selected: { backgroundColor: palette.accent },
 }));

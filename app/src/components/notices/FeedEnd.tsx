@@ -21,10 +21,8 @@ export function FeedEnd({ feed }: { feed: NoticeFeed }): ReactElement | null {
       />
     );
   }
-  const isStillReading =
-    feed.boards.some(({ status }) => status === 'pending') ||
-    (typeof coverage === 'object' && !coverage.complete);
-  if (!ids || isAwaited || hasMore || (isStillReading && !hasRows)) {
+  const isFirstRead = feed.boards.some(({ status }) => status === 'pending');
+  if (!ids || isAwaited || hasMore || (isFirstRead && !hasRows)) {
     return <LoadingRows height={ROW_HEIGHT} />;
   }
   if (hasRows) {
@@ -35,6 +33,9 @@ export function FeedEnd({ feed }: { feed: NoticeFeed }): ReactElement | null {
     variant: 'tinted' as const,
     onPress: () => feed.setFilter(undefined),
   };
+  if (typeof coverage === 'object' && !coverage.complete) {
+    return <StateMessage icon="hourglass-outline" tone="neutral" title={t('notices.noMatchYet')} message={t('notices.noMatchYetTip')} />;
+  }
   if (feed.query) {
     return (
       <StateMessage

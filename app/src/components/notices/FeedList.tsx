@@ -65,7 +65,7 @@ export function FeedList({
           <OfflineBanner />
           <UnreadSegments {...segments} isSearching={query !== ''} />
           <FeedTools feed={feed} startsTyping={startsTyping} />
-          {query !== '' && <SearchReach pages={pages} />}
+          {query !== '' && <SearchReach feed={feed} />}
           <UnavailableBoards
             followers={Object.values(followers).flat()}
             namesChild={names === 'childAndBoard'}

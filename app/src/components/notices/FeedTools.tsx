@@ -36,7 +36,7 @@ export function FeedTools({
             onChangeText={feed.setText}
           />
         </View>
-        {pinnedCount > 0 && feed.text === '' && (
+        <Inline wrap gap={6} style={styles.filters}>{pinnedCount > 0 && feed.text === '' && (
           <ToggleChip
             icon="pin"
             label={t('notices.pinnedCount', { count: pinnedCount })}
@@ -49,7 +49,7 @@ export function FeedTools({
           aria-label={t('notices.unreadOnly')}
           checked={filter === 'unread'}
           onPress={() => toggle('unread')}
-        />
+        /></Inline>
       </Inline>
       {filter === 'unread' && unreadCount > 0 && feed.text === '' && (
         <Inline wrap style={styles.unread}>
@@ -69,6 +69,7 @@ export function FeedTools({
 
 const styles = StyleSheet.create({
   line: { alignItems: 'stretch' },
+  filters: { maxWidth: '100%', alignItems: 'stretch', alignContent: 'stretch' },
   search: { flexGrow: 1, flexBasis: 120 },
   wideSearch: { flexBasis: 190 },
   unread: {

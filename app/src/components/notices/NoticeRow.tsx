@@ -1,4 +1,4 @@
-import { isMuted } from '@notice-board/contract';
+import { isMuted, postedDate } from '@notice-board/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { childTone, COLUMN, CORNERS, SPACE } from '../../constants/theme';
@@ -58,13 +58,13 @@ export const NoticeRow = memo(function Row({
   const muted = readers.every(each =>
     isMuted(notice.title, each.board.mutedWords),
   );
-  const isUnread = isNew && !muted;
-  const isDimmed = muted || notice.withdrawn;
+  const isUnread = isNew && readers.some(each => each.board.recentNoticeIds.includes(noticeId));
+  const isDimmed = (muted && !isUnread) || notice.withdrawn;
   const match = matchedLine === notice.title ? undefined : matchedLine;
   const words = notice.withdrawn ? '' : match || (muted ? '' : notice.preview);
-  // A class's latest notice says what to bring tomorrow, often at its end.
+  // A class's latest day says what to bring tomorrow, often at the end of a list.
   const isLatestOfClass =
-    board.kind === 'classNotice' && board.newestNotice?.id === noticeId;
+    board.kind === 'classNotice' && postedDate(notice.postedAt) === postedDate(board.newestNotice?.postedAt ?? '');
   const children = names === 'childAndBoard' ? readers : [];
   const day = formatPostedDay(notice.postedAt, today);
   const hasFiles = notice.attachments.length > 0 || notice.hasUnlistedFiles;
@@ -114,14 +114,6 @@ export const NoticeRow = memo(function Row({
             </Rest>
             {isUnread && <View style={styles.dot} />}
           </Inline>
-          {words !== '' && (
-            <MarkedText
-              text={words}
-              query={query}
-              color={isUnread ? 'text' : readColor}
-              numberOfLines={isLatestOfClass ? undefined : lines}
-            />
-          )}
           <Inline wrap style={styles.facts}>
             {children.map(child => (
               <Pill
@@ -149,6 +141,14 @@ export const NoticeRow = memo(function Row({
             )}
             <NoticeMarks notice={notice} />
           </Inline>
+          {words !== '' && (
+            <MarkedText
+              text={words}
+              query={query}
+              color={isUnread ? 'text' : readColor}
+              numberOfLines={isLatestOfClass ? undefined : lines}
+            />
+          )}
         </Surface>
       </Press>
     </View>
@@ -165,7 +165,7 @@ const useStyles = themedStyles(palette => ({
   },
   read: { fontWeight: '600' },
   struck: { textDecorationLine: 'line-through' },
-  facts: { rowGap: 2, marginTop: 2 },
+  facts: { rowGap: 2, marginBottom: 2 },
   dot: {
     width: 9,
     height: 9,

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SHADOWS, SPACE } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { themedStyles, useScheme } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
 import { AppText } from '../common/AppText';
@@ -47,6 +48,9 @@ export function ScreenFrame({
   const isRoot = variant === 'root';
   const onAccent = variant === 'accent';
   const isHeaderDark = useScheme() === 'dark' || onAccent;
+  // The header never scrolls away, so it grows less than the page.
+  const largeText = useLargeText();
+  const usualVariant = isRoot ? 'card' : 'heading';
 
   return (
     <KeyboardAvoidingView
@@ -76,13 +80,13 @@ export function ScreenFrame({
           )}
           <AppText
             role="heading"
-            variant={isRoot ? 'card' : 'heading'}
+            variant={largeText ? 'label' : usualVariant}
             color={onAccent ? 'onBanner' : 'accent'}
             centered={!isRoot}
             numberOfLines={2}
             adjustsFontSizeToFit
             minimumFontScale={0.75}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.8}
             style={styles.title}
           >
             {title}

@@ -1,6 +1,8 @@
 import type { Subscription } from '@notice-board/contract';
 import { useMemo, useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../../store';
+import { i18n } from '../../i18n';
+import { postUndoToast } from '../../services/undoToast';
+import { store, useAppSelector } from '../../store';
 import { readMarks } from '../../store/readMarks';
 import { selectIsUpToDate, selectStudents } from '../../store/selectors';
 import { selectUnreadIds, selectUnreadNotices } from '../../store/unread';
@@ -29,13 +31,21 @@ export interface NoticeFeed extends SearchText {
   markAllRead: () => void;
 }
 
+function markAllRead(boards: Subscription[]): void {
+  const before = store.getState();
+  const unread = selectUnreadNotices(before, boards);
+  store.dispatch(readMarks.actions.read(unread));
+  postUndoToast(i18n.t('notices.markedAllRead', { count: unread.length }), () =>
+    store.dispatch(readMarks.actions.restored(before.readMarks)),
+  );
+}
+
 /** A list of notices with its search and filters, which stay as they are when the scope changes. */
 export function useNoticeFeed(
   { studentId, boardId }: FeedScope,
   { text, setText, query }: SearchText,
   startFilter?: FeedFilter,
 ): NoticeFeed {
-  const dispatch = useAppDispatch();
   const students = useAppSelector(selectStudents);
   const followers = useMemo(
     () => followersOf(students, { studentId, boardId }),
@@ -91,11 +101,6 @@ export function useNoticeFeed(
     setFilter,
     pinnedCount,
     unreadCount: useAppSelector(state => selectUnreadIds(state, boards).length),
-    markAllRead: () =>
-      dispatch((_dispatch, getState) =>
-        dispatch(
-          readMarks.actions.read(selectUnreadNotices(getState(), boards)),
-        ),
-      ),
+    markAllRead: () => markAllRead(boards),
   };
 }

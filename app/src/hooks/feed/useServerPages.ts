@@ -1,12 +1,10 @@
 import { SECOND, type Subscription } from '@notice-board/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { uniq } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 import { useEffect, useMemo, useRef } from 'react';
 import { standingFailureOf } from '../../services/http';
 import { useFeedInfiniteQuery, type FeedQuery } from '../../sync/feeds';
 import type { NoticePages } from './types';
-
-const FILL_IN_GAP = 1.5 * SECOND;
 
 /** Pages that the server selects. They are asked for again when a board changes, and while a search is unfinished. */
 export function useServerPages(
@@ -14,7 +12,7 @@ export function useServerPages(
   boards: readonly Subscription[],
 ): NoticePages {
   const feed = useFeedInfiniteQuery(query ?? skipToken);
-  const { currentData, isFetching, hasNextPage, fetchNextPage, refetch } = feed;
+  const { currentData, isFetching, fetchNextPage, refetch } = feed;
   const failure = standingFailureOf(feed);
   const { searchedSince, complete = true } = currentData?.pages[0] ?? {};
   const isIdle = !feed.isUninitialized && !isFetching;
@@ -31,11 +29,27 @@ export function useServerPages(
     }
   }, [isIdle, queryKey, refetch, revisions]);
 
+  // A search that gets no further is asked after less and less often.
+  const movedAt = useRef(0);
+  useEffect(() => {
+    movedAt.current = Date.now();
+  }, [queryKey, searchedSince]);
   const fillsIn = isIdle && !complete && !failure;
   useEffect(() => {
-    const timer = fillsIn ? setTimeout(refetch, FILL_IN_GAP) : undefined;
+    const gap = clamp((Date.now() - movedAt.current) / 5, SECOND, 10 * SECOND);
+    const timer = fillsIn ? setTimeout(refetch, gap) : undefined;
     return () => clearTimeout(timer);
   }, [fillsIn, refetch, feed.fulfilledTimeStamp]);
+
+  // A next page that is asked for during a refetch would be dropped, so the wish is kept.
+  const nextCursor = currentData?.pages.at(-1)?.nextCursor;
+  const [wantedCursor, setWantedCursor] = useState<string | null>(null);
+  const pagesOn = isIdle && !failure && wantedCursor === nextCursor;
+  useEffect(() => {
+    if (pagesOn) {
+      fetchNextPage();
+    }
+  }, [fetchNextPage, pagesOn]);
 
   const found = useMemo(() => {
     const items = currentData?.pages.flatMap(page => page.items);
@@ -49,12 +63,9 @@ export function useServerPages(
 
   return {
     ...found,
-    hasMore: Boolean(currentData) && hasNextPage,
+    hasMore: nextCursor !== undefined,
     failure,
-    loadMore:
-      currentData && (!failure || feed.isFetchNextPageError)
-        ? fetchNextPage
-        : refetch,
+    loadMore: failure ? refetch : () => setWantedCursor(nextCursor ?? null),
     coverage: searchedSince ? { searchedSince, complete } : undefined,
   };
 }

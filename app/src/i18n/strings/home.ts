@@ -24,7 +24,6 @@ export const home = defineStrings({
     kept: '챙길 일',
     tickOff: '챙김: {{title}}',
     tickedOff: '챙길 일을 마쳤어요',
-    undo: '눌러서 되돌리기',
     remindOf: '다시 알림: {{title}}',
     offerTitle: '가정통신문도 받아 보세요',
     offerMessage:
@@ -39,6 +38,7 @@ export const home = defineStrings({
         title: '새 학년이 시작됐어요',
         message: '새 반을 고르면 그 반의 알림장을 받을 수 있어요.',
       },
+      newGrade: { title: '새 학년이 시작됐어요', message: '학년을 바꾸면 새 학년의 주간학습안내를 받아요.' },
       graduated: {
         title: '새 학년이 시작됐어요',
         message: '새 학교를 고르면 소식을 이어서 받을 수 있어요.',
@@ -47,6 +47,7 @@ export const home = defineStrings({
     newYearCourse: '{{course}} {{number}}학년 반 고르기',
     newYearGrade: '{{number}}학년 반 고르기',
     newYearClass: '새 반 고르기',
+    pickGrade: '학년 바꾸기',
     pickElementary: '초등학교 고르기',
     pickMiddle: '중학교 고르기',
   },
@@ -73,7 +74,6 @@ export const home = defineStrings({
     kept: 'To do',
     tickOff: 'Done: {{title}}',
     tickedOff: 'Ticked off',
-    undo: 'Tap to undo',
     remindOf: 'Reminder: {{title}}',
     offerTitle: 'Get home letters too',
     offerMessage:
@@ -88,6 +88,7 @@ export const home = defineStrings({
         title: 'A new school year has begun',
         message: 'Pick the new class to get its notices.',
       },
+      newGrade: { title: 'A new school year has begun', message: 'Change the grade to get its weekly plans.' },
       graduated: {
         title: 'A new school year has begun',
         message: 'Pick the new school to keep getting notices.',
@@ -96,6 +97,7 @@ export const home = defineStrings({
     newYearCourse: 'Pick a {{course}} grade {{number}} class',
     newYearGrade: 'Pick a grade {{number}} class',
     newYearClass: 'Pick the new class',
+    pickGrade: 'Change the grade',
     pickElementary: 'Pick an elementary school',
     pickMiddle: 'Pick a middle school',
   },

@@ -48,7 +48,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             />
           )}
           <DiscButton
-            icon="nutrition-outline"
+            icon="fast-food-outline"
             label={t('meals.title')}
             onPress={() => navigation.navigate('Meals')}
           />

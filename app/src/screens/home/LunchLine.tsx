@@ -65,7 +65,7 @@ export function LunchLine({ student, family }: LunchLineProps): ReactElement {
       style={[styles.line, !largeText && styles.sideBySide]}
     >
       <Inline gap={4}>
-        <Glyph name="nutrition" size={15} color="success" />
+        <Glyph name="fast-food" size={15} color="success" />
         <AppText variant="badge" color="success">
           {t('home.lunch')}
         </AppText>
@@ -88,6 +88,7 @@ const useStyles = themedStyles(palette => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingVertical: 5,
+    paddingTop: 6,
+    paddingBottom: 9,
   },
 }));

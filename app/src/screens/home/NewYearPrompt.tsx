@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Callout } from '../../components/common/Callout';
 import type { Action } from '../../components/common/TextAction';
 import { useTranslation } from '../../i18n';
+import type { FormStart } from '../../types/navigation';
 import { useNewYear } from './useNewYear';
 
 /** From March, asks for the child's new class or school. */
@@ -19,7 +20,7 @@ export function NewYearPrompt({
   if (!step) {
     return null;
   }
-  const open = (label: string, start: 'class' | 'nextSchool'): Action => ({
+  const open = (label: string, start: FormStart): Action => ({
     label,
     onPress: () =>
       navigation.navigate('StudentForm', { studentId: student.id, start }),
@@ -35,6 +36,7 @@ export function NewYearPrompt({
       message={t(`home.newYear.${step}.message`)}
       action={compact([
         step === 'open' && open(pickClass, 'class'),
+        step === 'newGrade' && open(t('home.pickGrade'), 'boards'),
         step === 'graduated' && open(t('home.pickMiddle'), 'nextSchool'),
         student.schoolType === 'kindergarten' &&
           open(t('home.pickElementary'), 'nextSchool'),

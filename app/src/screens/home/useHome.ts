@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { OFFERS } from '../../constants/offers';
 import { useRefresh, type RefreshState } from '../../hooks/useRefresh';
 import { useTranslation } from '../../i18n';
-import { postToast } from '../../services/toasts';
+import { postUndoToast } from '../../services/undoToast';
 import { useAppDispatch, useAppSelector } from '../../store';
 import {
   keptNotices,
@@ -65,13 +65,7 @@ export function useHome(): HomeState {
     kept: useAppSelector(selectKeptNotices),
     tickOff: kept => {
       dispatch(keptNotices.actions.done(kept.notice.id));
-      postToast({
-        tone: 'success',
-        icon: 'checkmark',
-        title: t('home.tickedOff'),
-        message: t('home.undo'),
-        onPress: () => dispatch(keptNotices.actions.restored(kept)),
-      });
+      postUndoToast(t('home.tickedOff'), () => dispatch(keptNotices.actions.restored(kept)));
     },
     unoffered,
     dismissOffer: () =>

@@ -18,7 +18,7 @@ import {
 } from '../../utils/schoolYear';
 
 interface NewYear {
-  step: 'notOpen' | 'open' | 'graduated' | undefined;
+  step: 'notOpen' | 'open' | 'newGrade' | 'graduated' | undefined;
   grade: Grade | null;
   /** Given when the child follows no class, and so loses nothing by staying as they are. */
   dismiss: (() => void) | undefined;
@@ -30,7 +30,8 @@ export function useNewYear(student: Student): NewYear {
   const dispatch = useAppDispatch();
   const today = useToday();
   const grade = expectedGrade(student, today);
-  const isBehind = yearsBehind(student, today) > 0;
+  const isNewYear = yearsBehind(student, today) > 0;
+  const isBehind = isNewYear && student.classId !== null;
   const hasGraduated =
     student.schoolType === 'elementary' &&
     (grade?.number ?? 0) > ELEMENTARY_GRADES;
@@ -59,10 +60,11 @@ export function useNewYear(student: Student): NewYear {
   const listed = currentData && (isOpen ? 'open' : 'notOpen');
   // With the classes unreadable, the form can still say why and offer the school's boards.
   const unlisted = isBehind && failureOf(error)?.reason ? 'open' : undefined;
+  const step = isNewYear && grade && !isBehind ? 'newGrade' : (listed ?? unlisted);
   return {
-    step: hasGraduated ? 'graduated' : (listed ?? unlisted),
+    step: hasGraduated ? 'graduated' : step,
     grade,
-    dismiss: isBehind
+    dismiss: isNewYear
       ? undefined
       : () => dispatch(settings.actions.offerDismissed(offer)),
   };

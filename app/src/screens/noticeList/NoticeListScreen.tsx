@@ -39,7 +39,7 @@ export function NoticeListScreen({
             onPress={() => muting.setOpen(true)}
           />
           <DiscButton
-            icon="nutrition-outline"
+            icon="fast-food-outline"
             label={t('meals.title')}
             onPress={() => navigation.navigate('Meals', params)}
           />

@@ -9,7 +9,7 @@ import { useSearchText } from '../../hooks/feed/useSearchText';
 import { useTranslation } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { family } from '../../store/family';
-import { selectStudent, selectStudents } from '../../store/selectors';
+import { selectStudents } from '../../store/selectors';
 import { selectUnreadIds } from '../../store/unread';
 import { boardName } from '../../utils/describe';
 import { byNewestNotice } from '../../utils/followers';
@@ -31,7 +31,8 @@ interface NoticeListState {
 export function useNoticeList(studentId: string): NoticeListState {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const student = useAppSelector(state => selectStudent(state, studentId));
+  const students = useAppSelector(selectStudents);
+  const student = students.find(({ id }) => id === studentId);
   const boards = student?.subscriptions ?? [];
   // It opens on the board that headed the card, unless only others have something unread.
   const [browsedId, setBrowsedId] = useState(
@@ -79,18 +80,14 @@ export function useNoticeList(studentId: string): NoticeListState {
         setBrowsedId(boardId || browsedId);
       },
     },
-    hasSiblings: useAppSelector(state => selectStudents(state).length > 1),
+    hasSiblings: students.length > 1,
     muting: {
       isOpen: isMuting,
       setOpen: setMuting,
+      // For siblings too, or the board would go on alerting in their name.
       setWords: mutedWords =>
-        board &&
-        dispatch(
-          family.actions.alertsChanged({
-            studentId,
-            kind: board.kind,
-            mutedWords,
-          }),
+        followersOf(students, {})[board?.boardId ?? '']?.forEach(follower =>
+          dispatch(family.actions.alertsChanged({ studentId: follower.student.id, kind: follower.board.kind, mutedWords })),
         ),
     },
   };

@@ -28,7 +28,7 @@ const GRADES = range(1, ELEMENTARY_GRADES + 1).map(number => ({
 
 /** The school-wide boards that a child can follow beside the class, or in its place. */
 export function BoardSwitches({
-  fields: { type, schoolClass, grade, extraKinds, offer, boards },
+  fields: { type, isClassless, grade, extraKinds, offer, boards },
   comesIntoView,
   disabled,
 }: BoardSwitchesProps): ReactElement {
@@ -42,8 +42,7 @@ export function BoardSwitches({
     returnObjects: true,
   });
   const asksGrade =
-    offer.classless &&
-    !schoolClass.field.value &&
+    isClassless &&
     type.field.value !== 'kindergarten' &&
     items?.some(({ kind }) => kind === 'weeklyPlan');
 

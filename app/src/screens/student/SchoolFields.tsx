@@ -47,6 +47,10 @@ export function SchoolFields({
   const [isOpen, setOpen] = useState(
     start === 'class' || start === 'nextSchool',
   );
+  const hasNoClasses = offer.classless === 'unreadable' && !schoolClass;
+  if (isOpen && step === 'class' && hasNoClasses) {
+    setOpen(false);
+  }
   const movesOn =
     student && schoolClass?.id === student.classId && !offer.classless;
 
@@ -88,7 +92,7 @@ export function SchoolFields({
       </FormField>
       {school &&
         followsClass(type) &&
-        (schoolClass || offer.classless !== 'unreadable') && (
+        !hasNoClasses && (
           <FormField
             of={fields.schoolClass}
             label={t('student.gradeAndClass')}

@@ -4,10 +4,12 @@ import {
   type SchoolBoard,
   type SchoolClass,
   type SchoolType,
+  type SeoulDate,
   type Student,
+  type StudentEdit,
 } from '@notice-board/contract';
 import { sortBy, uniqBy } from 'es-toolkit';
-import { gradeOf } from '../../utils/schoolYear';
+import { ELEMENTARY_GRADES, expectedGrade, gradeOf } from '../../utils/schoolYear';
 
 export type PickedClass = Pick<SchoolClass, 'id' | 'name' | 'grade'> &
   Pick<Student, 'schoolYear'>;
@@ -31,9 +33,11 @@ const NEXT_TYPE: Partial<Record<SchoolType, SchoolType>> = {
 export function draftOf(
   student: Student | undefined,
   isMovingUp: boolean,
+  today: SeoulDate,
 ): StudentDraft {
   const type = student?.schoolType ?? 'elementary';
   const staying = isMovingUp ? undefined : student;
+  const grade = staying && expectedGrade(staying, today)?.number;
   return {
     label: student?.label ?? '',
     type: (isMovingUp && NEXT_TYPE[type]) || type,
@@ -46,7 +50,7 @@ export function draftOf(
           schoolYear: staying.schoolYear,
         }
       : null,
-    grade: staying?.grade ?? null,
+    grade: grade && grade <= ELEMENTARY_GRADES ? grade : null,
     extraKinds:
       student && followsClass(type)
         ? student.subscriptions.flatMap(({ extra, kind }) =>
@@ -73,5 +77,16 @@ export function boardsFor(
       [board => KIND_ORDER.indexOf(board.kind), board => board.grade === null],
     ),
     board => board.kind,
+  );
+}
+
+/** Words that are muted on a school's boards stay muted when a sibling joins them. */
+export function mutedAt(school: School, family: readonly Student[]): StudentEdit['alerts'] {
+  return Object.fromEntries(
+    family
+      .filter(({ schoolId }) => schoolId === school.id)
+      .flatMap(({ subscriptions }) => subscriptions)
+      .filter(({ kind, mutedWords }) => kind !== 'classNotice' && mutedWords.length > 0)
+      .map(({ kind, mutedWords }) => [kind, { mutedWords }]),
   );
 }

@@ -19,6 +19,8 @@ export type DraftFields = {
   [Name in keyof StudentDraft]: UseControllerReturn<StudentDraft, Name>;
 } & {
   offer: SchoolOffer;
+  /** The child would be saved with school-wide boards alone. */
+  isClassless: boolean;
   /** The school-wide boards that this child can follow. */
   boards: SchoolBoard[] | undefined;
   pickType: (type: SchoolType) => void;
@@ -58,11 +60,13 @@ export function useDraftFields(
   const picked = school.field.value;
   const offer = useSchoolOffer(picked);
   const hasClasses = picked !== null && followsClass(picked.type);
+  const mayLackClass =
+    offer.classless !== undefined || (student?.classId === null && student.schoolId === picked?.id);
   const schoolClass = useController({
     control,
     name: 'schoolClass',
     rules: {
-      validate: value => Boolean(value ?? offer.classless ?? !hasClasses),
+      validate: value => value !== null || !hasClasses || mayLackClass,
     },
   });
   const grade = useController({ control, name: 'grade' });
@@ -77,15 +81,14 @@ export function useDraftFields(
           : []),
       ],
     );
-  const needsBoard = offer.classless && !schoolClass.field.value;
+  const isClassless = hasClasses && mayLackClass && !schoolClass.field.value;
   const extraKinds = useController({
     control,
     name: 'extraKinds',
     rules: {
       validate: kinds =>
-        !needsBoard ||
-        offer.boards.isLoading ||
-        Boolean(boards?.some(({ kind }) => kinds.includes(kind))),
+        !isClassless ||
+        (boards?.some(({ kind }) => kinds.includes(kind)) ?? (offer.boards.isLoading || !offer.classless)),
     },
   });
 
@@ -102,6 +105,7 @@ export function useDraftFields(
     grade,
     extraKinds,
     offer,
+    isClassless,
     boards,
     pickType: next => {
       places.current[type.field.value] = {

@@ -27,7 +27,7 @@ export interface SchoolOffer {
   classes: Listing<SchoolClass>;
   boards: Listing<SchoolBoard>;
   /** Why the child may be saved without a class. */
-  classless: 'unreadable' | 'lastYears' | undefined;
+  classless?: 'unreadable' | 'lastYears';
 }
 
 function useListing<Item>(
@@ -61,12 +61,15 @@ export function useSchoolOffer(school: School | null): SchoolOffer {
     'schoolBoards',
     useSchoolBoardsQuery(id),
   );
-  // A site that is down for now may well have class pages.
+  // A site that is down or under maintenance may well have class pages. One that shows its boards is neither.
   const reason = classes.failure?.reason;
-  const isUnreadable =
-    (reason !== undefined && reason !== 'siteDown') ||
-    classes.items?.length === 0;
+  const lacksClasses = reason !== undefined && reason !== 'siteDown';
+  if (lacksClasses && boards.isLoading) {
+    return { classes: { ...boards, items: undefined }, boards };
+  }
+  if (lacksClasses && boards.items?.length) {
+    return { classes, boards, classless: 'unreadable' };
+  }
   const isOutdated = classes.items && areLastYears(classes.items, today);
-  const outdated = isOutdated ? 'lastYears' : undefined;
-  return { classes, boards, classless: isUnreadable ? 'unreadable' : outdated };
+  return { classes, boards, classless: isOutdated ? 'lastYears' : undefined };
 }

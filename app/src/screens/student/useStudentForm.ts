@@ -1,4 +1,4 @@
-import type { Student } from '@notice-board/contract';
+import { schoolYearAt, type Student } from '@notice-board/contract';
 import {
   useNavigation,
   usePreventRemove,
@@ -8,13 +8,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { v4 as randomUuid } from 'uuid';
 import { OFFERS } from '../../constants/offers';
+import { useToday } from '../../hooks/useToday';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { family } from '../../store/family';
-import { selectIsWaitingInLine, selectStudent } from '../../store/selectors';
+import { selectIsWaitingInLine, selectStudents } from '../../store/selectors';
 import { settings } from '../../store/settings';
 import { backend } from '../../sync/backend';
 import type { AppRoutes, ScreenProps } from '../../types/navigation';
-import { draftOf, type StudentDraft } from './draft';
+import { draftOf, mutedAt, type StudentDraft } from './draft';
 import { useDraftFields, type DraftFields } from './useDraftFields';
 
 interface Question {
@@ -38,14 +39,15 @@ export function useStudentForm(
 ): StudentFormState {
   const navigation = useNavigation<ScreenProps<'StudentForm'>['navigation']>();
   const dispatch = useAppDispatch();
+  const students = useAppSelector(selectStudents);
   // As it was on entering, so that the screen does not change under a deletion.
   const [student] = useState(
-    useAppSelector(state => selectStudent(state, params?.studentId)),
+    students.find(({ id }) => id === params?.studentId),
   );
   // Made once, so that saving again after a lost answer adds no second student.
   const [id] = useState(() => student?.id ?? randomUuid());
   const { control, trigger, handleSubmit, formState } = useForm({
-    defaultValues: draftOf(student, params?.start === 'nextSchool'),
+    defaultValues: draftOf(student, params?.start === 'nextSchool', useToday()),
   });
   const { isDirty, isSubmitted } = formState;
   const fields = useDraftFields(control, student);
@@ -58,15 +60,19 @@ export function useStudentForm(
   async function send(draft: StudentDraft): Promise<void> {
     const { label, school, schoolClass, grade, extraKinds } = draft;
     // A quick parent would otherwise save before 가정통신문 is there to start on.
-    setHeld(offer.boards.isLoading);
-    if (school && !offer.boards.isLoading) {
+    const needsBoards = offer.boards.isLoading &&
+      (school?.id !== student?.schoolId || (schoolClass?.grade ?? grade) !== student?.grade);
+    setHeld(needsBoards);
+    if (school && !needsBoards) {
+      const ownGrade = fields.isClassless ? grade : null;
       const { error } = await save({
         id,
         label: label.trim(),
         schoolId: school.id,
         classId: schoolClass?.id,
-        schoolYear: schoolClass?.schoolYear ?? undefined,
-        grade: offer.classless && !schoolClass ? grade : undefined,
+        schoolYear: ownGrade ? schoolYearAt(Date.now()) : (schoolClass?.schoolYear ?? undefined),
+        grade: ownGrade ?? undefined,
+        alerts: student ? undefined : mutedAt(school, students),
         extraBoardIds: boards?.flatMap(board =>
           extraKinds.includes(board.kind) ? board.id : [],
         ),
