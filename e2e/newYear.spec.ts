@@ -8,23 +8,36 @@ async function pickAndSave(page, prompt, className) {
   await button(page, 'Save').click();
 }
 
-test('in March the card waits for the new classes, then suggests the next grade and keeps the child', async ({ page, app, server }) => {
+test('in March the card waits for the new classes, then suggests the next grade and keeps the child', async ({
+  page,
+  app,
+  server,
+}) => {
   await app.addChild();
   const [{ id }] = await app.students();
   await openOn('2027-03-02', { page, server });
-  await expect(visibleText(page, 'The new classes are not open yet')).toBeVisible();
+  await expect(
+    visibleText(page, 'The new classes are not open yet'),
+  ).toBeVisible();
   await expect(button(page, /^Pick a grade/)).toHaveCount(0);
 
   server.province.schools.elementary.openSchoolYear(2027);
   await openOn('2027-03-05', { page, server });
   await pickAndSave(page, 'Pick a grade 4 class', '4학년 1반');
   await expect(childCard(page, '민준')).toContainText('4학년 1반');
-  await expect(visibleText(page, /new school year|not open yet/)).toHaveCount(0);
+  await expect(visibleText(page, /new school year|not open yet/)).toHaveCount(
+    0,
+  );
   expect(await app.students()).toMatchObject([{ id, schoolYear: 2027 }]);
 });
 
-test('in March each kind of school leads to its next step, and the prompt clears where class links name no year', async ({ page, app, server }) => {
-  const { elementary, nttElementary, kindergarten, special } = server.province.schools;
+test('in March each kind of school leads to its next step, and the prompt clears where class links name no year', async ({
+  page,
+  app,
+  server,
+}) => {
+  const { elementary, nttElementary, kindergarten, special } =
+    server.province.schools;
   nttElementary.reusesClassAddresses = true;
   for (const [label, school, className] of [
     ['첫째', special, '중학교 1학년 1반'],

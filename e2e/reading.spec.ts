@@ -118,7 +118,12 @@ test('Home loads in one request, a list asks only for pinned posts, and reading 
   await page.reload();
   await childCard(page, '민준').click();
   await expect(noticeRows(page)).toHaveCount(5);
-  await expect.poll(() => calls).toEqual([expect.stringMatching(/\/students$/), expect.stringMatching(/pinned=true$/)]);
+  await expect
+    .poll(() => calls)
+    .toEqual([
+      expect.stringMatching(/\/students$/),
+      expect.stringMatching(/pinned=true$/),
+    ]);
 
   // React hangs each element's latest props on it, and makes new ones when it draws the element again.
   const countRedrawn = () =>

@@ -13,6 +13,10 @@ const LABELS = {
     meals: '급식',
     settings: '설정',
     erase: '내 데이터 삭제',
+    close: '닫기',
+    mutedWords: '알림 끌 낱말',
+    headline: /안 읽은 소식/,
+    keep: '챙길 일',
   },
   en: {
     back: 'Back',
@@ -24,6 +28,10 @@ const LABELS = {
     meals: 'Meals',
     settings: 'Settings',
     erase: 'Delete my data',
+    close: 'Close',
+    mutedWords: 'Muted words',
+    headline: /notices to read/,
+    keep: 'To do',
   },
 };
 const SMALL = { width: 320, height: 640 };
@@ -68,6 +76,8 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       await tap(/^가람초등학교/);
       await page.getByRole('radio', { name: '3학년' }).click();
       await check('classes');
+      await page.getByRole('radio', { name: '3학년 2반' }).click();
+      await check('boards');
 
       const board = await app.addChild();
       middle.board('공지사항').posts[1].pinned = true;
@@ -80,10 +90,19 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       );
       await expect(page.getByText(/김치|깍두기|돈가스/).nth(2)).toBeVisible();
       await check('home');
+      await tap(labels.headline);
+      await check('timeline');
+      await page.getByRole('textbox').fill('시간표');
+      await expect(noticeRows(page).first()).toContainText('시간표');
+      await check('found');
+      await back();
 
       await childCard(page, '서연').click();
       await expect(noticeRows(page).first()).toBeVisible();
       await check('list');
+      await tap(labels.mutedWords);
+      await check('muted-words');
+      await tap(labels.close);
       await noticeRows(page).first().click();
       await check('timetable');
       await tap(labels.kakao);
@@ -95,6 +114,7 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       await childCard(page, '민준').click();
       await noticeRows(page).first().click();
       await check('notice');
+      await page.getByLabel(labels.keep, { exact: true }).click();
       await back();
       await tap(labels.meals);
       await check('meals');
@@ -108,7 +128,7 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
 
       board.post({ title: '내일은 실내화 가져가는 날' });
       await server.poll();
-      await expect(page.getByRole('alert')).toBeVisible();
+      await expect(button(page.getByRole('alert'), /실내화/)).toBeVisible();
       await check('alert');
       await cutNetwork(page);
       await page.reload();

@@ -1,8 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState, Linking, RefreshControl } from 'react-native';
+import { ChildCard } from '../src/screens/home/ChildCard';
 import { createLocalGateway } from '../src/services/push/localGateway';
 import { formatUpdatedAt } from '../src/utils/formatDate';
 import { openApp, PUSH, tap } from './support/openApp';
+import { STUDENT } from './support/standInApi';
+
+const [BOARD] = STUDENT.subscriptions;
 
 const pull = () =>
   act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
@@ -29,7 +33,45 @@ test.each(['timeout', 500])(
   },
 );
 
-test('a 409 is a message, and not being offline', async () => {
+test('a failed meals call shows only at lunch', async () => {
+  await openApp({ faults: { 'GET /schools/e1/meals': 500 }, until: 'Could not load meals' });
+  expect(screen.getByLabelText('Add student')).toBeEnabled();
+  expect(screen.queryByText(/Last updated/)).toBeNull();
+});
+
+test('Home says that all is read only once the server has answered', async () => {
+  const { api } = await openApp({
+    students: [{ ...STUDENT, subscriptions: [{ ...BOARD, recentNotices: [] }] }],
+    until: /caught up/,
+  });
+  let answer;
+  const answered = new Promise(resolve => (answer = resolve));
+  api.pages['GET /students'] = () => answered;
+  await resume();
+  expect(screen.getByText('News from school')).toBeOnTheScreen();
+  await act(async () => answer({ items: [STUDENT], device: api.device }));
+  expect(await screen.findByText('1 notice to read')).toBeOnTheScreen();
+});
+
+test('a kind and a reason that the app does not know cost nothing else', async () => {
+  const unknown = { kind: 'clubNews', status: 'unavailable', reason: 'flooded' };
+  await openApp({ students: [{ ...STUDENT, subscriptions: [{ ...BOARD, ...unknown }] }] });
+  expect(screen.getByText('Board · Unavailable')).toBeOnTheScreen();
+  expect(screen.getByText(/^The school’s website could not be read/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('준비물 줄자 <9회>'));
+  expect(await screen.findByTestId('notice-row')).toHaveTextContent(/내일 준비물.*김\*\*/);
+});
+
+test('a child that the server refuses to take back says so on its card', async () => {
+  const { api } = await openApp();
+  api.students = [];
+  api.faults['POST /students'] = 409;
+  await pull();
+  const card = within(screen.UNSAFE_getByType(ChildCard));
+  expect(await card.findByText('Up to 10 class notice boards.')).toBeOnTheScreen();
+});
+
+test('a 409 is a message that an edit clears, and not being offline', async () => {
   await openApp({ faults: { 'PUT /students/s1': 409 } });
   await tap('Edit 민준');
   await tap('Save');
@@ -37,6 +79,8 @@ test('a 409 is a message, and not being offline', async () => {
     await screen.findByText('Up to 10 class notice boards.'),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/Last updated/)).toBeNull();
+  fireEvent.changeText(screen.getByLabelText('Name or nickname'), '첫째');
+  await waitFor(() => expect(screen.queryByText(/^Up to 10/)).toBeNull());
 });
 
 test('permission is not asked for before the first student', async () => {

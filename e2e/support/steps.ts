@@ -46,4 +46,3 @@ export async function openOn(date, { page, server }) {
   await page.clock.setSystemTime(server.clock.now());
   await page.reload();
 }
-

@@ -20,7 +20,9 @@ const OPENINGS = {
 /** Saves a child who also follows these kinds of school-wide boards. */
 export async function addWithBoards(phone, label, school, className, kinds) {
   // A kindergarten's id is made by the import.
-  const [{ id }] = (await phone.call('GET', `/schools?q=${school.name}&type=${school.type}`)).body.items;
+  const [{ id }] = (
+    await phone.call('GET', `/schools?q=${school.name}&type=${school.type}`)
+  ).body.items;
   const { body } = await phone.call('GET', `/schools/${id}/boards`);
   await phone.call('POST', '/students', {
     id: randomUUID(),
@@ -42,7 +44,9 @@ export async function addThreeChildren({ page, app, server }) {
     const school = label === '하준' ? kindergarten : elementary;
     school.board(className).post({
       title: '5월 13일 수요일',
-      body: typedBody(`5월 13일 수요일\n${OPENINGS[label]}\n${TO_BRING[label]}`),
+      body: typedBody(
+        `5월 13일 수요일\n${OPENINGS[label]}\n${TO_BRING[label]}`,
+      ),
     });
     await addWithBoards(app.phone, label, school, className, ['homeLetter']);
   }

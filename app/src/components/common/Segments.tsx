@@ -22,29 +22,29 @@ export function Segments<Value extends string>({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-<View role="tablist" style={styles.track}>
-        {options.map(({ value, label, unread = 0 }) => (
-          <Press
-            key={value}
-            role="tab"
-            aria-selected={value === selected}
-            aria-label={
-              unread > 0 ? `${label} ${unread} ${t('notices.unread')}` : label
-            }
-            onPress={() => onSelect(value)}
-            style={[styles.segment, value === selected && styles.selected]}
+    <View role="tablist" style={styles.track}>
+      {options.map(({ value, label, unread = 0 }) => (
+        <Press
+          key={value}
+          role="tab"
+          aria-selected={value === selected}
+          aria-label={
+            unread > 0 ? `${label} ${unread} ${t('notices.unread')}` : label
+          }
+          onPress={() => onSelect(value)}
+          style={[styles.segment, value === selected && styles.selected]}
+        >
+          <AppText
+            variant="row"
+            color={value === selected ? 'onAccent' : 'secondary'}
+            centered
           >
-            <AppText
-              variant="row"
-              color={value === selected ? 'onAccent' : 'secondary'}
-              centered
-            >
-              {label}
-            </AppText>
-            {unread > 0 && <Pill label={String(unread)} />}
-          </Press>
-        ))}
-      </View>
+            {label}
+          </AppText>
+          {unread > 0 && <Pill label={String(unread)} />}
+        </Press>
+      ))}
+    </View>
   );
 }
 

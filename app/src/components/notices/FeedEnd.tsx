@@ -34,7 +34,14 @@ export function FeedEnd({ feed }: { feed: NoticeFeed }): ReactElement | null {
     onPress: () => feed.setFilter(undefined),
   };
   if (typeof coverage === 'object' && !coverage.complete) {
-    return <StateMessage icon="hourglass-outline" tone="neutral" title={t('notices.noMatchYet')} message={t('notices.noMatchYetTip')} />;
+    return (
+      <StateMessage
+        icon="hourglass-outline"
+        tone="neutral"
+        title={t('notices.noMatchYet')}
+        message={t('notices.noMatchYetTip')}
+      />
+    );
   }
   if (feed.query) {
     return (

@@ -36,20 +36,22 @@ export function FeedTools({
             onChangeText={feed.setText}
           />
         </View>
-        <Inline wrap gap={6} style={styles.filters}>{pinnedCount > 0 && feed.text === '' && (
+        <Inline wrap gap={6} style={styles.filters}>
+          {pinnedCount > 0 && feed.text === '' && (
+            <ToggleChip
+              icon="pin"
+              label={t('notices.pinnedCount', { count: pinnedCount })}
+              checked={filter === 'pinned'}
+              onPress={() => toggle('pinned')}
+            />
+          )}
           <ToggleChip
-            icon="pin"
-            label={t('notices.pinnedCount', { count: pinnedCount })}
-            checked={filter === 'pinned'}
-            onPress={() => toggle('pinned')}
+            label={t('notices.unread')}
+            aria-label={t('notices.unreadOnly')}
+            checked={filter === 'unread'}
+            onPress={() => toggle('unread')}
           />
-        )}
-        <ToggleChip
-          label={t('notices.unread')}
-          aria-label={t('notices.unreadOnly')}
-          checked={filter === 'unread'}
-          onPress={() => toggle('unread')}
-        /></Inline>
+        </Inline>
       </Inline>
       {filter === 'unread' && unreadCount > 0 && feed.text === '' && (
         <Inline wrap style={styles.unread}>

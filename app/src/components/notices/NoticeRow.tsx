@@ -58,13 +58,17 @@ export const NoticeRow = memo(function Row({
   const muted = readers.every(each =>
     isMuted(notice.title, each.board.mutedWords),
   );
-  const isUnread = isNew && readers.some(each => each.board.recentNoticeIds.includes(noticeId));
+  const isUnread =
+    isNew &&
+    readers.some(each => each.board.recentNoticeIds.includes(noticeId));
   const isDimmed = (muted && !isUnread) || notice.withdrawn;
   const match = matchedLine === notice.title ? undefined : matchedLine;
   const words = notice.withdrawn ? '' : match || (muted ? '' : notice.preview);
   // A class's latest day says what to bring tomorrow, often at the end of a list.
   const isLatestOfClass =
-    board.kind === 'classNotice' && postedDate(notice.postedAt) === postedDate(board.newestNotice?.postedAt ?? '');
+    board.kind === 'classNotice' &&
+    postedDate(notice.postedAt) ===
+      postedDate(board.newestNotice?.postedAt ?? '');
   const children = names === 'childAndBoard' ? readers : [];
   const day = formatPostedDay(notice.postedAt, today);
   const hasFiles = notice.attachments.length > 0 || notice.hasUnlistedFiles;

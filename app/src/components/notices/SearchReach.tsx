@@ -16,7 +16,10 @@ function describeReach(
   today: SeoulDate,
 ): { words: string; icon?: GlyphName } {
   if (coverage === 'stored') {
-    return { words: i18n.t('notices.searchedStored'), icon: 'phone-portrait-outline' };
+    return {
+      words: i18n.t('notices.searchedStored'),
+      icon: 'phone-portrait-outline',
+    };
   }
   if (!coverage) {
     return { words: i18n.t('notices.searching') };
@@ -25,15 +28,25 @@ function describeReach(
   const date = formatNearDay(searchedSince, today);
   if (failure || boards.some(({ status }) => status === 'unavailable')) {
     return {
-      words: i18n.t(complete ? 'notices.searchedReadable' : 'notices.searchedPart', { date }),
+      words: i18n.t(
+        complete ? 'notices.searchedReadable' : 'notices.searchedPart',
+        { date },
+      ),
       icon: 'alert-circle-outline',
     };
   }
   if (complete) {
-    return { words: i18n.t('notices.searchedSince', { date }), icon: 'checkmark-circle-outline' };
+    return {
+      words: i18n.t('notices.searchedSince', { date }),
+      icon: 'checkmark-circle-outline',
+    };
   }
   const isBegun = searchedSince <= today;
-  return { words: i18n.t(isBegun ? 'notices.searchingOlder' : 'notices.searching', { date }) };
+  return {
+    words: i18n.t(isBegun ? 'notices.searchingOlder' : 'notices.searching', {
+      date,
+    }),
+  };
 }
 
 /** Says what a search has covered, so that few hits are never taken for all. */
@@ -42,7 +55,11 @@ export function SearchReach({ feed }: { feed: NoticeFeed }): ReactElement {
   const { words, icon } = describeReach(feed, useToday());
   return (
     <Inline role="status" gap={6}>
-      {icon ? <Glyph name={icon} size={16} /> : <ActivityIndicator aria-hidden color={palette.accent} />}
+      {icon ? (
+        <Glyph name={icon} size={16} />
+      ) : (
+        <ActivityIndicator aria-hidden color={palette.accent} />
+      )}
       <AppText variant="meta" color="secondary">
         {words}
       </AppText>

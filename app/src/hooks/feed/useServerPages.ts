@@ -1,7 +1,7 @@
 import { SECOND, type Subscription } from '@notice-board/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { clamp, uniq } from 'es-toolkit';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { standingFailureOf } from '../../services/http';
 import { useFeedInfiniteQuery, type FeedQuery } from '../../sync/feeds';
 import type { NoticePages } from './types';

@@ -38,7 +38,10 @@ export const home = defineStrings({
         title: '새 학년이 시작됐어요',
         message: '새 반을 고르면 그 반의 알림장을 받을 수 있어요.',
       },
-      newGrade: { title: '새 학년이 시작됐어요', message: '학년을 바꾸면 새 학년의 주간학습안내를 받아요.' },
+      newGrade: {
+        title: '새 학년이 시작됐어요',
+        message: '학년을 바꾸면 새 학년의 주간학습안내를 받아요.',
+      },
       graduated: {
         title: '새 학년이 시작됐어요',
         message: '새 학교를 고르면 소식을 이어서 받을 수 있어요.',
@@ -88,7 +91,10 @@ export const home = defineStrings({
         title: 'A new school year has begun',
         message: 'Pick the new class to get its notices.',
       },
-      newGrade: { title: 'A new school year has begun', message: 'Change the grade to get its weekly plans.' },
+      newGrade: {
+        title: 'A new school year has begun',
+        message: 'Change the grade to get its weekly plans.',
+      },
       graduated: {
         title: 'A new school year has begun',
         message: 'Pick the new school to keep getting notices.',

@@ -65,7 +65,9 @@ export function useHome(): HomeState {
     kept: useAppSelector(selectKeptNotices),
     tickOff: kept => {
       dispatch(keptNotices.actions.done(kept.notice.id));
-      postUndoToast(t('home.tickedOff'), () => dispatch(keptNotices.actions.restored(kept)));
+      postUndoToast(t('home.tickedOff'), () =>
+        dispatch(keptNotices.actions.restored(kept)),
+      );
     },
     unoffered,
     dismissOffer: () =>

@@ -60,7 +60,8 @@ export function useNewYear(student: Student): NewYear {
   const listed = currentData && (isOpen ? 'open' : 'notOpen');
   // With the classes unreadable, the form can still say why and offer the school's boards.
   const unlisted = isBehind && failureOf(error)?.reason ? 'open' : undefined;
-  const step = isNewYear && grade && !isBehind ? 'newGrade' : (listed ?? unlisted);
+  const step =
+    isNewYear && grade && !isBehind ? 'newGrade' : (listed ?? unlisted);
   return {
     step: hasGraduated ? 'graduated' : step,
     grade,

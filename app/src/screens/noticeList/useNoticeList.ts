@@ -12,7 +12,7 @@ import { family } from '../../store/family';
 import { selectStudents } from '../../store/selectors';
 import { selectUnreadIds } from '../../store/unread';
 import { boardName } from '../../utils/describe';
-import { byNewestNotice } from '../../utils/followers';
+import { byNewestNotice, followersOf } from '../../utils/followers';
 
 interface NoticeListState {
   student: Student | undefined;
@@ -87,7 +87,13 @@ export function useNoticeList(studentId: string): NoticeListState {
       // For siblings too, or the board would go on alerting in their name.
       setWords: mutedWords =>
         followersOf(students, {})[board?.boardId ?? '']?.forEach(follower =>
-          dispatch(family.actions.alertsChanged({ studentId: follower.student.id, kind: follower.board.kind, mutedWords })),
+          dispatch(
+            family.actions.alertsChanged({
+              studentId: follower.student.id,
+              kind: follower.board.kind,
+              mutedWords,
+            }),
+          ),
         ),
     },
   };

@@ -90,25 +90,23 @@ export function SchoolFields({
           onPress={() => open('school')}
         />
       </FormField>
-      {school &&
-        followsClass(type) &&
-        !hasNoClasses && (
-          <FormField
-            of={fields.schoolClass}
+      {school && followsClass(type) && !hasNoClasses && (
+        <FormField
+          of={fields.schoolClass}
+          label={t('student.gradeAndClass')}
+          error={t('student.classError')}
+        >
+          <PickerBox
+            icon="people-outline"
             label={t('student.gradeAndClass')}
-            error={t('student.classError')}
-          >
-            <PickerBox
-              icon="people-outline"
-              label={t('student.gradeAndClass')}
-              placeholder={t('student.pickClass')}
-              value={schoolClass?.name}
-              invalid={fields.schoolClass.fieldState.invalid}
-              disabled={disabled}
-              onPress={() => open('class')}
-            />
-          </FormField>
-        )}
+            placeholder={t('student.pickClass')}
+            value={schoolClass?.name}
+            invalid={fields.schoolClass.fieldState.invalid}
+            disabled={disabled}
+            onPress={() => open('class')}
+          />
+        </FormField>
+      )}
       {!isOpen && <ClasslessNote offer={offer} />}
       {!followsClass(type) && (
         <Callout

@@ -6,10 +6,13 @@ import {
   type SchoolType,
   type SeoulDate,
   type Student,
-  type StudentEdit,
 } from '@notice-board/contract';
 import { sortBy, uniqBy } from 'es-toolkit';
-import { ELEMENTARY_GRADES, expectedGrade, gradeOf } from '../../utils/schoolYear';
+import {
+  ELEMENTARY_GRADES,
+  expectedGrade,
+  gradeOf,
+} from '../../utils/schoolYear';
 
 export type PickedClass = Pick<SchoolClass, 'id' | 'name' | 'grade'> &
   Pick<Student, 'schoolYear'>;
@@ -77,16 +80,5 @@ export function boardsFor(
       [board => KIND_ORDER.indexOf(board.kind), board => board.grade === null],
     ),
     board => board.kind,
-  );
-}
-
-/** Words that are muted on a school's boards stay muted when a sibling joins them. */
-export function mutedAt(school: School, family: readonly Student[]): StudentEdit['alerts'] {
-  return Object.fromEntries(
-    family
-      .filter(({ schoolId }) => schoolId === school.id)
-      .flatMap(({ subscriptions }) => subscriptions)
-      .filter(({ kind, mutedWords }) => kind !== 'classNotice' && mutedWords.length > 0)
-      .map(({ kind, mutedWords }) => [kind, { mutedWords }]),
   );
 }

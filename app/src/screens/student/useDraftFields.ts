@@ -61,7 +61,8 @@ export function useDraftFields(
   const offer = useSchoolOffer(picked);
   const hasClasses = picked !== null && followsClass(picked.type);
   const mayLackClass =
-    offer.classless !== undefined || (student?.classId === null && student.schoolId === picked?.id);
+    offer.classless !== undefined ||
+    (student?.classId === null && student.schoolId === picked?.id);
   const schoolClass = useController({
     control,
     name: 'schoolClass',
@@ -88,7 +89,8 @@ export function useDraftFields(
     rules: {
       validate: kinds =>
         !isClassless ||
-        (boards?.some(({ kind }) => kinds.includes(kind)) ?? (offer.boards.isLoading || !offer.classless)),
+        (boards?.some(({ kind }) => kinds.includes(kind)) ??
+          (offer.boards.isLoading || !offer.classless)),
     },
   });
 

@@ -11,11 +11,12 @@ import { OFFERS } from '../../constants/offers';
 import { useToday } from '../../hooks/useToday';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { family } from '../../store/family';
-import { selectIsWaitingInLine, selectStudents } from '../../store/selectors';
+import { selectIsWaitingInLine, selectStudent } from '../../store/selectors';
 import { settings } from '../../store/settings';
 import { backend } from '../../sync/backend';
 import type { AppRoutes, ScreenProps } from '../../types/navigation';
-import { draftOf, mutedAt, type StudentDraft } from './draft';
+import { draftOf, type StudentDraft } from './draft';
+import { shareMutedWords } from './shareMutedWords';
 import { useDraftFields, type DraftFields } from './useDraftFields';
 
 interface Question {
@@ -39,10 +40,9 @@ export function useStudentForm(
 ): StudentFormState {
   const navigation = useNavigation<ScreenProps<'StudentForm'>['navigation']>();
   const dispatch = useAppDispatch();
-  const students = useAppSelector(selectStudents);
   // As it was on entering, so that the screen does not change under a deletion.
   const [student] = useState(
-    students.find(({ id }) => id === params?.studentId),
+    useAppSelector(state => selectStudent(state, params?.studentId)),
   );
   // Made once, so that saving again after a lost answer adds no second student.
   const [id] = useState(() => student?.id ?? randomUuid());
@@ -60,8 +60,10 @@ export function useStudentForm(
   async function send(draft: StudentDraft): Promise<void> {
     const { label, school, schoolClass, grade, extraKinds } = draft;
     // A quick parent would otherwise save before 가정통신문 is there to start on.
-    const needsBoards = offer.boards.isLoading &&
-      (school?.id !== student?.schoolId || (schoolClass?.grade ?? grade) !== student?.grade);
+    const needsBoards =
+      offer.boards.isLoading &&
+      (school?.id !== student?.schoolId ||
+        (schoolClass?.grade ?? grade) !== student?.grade);
     setHeld(needsBoards);
     if (school && !needsBoards) {
       const ownGrade = fields.isClassless ? grade : null;
@@ -70,13 +72,17 @@ export function useStudentForm(
         label: label.trim(),
         schoolId: school.id,
         classId: schoolClass?.id,
-        schoolYear: ownGrade ? schoolYearAt(Date.now()) : (schoolClass?.schoolYear ?? undefined),
+        schoolYear: ownGrade
+          ? schoolYearAt(Date.now())
+          : (schoolClass?.schoolYear ?? undefined),
         grade: ownGrade ?? undefined,
-        alerts: student ? undefined : mutedAt(school, students),
         extraBoardIds: boards?.flatMap(board =>
           extraKinds.includes(board.kind) ? board.id : [],
         ),
       });
+      if (!error) {
+        shareMutedWords(id);
+      }
       if (!error && boards) {
         dispatch(settings.actions.offerDismissed(OFFERS.schoolBoards(id)));
       }
