@@ -52,12 +52,10 @@ test('a child’s search covers all boards, keeps its words when the board chang
   server,
 }) => {
   const { middle } = server.province.schools;
-  middle
-    .board('공지사항')
-    .post({
-      title: '버스 배정',
-      body: '현장 체험 학습 버스는 &lt;2호차&gt;입니다.',
-    });
+  middle.board('공지사항').post({
+    title: '버스 배정',
+    body: '현장 체험 학습 버스는 &lt;2호차&gt;입니다.',
+  });
   middle
     .board('가정통신문')
     .post({ title: '참가 동의', files: ['현장체험학습 동의서.txt'] });

@@ -10,15 +10,29 @@ const dated = (day, title = `${day}일 소식`) => ({
   order: `2026-04-${day}`,
 });
 const cursorsAsked = api =>
-  api.calls.filter(({ call }) => call === 'GET /timeline').map(({ params }) => params.cursor);
+  api.calls
+    .filter(({ call }) => call === 'GET /timeline')
+    .map(({ params }) => params.cursor);
 
 test('the unread filter pages down to an old unread notice and no further, and marking all read can be undone', async () => {
-  const pages = { first: [NOTICE, dated(30)], second: [dated(20)], third: [dated(10)] };
+  const pages = {
+    first: [NOTICE, dated(30)],
+    second: [dated(20)],
+    third: [dated(10)],
+  };
   const after = { first: 'second', second: 'third', third: 'archive' };
   const { api } = await openApp({
-    students: [{ ...STUDENT, subscriptions: [{ ...BOARD, recentNotices: [NOTICE, dated(10)] }] }],
+    students: [
+      {
+        ...STUDENT,
+        subscriptions: [{ ...BOARD, recentNotices: [NOTICE, dated(10)] }],
+      },
+    ],
     pages: {
-      'GET /timeline': (_body, { params: { cursor = 'first' } }) => ({ items: pages[cursor], nextCursor: after[cursor] }),
+      'GET /timeline': (_body, { params: { cursor = 'first' } }) => ({
+        items: pages[cursor],
+        nextCursor: after[cursor],
+      }),
     },
   });
   fireEvent.press(screen.getByText('2 notices to read'));
@@ -35,7 +49,10 @@ test('the unread filter pages down to an old unread notice and no further, and m
 test('an unfinished search claims nothing and fills in, and a failed one says what it covered', async () => {
   let answer = { items: [], searchedSince: '2020-04-20', complete: false };
   const { api } = await openApp({
-    pages: { 'GET /timeline': (_body, { params }) => (params.q ? answer : { items: [] }) },
+    pages: {
+      'GET /timeline': (_body, { params }) =>
+        params.q ? answer : { items: [] },
+    },
   });
   await tap('Search notices');
   const box = screen.getByLabelText('Search titles, text and files');
@@ -46,7 +63,9 @@ test('an unfinished search claims nothing and fills in, and a failed one says wh
   const hit = { ...dated(10), matchedLine: '장화를 신겨 주세요' };
   answer = { items: [hit], searchedSince: '2020-03-01', complete: true };
   await screen.findByText('장화를 신겨 주세요');
-  expect(screen.getByText(/^Searched notices and files since Sun, Mar 1/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Searched notices and files since Sun, Mar 1/),
+  ).toBeOnTheScreen();
 
   api.faults['GET /timeline'] = 429;
   fireEvent.changeText(box, '줄 자');
@@ -55,7 +74,12 @@ test('an unfinished search claims nothing and fills in, and a failed one says wh
 });
 
 test('a word is muted for every sibling on the board, also one who joins later', async () => {
-  const twin = (id, label, boardId) => ({ ...STUDENT, id, label, subscriptions: [{ ...BOARD, id: `u-${id}`, boardId }] });
+  const twin = (id, label, boardId) => ({
+    ...STUDENT,
+    id,
+    label,
+    subscriptions: [{ ...BOARD, id: `u-${id}`, boardId }],
+  });
   const { api } = await openApp({
     students: [STUDENT, twin('s2', '서연', 'b1'), twin('s3', '하준', 'b2')],
     pages: {
@@ -64,7 +88,8 @@ test('a word is muted for every sibling on the board, also one who joins later',
     },
     until: '하준',
   });
-  const muted = () => api.students.map(({ subscriptions }) => subscriptions[0].mutedWords);
+  const muted = () =>
+    api.students.map(({ subscriptions }) => subscriptions[0].mutedWords);
   fireEvent.press(screen.getByText('민준'));
   await tap('Muted words');
   await tap('입찰');

@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { AppState, Linking, RefreshControl } from 'react-native';
 import { ChildCard } from '../src/screens/home/ChildCard';
 import { createLocalGateway } from '../src/services/push/localGateway';
@@ -34,14 +40,19 @@ test.each(['timeout', 500])(
 );
 
 test('a failed meals call shows only at lunch', async () => {
-  await openApp({ faults: { 'GET /schools/e1/meals': 500 }, until: 'Could not load meals' });
+  await openApp({
+    faults: { 'GET /schools/e1/meals': 500 },
+    until: 'Could not load meals',
+  });
   expect(screen.getByLabelText('Add student')).toBeEnabled();
   expect(screen.queryByText(/Last updated/)).toBeNull();
 });
 
 test('Home says that all is read only once the server has answered', async () => {
   const { api } = await openApp({
-    students: [{ ...STUDENT, subscriptions: [{ ...BOARD, recentNotices: [] }] }],
+    students: [
+      { ...STUDENT, subscriptions: [{ ...BOARD, recentNotices: [] }] },
+    ],
     until: /caught up/,
   });
   let answer;
@@ -54,12 +65,22 @@ test('Home says that all is read only once the server has answered', async () =>
 });
 
 test('a kind and a reason that the app does not know cost nothing else', async () => {
-  const unknown = { kind: 'clubNews', status: 'unavailable', reason: 'flooded' };
-  await openApp({ students: [{ ...STUDENT, subscriptions: [{ ...BOARD, ...unknown }] }] });
+  const unknown = {
+    kind: 'clubNews',
+    status: 'unavailable',
+    reason: 'flooded',
+  };
+  await openApp({
+    students: [{ ...STUDENT, subscriptions: [{ ...BOARD, ...unknown }] }],
+  });
   expect(screen.getByText('Board · Unavailable')).toBeOnTheScreen();
-  expect(screen.getByText(/^The school’s website could not be read/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^The school’s website could not be read/),
+  ).toBeOnTheScreen();
   fireEvent.press(screen.getByText('준비물 줄자 <9회>'));
-  expect(await screen.findByTestId('notice-row')).toHaveTextContent(/내일 준비물.*김\*\*/);
+  expect(await screen.findByTestId('notice-row')).toHaveTextContent(
+    /내일 준비물.*김\*\*/,
+  );
 });
 
 test('a child that the server refuses to take back says so on its card', async () => {
@@ -68,7 +89,9 @@ test('a child that the server refuses to take back says so on its card', async (
   api.faults['POST /students'] = 409;
   await pull();
   const card = within(screen.UNSAFE_getByType(ChildCard));
-  expect(await card.findByText('Up to 10 class notice boards.')).toBeOnTheScreen();
+  expect(
+    await card.findByText('Up to 10 class notice boards.'),
+  ).toBeOnTheScreen();
 });
 
 test('a 409 is a message that an edit clears, and not being offline', async () => {

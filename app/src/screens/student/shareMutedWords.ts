@@ -11,7 +11,9 @@ export function shareMutedWords(studentId: string): void {
     const muting = followers.find(({ board }) => board.mutedWords.length > 0);
     if (muting && own?.board.mutedWords.length === 0) {
       const { kind, mutedWords } = muting.board;
-      store.dispatch(family.actions.alertsChanged({ studentId, kind, mutedWords }));
+      store.dispatch(
+        family.actions.alertsChanged({ studentId, kind, mutedWords }),
+      );
     }
   }
 }
