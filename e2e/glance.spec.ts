@@ -137,10 +137,11 @@ test('a kept notice heads Home, shows its correction and withdrawal, and can be 
     await button(page, 'Refresh').click();
   };
   post.body = '체험비는 15,000원입니다.';
+  board.posts[1].body = '8시 40분까지 와 주세요.';
   await letTimePass();
   await expect(kept).toContainText(/Edited.*15,000원/);
   await expect(childCard(page, '민준')).toContainText(
-    /4 unread.*Edited.*15,000원/,
+    /4 unread1 edited.*Edited.*15,000원/,
   );
   board.remove(post);
   await letTimePass();

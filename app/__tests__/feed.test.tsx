@@ -7,6 +7,8 @@ const dated = (day, title = `${day}일 소식`) => ({
   ...NOTICE,
   id: `n${day}`,
   title,
+  bodyText: '',
+  preview: '',
   order: `2026-04-${day}`,
 });
 const cursorsAsked = api =>

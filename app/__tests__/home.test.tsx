@@ -102,8 +102,10 @@ test('a 409 is a message that an edit clears, and not being offline', async () =
     await screen.findByText('Up to 10 class notice boards.'),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/Last updated/)).toBeNull();
-  fireEvent.changeText(screen.getByLabelText('Name or nickname'), '첫째');
-  await waitFor(() => expect(screen.queryByText(/^Up to 10/)).toBeNull());
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText('Name or nickname'), '첫째'),
+  );
+  expect(screen.queryByText(/^Up to 10/)).toBeNull();
 });
 
 test('permission is not asked for before the first student', async () => {

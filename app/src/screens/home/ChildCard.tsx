@@ -1,7 +1,8 @@
-import type { Student } from '@notice-board/contract';
+import { FIRST_VERSION, type Student } from '@notice-board/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Press } from '../../components/animations/Press';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
@@ -13,8 +14,9 @@ import { RefusalNote } from '../../components/shared/RefusalNote';
 import { UnavailableBoards } from '../../components/shared/UnavailableBoards';
 import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store';
-import { selectUnreadIds } from '../../store/unread';
+import { selectUnreadNotices } from '../../store/unread';
 import { placeOf } from '../../utils/describe';
+import { byNewestNotice } from '../../utils/followers';
 import { LunchLine } from './LunchLine';
 import { NewestNotice } from './NewestNotice';
 import { NewYearPrompt } from './NewYearPrompt';
@@ -31,8 +33,15 @@ export function ChildCard({ student, family }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: studentId, label, subscriptions } = student;
-  const count = useAppSelector(
-    state => selectUnreadIds(state, subscriptions).length,
+  const unread = useAppSelector(
+    state => selectUnreadNotices(state, subscriptions),
+    shallowEqual,
+  );
+  const count = unread.length;
+  // The notice that heads the card carries its own mark.
+  const headingId = byNewestNotice(subscriptions)[0]?.newestNotice?.id;
+  const corrected = unread.filter(
+    ({ id, version }) => version > FIRST_VERSION && id !== headingId,
   );
 
   return (
@@ -49,6 +58,12 @@ export function ChildCard({ student, family }: ChildCardProps): ReactElement {
               <AppText variant="card">{label}</AppText>
               {count > 0 && (
                 <Pill solid label={t('common.unreadCount', { count })} />
+              )}
+              {corrected.length > 0 && (
+                <Pill
+                  tone="warning"
+                  label={t('home.editedCount', { count: corrected.length })}
+                />
               )}
             </Inline>
             <AppText variant="meta" color="secondary">
