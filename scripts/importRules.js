@@ -38,6 +38,7 @@ const SERVER = {
       'meals',
       'push',
     ],
+    checkup: [...PLUMBING, 'directory', 'menus', 'boards', 'meals'],
     cli: ['*'],
   },
 };

@@ -1,4 +1,3 @@
-import { readFile, stat } from 'node:fs/promises';
 import { groupBy } from 'es-toolkit';
 import type { Logger } from 'pino';
 import { openDatabase } from '../db/open';
@@ -7,8 +6,8 @@ import {
   type ImportReport,
 } from '../directory/importDirectory';
 import type { Settings } from '../settings';
+import { readCsvFile } from './readCsvFile';
 
-const MOST_MEGABYTES = 100;
 const NAMES_SHOWN = 10;
 
 function counted(heading: string, rows: { name: string }[]): string[] {
@@ -61,19 +60,14 @@ function describe({
 
 export async function importSchools(
   file: string,
-  regionCode: string,
+  { region, ...options }: { region: string; allowRemovals?: boolean },
   settings: Settings,
   log: Logger,
 ): Promise<string> {
-  if ((await stat(file)).size > MOST_MEGABYTES * 1e6) {
-    throw new Error(
-      `${file} is over ${MOST_MEGABYTES} MB. The national file is about 4 MB.`,
-    );
-  }
-  const bytes = await readFile(file);
+  const bytes = await readCsvFile(file);
   const database = await openDatabase(settings.DATABASE_URL, log);
   return describe(
-    await importDirectory(database.db, bytes, regionCode).finally(
+    await importDirectory(database.db, bytes, region, options).finally(
       database.close,
     ),
   );

@@ -28,11 +28,34 @@ program
   .command('import-schools <file>')
   .description('load one province from the official school or kindergarten CSV')
   .requiredOption('--region <code>', 'the education office, such as P10')
-  .action(async (file: string, { region }: { region: string }) => {
+  .option(
+    '--allow-removals',
+    'accept a file that lacks over a fifth of the schools',
+  )
+  .action(async (file: string, options: { region: string }) => {
     const { importSchools } = await import('./importSchools');
     console.log(
-      await importSchools(file, region, settings(), createLog(settings())),
+      await importSchools(file, options, settings(), createLog(settings())),
     );
+  });
+
+program
+  .command('import-overrides <file>')
+  .description(
+    'replace the corrections to single schools with a CSV of schoolId,field,value',
+  )
+  .action(async (file: string) => {
+    const { importOverridesFile } = await import('./importOverrides');
+    console.log(await importOverridesFile(file, settings()));
+  });
+
+program
+  .command('status')
+  .description('say what is failing now, and how much is stored')
+  .option('--json', 'print it as JSON')
+  .action(async (options: { json?: boolean }) => {
+    const { printStatus } = await import('./status');
+    process.exitCode = (await printStatus(options, settings())) ? 0 : 1;
   });
 
 program

@@ -1,9 +1,6 @@
 import type { Logger } from 'pino';
-import { Registry } from 'prom-client';
 import { clusterFeature } from '../cluster/feature';
 import type { Clock, Context, Job } from '../context';
-import { Converter } from '../convert/converter';
-import { openDatabase } from '../db/open';
 import { directoryFeature } from '../directory/feature';
 import { followingFeature } from '../following/feature';
 import type { Api } from '../http/api';
@@ -12,8 +9,8 @@ import { mealsFeature } from '../meals/feature';
 import { pollingFeature } from '../polling/feature';
 import { attachmentsFeature } from '../attachments/feature';
 import { pushFeature } from '../push/feature';
-import { createSchoolSites } from '../sites/schoolSites';
 import type { Settings } from '../settings';
+import { openContext } from './openContext';
 import { startTimers } from './timers';
 
 const FEATURES = [
@@ -40,20 +37,11 @@ export async function createService(
   clock: Clock,
   log: Logger,
 ): Promise<Service> {
-  const { close: closeDatabase, ...database } = await openDatabase(
-    settings.DATABASE_URL,
+  const { context, interrupt, closeDatabase } = await openContext(
+    settings,
+    clock,
     log,
   );
-  const sites = createSchoolSites({ settings, clock });
-  const context: Context = {
-    ...database,
-    clock,
-    converter: new Converter(),
-    log,
-    metrics: new Registry(),
-    settings,
-    sites,
-  };
   const features = FEATURES.map(createFeature => createFeature(context));
   const api = await createApi(context, features);
   const jobs = features.flatMap(feature => feature.jobs ?? []);
@@ -70,8 +58,7 @@ export async function createService(
       await Promise.allSettled([
         stopJobs?.(),
         ...features.map(feature => feature.stop?.()),
-        sites.close(),
-        context.converter.close(),
+        interrupt(),
       ]);
       await api.close();
       await closeDatabase();

@@ -41,6 +41,7 @@ export interface Upkeep {
   wipeDeleted(): Promise<void>;
   /** Writes the whole database anew, without its free space. */
   compact(): Promise<void>;
+  sizeInBytes(): Promise<number>;
 }
 
 export interface Database {

@@ -34,7 +34,16 @@ export async function openPostgres(
     }),
     hasRowLocks: true,
     signals,
-    upkeep: { wipeDeleted: asyncNoop, compact: asyncNoop },
+    upkeep: {
+      wipeDeleted: asyncNoop,
+      compact: asyncNoop,
+      sizeInBytes: async () =>
+        (
+          await pool.query(
+            'select pg_database_size(current_database()) as size',
+          )
+        ).rows[0].size,
+    },
     close: async () => {
       signals.close();
       await pool.end();

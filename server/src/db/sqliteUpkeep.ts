@@ -27,6 +27,9 @@ export function sqliteUpkeep(file: Sqlite.Database, db: Db): Upkeep {
     });
   return {
     wipeDeleted,
+    sizeInBytes: async () =>
+      Number(file.pragma('page_count', { simple: true })) *
+      Number(file.pragma('page_size', { simple: true })),
     compact: () => sql`vacuum`.execute(db).then(wipeDeleted),
   };
 }

@@ -5,6 +5,7 @@ import { normalizeHomepage } from './homepage';
 import { joinHost, withoutSpaces } from './hosts';
 import { normalizePhone } from './phone';
 import { districtOf, regionCodeOf, type Region } from './regions';
+import { normalizeSchoolCode } from './schoolCode';
 import type { Sheet, SheetRow } from './sheet';
 
 export type Entry = Tables['schools'];
@@ -53,12 +54,7 @@ function schoolOf(row: SheetRow, region: Region): RowResult {
   if (!row.code || row.code === '0') {
     return 'no school code';
   }
-  // A spreadsheet may have formatted the code as a number.
-  const id = row.code
-    .replace(/^(\d)[.,](\d{6})E\+?0?6$/i, '$1$2')
-    .replace(/[.,]0{1,2}$/, '')
-    .replace(/[,.' ](?=\d{3})/g, '')
-    .toUpperCase();
+  const id = normalizeSchoolCode(row.code);
   if (!/^[A-Z]?\d{1,20}$/.test(id)) {
     throw new Error(
       `Line ${row.line} has "${row.code}" as its school code. Save that column as text.`,

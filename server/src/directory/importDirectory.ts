@@ -2,6 +2,7 @@ import { chunk, isEqual, partition } from 'es-toolkit';
 import type { Db } from '../db/database';
 import { entriesOf, type Entry, type SkippedRow } from './entries';
 import { joinHost } from './hosts';
+import { changeDirectory } from './overrides';
 import { regionOf } from './regions';
 import { readSheet, type SheetKind } from './sheet';
 
@@ -18,21 +19,18 @@ export interface ImportReport {
 }
 
 const ROWS_PER_INSERT = 500;
+const MOST_SHARE_REMOVED = 1 / 5;
 
 /** Makes one province's schools, or its kindergartens, match the file. All or nothing. */
 export async function importDirectory(
   db: Db,
   file: Buffer,
   regionCode: string,
+  { allowRemovals = false } = {},
 ): Promise<ImportReport> {
   const region = regionOf(regionCode);
   const sheet = readSheet(file);
-  return db.transaction().execute(async trx => {
-    // First, as its row lock also makes two imports take turns.
-    await trx
-      .updateTable('directory')
-      .set(eb => ({ revision: eb('revision', '+', 1) }))
-      .execute();
+  return changeDirectory(db, async trx => {
     const stored = await trx.selectFrom('schools').selectAll().execute();
     const [kindergartens, schools] = partition(
       stored.filter(entry => entry.regionCode === region.code),
@@ -75,6 +73,15 @@ export async function importDirectory(
     const vanished = { schools, kindergartens }[sheet.kind].filter(
       entry => !ids.has(entry.id),
     );
+    const listed = { schools, kindergartens }[sheet.kind].filter(
+      entry => entry.listed,
+    );
+    const leaving = vanished.filter(entry => entry.listed);
+    if (!allowRemovals && leaving.length > listed.length * MOST_SHARE_REMOVED) {
+      throw new Error(
+        `The file lacks ${leaving.length} of the ${listed.length} ${sheet.kind} of ${region.code}, so nothing was changed. Give the whole official file, or --allow-removals to hide them from search. To mend one school, use import-overrides.`,
+      );
+    }
     return {
       kind: sheet.kind,
       regionCode: region.code,

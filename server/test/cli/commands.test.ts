@@ -1,5 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { startProvince } from '@notice-board/stand-in';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -7,12 +6,7 @@ import { startTimers } from '../../src/cli/timers';
 import { connect } from '../../src/db/open';
 import { deploy, eventually } from '../support/deployment';
 import { runCommand } from '../support/process';
-
-function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'notice-board-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  return folder;
-}
+import { scratchFolder } from '../support/scratch';
 
 async function provinceForTest() {
   const province = await startProvince({ clock: Date });

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 const load = (file, region = 'P10') =>
-  importDirectory(db, Buffer.from(file), region);
+  importDirectory(db, Buffer.from(file), region, { allowRemovals: true });
 const stored = () =>
   db.selectFrom('schools').selectAll().orderBy('id').execute();
 const TABLE = [SCHOOL_HEADER, ...SCHOOL_ROWS];

@@ -94,6 +94,7 @@ test('a running server searches a new import, and a followed school that left th
     server.context.db,
     schoolFile([SCHOOL_ROWS[0].with(0, regionCode)]),
     regionCode,
+    { allowRemovals: true },
   );
 
   expect(report.kept).toMatchObject([{ id: schools.middle.id }]);

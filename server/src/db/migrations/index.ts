@@ -11,6 +11,7 @@ import * as boardState from './009-board-state';
 import * as attachments from './010-attachments';
 import * as siteMenus from './011-site-menus';
 import * as choices from './012-choices';
+import * as overrides from './013-overrides';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '010-attachments': attachments,
   '011-site-menus': siteMenus,
   '012-choices': choices,
+  '013-overrides': overrides,
 };
