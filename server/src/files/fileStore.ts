@@ -1,6 +1,6 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import cacache, { type CacheObject } from 'cacache';
-import { groupBy, Mutex } from 'es-toolkit';
+import { groupBy, Mutex, sumBy, uniqBy } from 'es-toolkit';
 import { isPostgresUrl, type Settings } from '../settings';
 
 // Making room lists every file, so it frees enough to be rare.
@@ -71,6 +71,11 @@ export class FileStore {
     }
     this.openedAt.set(key, Date.now());
     return { handle, size: entry.size };
+  }
+
+  async sizeInBytes(): Promise<number> {
+    const files = uniqBy(await this.list(), entry => entry.integrity);
+    return sumBy(files, file => file.size);
   }
 
   /** Removes the files whose keys `findUnwanted` gives back. */

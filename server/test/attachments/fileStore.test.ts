@@ -54,6 +54,7 @@ test('removing one key leaves another with the same bytes', async () => {
   const { store } = await megabyteOfDisk();
   await store.put('a', quarter(0));
   await store.put('b', quarter(0));
+  expect(await store.sizeInBytes()).toBe(2 ** 18);
   await store.sweep(async () => ['a']);
   expect(await kept(store, 'ab')).toBe('b');
 });
