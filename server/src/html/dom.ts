@@ -123,16 +123,15 @@ export function piecesOf(
   most = Infinity,
 ): Piece[] {
   const pieces: Piece[] = [];
-  walk(nodes, node => {
-    if (pieces.length >= most) {
-      return false;
-    }
+  const fills = (node: AnyNode): boolean => {
     const text = isText(node) && node.data.trim() && tidy(node.data);
-    if (text) {
-      pieces.push({ text, node });
-    }
-    return !(isTag(node) && UNSEEN_TAGS.has(node.name));
-  });
+    return text
+      ? pieces.push({ text, node }) >= most
+      : hasChildren(node) &&
+          !(isTag(node) && UNSEEN_TAGS.has(node.name)) &&
+          node.children.some(fills);
+  };
+  ('type' in nodes ? [nodes] : nodes).some(fills);
   return pieces;
 }
 
@@ -181,6 +180,18 @@ export function isBlank(nodes: AnyNode | readonly AnyNode[]): boolean {
     !firstTextOf(nodes) &&
     elementsIn(nodes, 'img', 'iframe', 'video').length === 0
   );
+}
+
+/** A `th` or a `dt`, and the cells that it labels. */
+export function labelledBy(label: Element): AnyNode[] {
+  const rowsBelow = siblingsAfter(label.parent ?? label)
+    .filter(isTag)
+    .slice(0, Math.max(Number(label.attribs.rowspan) - 1 || 0, 0));
+  return [
+    label,
+    ...siblingsAfter(label, next => isNamed(next, label.name)),
+    ...rowsBelow,
+  ];
 }
 
 /** A table's own rows of cells, whatever wraps them and whichever end tags are missing. */

@@ -1,8 +1,9 @@
+import { webUrl } from '../html/urls';
 import { boardCnts } from './boardCnts';
 import { dggb } from './dggb';
 import { ntt } from './ntt';
 import type { Platform } from './platform';
-import type { BoardLocation, PlatformName } from './types';
+import type { BoardLocation, PlatformName, SchoolBoardSource } from './types';
 import { usm } from './usm';
 
 export const PLATFORMS: Record<PlatformName, Platform> = {
@@ -26,6 +27,17 @@ export function locationAt(address: string): BoardLocation {
       platform => platform.siteOf(url) !== undefined,
     ) ?? usm;
   return { platform: name, locator: address, publicUrl: address };
+}
+
+/** The school board whose list an operator names. Any spelling of its address gives the same `sourceId`. */
+export function boardAtAddress(
+  address: string,
+  name: string,
+): SchoolBoardSource {
+  const url = webUrl(address) ?? new URL(address);
+  const location = locationAt(url.href);
+  const source = PLATFORMS[location.platform].boardAt(url);
+  return { ...location, sourceId: address, ...source, name, grade: null };
 }
 
 /** One key for all of a school's addresses, on a host that may carry many schools. */

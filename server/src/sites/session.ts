@@ -3,8 +3,10 @@ import { CookieJar } from 'tough-cookie';
 import { yieldToEventLoop } from '../util/waiting';
 import type { Answer, Fetch, PageRequest } from './http/types';
 import { parsePage, type Page } from './pages/page';
+import { cookiesSetBy, forwardsOf } from './pages/stubs';
 
 const MOST_SESSIONS = 30_000;
+const LONGEST_STUB = 4096;
 
 /** The form on a board's page, on a site where its list and posts are asked for with it. */
 export interface BoardForm {
@@ -43,8 +45,24 @@ export class Visit {
     readonly session = newSession(),
   ) {}
 
-  fetch(request: PageRequest, maxBytes?: number): Promise<Answer> {
-    return this.send({ ...request, cookies: this.session.cookies }, maxBytes);
+  /** A site that checks for cookies gives one, and sends its visitor back to the same address. */
+  async fetch(request: PageRequest, maxBytes?: number): Promise<Answer> {
+    const { cookies } = this.session;
+    const answer = await this.send({ ...request, cookies }, maxBytes);
+    if (
+      answer.bytes.length > LONGEST_STUB ||
+      !/location|refresh/i.test(answer.bytes.toString('latin1'))
+    ) {
+      return answer;
+    }
+    const stub = parsePage(answer);
+    for (const cookie of cookiesSetBy(stub)) {
+      cookies.setCookieSync(cookie, answer.url, { ignoreError: true });
+    }
+    return forwardsOf(stub)[0]?.href === answer.url &&
+      cookies.getCookieStringSync(answer.url)
+      ? this.send({ ...request, cookies }, maxBytes)
+      : answer;
   }
 
   open(request: PageRequest): Promise<Page> {

@@ -14,7 +14,6 @@ import { createSessions, Visit } from './session';
 import type {
   BoardLocation,
   FileAddress,
-  MealLocation,
   MealSpan,
   SchoolSite,
   SiteReader,
@@ -75,13 +74,11 @@ export function createSiteReader(
 
   const reader: SiteReader = {
     openSite,
-    findSchoolBoards: async url => (await openSite(url)).findSchoolBoards(),
-    listClasses: async url => (await openSite(url)).listClasses(),
-    findMealMenu: async url => (await openSite(url)).findMealMenu(),
-    findClassBoard: async url =>
+    findClassBoard: async (url, label) =>
       findClassBoard(
         await new Visit(fetch, clock.now()).open({ url }),
         PLATFORMS[locationAt(url).platform],
+        label,
       ),
     async readList(board) {
       const [visit, platform] = [visitTo(board), PLATFORMS[board.platform]];
@@ -102,18 +99,14 @@ export function createSiteReader(
       await yieldToEventLoop();
       return parsePost(board, post, answer, clock.now());
     },
-    readMeals: (async (at: MealLocation | string, sunday: string) => {
-      const menu = typeof at === 'string' ? await reader.findMealMenu(at) : at;
-      const span = spanAround(
+    async readMeals(menu, sunday) {
+      const pages = supported(PLATFORMS[menu.platform], 'meals');
+      const week = weekFrom(sunday);
+      return spanAround(
         sunday,
-        await supported(PLATFORMS[menu.platform], 'meals').read(
-          visitTo(menu),
-          menu.locator,
-          weekFrom(sunday),
-        ),
+        await pages.read(visitTo(menu), menu.locator, week),
       );
-      return typeof at === 'string' ? span.meals : span;
-    }) as SiteReader['readMeals'],
+    },
     async readFile(board, file, maxBytes) {
       const { bytes, validator, notModified } = await visitTo(board).fetch(
         { url: file.url, headers: fileHeaders(file) },

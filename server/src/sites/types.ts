@@ -25,12 +25,9 @@ export interface SchoolBoardSource extends BoardSource {
   grade: number | null;
 }
 
-export interface SchoolBoardSources {
+export interface SchoolBoards {
   schoolNotice: SchoolBoardSource | SourceError;
   homeLetter: SchoolBoardSource | SourceError;
-}
-
-export interface SchoolBoards extends SchoolBoardSources {
   weeklyPlans: SchoolBoardSource[] | SourceError;
 }
 
@@ -113,10 +110,8 @@ export interface SchoolSite {
 /** Reads school sites, whatever their platform. Each method rejects with a `SourceError`. */
 export interface SiteReader {
   openSite(homepageUrl: string): Promise<SchoolSite>;
-  findSchoolBoards(homepageUrl: string): Promise<SchoolBoards>;
-  listClasses(homepageUrl: string): Promise<SiteClass[]>;
-  findMealMenu(homepageUrl: string): Promise<MealLocation>;
-  findClassBoard(classHomeUrl: string): Promise<BoardSource>;
+  /** `label` is a school's own name for 알림장. */
+  findClassBoard(classHomeUrl: string, label?: string): Promise<BoardSource>;
   readList(board: BoardLocation): Promise<FirstPage>;
   /** Null, at almost no cost, when the page still has the fingerprint. */
   readListIfChanged(
@@ -132,7 +127,6 @@ export interface SiteReader {
   fetchPost(board: BoardLocation, post: PostAddress): Promise<Answer>;
   /** The seven days from a Sunday, and the days around them that came with the same pages. */
   readMeals(menu: MealLocation, sunday: SeoulDate): Promise<MealSpan>;
-  readMeals(homepageUrl: string, sunday: SeoulDate): Promise<SiteMeal[]>;
   /** Null when the file still has its validator. */
   readFile(
     board: BoardLocation,

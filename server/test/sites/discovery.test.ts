@@ -13,6 +13,10 @@ test.each([
     'a meta refresh',
     '<meta http-equiv="Refresh" content="0; URL=/s/index.do">',
   ],
+  [
+    'a stub with a banner',
+    `<script>location.href='/s/index.do'</script>${link('/office/M09/', '공지사항')}`,
+  ],
   ['a frame', '<frameset><frame src="/s/index.do"></frameset>'],
   ['an intro page', link('/s/index.do', '학교 홈페이지')],
   [
@@ -165,6 +169,19 @@ test.each([
   });
 });
 
+test('the office’s banners on an unknown site are not the school’s boards', async () => {
+  const page = [1, 2, 3]
+    .map(
+      id =>
+        link(`/bbs.php?id=${id}`, '메뉴') +
+        link(`https://office.test/boardCnts/list.do?boardID=${id}`, '공지사항'),
+    )
+    .join('');
+  await expect(boardsAt({ '/': page })).rejects.toMatchObject({
+    reason: 'notUnderstood',
+  });
+});
+
 test('a school that has left a shared host does not get the office’s boards', async () => {
   const reader = readerOf({ '/gone': script('go()'), '/main.do': MENU });
   await expect(reader.openSite(`${ORIGIN}/gone`)).rejects.toMatchObject({
@@ -227,6 +244,24 @@ test.each([
     GRADES,
   ],
   ['grades as tabs on its page', item('M12', '주간학습안내'), GRADES],
+  [
+    'a board for two grades',
+    item('M11', '주간학습(1~2학년)'),
+    [
+      ['M11', 1],
+      ['M11', 2],
+    ],
+  ],
+  [
+    'grades under a heading',
+    `<h2>주간학습</h2><ul>${item('M11', '1학년')}${item('M12', '2학년')}</ul>`,
+    GRADES,
+  ],
+  [
+    'grades that filter one board',
+    item('M11', '주간학습안내', item('M11', '1학년'), item('M11', '2학년')),
+    [['M11', null]],
+  ],
   [
     'grades that are other boards',
     item('M11', '주간학습안내') +

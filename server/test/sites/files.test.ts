@@ -142,3 +142,30 @@ describe.each(Object.keys(SKINS))('in the %s skin', skin => {
     ]);
   });
 });
+
+const FILE = link('https://files.office.example/1', '안내.hwp');
+
+test.each([
+  [
+    'a picture for a label',
+    `<div class="a"><img alt="첨부파일">${FILE}</div></div>`,
+  ],
+  ['a box outside the post’s', `</div><div class="fileBox">${FILE}</div>`],
+  ['no label before the buttons', `</div><p>${FILE}</p>${link('#', '목록')}`],
+  ['a heading', `</div><h4>첨부파일 목록</h4><ul><li>${FILE}</ul>`],
+])('a file under %s is found', async (_name, files) => {
+  const page = `<div><h3>안내</h3>${FACTS}<div class="bbsV_cont">본문</div>${files}`;
+  expect(
+    await readerOf({ [POST]: page }).readPost(ORIGIN + POST),
+  ).toMatchObject({
+    attachments: [{ name: '안내.hwp' }],
+    hasUnlistedFiles: false,
+  });
+});
+
+test('a label that counts files which are not in the page says that they are there', async () => {
+  const page = SKINS.known('', '').replace('첨부파일', '첨부파일 (2)');
+  expect(
+    await readerOf({ [POST]: page }).readPost(ORIGIN + POST),
+  ).toMatchObject({ attachments: [], hasUnlistedFiles: true });
+});

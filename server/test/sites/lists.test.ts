@@ -212,3 +212,25 @@ test.each([
     ]);
   },
 );
+
+test('a page that names the wrong encoding is refused, not garbled', async () => {
+  const [path, linkTo] = LISTS.usm;
+  const bytes = iconv.encode(table([[linkTo(9, ''), '05-01']]), 'cp949');
+  const reader = readerOf({
+    [path]: { bytes, contentType: 'text/html; charset=utf-8' },
+  });
+  await expect(reader.readList(ORIGIN + path)).rejects.toThrow('encoding');
+});
+
+test('a list behind a check for cookies is read, and then costs one request', async () => {
+  const [path, linkTo] = LISTS.usm;
+  const reader = readerOf({
+    [path]: ({ cookies }) =>
+      cookies.getCookieStringSync(ORIGIN)
+        ? table([[linkTo(9, ''), '05-01']])
+        : `<script>document.cookie = 'ok=1; path=/'; location.reload();</script>`,
+  });
+  const { fingerprint } = await reader.readList(ORIGIN + path);
+  expect(await reader.readListIfChanged(ORIGIN + path, fingerprint)).toBeNull();
+  expect(reader.asked).toHaveLength(3);
+});

@@ -9,6 +9,15 @@ import { SourceError } from '../../src/sites/errors';
 import { createTestClock } from '../support/clock';
 import { sharedDataPath } from '../support/sharedData';
 
+function withShorthands(reader) {
+  return {
+    ...reader,
+    findSchoolBoards: async url =>
+      (await reader.openSite(url)).findSchoolBoards(),
+    listClasses: async url => (await reader.openSite(url)).listClasses(),
+  };
+}
+
 export async function sitesForTest(environment = {}) {
   const clock = createTestClock();
   const province = await startProvince({ clock });
@@ -19,7 +28,11 @@ export async function sitesForTest(environment = {}) {
   });
   const sites = createSchoolSites({ settings, clock });
   onTestFinished(() => Promise.all([sites.close(), province.close()]));
-  return { sites: sites.reader({ lane: 'poll' }), province, clock };
+  return {
+    sites: withShorthands(sites.reader({ lane: 'poll' })),
+    province,
+    clock,
+  };
 }
 
 export const ORIGIN = 'https://school.test';
@@ -41,7 +54,7 @@ export function readerOf(pages) {
     return page.bytes ? { url, ...page } : { url, bytes: Buffer.from(page) };
   }, createTestClock());
   return {
-    ...reader,
+    ...withShorthands(reader),
     asked,
     readList: url => reader.readList(locationAt(url)),
     readListIfChanged: (url, fingerprint) =>

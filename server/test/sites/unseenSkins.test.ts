@@ -146,6 +146,15 @@ describe.each([
     expect(textOf(body)).toBe('앞 댓글 쓰기 뒤');
   });
 
+  test('other labelled cells are neither the title nor the body', async () => {
+    const { title, body } = await readPost(
+      `<table><tr><th>제목</th><td>숙제</td></tr><tr><th>분류</th><td>일반</td></tr>
+      <tr><th>등록일</th><td>26.03.05</td><th>전화번호</th><td>063</td></tr><tr><td>가</td></tr>
+      <tr><th rowspan="2">첨부파일</th><td>a.hwp</td></tr><tr><td>b.hwp</td></tr></table>`,
+    );
+    expect([title, textOf(body)]).toEqual(['숙제', '가']);
+  });
+
   test.each(['이름 쓰기 연습', '날짜 2026.03.09'])(
     'the title "%s" is no label',
     async title => {

@@ -59,8 +59,8 @@ export async function callBoard(
 ): Promise<Answer> {
   const { session } = visit;
   if (session.boardForm) {
-    const answer = await send(visit, session.boardForm, call).catch(
-      error => void asSourceError(error),
+    const answer = await send(visit, session.boardForm, call).catch(error =>
+      asSourceError(error).tooLarge ? Promise.reject(error) : undefined,
     );
     if (answer && call.provesSession(answer)) {
       return answer;

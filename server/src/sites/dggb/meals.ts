@@ -1,7 +1,7 @@
 import { postedDate, type SeoulDate } from '@notice-board/contract';
 import { nextElementSibling } from 'domutils';
 import { uniq } from 'es-toolkit';
-import { elementsIn, isWithin, linesOf, textOf } from '../../html/dom';
+import { elementsIn, isNamed, isWithin, linesOf, textOf } from '../../html/dom';
 import { findMealMenu } from '../discovery/mealMenus';
 import { calendarCells, monthsAround } from '../pages/calendar';
 import { findDate } from '../pages/dates';
@@ -30,7 +30,7 @@ function readDetail(page: Page, date: SeoulDate): SiteMeal[] {
     !mealType ||
     !dishes ||
     postedDate(shownDate) !== date ||
-    page.cutShort.length > 0
+    page.cutShort.some(node => isNamed(node, 'table'))
   ) {
     throw whyMissing(page, `meal of ${date}`);
   }

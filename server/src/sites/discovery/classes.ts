@@ -1,9 +1,9 @@
 import { schoolYearAt } from '@notice-board/contract';
-import type { Element } from 'domhandler';
+import type { AnyNode, Element } from 'domhandler';
 import { uniq, uniqBy } from 'es-toolkit';
-import { ancestorsOf, enclosing, isWithin, piecesOf } from '../../html/dom';
+import { ancestorsOf, enclosing, piecesOf } from '../../html/dom';
 import { labelOf, menuLabelOf } from '../pages/labels';
-import { linksOf } from '../pages/links';
+import { linksOf, targetsBelow } from '../pages/links';
 import { fieldOf, type Page } from '../pages/page';
 import { isPassing, whyMissing } from '../pages/refusal';
 import { supported, type Platform, type SiteHome } from '../platform';
@@ -24,16 +24,20 @@ const CLASS_TAB = new RegExp(
 const NOTICE_BOARD = /^(우리반|학급|오늘의|\S{1,8}반)?알림장$/;
 const YEAR_HEADING =
   /^20\d\d ?학년도( ?(사이버 ?)?학급 ?(홈|홈페이지|목록|마당)?)?$/;
+const MOST_CLASS_LINKS = 3000;
 const MOST_PAGES = 16;
 const LEVELS_IN_ROW = 3;
 const BUTTON = /^(홈페이지|홈|이동|입장|방문|보기|go|)(하기)?$/i;
 const NAME_PART = /^\d ?학년$|.반$|^\d-\d+$|유치원$/;
 
 /** A button's class is named by the rest of its row. */
-function nameBeside(button: Element, otherClasses: Element[]): string {
+function nameBeside(
+  button: Element,
+  classesBelow: Map<AnyNode, Set<string>>,
+): string {
   const row = ancestorsOf(button)
     .slice(0, LEVELS_IN_ROW)
-    .findLast(box => !otherClasses.some(other => isWithin(other, box)));
+    .findLast(box => classesBelow.get(box)?.size === 1);
   return piecesOf(row ?? [])
     .flatMap(({ text }) => (NAME_PART.test(text) ? text : []))
     .join(' ');
@@ -61,6 +65,14 @@ function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
       ? [{ ...address, element, homeUrl: url.href, label: labelOf(element) }]
       : [];
   });
+  if (links.length > MOST_CLASS_LINKS) {
+    throw new SourceError(
+      'notUnderstood',
+      `${page.url} has over ${MOST_CLASS_LINKS} links to classes.`,
+      { tooLarge: true },
+    );
+  }
+  const classesBelow = targetsBelow(links, link => link.sourceId);
   const headingsAbove = headingFinder(links.map(({ element }) => element));
   const named = new Set(
     links.flatMap(({ label, sourceId }) =>
@@ -73,12 +85,9 @@ function classesOn(home: SiteHome, page: Page, now: number): SiteClass[] {
       if (!BUTTON.test(link.label)) {
         return link;
       }
-      const others = links.flatMap(({ sourceId, element }) =>
-        sourceId === link.sourceId ? [] : element,
-      );
       return named.has(link.sourceId)
         ? []
-        : { ...link, label: nameBeside(link.element, others) };
+        : { ...link, label: nameBeside(link.element, classesBelow) };
     })
     .filter(
       ({ label }) =>
@@ -169,16 +178,23 @@ export async function listClasses(
   );
 }
 
-/** Only a board labelled 알림장 will do: a class's other boards hold pupils' names and writing. */
+/** Only a board labelled 알림장, or as the operator says, will do: a class's other boards hold pupils' names and writing. */
 export function findClassBoard(
   classHome: Page,
   platform: Platform,
+  ownLabel?: string,
 ): BoardSource {
-  const labelled = linksOf(classHome).filter(
-    link =>
-      NOTICE_BOARD.test(menuLabelOf(link)) &&
-      !(link.url && platform.isPost(link.url)),
+  const items = linksOf(classHome).filter(
+    ({ url }) => !(url && platform.isPost(url)),
   );
+  const words = (label: string): string => label.replace(/[^\p{L}\p{N}]/gu, '');
+  const named = items.filter(
+    link => ownLabel && words(menuLabelOf(link)) === words(ownLabel),
+  );
+  const labelled =
+    named.length > 0
+      ? named
+      : items.filter(link => NOTICE_BOARD.test(menuLabelOf(link)));
   const board = supported(platform, 'classes').boardAmong(
     labelled.filter(link => !isRestricted(link)),
     classHome,

@@ -7,7 +7,7 @@ import type { SiteHome } from '../platform';
 import type { Visit } from '../session';
 import { PLATFORMS, UNSUPPORTED_PLATFORM } from '../platforms';
 import { asSourceError, SourceError } from '../errors';
-import { cookiesSetBy, usualHomes, waysOn } from './stubs';
+import { forwardsOf, usualHomes, waysOn } from '../pages/stubs';
 
 const MOST_STUBS = 5;
 // A page with fewer of a site's links may be a stub that carries a banner or two.
@@ -34,17 +34,24 @@ function recognise(page: Page): Recognised | undefined {
   const onThisHost = sites.filter(
     ({ origin }) => new URL(origin).host === page.url.host,
   );
+  const linksToThisHost = urls.filter(
+    ({ host }) => host === page.url.host,
+  ).length;
   const unsupported = urls.filter(url =>
     UNSUPPORTED_PLATFORM.test(url.pathname),
   );
   const own =
-    onThisHost.find(({ site }) =>
-      `${page.url.pathname}/`.startsWith(`/${site}/`),
+    onThisHost.find(
+      ({ site }) =>
+        site &&
+        (page.url.pathname + page.url.search).split(/[/?=&]/).includes(site),
     ) ??
     maxBy(
       onThisHost.length > 0
         ? onThisHost
-        : sites.filter(({ linkCount }) => linkCount > 1),
+        : sites.filter(
+            ({ linkCount }) => linkCount > Math.max(1, linksToThisHost),
+          ),
       ({ linkCount }) => linkCount,
     );
   if (
@@ -60,7 +67,8 @@ function recognise(page: Page): Recognised | undefined {
 }
 
 const isOwn = ({ linkCount, origin, page }: Recognised): boolean =>
-  linkCount >= LINKS_OF_A_MENU || new URL(origin).host === page.url.host;
+  linkCount >= LINKS_OF_A_MENU ||
+  (new URL(origin).host === page.url.host && forwardsOf(page).length === 0);
 
 /** The first page, the stubs that it leads through, and then the usual addresses of a home page. */
 async function* pagesFrom(
@@ -90,9 +98,6 @@ async function* pagesFrom(
     }
     passed.push(page.url);
     stubs.push(page);
-    for (const cookie of cookiesSetBy(page)) {
-      cookies.setCookieSync(cookie, page.url.href, { ignoreError: true });
-    }
     next = waysOn(page).find(isNew);
   }
   const [first, ...later] = stubs;

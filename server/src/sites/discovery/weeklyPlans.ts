@@ -1,7 +1,8 @@
 import type { Element } from 'domhandler';
-import { sortBy, uniqBy } from 'es-toolkit';
-import { enclosing, isWithin } from '../../html/dom';
-import { labelOf, menuLabelOf } from '../pages/labels';
+import { prevElementSibling } from 'domutils';
+import { range, sortBy, uniqBy } from 'es-toolkit';
+import { ancestorsOf, enclosing, isNamed, isWithin } from '../../html/dom';
+import { HEADING_TAGS, labelOf, menuLabelOf } from '../pages/labels';
 import type { Link } from '../pages/links';
 import type { SiteHome } from '../platform';
 import type { Visit } from '../session';
@@ -9,31 +10,52 @@ import type { SchoolBoardSource } from '../types';
 import { menusAbove, ownLinks, SIDE_MATTER } from './menus';
 
 const WEEKLY_PLAN = /주간(학습|교육)/;
-const GRADE = /(?<![\d~·,-])([1-6])학년(?!도)/;
-const ONLY_GRADE = /^제?[1-6]학년$/;
+const GRADES = /(?<!\d)(?:([1-6])[~·,-])?([1-6])학년(?!도)/;
+const ONLY_GRADES = new RegExp(`^제?${GRADES.source}$`);
 const ONE_CLASS = /\d반|\d-\d(?!학년)/;
+const LEVELS_TO_HEADING = 3;
 
 interface MenuItem {
   board: SchoolBoardSource;
   element: Element;
-  /** Its own label, then those of the menus that it stands under. */
-  labels: [string, ...string[]];
+  /** Its own label, then those that it stands under. */
+  labels: string[];
+  grades: number[];
+}
+
+/** Some skins put a menu's name before its items, not around them. */
+function headingBefore(item: Element): string[] {
+  for (const box of ancestorsOf(item).slice(0, LEVELS_TO_HEADING)) {
+    let before = prevElementSibling(box);
+    while (before?.name === 'dd') {
+      before = prevElementSibling(before);
+    }
+    if (before) {
+      return isNamed(before, ...HEADING_TAGS)
+        ? [menuLabelOf({ element: before })]
+        : [];
+    }
+  }
+  return [];
 }
 
 function menuItems({ platform }: SiteHome, links: Link[]): MenuItem[] {
   return links.flatMap(link => {
-    const board = link.url && platform.boardAt(link.url);
-    const label = board ? menuLabelOf(link) : '';
-    if (!board || !(WEEKLY_PLAN.test(label) || ONLY_GRADE.test(label))) {
+    const { element, url } = link;
+    const source = url && platform.boardAt(url);
+    const label = source ? menuLabelOf(link) : '';
+    if (!source || !(WEEKLY_PLAN.test(label) || ONLY_GRADES.test(label))) {
       return [];
     }
-    const { element } = link;
-    const labels: MenuItem['labels'] = [label, ...menusAbove(link)];
-    const grade = Number(GRADE.exec(labels.join(' '))?.[1]) || null;
+    const item = enclosing(element, 'li') ?? element;
+    const labels = [label, ...menusAbove(link), ...headingBefore(item)];
+    const [, first, last = 0] =
+      GRADES.exec(labels.join(' '))?.map(Number) ?? [];
     return {
-      board: { ...board, name: labelOf(element), grade },
+      board: { ...source, name: labelOf(element), grade: null },
       element,
       labels,
+      grades: last ? range(first || last, last + 1) : [],
     };
   });
 }
@@ -42,12 +64,22 @@ const isPlan = ({ labels }: MenuItem): boolean =>
   labels.some(label => WEEKLY_PLAN.test(label)) &&
   !labels.some(label => SIDE_MATTER.test(label) || ONE_CLASS.test(label));
 
-function byGrade(items: MenuItem[]): SchoolBoardSource[] {
-  const graded = items.flatMap(({ board }) => (board.grade ? board : []));
-  return sortBy(
-    uniqBy(graded, board => board.grade),
-    ['grade'],
+/** None where the grades are only filters on one board. */
+function boardsByGrade(items: MenuItem[]): SchoolBoardSource[] {
+  const graded = uniqBy(
+    items.filter(({ grades }) => grades.length > 0),
+    ({ grades }) => grades[0],
   );
+  const boards = graded.flatMap(({ board, grades }) =>
+    grades.map(grade => ({ ...board, grade })),
+  );
+  return graded.length > 1 &&
+    uniqBy(boards, board => board.sourceId).length === 1
+    ? []
+    : sortBy(
+        uniqBy(boards, board => board.grade),
+        ['grade'],
+      );
 }
 
 /** The school's one board of weekly plans, or its board for each grade. */
@@ -58,21 +90,22 @@ export async function findWeeklyPlans(
 ): Promise<SchoolBoardSource[]> {
   const plans = menuItems(home, links).filter(isPlan);
   const whole = plans[0]?.board;
-  if (!whole || byGrade(plans).length > 0) {
-    return byGrade(plans);
+  const inMenu = boardsByGrade(plans);
+  if (!whole || inMenu.length > 0) {
+    return inMenu;
   }
   // The menu item may lead to the first grade's board, with the other grades as tabs on its page.
   const page = await visit.open({ url: whole.publicUrl });
   const items = menuItems(home, ownLinks(home, page));
   const ownTab = items.find(
-    ({ board }) => board.grade && board.sourceId === whole.sourceId,
+    ({ board, grades }) =>
+      grades.length > 0 && board.sourceId === whole.sourceId,
   )?.element;
   const tabs = ownTab && (enclosing(ownTab, 'ul', 'ol', 'div') ?? ownTab);
-  const graded = byGrade(
+  const onPage = boardsByGrade(
     items.filter(
       item => isPlan(item) || (tabs && isWithin(item.element, tabs)),
     ),
   );
-  // Tabs that only filter one board leave it one board.
-  return uniqBy(graded, board => board.sourceId).length > 1 ? graded : [whole];
+  return onPage.length > 0 ? onPage : [whole];
 }

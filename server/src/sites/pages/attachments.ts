@@ -1,59 +1,20 @@
 import type { AnyNode, Element } from 'domhandler';
-import { once, uniq, uniqBy } from 'es-toolkit';
-import { getPublicSuffix } from 'tough-cookie';
+import { uniq, uniqBy } from 'es-toolkit';
 import { elementsIn, piecesOf, textOf, tidy } from '../../html/dom';
-import type { Platform, ScriptedFile } from '../platform';
+import type { ScriptedFile } from '../platform';
 import type { SiteFile, SitePost } from '../types';
-import { isClickable, linkAt, squeeze } from './links';
+import { DOCUMENT_ENDING, KNOWN_TYPE, type FileLink } from './fileLinks';
+import { FILE_LABEL } from './fileLists';
+import { squeeze } from './links';
 import type { Page } from './page';
-import { callsTo, scriptsIn, stringsIn } from './scripts';
+import { scriptsIn, stringsIn } from './scripts';
 
-const DOCUMENTS = 'hwpx?|hwt|pdf|docx?|xlsx?|pptx?|odt|txt|csv|zip|7z';
-const DOCUMENT_PATH = new RegExp(`\\.(${DOCUMENTS})$`, 'i');
-const KNOWN_TYPE = new RegExp(
-  `\\.(${DOCUMENTS}|jpe?g|png|gif|bmp|mp[34])(?![a-z\\d])`,
-  'i',
-);
 // What follows the extension is a size, a count or a button: `(115.5KB) (다운횟수:28)`.
 const FILE_NAME = /^.*\.(?:[a-z][a-z\d]{1,4}|7z)(?=$|[\s([]|다운|내려)/i;
-const OTHER_BUTTON = /보기|듣기|전체|일괄|뷰어|복사/;
+const OTHER_BUTTON = /보기|듣기|전체|일괄|뷰어|복사|도움말|설치/;
 const LONGEST_LINE = 500;
 const NODES_TO_NAME = 4;
 const MOST_NAMES_COMPARED = 100;
-
-/** A link that may lead to one of the post's files. */
-export interface FileLink {
-  element: Element;
-  url: URL | undefined;
-  /** It has the form of the platform's downloads. */
-  isDownload: boolean;
-}
-
-export function fileLinksAmong(
-  elements: Element[],
-  page: Page,
-  { files }: Platform,
-): FileLink[] {
-  const addressOf = once(() => files.keyedAddress?.(page));
-  return elements.filter(isClickable).flatMap(element => {
-    const link = linkAt(element, page.url);
-    const key = callsTo('goFileDown', link.script)[0]?.[0];
-    const url =
-      key && addressOf()
-        ? new URL(addressOf() + encodeURIComponent(squeeze(key)), page.url)
-        : link.url;
-    const isDownload = files.download.test(url?.pathname ?? '');
-    const text = piecesOf(element, NODES_TO_NAME)
-      .map(piece => piece.text)
-      .join(' ');
-    return isDownload ||
-      DOCUMENT_PATH.test(url?.pathname ?? '') ||
-      KNOWN_TYPE.test(text) ||
-      /^(다운로드|내려받기)$/.test(text)
-      ? { element, url, isDownload }
-      : [];
-  });
-}
 
 const nameIn = (text: string): string | undefined =>
   FILE_NAME.exec(tidy(text.slice(0, LONGEST_LINE)))?.[0];
@@ -91,7 +52,7 @@ function filesBehind(links: FileLink[], scripted: SiteFile[]): SiteFile[] {
     const beside =
       name ??
       (/^$|다운|받기|저장/.test(text) ? nameBefore(element) : undefined);
-    const extension = DOCUMENT_PATH.exec(url.pathname)?.[0] ?? '';
+    const extension = DOCUMENT_ENDING.exec(url.pathname)?.[0] ?? '';
     (name ? named : beside ? buttons : unnamed).push({
       name: beside ?? (text || '첨부파일') + extension,
       url: url.href,
@@ -107,67 +68,66 @@ function filesBehind(links: FileLink[], scripted: SiteFile[]): SiteFile[] {
   );
 }
 
-function showsMoreThan(files: SiteFile[], lists: AnyNode[]): boolean {
-  const shown = uniq(
-    [
-      ...piecesOf(lists).map(({ text }) => text),
-      ...stringsIn(scriptsIn(lists)).filter(text => !/^[*.]|\//.test(text)),
-    ].flatMap(text =>
-      KNOWN_TYPE.test(text) ? squeeze(nameIn(text) ?? tidy(text)) : [],
-    ),
+function namesShown({ root }: Page, lists: AnyNode[]): string[] {
+  const inScripts = stringsIn(scriptsIn(root)).filter(
+    text =>
+      /[가-힣]/.test(text) &&
+      !/\/|[ *]\./.test(text) &&
+      DOCUMENT_ENDING.test(text),
   );
-  const names = files.map(({ name }) => squeeze(name));
-  return (
-    shown.length > names.length &&
-    shown
-      .slice(0, MOST_NAMES_COMPARED)
-      .some(
-        text => !names.some(name => text.includes(name) || name.includes(text)),
-      )
+  const inLists = piecesOf(lists).flatMap(({ text }) =>
+    KNOWN_TYPE.test(text) ? (nameIn(text) ?? text) : [],
   );
+  return uniq([...inLists, ...inScripts].map(name => squeeze(tidy(name))));
 }
 
-/** A school's hosts and its office's end alike. */
-const ownerOf = ({ hostname }: URL): string =>
-  getPublicSuffix(hostname, { ignoreError: true }) ?? hostname;
-
-interface Places {
-  /** The skin's lists of files. */
-  lists: AnyNode[];
-  /** The post itself, without the site's menus and banners. */
-  post: AnyNode;
+/** The page counts more files than these, or names one that is not among them. */
+function showsMoreThan(
+  files: SiteFile[],
+  page: Page,
+  lists: AnyNode[],
+): boolean {
+  const shown = namesShown(page, lists);
+  const names = files.map(({ name }) => squeeze(name));
+  return (
+    piecesOf(lists).some(
+      ({ text }) =>
+        FILE_LABEL.test(text) &&
+        Number(/(\d+)[개)]/.exec(text)?.[1]) > files.length,
+    ) ||
+    (shown.length > names.length &&
+      shown
+        .slice(0, MOST_NAMES_COMPARED)
+        .some(
+          text =>
+            !names.some(name => text.includes(name) || name.includes(text)),
+        ))
+  );
 }
 
 export function attachmentsOf(
   page: Page,
   links: FileLink[],
   scripted: ScriptedFile[],
-  { lists, post }: Places,
+  lists: AnyNode[],
 ): Pick<SitePost, 'attachments' | 'hasUnlistedFiles'> {
-  const inLists = new Set(elementsIn(lists));
-  const inPost = new Set(links.length > 0 ? elementsIn(post) : []);
   const attachments = filesBehind(
-    links.filter(
-      ({ element, url, isDownload }) =>
-        isDownload ||
-        inLists.has(element) ||
-        (inPost.has(element) && url && ownerOf(url) === ownerOf(page.url)),
-    ),
+    links,
     scripted.flatMap(({ name, url }) =>
       name && url ? { name: tidy(name), url: url.href } : [],
     ),
   );
+  const names = new Set(attachments.map(({ name }) => name));
+  const isLost = (name: string | undefined): boolean =>
+    !names.has(tidy(name ?? ''));
   return {
     attachments,
     hasUnlistedFiles:
-      scripted.some(
-        ({ name, url }) =>
-          !(name && url) && !attachments.some(file => file.name === name),
-      ) ||
-      (attachments.length === 0 &&
-        links.some(({ element, url }) =>
-          (url ? inLists : inPost).has(element),
-        )) ||
-      showsMoreThan(attachments, lists),
+      scripted.some(({ name, url }) => !(name && url) && isLost(name)) ||
+      links.some(({ element, url }) => {
+        const name = !url && nameIn(textOf(element));
+        return !url && (name ? isLost(name) : names.size === 0);
+      }) ||
+      showsMoreThan(attachments, page, lists),
   };
 }

@@ -3,14 +3,15 @@ import { uniq } from 'es-toolkit';
 import type { SiteMeal } from '../types';
 
 const ALLERGEN = String.raw`(?:1\d|[1-9])`;
+const BRACKETED = String.raw`[([（] ?${ALLERGEN}(?:(?: ?[.,·] ?| )${ALLERGEN})*[.,]? ?[)\]）]`;
 const CIRCLED = '[①-⑲]';
 const ALLERGENS = new RegExp(
   [
     // Just before another list, a lone number is part of the name: 배추김치(1) (9).
-    String.raw`(?!\(\d\) ?\(\d)\( ?${ALLERGEN}(?: ?[.,] ?${ALLERGEN})*[.,]? ?\)`,
+    String.raw`(?!\(\d\) ?${BRACKETED})${BRACKETED}`,
     String.raw`\((?:${CIRCLED}[., ]*)+\)|${CIRCLED}(?:[., ]*${CIRCLED})*\.?`,
-    // Without brackets only a dot tells allergens from a number in the name, such as 공통양념1.
-    String.raw`(?<![\d.(])(?:${ALLERGEN}\.)+${ALLERGEN}?(?=$| ?[*/&+,(]| [가-힣]{2})`,
+    // Without brackets only dots or commas tell allergens from a number in the name, such as 공통양념1.
+    String.raw`(?<![\d.,(])(?:${ALLERGEN}[.,])+${ALLERGEN}?(?=$| ?[*/&+(]|(?<=\.) )`,
   ]
     .map(form => String.raw`[ *]*(?:${form})`)
     .join('|'),

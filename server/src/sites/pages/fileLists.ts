@@ -6,14 +6,17 @@ import {
   isBlank,
   isNamed,
   isWithin,
+  labelledBy,
   linesOf,
   siblingsAfter,
   textOf,
   type Piece,
 } from '../../html/dom';
+import { skinsLabelCell } from './labels';
 
-const FILE_LABELS = '첨부 ?파일|파일 ?첨부|첨부|파일|다운로드 횟수';
-const FILE_LABEL = new RegExp(
+const FILE_LABELS =
+  '첨부 ?파일 ?목록|첨부 ?파일|첨부 ?자료|파일 ?첨부|첨부|파일|다운로드 횟수';
+export const FILE_LABEL = new RegExp(
   `^(${FILE_LABELS}) ?(\\(?\\d+개?\\)?)? ?:? ?(없음|[이가] 없습니다\\.?)?$`,
 );
 const FILE_WORDS = new RegExp(
@@ -55,11 +58,7 @@ function isSkinsLabel(label: AnyNode, box: AnyNode, heading: AnyNode): boolean {
     (!/없/.test(textOf(box)) &&
       (isNamed(label.parent, 'div') ||
         (isNamed(label.parent, 'td') && elementsIn(box, 'td').length === 1)));
-  return Boolean(
-    enclosing(label, 'dt') ||
-    elementsIn(box).some(isNamedForFiles) ||
-    (standsApart && !looksTyped),
-  );
+  return elementsIn(box).some(isNamedForFiles) || (standsApart && !looksTyped);
 }
 
 function fileListAround(
@@ -67,9 +66,9 @@ function fileListAround(
   heading: AnyNode,
   fileLinks: Set<Element>,
 ): AnyNode[] {
-  const cell = enclosing(label, 'th');
-  if (cell && enclosing(cell, 'table') === enclosing(heading, 'table')) {
-    return [cell, ...siblingsAfter(cell, next => isNamed(next, 'th'))];
+  const cell = enclosing(label, 'dt') ?? skinsLabelCell(label, heading);
+  if (cell) {
+    return labelledBy(cell);
   }
   let top = label;
   while (

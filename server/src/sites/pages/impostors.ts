@@ -3,7 +3,7 @@ import { ancestorsOf, piecesOf } from '../../html/dom';
 import { SourceError } from '../errors';
 import type { Platform } from '../platform';
 import type { PostAddress } from '../types';
-import { withoutEllipsis } from './labels';
+import { BOARD_BUTTON, withoutEllipsis } from './labels';
 import { squeeze } from './links';
 import { hasBoardTable } from './list';
 import type { Page } from './page';
@@ -21,7 +21,6 @@ interface ShownPost {
 // A sentence that a site puts in place of a body, and that no teacher posts alone.
 const WITHHELD =
   /^(해당 |이 |본 |현재 )?((게시[물글판]|글)\S{0,2} ?)?(대한 )?((비공개|비밀|삭제된|존재하지 않는)[^.]{0,8}(게시물|글)입니다|삭제되었거나[^.]{0,30}|((접근|읽기|읽을|열람|보기) ?)?권한이 없습니다|로그인이 필요합니다|(시스템|서버|서비스) ?점검 ?중입니다)\.?$/;
-const BOARD_BUTTON = /^(목록|리스트|[▲▼△▽ ]*(이전|다음) ?글)/;
 const PIECES_IN_NOTICE = 12;
 
 /** A heading that links to another post is a row of a list. */
@@ -114,7 +113,7 @@ export function whyNotThePost(
   if (!shownId && !platform.isPost(page.url)) {
     return whyNoPost(page, platform);
   }
-  if (shownId && shownId !== ownId) {
+  if (Number(shownId) && shownId !== ownId) {
     return new SourceError('notUnderstood', `${page.url} shows another post.`);
   }
   return siteNoticeIn(page, shown, asked.title);

@@ -1,5 +1,5 @@
-import type { Element } from 'domhandler';
-import { elementsIn, textOf, tidy } from '../../html/dom';
+import type { AnyNode, Element } from 'domhandler';
+import { elementsIn, enclosing, isWithin, textOf, tidy } from '../../html/dom';
 import type { Link } from './links';
 
 export const DATE_LABELS =
@@ -14,6 +14,8 @@ export function onlyLabel(labels: string): RegExp {
 
 export const TITLE_LABEL = onlyLabel('(?:글 ?)?제 ?목');
 export const DATE_LABEL = onlyLabel(DATE_LABELS);
+
+export const BOARD_BUTTON = /^(목록|리스트|[▲▼△▽ ]*(이전|다음) ?글)/;
 
 /** The parts of a page that surround its content. */
 export const SURROUNDINGS = ['nav', 'aside', 'footer'];
@@ -49,11 +51,25 @@ export function labelOf(element: Element): string {
 }
 
 /** A menu label, without the spaces that designers put between its syllables. */
-export function menuLabelOf({ element }: Link): string {
+export function menuLabelOf({ element }: Pick<Link, 'element'>): string {
   return labelOf(element).replaceAll(' ', '');
 }
 
 /** Lists cut long titles short. */
 export function withoutEllipsis(title: string): string {
   return title.replace(/\ufffd? ?(\.{2,3}|…)$/, '');
+}
+
+/** The `th` or `dt` around a text, where it belongs with the post's heading and not to what a teacher pasted. */
+export function skinsLabelCell(
+  text: AnyNode,
+  heading: AnyNode,
+): Element | undefined {
+  const cell = enclosing(text, 'th', 'dt');
+  const box =
+    cell &&
+    (cell.name === 'th'
+      ? enclosing(cell, 'table')
+      : enclosing(cell, 'dl')?.parent);
+  return box && isWithin(heading, box) ? cell : undefined;
 }

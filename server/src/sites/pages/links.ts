@@ -1,5 +1,5 @@
-import type { Element } from 'domhandler';
-import { elementsIn } from '../../html/dom';
+import type { AnyNode, Element } from 'domhandler';
+import { ancestorsOf, elementsIn } from '../../html/dom';
 import { webUrl } from '../../html/urls';
 import type { Page } from './page';
 
@@ -61,4 +61,21 @@ export function postLikeLinks({ root, url }: Page, sign: RegExp): Link[] {
         sign.test(squeeze(`${attribs.href}${attribs.onclick}`)),
     )
     .map(element => linkAt(element, url, squeeze));
+}
+
+/** For each box around the links, the posts or classes that the links inside it lead to. */
+export function targetsBelow<Found extends Pick<Link, 'element'>>(
+  links: Found[],
+  targetOf: (link: Found) => string,
+): Map<AnyNode, Set<string>> {
+  const targets = new Map<AnyNode, Set<string>>();
+  for (const link of links) {
+    for (const box of [link.element, ...ancestorsOf(link.element)]) {
+      targets.set(
+        box,
+        (targets.get(box) ?? new Set<string>()).add(targetOf(link)),
+      );
+    }
+  }
+  return targets;
 }

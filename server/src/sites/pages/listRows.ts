@@ -26,6 +26,7 @@ import {
   isBadge,
   textWithoutBadges,
 } from './labels';
+import { targetsBelow } from './links';
 
 const PIN_LABEL =
   /^\[?((통합|전체|상단)? ?(공지|고정)(사항|글)?|필독|notice)\]?$/i;
@@ -218,15 +219,7 @@ function titleLinksAmong(links: PostLink[]): PostLink[] {
 /** Finds each link's row from the link outwards: the least that also holds a date. */
 export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
   const titled = titleLinksAmong(links);
-  const postsBelow = new Map<AnyNode, Set<string>>();
-  for (const { element, sourcePostId } of titled) {
-    for (const node of [element, ...ancestorsOf(element)]) {
-      postsBelow.set(
-        node,
-        (postsBelow.get(node) ?? new Set<string>()).add(sourcePostId),
-      );
-    }
-  }
+  const postsBelow = targetsBelow(titled, link => link.sourcePostId);
   // A lone 보기 among other titles is a title.
   const areButtons = titled.every(isButton);
   const wrappers = new Set(

@@ -5,6 +5,8 @@ import { SourceError } from '../errors';
 import type { Answer } from '../http/types';
 import { decode } from './decode';
 
+const GARBLED = /\ufffd{3}/;
+
 export interface Page {
   url: URL;
   root: Document;
@@ -14,6 +16,12 @@ export interface Page {
 
 export function parsePage(answer: Answer): Page {
   const html = decode(answer);
+  if (GARBLED.test(html) && !/[가-힣]{3}/.test(html)) {
+    throw new SourceError(
+      'notUnderstood',
+      `The page at ${answer.url} is not in the encoding that it names.`,
+    );
+  }
   try {
     const { root, leftOpen } = parseHtml(html);
     return {
@@ -45,7 +53,11 @@ export function fieldOf({ root, url }: Page, name: string): string {
 export function fieldsOf(form: Element | undefined): Record<string, string> {
   return Object.fromEntries(
     elementsIn(form ?? [], 'input').flatMap(
-      ({ attribs: { name, value = '' } }) => (name ? [[name, value]] : []),
+      ({ attribs: { name, value = '', type = '', checked } }) =>
+        name &&
+        (checked !== undefined || !/checkbox|radio|button|submit/i.test(type))
+          ? [[name, value]]
+          : [],
     ),
   );
 }

@@ -2,17 +2,17 @@ import type { Element } from 'domhandler';
 import {
   ancestorsOf,
   elementsIn,
-  enclosing,
   hasClass,
   isWithin,
   piecesOf,
 } from '../../html/dom';
 import type { Platform } from '../platform';
 import type { SitePost } from '../types';
-import { attachmentsOf, fileLinksAmong } from './attachments';
-import { fileListsAmong, isNamedForFiles } from './fileLists';
+import { attachmentsOf } from './attachments';
+import { fileLinksAmong, ownFileLinks } from './fileLinks';
+import { fileListsAmong } from './fileLists';
 import { whyNoPost, whyNotThePost, type AskedPost } from './impostors';
-import { SURROUNDINGS, textWithoutBadges } from './labels';
+import { textWithoutBadges } from './labels';
 import type { Page } from './page';
 import { bodyAfter, bodyIn } from './postBody';
 import { findPostHeading } from './postHeading';
@@ -36,10 +36,7 @@ export function readPostPage(
   const bodyBox = fromTitleOn.find(
     box => hasClass(box, platform.hints.body) && !isWithin(lastNode, box),
   );
-  const fileLinks = fileLinksAmong(fromTitleOn, page, platform).filter(
-    ({ element }) =>
-      !enclosing(element, ...SURROUNDINGS) || enclosing(element, 'article'),
-  );
+  const fileLinks = fileLinksAmong(fromTitleOn, page, platform);
   const fileLists = fileListsAmong(
     following,
     lastNode,
@@ -50,28 +47,20 @@ export function readPostPage(
   const bodyEnd = bodyBox ?? body.at(-1);
   const postBox =
     bodyEnd && ancestorsOf(bodyEnd).find(box => isWithin(titleNode, box));
-  const failure = whyNotThePost(
-    page,
-    platform,
-    { heading, body, hasKnownSkin: bodyBox !== undefined },
-    asked,
-  );
   if (postBox ? page.cutShort.includes(postBox) : page.cutShort.length > 0) {
     throw cutShortError(page);
   }
+  const hasKnownSkin = bodyBox !== undefined;
+  const failure = whyNotThePost(
+    page,
+    platform,
+    { heading, body, hasKnownSkin },
+    asked,
+  );
   if (failure) {
     throw failure;
   }
 
-  const post = postBox ?? page.root;
-  const bodyNodes = new Set(body);
-  const unlabelledLists = fromTitleOn.filter(
-    box =>
-      isNamedForFiles(box) &&
-      isWithin(box, post) &&
-      !isWithin(bodyEnd ?? lastNode, box) &&
-      ![box, ...ancestorsOf(box)].some(node => bodyNodes.has(node)),
-  );
   const titleBox = elements.find(
     box =>
       hasClass(box, platform.hints.title) && elementsIn(box, 'a').length === 0,
@@ -81,9 +70,11 @@ export function readPostPage(
     author: heading.author,
     postedAt: heading.postedAt,
     body,
-    ...attachmentsOf(page, fileLinks, platform.files.inScripts?.(page) ?? [], {
-      lists: [...fileLists, ...unlabelledLists],
-      post,
-    }),
+    ...attachmentsOf(
+      page,
+      ownFileLinks(page, fileLinks, { fileLists, body, postBox, heading }),
+      platform.files.inScripts?.(page) ?? [],
+      fileLists,
+    ),
   };
 }

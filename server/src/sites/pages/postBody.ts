@@ -7,27 +7,41 @@ import {
   isBlank,
   isNamed,
   isWithin,
+  labelledBy,
+  piecesOf,
   siblingsAfter,
   textOf,
   type Piece,
 } from '../../html/dom';
-import { HEADING_TAGS, onlyLabel, SURROUNDINGS } from './labels';
+import {
+  HEADING_TAGS,
+  onlyLabel,
+  skinsLabelCell,
+  SURROUNDINGS,
+} from './labels';
 import type { PostHeading } from './postHeading';
 
 const BODY_LABEL = onlyLabel('내 ?용|본문');
+const OTHER_FACT = onlyLabel(
+  '전화(번호)?|연락처|이메일|담당(자|부서)?|부서명?|분류|구분|카테고리|게시 ?기간',
+);
 const NEIGHBOUR_LABEL = /^[▲▼△▽ ]*(이전|다음) ?글( ?:| ?[이가]? ?없|$)/;
 const BUTTON = /^(목록(으로|보기)?|인쇄|답글|댓글.{0,6}|(이전|다음)글 .*)$/;
 const COMMENTS =
   /^(댓글|덧글|한 ?줄 ?(의견|답변)|코멘트) ?(목록|쓰기|[[(]?\d+[\])개]?)?$/;
 const FOOTER = /copyright|all rights reserved|^개인정보 ?처리 ?방침$/i;
+const MOST_PIECES_IN_FACTS = 100;
+const MOST_PIECES_IN_LABEL_LINE = 12;
 
 /** A teacher's sentence may hold the same words, in a span of their own. */
 function isInSentence({ text, node }: Piece): boolean {
   const line = enclosing(node, 'p');
   return (
     line !== undefined &&
-    elementsIn(line, 'a').length === 0 &&
-    !/^[ :]*$|없/.test(textOf(line).replace(text, ''))
+    (piecesOf(line, MOST_PIECES_IN_LABEL_LINE + 1).length >
+      MOST_PIECES_IN_LABEL_LINE ||
+      (elementsIn(line, 'a').length === 0 &&
+        !/^[ :]*$|없/.test(textOf(line).replace(text, ''))))
   );
 }
 
@@ -97,18 +111,20 @@ export function bodyAfter(
     following.find(piece => endsPost(piece, start))?.node ??
     footerAmong(following, start, title);
   const skipped = new Set(fileLists);
-  const opening = following.find(
-    ({ node }) => ![node, ...ancestorsOf(node)].some(part => skipped.has(part)),
-  );
-  const labelCell =
-    opening &&
-    BODY_LABEL.test(opening.text) &&
-    enclosing(opening.node, 'th', 'dt');
-  if (
-    labelCell &&
-    enclosing(labelCell, 'table') === enclosing(start, 'table')
-  ) {
-    skipped.add(labelCell);
+  let from = start;
+  for (const { text, node } of following.slice(0, MOST_PIECES_IN_FACTS)) {
+    if (node === end) {
+      break;
+    }
+    const cell = skinsLabelCell(node, start);
+    if (cell && BODY_LABEL.test(text)) {
+      skipped.add(cell);
+      from = cell;
+      break;
+    }
+    if (cell && OTHER_FACT.test(text)) {
+      labelledBy(cell).forEach(part => skipped.add(part));
+    }
   }
   const mixed = new Set<AnyNode>(
     [...skipped, end ?? []].flat().flatMap(ancestorsOf),
@@ -130,7 +146,7 @@ export function bodyAfter(
       ? node.children.flatMap(take)
       : [node];
   };
-  for (const level of [start, ...ancestorsOf(start)]) {
+  for (const level of [from, ...ancestorsOf(from)]) {
     const siblings = siblingsAfter(level);
     const body = siblings.flatMap(take);
     if (!isBlank(body)) {
@@ -140,7 +156,7 @@ export function bodyAfter(
       level.parent &&
       isWithin(title, level.parent) &&
       siblings.some(node => isNamed(node, 'tr') && isBlank(node));
-    if (ended || hasEmptyBodyRow) {
+    if (ended || hasEmptyBodyRow || from !== start) {
       break;
     }
   }

@@ -1,18 +1,22 @@
-import type { AnyNode, Element } from 'domhandler';
+import type { AnyNode } from 'domhandler';
 import {
   ancestorsOf,
   BLOCK_TAGS,
   enclosing,
   isWithin,
+  piecesOf,
   type Piece,
 } from '../../html/dom';
 import {
   HEADING_TAGS,
   isBadge,
+  skinsLabelCell,
   textWithoutBadges,
   TITLE_LABEL,
 } from './labels';
 import { findPostFacts, type PostFacts } from './postFacts';
+
+const PIECES_ABOVE_FACTS = 10;
 
 /** A post's title and facts, and where they stand. */
 export interface PostHeading extends Pick<PostFacts, 'author' | 'postedAt'> {
@@ -25,30 +29,34 @@ export interface PostHeading extends Pick<PostFacts, 'author' | 'postedAt'> {
   following: Piece[];
 }
 
-/** The title stands just before the facts, or just after them under its own label. */
+/** In the facts' own table, or at the start of a heading that stands beside them. */
+function labelsTitle({ text, node }: Piece, facts: AnyNode): boolean {
+  const heading = enclosing(node, 'h1', ...HEADING_TAGS);
+  return (
+    TITLE_LABEL.test(text) &&
+    Boolean(
+      skinsLabelCell(node, facts) ??
+      (heading?.parent &&
+        isWithin(facts, heading.parent) &&
+        piecesOf(heading, 2).length > 1),
+    )
+  );
+}
+
+/** The title stands near the facts under its own label, or else just before them. */
 function titleIndexOf(pieces: Piece[], { first, last }: PostFacts): number {
-  const [lastFact, next, value] = pieces.slice(last, last + 3);
-  const around = (
-    piece: Piece | undefined,
-    ...tags: string[]
-  ): Element | undefined => piece && enclosing(piece.node, ...tags);
-  const sharesWithLabel = (
-    piece: Piece | undefined,
-    ...tags: string[]
-  ): boolean => around(piece, ...tags) === around(next, ...tags);
-  const isLabelled =
-    TITLE_LABEL.test(next?.text ?? '') &&
-    ((around(next, 'th', 'dt') && sharesWithLabel(lastFact, 'table')) ||
-      (around(next, 'h1', ...HEADING_TAGS) &&
-        sharesWithLabel(value, 'h1', ...HEADING_TAGS)));
-  return isLabelled
-    ? last + 2
-    : pieces
-        .slice(0, first)
-        .findLastIndex(
-          ({ text, node }) =>
-            !isBadge(text) && !enclosing(node, 'button', 'caption'),
-        );
+  const facts = pieces[first]?.node;
+  const from = Math.max(first - PIECES_ABOVE_FACTS, 0);
+  const label = pieces
+    .slice(from, last + 2)
+    .findIndex(piece => facts && labelsTitle(piece, facts));
+  const isWords = ({ text, node }: Piece): boolean =>
+    !isBadge(text) && !enclosing(node, 'button', 'caption');
+  return label < 0
+    ? pieces.slice(0, first).findLastIndex(isWords)
+    : pieces.findIndex(
+        (piece, index) => index > from + label && isWords(piece),
+      );
 }
 
 /** The whole line that the piece is part of. */

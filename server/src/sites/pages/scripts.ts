@@ -19,7 +19,7 @@ export function scriptsIn(nodes: AnyNode | readonly AnyNode[]): string {
   return elementsIn(nodes, 'script')
     .map(textContent)
     .join('\n')
-    .replace(/^[ \t]*(\/\/.*|\/\*[^]*?(\*\/|$(?![^])))/gm, '');
+    .replace(/(?:^|(?<=\);))[ \t]*(\/\/.*|\/\*[^]*?(\*\/|$(?![^])))/gm, '');
 }
 
 function unquote(literal: string): string {

@@ -6,7 +6,6 @@ import {
   enclosing,
   isNamed,
   piecesOf,
-  siblingsAfter,
   textOf,
 } from '../../html/dom';
 import { SURROUNDINGS } from './labels';
@@ -26,9 +25,14 @@ function isHeading(node: AnyNode): boolean {
 }
 
 function boxUnder(heading: AnyNode): AnyNode | undefined {
-  return [heading, ...ancestorsOf(heading).slice(0, 2)]
-    .flatMap(level => siblingsAfter(level))
-    .find(node => isTag(node) && BLOCK_TAGS.has(node.name));
+  for (const level of [heading, ...ancestorsOf(heading).slice(0, 2)]) {
+    for (let node = level.next; node; node = node.next) {
+      if (isTag(node) && BLOCK_TAGS.has(node.name)) {
+        return node;
+      }
+    }
+  }
+  return undefined;
 }
 
 /** Menus and widgets, which stand on every page of a site and say nothing of this one. */

@@ -1,6 +1,6 @@
 import { seoulDate, type SeoulDate } from '@notice-board/contract';
 import { at, isEqual } from 'es-toolkit';
-import { findMealMenu } from '../discovery/mealMenus';
+import { certainMealMenu, findMealMenu } from '../discovery/mealMenus';
 import type { MealPages, MealsByDay } from '../platform';
 import type { Visit } from '../session';
 import { readMealPage, type MealPage } from './mealPage';
@@ -20,7 +20,8 @@ async function openDay(
 }
 
 export const meals: MealPages = {
-  find: (visit, home) =>
+  find: async (visit, home) =>
+    certainMealMenu(home) ??
     findMealMenu(home, menu =>
       openDay(visit, menu, seoulDate(visit.now)).then(() => menu),
     ),

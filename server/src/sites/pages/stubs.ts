@@ -1,9 +1,9 @@
 import { uniq } from 'es-toolkit';
 import { elementsIn } from '../../html/dom';
 import { webUrl } from '../../html/urls';
-import { linksOf } from '../pages/links';
-import { fieldOf, type Page } from '../pages/page';
-import { scriptsIn, stringsIn } from '../pages/scripts';
+import { linksOf } from './links';
+import { fieldOf, type Page } from './page';
+import { scriptsIn, stringsIn } from './scripts';
 
 const FORWARD = /location(?:\.href)?\s*(?:=|\.replace\(|\.assign\()\s*/;
 const SETS_COOKIE = /document\.cookie\s*=\s*/;
@@ -21,33 +21,41 @@ export function cookiesSetBy(stub: Page): string[] {
   return stringsIn(scriptOf(stub), SETS_COOKIE);
 }
 
-/** Where a stub says that it leads, likeliest first. */
-export function waysOn(stub: Page): URL[] {
-  const refresh = elementsIn(stub.root, 'meta').find(meta =>
-    /refresh/i.test(meta.attribs['http-equiv'] ?? ''),
-  );
-  const addresses = [
-    /url\s*=\s*['"]?([^'"]+)/i.exec(refresh?.attribs.content ?? '')?.[1],
-    // The last one first, as earlier ones tend to stand in a branch for phones.
-    ...stringsIn(scriptOf(stub), FORWARD).reverse(),
-    ...elementsIn(stub.root, 'frame', 'iframe').map(
-      ({ attribs }) => attribs.src,
-    ),
-    ...linksOf(stub).flatMap(({ url }) =>
-      url?.host === stub.url.host && HOME_PATH.test(url.pathname)
-        ? url.href
-        : [],
-    ),
-    ...(refresh || /location\.reload/.test(scriptOf(stub))
-      ? [stub.url.href]
-      : []),
-  ];
+function pagesAt(addresses: (string | undefined)[], base: URL): URL[] {
   return addresses
-    .flatMap(address => webUrl(address || undefined, stub.url) ?? [])
+    .flatMap(address => webUrl(address || undefined, base) ?? [])
     .filter(
       ({ host, pathname }) =>
         !/blank/.test(pathname) && !FOR_PHONES.test(host + pathname),
     );
+}
+
+/** Where a page sends its visitor unasked, likeliest first. */
+export function forwardsOf(stub: Page): URL[] {
+  const refresh = elementsIn(stub.root, 'meta').find(meta =>
+    /refresh/i.test(meta.attribs['http-equiv'] ?? ''),
+  );
+  const script = scriptOf(stub);
+  return pagesAt(
+    [
+      /url\s*=\s*['"]?([^'"]+)/i.exec(refresh?.attribs.content ?? '')?.[1],
+      // The last one first, as earlier ones tend to stand in a branch for phones.
+      ...stringsIn(script, FORWARD).reverse(),
+      refresh || /location\.reload/.test(script) ? stub.url.href : undefined,
+    ],
+    stub.url,
+  );
+}
+
+/** Where a stub leads: by itself, in a frame, or by its link to the home page. */
+export function waysOn(stub: Page): URL[] {
+  const frames = elementsIn(stub.root, 'frame', 'iframe').map(
+    ({ attribs }) => attribs.src,
+  );
+  const entrances = linksOf(stub).flatMap(({ url }) =>
+    url?.host === stub.url.host && HOME_PATH.test(url.pathname) ? url.href : [],
+  );
+  return [...forwardsOf(stub), ...pagesAt([...frames, ...entrances], stub.url)];
 }
 
 /** Where the platforms keep a home page, by the school ids in the stubs and in the addresses passed through. */
