@@ -282,6 +282,7 @@ test('a tap that starts the app opens its notice once, clears its alert, and Bac
   await reportEvent(tapped);
   notifee.getInitialNotification.mockResolvedValue({ notification });
 
+  AppState.currentState = 'active';
   await openApp({ gateway: phoneGateway, until: 'Open original' });
   await waitFor(() => expect(alerts()).toEqual([]));
   await tap('Back');

@@ -1,7 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 import { store } from '../src/store';
+import { alertLog } from '../src/store/alertLog';
 import { cache } from '../src/store/cache';
 import { family } from '../src/store/family';
+import { keptNotices } from '../src/store/keptNotices';
 import { readMarks } from '../src/store/readMarks';
 import {
   selectIsOffline,
@@ -130,4 +132,30 @@ test('a notice of any age can be marked unread, brings no alert then, and stops 
   store.dispatch(readMarks.actions.read([NOTICE]));
   store.dispatch(cache.actions.noticesFetched([{ ...old, withdrawn: true }]));
   expect(unread()).toEqual([]);
+});
+
+test('marks, kept notices and shown pushes follow notices that an emptied database names anew', async () => {
+  const tell = async changes => {
+    api.students = api.students.map(student => ({
+      ...student,
+      subscriptions: [
+        { ...STUDENT.subscriptions[0], boardId: 'b9', ...changes },
+      ],
+    }));
+    await syncFamily();
+  };
+  store.dispatch(readMarks.actions.read([NOTICE]));
+  store.dispatch(keptNotices.actions.kept({ notice: NOTICE, studentId: 's1' }));
+  store.dispatch(alertLog.actions.shown(['n1']));
+  await tell({ status: 'pending', recentNotices: [] });
+  await tell({
+    recentNotices: [
+      { ...NOTICE, id: 'n8', order: '2026-05-14' },
+      { ...NOTICE, id: 'n9' },
+    ],
+  });
+  const state = store.getState();
+  expect(['n8', 'n9'].filter(id => selectIsUnread(state, id))).toEqual(['n8']);
+  expect(Object.keys(state.keptNotices)).toEqual(['n9']);
+  expect(state.alertLog.shownPushes).toContain('n9');
 });

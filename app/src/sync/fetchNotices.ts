@@ -9,6 +9,7 @@ import type { Outcome } from '../services/http';
 import { store } from '../store';
 import { cache } from '../store/cache';
 import { selectNotice, selectRecentIds } from '../store/selectors';
+import { selectIsUnread } from '../store/unread';
 import { callBackend, type Asker } from './callBackend';
 
 export type BoardRevision = Pick<Subscription, 'boardId' | 'revision'>;
@@ -40,6 +41,18 @@ async function mendHeldNotices({
   store.dispatch(cache.actions.mendedTo({ boardId, revision }));
 }
 
+/** Unread notices just past the first page are fetched too, so that they can be read offline. */
+async function fetchMoreUnread(boardId: string, asker: Asker): Promise<void> {
+  const state = store.getState();
+  const cursor = state.cache.boards[boardId]?.firstPage.nextCursor;
+  const isAnyMissing = selectRecentIds(state, boardId)
+    .slice(0, 2 * LIMITS.noticePageSize)
+    .some(id => selectIsUnread(state, id) && !selectNotice(state, id));
+  if (cursor && isAnyMissing) {
+    await fetchLaterPage({ boardId, cursor }, asker);
+  }
+}
+
 export async function fetchFirstPage(
   board: BoardRevision,
   asker: Asker,
@@ -55,6 +68,7 @@ export async function fetchFirstPage(
   const recentIds = selectRecentIds(store.getState(), boardId);
   store.dispatch(cache.actions.firstPageFetched({ boardId, page, recentIds }));
   await mendHeldNotices(board);
+  await fetchMoreUnread(boardId, asker);
   return { data: null };
 }
 
