@@ -2,9 +2,10 @@ import type { SchoolBoard } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { BoardRow } from '../db/tables/notices';
 import type { Entry } from '../directory/entries';
+import { siteOverridesOf } from '../directory/overrides';
 import { listFromMenus } from '../menus/lists';
 import type { MenuBoard } from '../menus/store';
-import { boardsAmong, visitForBoards } from '../menus/visit';
+import { boardsAmong, overriddenBoards, visitForBoards } from '../menus/visit';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
 import type { BoardSource } from '../sites/types';
@@ -59,6 +60,11 @@ export async function boardsOnOffer(
     part: 'boards',
     among: findings => boardsAmong(findings.boards),
     servesWhenStale: stored => stored.length > 0,
+  }).catch(async error => {
+    const overridden = boardsAmong(await overriddenBoards(context.db, school));
+    return error instanceof SourceError && overridden.length > 0
+      ? overridden
+      : Promise.reject(error);
   });
   return boards.map(board => asOffer(school, board));
 }
@@ -70,10 +76,13 @@ async function findSchoolBoard(
   boardKey: string,
   demand: Demand,
 ): Promise<BoardSource | SourceError> {
-  const { boards } = await visitForBoards(context, school, demand);
   if (kind !== 'weeklyPlan') {
-    return boards[kind];
+    return (
+      (await overriddenBoards(context.db, school))[kind] ??
+      (await visitForBoards(context, school, demand)).boards[kind]
+    );
   }
+  const { boards } = await visitForBoards(context, school, demand);
   if (boards.weeklyPlans instanceof SourceError) {
     return boards.weeklyPlans;
   }
@@ -95,9 +104,10 @@ async function findClassBoard(
   demand: Demand,
 ): Promise<BoardSource> {
   const reader = context.sites.reader(demand);
+  const { classNoticeLabel } = await siteOverridesOf(context.db, school.id);
   const known = await findClass(context, school, classId, demand);
   const board = await reader
-    .findClassBoard(known?.homeUrl ?? '')
+    .findClassBoard(known?.homeUrl ?? '', classNoticeLabel)
     .catch(asSourceError);
   if (!(board instanceof SourceError)) {
     return board;
@@ -110,7 +120,7 @@ async function findClassBoard(
   if (!listed || listed.homeUrl === known?.homeUrl) {
     throw board;
   }
-  return reader.findClassBoard(listed.homeUrl);
+  return reader.findClassBoard(listed.homeUrl, classNoticeLabel);
 }
 
 /** Finds where a board is on its school's site now. */

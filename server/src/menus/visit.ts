@@ -1,11 +1,14 @@
-import { followsClass } from '@notice-board/contract';
+import { BOARD_KIND_NAMES, followsClass } from '@notice-board/contract';
 import { pick } from 'es-toolkit';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
 import type { ClassRow } from '../db/tables/classes';
 import type { Entry } from '../directory/entries';
+import { siteOverridesOf } from '../directory/overrides';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
 import { isPassing } from '../sites/pages/refusal';
+import { boardAtAddress } from '../sites/platforms';
 import type {
   MealLocation,
   PlatformName,
@@ -55,18 +58,34 @@ async function readClasses(
   }));
 }
 
+/** The boards whose address the operator has given. They need no menu. */
+export async function overriddenBoards(
+  db: Db,
+  school: Entry,
+): Promise<Partial<SchoolBoards>> {
+  const overrides = await siteOverridesOf(db, school.id);
+  const boards: Partial<SchoolBoards> = {};
+  for (const kind of ['schoolNotice', 'homeLetter'] as const) {
+    const address = overrides[kind];
+    if (address) {
+      boards[kind] = boardAtAddress(address, BOARD_KIND_NAMES.ko[kind]);
+    }
+  }
+  return boards;
+}
+
 export function boardsAmong({
   schoolNotice,
   homeLetter,
   weeklyPlans,
-}: SchoolBoards): MenuBoard[] {
+}: Partial<SchoolBoards>): MenuBoard[] {
   const byKind = [
     ['schoolNotice', schoolNotice],
     ['homeLetter', homeLetter],
     ['weeklyPlan', weeklyPlans],
   ] as const;
   return byKind.flatMap(([kind, found]) =>
-    found instanceof SourceError
+    !found || found instanceof SourceError
       ? []
       : [found].flat().map(board => ({ ...board, kind })),
   );
@@ -117,6 +136,10 @@ function visitFor<Found extends Partial<Findings>>(
           .reader(joint)
           .openSite(school.homepageUrl);
         const found = await find(site, school);
+        found.boards &&= {
+          ...found.boards,
+          ...(await overriddenBoards(context.db, school)),
+        };
         await storeMenus(context, school, worthKeeping(found));
         return found;
       },
