@@ -6,6 +6,7 @@ import type { Asker, Demand } from './budget/demand';
 import { SharedWork } from './budget/sharedWork';
 import { asSourceError, ignoreQueued } from './errors';
 import { SiteClient } from './http/client';
+import type { RobotsCheck } from './http/robots';
 import { createSessions } from './session';
 import { createSiteReader } from './siteReader';
 import type { SiteReader } from './types';
@@ -27,6 +28,8 @@ export interface SchoolSites {
   serverOf(host: string): Promise<string>;
   /** The hosts at whose server the asker already has seconds of requests in line. */
   busyHosts(asker: Asker): string[];
+  /** Rejects an address that robots.txt bars, without asking for it. */
+  checkRobots: RobotsCheck;
   budget: Pick<Budget, 'rota' | 'pauses' | 'wants'>;
   /** Ends the requests in line and in flight. */
   close(): Promise<void>;
@@ -64,6 +67,7 @@ export function createSchoolSites({
           .catch(error => log.error({ err: error, key }, 'a renewal failed'));
       }
     },
+    checkRobots: client.checkRobots,
     budget: client.budget,
     settled: () => shared.settled(),
     serverOf: host => client.addresses.serverOf(host).catch(() => host),

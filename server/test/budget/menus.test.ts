@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@notice-board/contract';
 import { uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { importOverrides } from '../../src/directory/importOverrides';
 import { serverForTest } from '../support/scene';
 import { holdRequests, requestsDuring } from './siteRequests';
 
@@ -111,4 +113,27 @@ test('each save at a middle school looks at its menus again, once for both board
       addresses.filter(address => address.endsWith('index.do')),
     ).toHaveLength(1);
   }
+});
+
+test('a board that the operator names is offered and read though the home page is unreadable', async () => {
+  const { server, school, phone, get } = await atSchool('elementary');
+  const address = server.province.listUrlOf(school, school.board('가정통신문'));
+  const rows = [
+    'schoolId,field,value',
+    `${school.id},homepage,${server.province.url}/nowhere`,
+    `${school.id},homeLetter,${address}`,
+  ];
+  await importOverrides(server.context.db, Buffer.from(rows.join('\n')));
+  const offered = await get('boards');
+  expect(offered).toMatchObject([{ kind: 'homeLetter' }]);
+  await phone.call('POST', '/students', {
+    id: randomUUID(),
+    label: '민준',
+    schoolId: school.id,
+    extraBoardIds: [offered[0].id],
+  });
+  await server.runJob('poll');
+  expect(
+    (await phone.call('GET', '/students')).body.items[0].subscriptions,
+  ).toMatchObject([{ status: 'ok' }]);
 });

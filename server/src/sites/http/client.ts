@@ -33,7 +33,7 @@ export class SiteClient {
   readonly addresses: Addresses;
   private readonly clock: Clock;
   private readonly downloader: Downloader;
-  private readonly checkRobots: RobotsCheck;
+  readonly checkRobots: RobotsCheck;
 
   constructor({ settings, clock }: Pick<Context, 'settings' | 'clock'>) {
     this.clock = clock;
