@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { program } from 'commander';
+import { schoolTypeSchema, type SchoolType } from '@notice-board/contract';
+import { Option, program } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { createLog } from './log';
 import { readSettings, type Settings } from '../settings';
@@ -62,9 +63,27 @@ program
   .command('check-site <url>')
   .description('read one live school site and report what was found')
   .option('--save <dir>', 'keep the pages for a bug report')
-  .action(async (url: string, options: { save?: string }) => {
-    const { checkSite } = await import('./checkSite');
-    process.exitCode = (await checkSite(url, options, settings())) ? 0 : 1;
+  .addOption(
+    new Option('--type <type>', 'when the school’s name does not tell').choices(
+      schoolTypeSchema.options,
+    ),
+  )
+  .action(
+    async (url: string, options: { save?: string; type?: SchoolType }) => {
+      const { checkSite } = await import('./checkSite');
+      process.exitCode = (await checkSite(url, options, settings())) ? 0 : 1;
+    },
+  );
+
+program
+  .command('check-province')
+  .description(
+    'visit each imported school, and report as CSV which of them work',
+  )
+  .option('--out <file>', 'write the report there')
+  .action(async (options: { out?: string }) => {
+    const { checkProvince } = await import('./checkProvince');
+    await checkProvince(options, settings());
   });
 
 program

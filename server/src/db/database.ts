@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import type { CheckupTables } from './tables/checkups';
 import type { ClassTables } from './tables/classes';
 import type { ClusterTables } from './tables/cluster';
 import type { DirectoryTables } from './tables/directory';
@@ -16,6 +17,7 @@ export type Tables = DirectoryTables &
   FollowingTables &
   PushTables &
   MealTables &
+  CheckupTables &
   ClusterTables;
 
 /** The connection, or a transaction on it. */

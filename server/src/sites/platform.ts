@@ -48,6 +48,8 @@ export interface ScriptedFile {
 }
 
 export interface PostFiles {
+  /** Where the site keeps files and pictures, for asking robots.txt. */
+  paths: string[];
   /** The form of a download's path. */
   download: RegExp;
   /** What stands before the key in the address that `goFileDown(key)` opens. */

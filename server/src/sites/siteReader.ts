@@ -2,7 +2,7 @@ import { addDays, weekFrom, type SeoulDate } from '@notice-board/contract';
 import type { Clock } from '../context';
 import { yieldToEventLoop } from '../util/waiting';
 import { findClassBoard, listClasses } from './discovery/classes';
-import { openHome } from './discovery/home';
+import { nameOn, openHome } from './discovery/home';
 import { findSchoolBoards } from './discovery/schoolBoards';
 import { readFirstPage } from './firstPage';
 import type { Fetch } from './http/types';
@@ -63,6 +63,7 @@ export function createSiteReader(
     return {
       platform,
       url: home.page.url.href,
+      name: nameOn(home.page),
       findSchoolBoards: () => findSchoolBoards(visit, home),
       listClasses: () => listClasses(visit, home),
       findMealMenu: async () => ({

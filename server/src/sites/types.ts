@@ -102,6 +102,8 @@ export interface MealSpan {
 export interface SchoolSite {
   platform: PlatformName;
   url: string;
+  /** The page's title and first heading, which name the school. */
+  name: string;
   findSchoolBoards(): Promise<SchoolBoards>;
   listClasses(): Promise<SiteClass[]>;
   findMealMenu(): Promise<MealLocation>;

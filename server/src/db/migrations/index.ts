@@ -12,6 +12,7 @@ import * as attachments from './010-attachments';
 import * as siteMenus from './011-site-menus';
 import * as choices from './012-choices';
 import * as overrides from './013-overrides';
+import * as checkups from './014-checkups';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '011-site-menus': siteMenus,
   '012-choices': choices,
   '013-overrides': overrides,
+  '014-checkups': checkups,
 };

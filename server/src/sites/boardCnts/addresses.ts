@@ -1,4 +1,5 @@
 export const LIST = '/boardCnts/list.do';
+export const DOWNLOAD = '/boardCnts/fileDown.do';
 export const POSTS = {
   gangwon: '/boardCnts/view.do',
   incheon: '/boardCnts/updateCnt.do',

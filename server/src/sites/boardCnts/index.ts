@@ -1,7 +1,7 @@
 import { SourceError } from '../errors';
 import { fieldOf } from '../pages/page';
 import { boardSource, MOST_POST_BYTES, type Platform } from '../platform';
-import { addressOn, LIST, POSTS } from './addresses';
+import { addressOn, DOWNLOAD, LIST, POSTS } from './addresses';
 import { postLinks } from './postLinks';
 
 const isPost = ({ pathname }: URL): boolean =>
@@ -20,9 +20,9 @@ export const boardCnts: Platform = {
       ? (searchParams.get('s') ?? '')
       : undefined,
   files: {
+    paths: [DOWNLOAD],
     download: /\/boardCnts\/fileDown\.do/,
-    keyedAddress: ({ url }) =>
-      addressOn(url, '/boardCnts/fileDown.do', { fileSeq: '' }),
+    keyedAddress: ({ url }) => addressOn(url, DOWNLOAD, { fileSeq: '' }),
   },
 
   boardAt(url) {

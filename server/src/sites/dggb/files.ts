@@ -9,6 +9,7 @@ const ASSIGNMENT = new RegExp(
 );
 
 export const files: PostFiles = {
+  paths: [DOWNLOAD],
   download: /\/boardFile\/downFile\.do/,
 
   inScripts(post) {

@@ -1,5 +1,7 @@
 import { groupBy, maxBy } from 'es-toolkit';
+import { elementsIn, textOf } from '../../html/dom';
 import { webUrl } from '../../html/urls';
+import { labelOf } from '../pages/labels';
 import { linksOf } from '../pages/links';
 import type { Page } from '../pages/page';
 import { isPassing, whyMissing } from '../pages/refusal';
@@ -140,4 +142,10 @@ export async function openHome(
         : whyMissing(page, 'links of a known school-site platform');
   }
   return home ?? Promise.reject(failure);
+}
+
+export function nameOn({ root }: Page): string {
+  const [title] = elementsIn(root, 'title');
+  const [heading] = elementsIn(root, 'h1');
+  return `${textOf(title?.children ?? [])} ${heading ? labelOf(heading) : ''}`.trim();
 }

@@ -2,11 +2,14 @@ import { webUrl } from '../../html/urls';
 import { callsTo, scriptsIn } from '../pages/scripts';
 import type { PostFiles } from '../platform';
 
+const DOWNLOAD = '/common/nttFileDownload.do';
+
 export const files: PostFiles = {
+  paths: [DOWNLOAD, '/upload/'],
   download: /fileDown(load)?\.do/i,
 
   keyedAddress({ root }) {
-    const [path = '/common/nttFileDownload.do'] =
+    const [path = DOWNLOAD] =
       /(?<=['"`])\/[\w/-]{0,100}nttFileDownload\.do/.exec(scriptsIn(root)) ??
       [];
     return `${path}?fileKey=`;

@@ -24,7 +24,10 @@ export const usm: Platform = {
     SCHOOL_POST.test(pathname) || CLASS_POST.test(pathname),
   postIdOn: ({ url: { pathname } }) =>
     (SCHOOL_POST.exec(pathname) ?? CLASS_POST.exec(pathname))?.at(-1) ?? '',
-  files: { download: /\/fileDownload\//i },
+  files: {
+    paths: ['/_cmm/fileDownload/', '/files/'],
+    download: /\/fileDownload\//i,
+  },
 
   boardAt({ origin, pathname }) {
     const [, site, menu] = MENU.exec(pathname) ?? [];
