@@ -48,7 +48,9 @@ export function checkProvince(
   { out }: { out?: string },
   settings: Settings,
 ): Promise<void> {
-  return withContext(settings, async context => {
+  // The log would go to standard output too.
+  const LOG_LEVEL = out ? settings.LOG_LEVEL : 'silent';
+  return withContext({ ...settings, LOG_LEVEL }, async context => {
     const target = out
       ? (await open(out, 'w')).createWriteStream()
       : process.stdout;
