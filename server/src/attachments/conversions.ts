@@ -7,6 +7,7 @@ import { PICTURES_PATH } from '../documents/pictureAddresses';
 import { FileStore, type OpenFile } from '../files/fileStore';
 import { sharedRuns, yieldToEventLoop } from '../util/waiting';
 import type { Download } from './download';
+import { packLetter } from './packedLetter';
 
 const DIGESTS_PER_STATEMENT = 500;
 const PART_PREFIX = { pictures: '', pages: 'p' };
@@ -69,7 +70,7 @@ export class Conversions {
       const letter = await converter.run('readFile', [bytes, PICTURES_PATH], {
         parentWaits,
       });
-      const { kind, html, text } = letter;
+      const { kind } = letter;
       const parts = new Map([
         ...partsOf(letter, 'pictures'),
         ...partsOf(letter, 'pages'),
@@ -88,8 +89,7 @@ export class Conversions {
         links: JSON.stringify(letter.links),
         pictures: sizesOf(letter.pictures),
         pages: sizesOf(letter.pages),
-        text,
-        html,
+        packed: packLetter(letter),
       };
       await db
         .insertInto('conversions')

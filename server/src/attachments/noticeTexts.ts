@@ -1,10 +1,50 @@
 import { searchForm } from '@notice-board/contract';
-import { uniq } from 'es-toolkit';
+import { groupBy, mapValues, uniq } from 'es-toolkit';
 import type { Db } from '../db/database';
 import { previewOf } from '../documents/preview';
+import { unpackLetter } from './packedLetter';
 
 // A letter has about a thousand. A handbook of hundreds of pages would slow every search of its board.
-const MOST_CHARACTERS_OF_LETTERS = 200_000;
+const MOST_CHARACTERS_SEARCHED = 200_000;
+
+interface FileWords {
+  fileNames: string[];
+  letters: string[];
+}
+
+async function fileWordsOf(
+  db: Db,
+  noticeIds: string[],
+): Promise<Record<string, FileWords>> {
+  const files = await db
+    .selectFrom('attachments')
+    .leftJoin('conversions', 'conversions.digest', 'attachments.digest')
+    .select(['noticeId', 'name', 'packed'])
+    .where('noticeId', 'in', ['', ...noticeIds])
+    .where('role', '=', 'file')
+    .orderBy('position')
+    .execute();
+  return mapValues(
+    groupBy(files, file => file.noticeId),
+    own => ({
+      fileNames: own.map(file => file.name),
+      letters: uniq(
+        own.flatMap(({ packed }) => (packed ? unpackLetter(packed).text : [])),
+      ),
+    }),
+  );
+}
+
+const searchedText = ({ fileNames, letters }: FileWords): string =>
+  [...fileNames, ...letters].join('\n').slice(0, MOST_CHARACTERS_SEARCHED);
+
+/** The names of each notice's files, and the text of its letters. */
+export async function fileTextsOf(
+  db: Db,
+  noticeIds: string[],
+): Promise<Record<string, string>> {
+  return mapValues(await fileWordsOf(db, noticeIds), searchedText);
+}
 
 /** Writes a notice's preview and search text anew, from its body and the letters that are ready. */
 export async function writeNoticeTexts(
@@ -16,18 +56,12 @@ export async function writeNoticeTexts(
     .select(['title', 'bodyText', 'preview'])
     .where('id', '=', noticeId)
     .executeTakeFirstOrThrow();
-  const files = await trx
-    .selectFrom('attachments')
-    .leftJoin('conversions', 'conversions.digest', 'attachments.digest')
-    .select(['name', 'text'])
-    .where('noticeId', '=', noticeId)
-    .where('role', '=', 'file')
-    .orderBy('position')
-    .execute();
-  const names = files.map(file => file.name);
-  const letters = uniq(files.flatMap(file => file.text || []));
+  const files = (await fileWordsOf(trx, [noticeId]))[noticeId] ?? {
+    fileNames: [],
+    letters: [],
+  };
 
-  const preview = previewOf({ ...notice, letters, fileNames: names });
+  const preview = previewOf({ ...notice, ...files });
   if (preview !== notice.preview) {
     await trx
       .updateTable('notices')
@@ -35,16 +69,8 @@ export async function writeNoticeTexts(
       .where('id', '=', noticeId)
       .execute();
   }
-
-  const fileText = [
-    ...names,
-    letters.join('\n').slice(0, MOST_CHARACTERS_OF_LETTERS),
-  ]
-    .join('\n')
-    .trim();
   const texts = {
-    fileText,
-    searchForm: searchForm(notice.bodyText + fileText),
+    searchForm: searchForm(notice.bodyText + searchedText(files)),
   };
   await trx
     .insertInto('noticeTexts')

@@ -15,6 +15,7 @@ import { withApiDeadline } from '../sites/apiDeadline';
 import { QueuedError, SourceError } from '../sites/errors';
 import { imagesOf, WHOLE, type Conversions } from './conversions';
 import type { AttachmentFetcher } from './fetcher';
+import { unpackLetter } from './packedLetter';
 import type { AttachmentQueue } from './queue';
 import { requestRows } from './requests';
 
@@ -74,12 +75,13 @@ export class AttachmentServing {
       .selectAll()
       .where('digest', '=', digest)
       .executeTakeFirstOrThrow(notFound);
+    const { html, text } = unpackLetter(letter.packed);
     return {
       status,
       reason,
       kind: letter.kind,
-      html: withPictureIds(letter.html, index => `${id}/${index}`),
-      text: letter.text,
+      html: withPictureIds(html, index => `${id}/${index}`),
+      text,
       pages: imagesOf(id, 'pages', letter.pages).map(
         ({ address, width, height }) => ({ url: address, width, height }),
       ),

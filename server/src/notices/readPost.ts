@@ -9,8 +9,9 @@ import { SourceError } from '../sites/errors';
 import type { BoardLocation, PostAddress, SiteReader } from '../sites/types';
 import { yieldToEventLoop } from '../util/waiting';
 
-// A school's page has about 100 KB and 2,500 tags. A much larger one would keep other calls waiting.
-const MAIN_THREAD = { bytes: 200_000, tags: 5000 };
+// A school's page has about 100 KB. A much larger or denser one would keep other calls waiting.
+const MAIN_THREAD = { bytes: 200_000, pieces: 5000 };
+const TAG_OR_LINK = /<|\.[a-z]{2}|\d-\d/;
 const BYTES_OF_START = 500_000;
 const PAGE_END = Buffer.from('</html>');
 
@@ -31,7 +32,7 @@ const NOTHING_OF_IT: CleanedPost = {
 function isLight(page: Buffer): boolean {
   return (
     page.length <= MAIN_THREAD.bytes &&
-    page.toString('latin1').split('<').length <= MAIN_THREAD.tags
+    page.toString('latin1').split(TAG_OR_LINK).length <= MAIN_THREAD.pieces
   );
 }
 

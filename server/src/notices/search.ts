@@ -5,6 +5,7 @@ import {
   type NoticeList,
 } from '@notice-board/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { fileTextsOf } from '../attachments/noticeTexts';
 import type { Db } from '../db/database';
 
 const containing = (word: string): string =>
@@ -29,16 +30,14 @@ export async function withMatchedLines(
   notices: Notice[],
   query: string,
 ): Promise<NoticeList['items']> {
-  const rows = await db
-    .selectFrom('noticeTexts')
-    .select(['noticeId', 'fileText'])
-    .where('noticeId', 'in', ['', ...notices.map(notice => notice.id)])
-    .execute();
-  const fileTexts = new Map(rows.map(row => [row.noticeId, row.fileText]));
+  const fileTexts = await fileTextsOf(
+    db,
+    notices.map(notice => notice.id),
+  );
   return notices.map(notice => ({
     ...notice,
     matchedLine: matchedLine(
-      `${notice.bodyText}\n${fileTexts.get(notice.id) ?? ''}`,
+      `${notice.bodyText}\n${fileTexts[notice.id] ?? ''}`,
       query,
     ),
   }));

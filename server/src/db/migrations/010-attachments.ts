@@ -90,7 +90,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await schema
     .createTable('conversions')
-    // The long columns come last, since SQLite reads a row only as far as it needs.
+    // The long column comes last, since SQLite reads a row only as far as it needs.
     .$call(
       columns({
         digest: 'text',
@@ -100,8 +100,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         links: 'text',
         pictures: 'text',
         pages: 'text',
-        text: 'text',
-        html: 'text',
+        packed: 'bytea',
       }),
     )
     .addPrimaryKeyConstraint('conversionsKey', ['digest'])
@@ -109,7 +108,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await schema
     .createTable('noticeTexts')
-    .$call(columns({ noticeId: 'text', searchForm: 'text', fileText: 'text' }))
+    .$call(columns({ noticeId: 'text', searchForm: 'text' }))
     .addPrimaryKeyConstraint('noticeTextsKey', ['noticeId'])
     .addForeignKeyConstraint(
       'noticeTextsNotice',

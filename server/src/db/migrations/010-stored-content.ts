@@ -50,16 +50,12 @@ function previewOf(notice: StoredNotice): string {
 }
 
 async function writeTexts(db: Db, notices: StoredNotice[]): Promise<void> {
-  const texts = notices.map(notice => {
-    const fileText = filesOf(notice)
-      .map(file => file.name)
-      .join('\n');
-    return {
-      noticeId: notice.id,
-      searchForm: squeezed(notice.bodyText + fileText),
-      fileText,
-    };
-  });
+  const texts = notices.map(notice => ({
+    noticeId: notice.id,
+    searchForm: squeezed(
+      [notice.bodyText, ...filesOf(notice).map(file => file.name)].join(''),
+    ),
+  }));
   await db.insertInto('noticeTexts').values(texts).execute();
   for (const notice of notices) {
     await db

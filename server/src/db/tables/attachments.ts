@@ -70,17 +70,14 @@ export interface ConversionRow {
   /** JSON: the `[width, height]` of each. */
   pictures: string;
   pages: string;
-  text: string;
-  /** Its pictures are at `/pictures/{index}`. */
-  html: string;
+  /** Its HTML and text, deflated. The HTML has its pictures at `/pictures/{index}`. */
+  packed: Buffer;
 }
 
 export interface NoticeTextRow {
   noticeId: string;
-  /** Of the body and `fileText`. */
+  /** Of its body, the names of its files and the text of its letters. */
   searchForm: string;
-  /** The names of its files, and the text of its letters. */
-  fileText: string;
 }
 
 export interface AttachmentTables {
