@@ -94,7 +94,8 @@ test('today moves on at midnight, and a week that fails says so', async ({
     'Today',
   );
   server.province.schools.elementary.fault = 'error';
-  await button(page, 'Next week').click();
+  // The weeks of May came with the month's page.
+  await button(page, 'Next week').click({ clickCount: 3 });
   await expect(visibleText(page, 'Could not load meals')).toBeVisible();
   await expect(visibleText(page, 'No meal posted.')).toHaveCount(0);
 });

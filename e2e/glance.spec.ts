@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { button, childCard, noticeRows, visibleText } from './support/steps';
+import {
+  button,
+  childCard,
+  letAnHourPass,
+  noticeRows,
+  visibleText,
+} from './support/steps';
 import { addThreeChildren, TO_BRING } from './support/threeChildren';
 
 /** Runs in the page: whether the words are drawn on screen, and not cut off by a limit of lines. */
@@ -129,22 +135,15 @@ test('a kept notice heads Home, shows its correction and withdrawal, and can be 
   const kept = button(page, /^민준 · 체험비 안내/);
   await expect(kept).toContainText('10,000원');
 
-  const letTimePass = async () => {
-    for (let round = 0; round < 7; round++) {
-      await server.poll();
-      await server.runJobs();
-    }
-    await button(page, 'Refresh').click();
-  };
   post.body = '체험비는 15,000원입니다.';
   board.posts[1].body = '8시 40분까지 와 주세요.';
-  await letTimePass();
+  await letAnHourPass({ page, server });
   await expect(kept).toContainText(/Edited.*15,000원/);
   await expect(childCard(page, '민준')).toContainText(
     /4 unread1 edited.*Edited.*15,000원/,
   );
   board.remove(post);
-  await letTimePass();
+  await letAnHourPass({ page, server });
   await expect(kept).toHaveText('민준 · 체험비 안내Withdrawn');
   await expect(childCard(page, '민준')).not.toContainText('체험비');
 

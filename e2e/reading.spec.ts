@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { button, childCard, cutNetwork, noticeRows } from './support/steps';
+import {
+  button,
+  childCard,
+  cutNetwork,
+  letAnHourPass,
+  noticeRows,
+} from './support/steps';
 
 const numbered = count =>
   Array.from({ length: count }, (_, index) => ({ title: `소식 ${index + 1}` }));
@@ -78,10 +84,7 @@ test('edited, withdrawn and unreadable notices say so, and a withdrawn body leav
   await app.untilCached('지워질 명단');
   board.posts[1].body = '고친 본문';
   board.remove(board.posts[0]);
-  await server.poll();
-  await server.poll();
-  await server.runJob('recheck');
-  await button(page, 'Refresh').click();
+  await letAnHourPass({ page, server });
   await expect.poll(app.cachedText).not.toContain('지워질 명단');
 
   await childCard(page, '민준').click();
@@ -107,6 +110,7 @@ test('Home loads in one request, a list asks only for pinned posts, and reading 
   await app.addChild();
   await app.untilCached('현장체험학습');
   await app.untilCached('mealType');
+  await page.goto('about:blank');
   const calls = [];
   page.on(
     'request',

@@ -46,3 +46,12 @@ export async function openOn(date, { page, server }) {
   await page.clock.setSystemTime(server.clock.now());
   await page.reload();
 }
+
+/** Long enough for the server to see any correction or withdrawal of today's posts. */
+export async function letAnHourPass({ page, server }) {
+  for (let round = 0; round < 7; round++) {
+    await server.poll();
+    await server.runJobs();
+  }
+  await button(page, 'Refresh').click();
+}

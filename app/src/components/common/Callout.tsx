@@ -50,7 +50,7 @@ export function Callout({
       <View style={styles.words}>
         <TitleAndNote title={title} note={message} />
         {actions.length > 0 && (
-          <Inline wrap style={styles.actions}>
+          <Inline wrap gap={20} style={styles.actions}>
             {actions.map(offered => (
               <TextAction key={offered.label} tone={tone} {...offered} />
             ))}
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 4,
   },
   words: { flex: 1, gap: 2 },
-  actions: { columnGap: 20, rowGap: 0, marginBottom: -10 },
+  actions: { rowGap: 0, marginBottom: -10 },
   dismiss: { margin: -10 },
 });

@@ -14,7 +14,10 @@ export function Inline({
   ...rest
 }: InlineProps): ReactElement {
   return (
-    <View {...rest} style={[styles.row, wrap && styles.wrap, { gap }, style]} />
+    <View
+      {...rest}
+      style={[styles.row, wrap && styles.wrap, { columnGap: gap }, style]}
+    />
   );
 }
 
@@ -25,6 +28,6 @@ export function Rest({ style, ...rest }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', rowGap: 8 },
   rest: { flex: 1 },
 });

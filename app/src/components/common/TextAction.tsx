@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: SPACE.target,
     maxWidth: '100%',
+    paddingVertical: 8,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

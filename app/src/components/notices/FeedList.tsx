@@ -49,6 +49,13 @@ export function FeedList({
     ),
     [followers, matchedLines, names, query],
   );
+  // In a list of several boards it stands last, so that one failure does not push the others' news down.
+  const unavailable = (
+    <UnavailableBoards
+      followers={Object.values(followers).flat()}
+      namesChild={names === 'childAndBoard'}
+    />
+  );
 
   return (
     <FlashList
@@ -66,15 +73,13 @@ export function FeedList({
           <UnreadSegments {...segments} isSearching={query !== ''} />
           <FeedTools feed={feed} startsTyping={startsTyping} />
           {query !== '' && <SearchReach feed={feed} />}
-          <UnavailableBoards
-            followers={Object.values(followers).flat()}
-            namesChild={names === 'childAndBoard'}
-          />
+          {!names && unavailable}
         </View>
       }
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom }]}>
           <FeedEnd feed={feed} />
+          {names && unavailable}
           {ending}
         </View>
       }
