@@ -1,5 +1,7 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
@@ -39,9 +41,20 @@ const worklets: Plugin = {
   },
 };
 
+/** The server sends these as they are, and so spends no time on compressing. */
+const gzipped: Plugin = {
+  name: 'gzipped',
+  async writeBundle({ dir = '' }, bundle) {
+    for (const name of Object.keys(bundle)) {
+      const file = path.join(dir, name);
+      await writeFile(`${file}.gz`, gzipSync(await readFile(file)));
+    }
+  },
+};
+
 export default defineConfig({
   root: path.join(import.meta.dirname, 'web'),
-  plugins: [worklets],
+  plugins: [worklets, gzipped],
   define: {
     __DEV__: 'false',
     global: 'globalThis',

@@ -6,6 +6,7 @@ import {
   openNewestNotice,
   restoreNetwork,
   visibleText,
+  restartApp,
 } from './support/steps';
 
 const quietEnd = async server =>
@@ -48,7 +49,7 @@ test('quiet hours that were set offline are sent once back online', async ({
     page.getByText('It applies once you are back online.'),
   ).toBeVisible();
   await restoreNetwork(page);
-  await page.reload();
+  await restartApp(page);
   await expect.poll(() => quietEnd(server)).toBe('08:15');
 });
 
@@ -65,7 +66,7 @@ test('Clear cache keeps students and read marks, and Delete my data keeps nothin
   await app.untilCached('현장체험학습');
   await button(page, 'Clear cache').click();
   await expect.poll(app.cachedText).not.toContain('현장체험학습');
-  await page.reload();
+  await restartApp(page);
   await expect(childCard(page, '민준')).toContainText('2 unread');
 
   await button(page, 'Settings').click();

@@ -7,6 +7,7 @@ import {
   openOn,
   pickSchool,
   visibleText,
+  restartApp,
 } from './support/steps';
 
 const nameField = page =>
@@ -197,7 +198,7 @@ test('a child from before gets no board unasked, only an offer that can be taken
   await childCard(page, '서연').click();
   await page.getByRole('tab', { name: 'Weekly plan' }).click();
   await expect(noticeRows(page)).toHaveText([/^5학년/]);
-  await page.reload();
+  await restartApp(page);
   await expect(childCard(page, '민준')).toBeVisible();
   await expect(button(page, /^Pick boards/)).toHaveCount(0);
   expect((await app.students()).map(kindsOf)).toEqual([

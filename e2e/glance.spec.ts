@@ -5,6 +5,7 @@ import {
   letAnHourPass,
   noticeRows,
   visibleText,
+  restartApp,
 } from './support/steps';
 import { addThreeChildren, TO_BRING } from './support/threeChildren';
 
@@ -131,7 +132,7 @@ test('a kept notice heads Home, shows its correction and withdrawal, and can be 
   await childCard(page, '민준').click();
   await button(page, /체험비 안내/).click();
   await page.getByLabel('To do', { exact: true }).click();
-  await page.reload();
+  await restartApp(page);
   const kept = button(page, /^민준 · 체험비 안내/);
   await expect(kept).toContainText('10,000원');
 

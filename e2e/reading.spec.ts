@@ -5,6 +5,7 @@ import {
   cutNetwork,
   letAnHourPass,
   noticeRows,
+  restartApp,
 } from './support/steps';
 
 const numbered = count =>
@@ -54,7 +55,7 @@ test('the unread filter, the way to the next unread, and mark all read', async (
   await expect(noticeRows(page)).toHaveCount(1);
   await button(page, 'Mark all read').click();
   await expect(page.getByText('No unread notices')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText('caught up')).toBeVisible();
 });
 
@@ -106,6 +107,7 @@ test('edited, withdrawn and unreadable notices say so, and a withdrawn body leav
 test('Home loads in one request, a list asks only for pinned posts, and reading one notice redraws one row', async ({
   page,
   app,
+  server,
 }) => {
   await app.addChild();
   await app.untilCached('현장체험학습');
@@ -119,7 +121,7 @@ test('Home loads in one request, a list asks only for pinned posts, and reading 
       request.method() === 'GET' &&
       calls.push(request.url()),
   );
-  await page.reload();
+  await page.goto(server.url);
   await childCard(page, '민준').click();
   await expect(noticeRows(page)).toHaveCount(5);
   await expect

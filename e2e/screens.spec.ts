@@ -1,6 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { expectSoundScreen } from './support/inspect';
-import { button, childCard, cutNetwork, noticeRows } from './support/steps';
+import {
+  button,
+  childCard,
+  cutNetwork,
+  noticeRows,
+  restartApp,
+} from './support/steps';
 
 const LABELS = {
   ko: {
@@ -61,7 +67,7 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
         await session.send('Page.setFontSizes', {
           fontSizes: { standard: 32 },
         });
-        await page.reload();
+        await restartApp(page);
       }
       await expect(button(page, labels.addStudent)).toBeVisible();
       await check('empty');
@@ -79,6 +85,7 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       await page.getByRole('radio', { name: '3학년 2반' }).click();
       await check('boards');
 
+      await restartApp(page);
       const board = await app.addChild();
       middle.board('공지사항').posts[1].pinned = true;
       special.board('중학교 1학년 1반').fault = 'login';
@@ -131,7 +138,7 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
       await expect(button(page.getByRole('alert'), /실내화/)).toBeVisible();
       await check('alert');
       await cutNetwork(page);
-      await page.reload();
+      await restartApp(page);
       await expect(button(page, labels.addStudent)).toBeDisabled();
       await check('offline');
     });

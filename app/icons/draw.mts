@@ -1,8 +1,7 @@
-// Draws every icon of both native projects from one set of shapes: npx tsx app/icons/draw.mts
-import { execSync } from 'node:child_process';
+// Draws every icon of both native projects and the web app from one set of shapes: npx tsx app/icons/draw.mts
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { chromium } from '@playwright/test';
+import sharp from 'sharp';
 
 interface Shape {
   color: string;
@@ -16,6 +15,7 @@ const WHITE = '#FFFFFF';
 // Shapes stand on the adaptive icon's canvas, of which a launcher shows the middle.
 const CANVAS = 108;
 const LAUNCHER_VIEW = 72;
+const MASKABLE_VIEW = 82;
 const STATUS_BAR_VIEW = 54;
 
 const bar = (x: number, y: number, length: number): string =>
@@ -70,6 +70,8 @@ const android = (file: string): string =>
   join(import.meta.dirname, '../android/app/src/main/res', file);
 const ios = (file: string): string =>
   join(import.meta.dirname, '../ios/SchoolNoticeBoard/Images.xcassets', file);
+const web = (file: string): string =>
+  join(import.meta.dirname, '../web/public', file);
 
 writeFileSync(
   android('drawable/ic_launcher_foreground.xml'),
@@ -92,12 +94,14 @@ writeFileSync(
   svg([TILE, ...MARK], LAUNCHER_VIEW, 112),
 );
 
-const browser = await chromium.launch({
-  executablePath: execSync('command -v chromium').toString().trim(),
-});
-const page = await browser.newPage();
-await page.setContent(svg([SQUARE, ...MARK], LAUNCHER_VIEW, 1024));
-await page
-  .locator('svg')
-  .screenshot({ path: ios('AppIcon.appiconset/AppIcon.png') });
-await browser.close();
+writeFileSync(web('icon.svg'), svg([TILE, ...MARK], LAUNCHER_VIEW, 64));
+
+for (const [file, view, size] of [
+  [ios('AppIcon.appiconset/AppIcon.png'), LAUNCHER_VIEW, 1024],
+  [web('icon-192.png'), LAUNCHER_VIEW, 192],
+  [web('icon-512.png'), MASKABLE_VIEW, 512],
+] as const) {
+  await sharp(Buffer.from(svg([SQUARE, ...MARK], view, size)))
+    .removeAlpha()
+    .toFile(file);
+}

@@ -44,7 +44,7 @@ export const restoreNetwork = page => page.unroute(API);
 export async function openOn(date, { page, server }) {
   server.clock.set(`${date}T09:00:00+09:00`);
   await page.clock.setSystemTime(server.clock.now());
-  await page.reload();
+  await restartApp(page);
 }
 
 /** Long enough for the server to see any correction or withdrawal of today's posts. */
@@ -55,3 +55,6 @@ export async function letAnHourPass({ page, server }) {
   }
   await button(page, 'Refresh').click();
 }
+
+/** Opens the app afresh on Home. A reload would stay on the present screen. */
+export const restartApp = page => page.goto(new URL('/', page.url()).href);

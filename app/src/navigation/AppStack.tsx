@@ -13,6 +13,7 @@ import { StudentFormScreen } from '../screens/student/StudentFormScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import type { AppRoutes } from '../types/navigation';
 import { navigationRef } from '../services/navigationRef';
+import { ADDRESSES } from './addresses';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
 
@@ -29,6 +30,7 @@ export function AppStack({ onReady }: { onReady: () => void }): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
+      linking={ADDRESSES}
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { NotebookPicture } from '../../assets/NotebookPicture';
 import { Entrance } from '../../components/animations/Entrance';
 import { AppButton } from '../../components/common/AppButton';
@@ -97,6 +98,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         {isOffline && (
           <AppText variant="meta" color="secondary" centered>
             {t('home.addNeedsConnection')}
+          </AppText>
+        )}
+        {Platform.OS === 'web' && (
+          <AppText variant="meta" color="secondary" centered>
+            {t('home.webAlerts')}
           </AppText>
         )}
       </ScrollPage>

@@ -45,7 +45,7 @@ export function SchoolFields({
     start === 'class' ? 'class' : 'school',
   );
   const [isOpen, setOpen] = useState(
-    start === 'class' || start === 'nextSchool',
+    Boolean(student) && (start === 'class' || start === 'nextSchool'),
   );
   const hasNoClasses = offer.classless === 'unreadable' && !schoolClass;
   if (isOpen && step === 'class' && hasNoClasses) {
