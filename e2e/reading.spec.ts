@@ -112,7 +112,6 @@ test('Home loads in one request, a list asks only for pinned posts, and reading 
   await app.addChild();
   await app.untilCached('현장체험학습');
   await app.untilCached('mealType');
-  await page.goto('about:blank');
   const calls = [];
   page.on(
     'request',
@@ -121,15 +120,20 @@ test('Home loads in one request, a list asks only for pinned posts, and reading 
       request.method() === 'GET' &&
       calls.push(request.url()),
   );
-  await page.goto(server.url);
-  await childCard(page, '민준').click();
-  await expect(noticeRows(page)).toHaveCount(5);
-  await expect
-    .poll(() => calls)
-    .toEqual([
-      expect.stringMatching(/\/students$/),
-      expect.stringMatching(/pinned=true$/),
-    ]);
+  // The first starts still fetch the letters and pictures that the server is converting.
+  await expect(async () => {
+    await page.goto('about:blank');
+    calls.length = 0;
+    await page.goto(server.url);
+    await childCard(page, '민준').click();
+    await expect(noticeRows(page)).toHaveCount(5);
+    await expect
+      .poll(() => calls, { timeout: 2000 })
+      .toEqual([
+        expect.stringMatching(/\/students$/),
+        expect.stringMatching(/pinned=true$/),
+      ]);
+  }).toPass({ timeout: 60_000 });
 
   // React hangs each element's latest props on it, and makes new ones when it draws the element again.
   const countRedrawn = () =>

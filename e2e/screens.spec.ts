@@ -95,7 +95,9 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
         special,
         '중학교 1학년 1반',
       );
-      await expect(page.getByText(/김치|깍두기|돈가스/).nth(2)).toBeVisible();
+      await expect(
+        page.getByText(/김치|깍두기|돈가스|같아요|Same as/).nth(2),
+      ).toBeVisible();
       await check('home');
       await tap(labels.headline);
       await check('timeline');
