@@ -89,6 +89,16 @@ for (const { file, body } of realBodies()) {
   });
 }
 
+/** Runs in a page: the text, with a hanging number on the line of its words. */
+function linesOf(element) {
+  const { display, flexDirection } = getComputedStyle(element);
+  return display === 'flex'
+    ? [...element.children]
+        .map(linesOf)
+        .join(flexDirection === 'row' ? '' : '\n')
+    : element.innerText.replace(/\u00a0$/, ' ');
+}
+
 test('five real class notices reach the screen with their lines and brackets', async ({
   page,
   app,
@@ -109,7 +119,9 @@ test('five real class notices reach the screen with their lines and brackets', a
   await childCard(page, '민준').click();
   for (const [index, text] of texts.entries()) {
     await noticeRows(page).nth(index).click();
-    expect(await page.getByRole('article').innerText()).toBe(text);
+    await expect
+      .poll(() => page.getByRole('article').evaluate(linesOf))
+      .toBe(text);
     await button(page, 'Back').click();
   }
 });

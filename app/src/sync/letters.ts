@@ -1,11 +1,11 @@
 import type { AttachmentContent, Notice } from '@notice-board/contract';
-import { isEqual, noop } from 'es-toolkit';
+import { isEqual, noop, orderBy } from 'es-toolkit';
 import { ENDPOINTS } from '../services/endpoints';
 import { letterShelf } from '../storage/letterShelf';
 import { whenCacheIsCleared } from '../store/otherCaches';
 import { callBackend } from './callBackend';
 
-const MOST_IN_MEMORY = 60;
+const MOST_IN_MEMORY = 200;
 
 export type LetterOwner = Pick<Notice, 'id' | 'contentKey'>;
 
@@ -47,6 +47,18 @@ export async function storedLetter(
     remember(name, JSON.parse(text));
   }
   return inMemory.get(name);
+}
+
+/** Brings the newest stored letters into memory, so that opening one waits for no disk. */
+export async function warmLetters(notices: readonly Notice[]): Promise<void> {
+  const files = orderBy(
+    notices.filter(notice => notice.attachments.length > 0),
+    ['order'],
+    ['desc'],
+  ).flatMap(notice => notice.attachments.map(({ id }) => ({ notice, id })));
+  for (const { notice, id } of files.slice(0, MOST_IN_MEMORY / 2)) {
+    await storedLetter(notice, id);
+  }
 }
 
 /** Undefined when the server gave no answer. A letter that is ready is stored. */

@@ -3,6 +3,7 @@ import {
   MINUTE,
   type AttachmentContent,
   type Notice,
+  type NoticeAttachment,
 } from '@notice-board/contract';
 import { compact, noop, sortBy, uniq } from 'es-toolkit';
 import { letterShelf } from '../storage/letterShelf';
@@ -12,7 +13,7 @@ import { selectIsOffline, selectNotice } from '../store/selectors';
 import type { State } from '../store/state';
 import { selectUnreadQueue } from '../store/unreadQueue';
 import { oneAtATime } from '../utils/oneAtATime';
-import { fetchLetter, storedLetter } from './letters';
+import { fetchLetter, storedLetter, warmLetters } from './letters';
 import { loadPicture } from './pictures';
 
 const MOST_UNREAD = 30;
@@ -54,40 +55,46 @@ function selectWanted(state: State): Notice[] {
 const picturesIn = (html: string): string[] =>
   [...html.matchAll(/<img[^>]* src="([^"]+)"/g)].map(([, url = '']) => url);
 
-async function run(): Promise<void> {
-  const isGone = (noticeId: string): boolean =>
-    selectNotice(store.getState(), noticeId)?.withdrawn ?? true;
-  const canFetch = (notice: Notice): boolean =>
-    !isGone(notice.id) && !selectIsOffline(store.getState());
-  await letterShelf.removeOwners(isGone);
+const isGone = (noticeId: string): boolean =>
+  selectNotice(store.getState(), noticeId)?.withdrawn ?? true;
 
-  const pictures: [Notice, string][] = [];
+const canFetch = (notice: Notice): boolean =>
+  !isGone(notice.id) && !selectIsOffline(store.getState());
+
+async function storeLetter(
+  notice: Notice,
+  { id, status }: NoticeAttachment,
+): Promise<AttachmentContent | undefined> {
+  if (status === 'unreadable' || !canFetch(notice)) {
+    return undefined;
+  }
+  return (
+    (await storedLetter(notice, id)) ??
+    unlessMissedLately(`${id} ${status}`, async () => {
+      const answer = await fetchLetter(notice, id, {
+        wait: LIMITS.noticeWaitSeconds,
+      });
+      return answer?.status === 'ready' ? answer : undefined;
+    })
+  );
+}
+
+async function run(): Promise<void> {
+  await letterShelf.removeOwners(isGone);
+  await warmLetters(Object.values(store.getState().cache.notices));
+
+  const pictures: { notice: Notice; url: string }[] = [];
   for (const notice of selectWanted(store.getState())) {
     const urls = picturesIn(notice.bodyHtml);
-    for (const { id, status } of notice.attachments) {
-      const fetchReady = async (): Promise<AttachmentContent | undefined> => {
-        const answer = await fetchLetter(notice, id, {
-          wait: LIMITS.noticeWaitSeconds,
-        });
-        return answer?.status === 'ready' ? answer : undefined;
-      };
-      const letter =
-        status !== 'unreadable' &&
-        canFetch(notice) &&
-        ((await storedLetter(notice, id)) ??
-          (await unlessMissedLately(`${id} ${status}`, fetchReady)));
-      if (letter) {
-        urls.push(
-          ...picturesIn(letter.html),
-          ...letter.pages.map(page => page.url),
-        );
-      }
+    for (const file of notice.attachments) {
+      const { html = '', pages = [] } = (await storeLetter(notice, file)) ?? {};
+      urls.push(...picturesIn(html), ...pages.map(page => page.url));
     }
-    pictures.push(...urls.map((url): [Notice, string] => [notice, url]));
+    pictures.push(...urls.map(url => ({ notice, url })));
   }
 
   let room = letterShelf.mostLength * SHARE_OF_SHELF;
-  for (const [notice, url] of pictures) {
+  for (const { notice, url } of pictures) {
     if (room > 0 && canFetch(notice)) {
       room -=
         (await letterShelf.lengthOf(notice.id, url)) ??

@@ -11,4 +11,9 @@ export function BodyBlocks({ tnode }: { tnode: TNode }): ReactElement {
   );
 }
 
+/** Its text needs no view around it. */
+export function BodyParagraph({ tnode }: { tnode: TNode }): ReactElement {
+  return <TNodeChildrenRenderer tnode={tnode} />;
+}
+
 const styles = StyleSheet.create({ blocks: { gap: BLOCK_GAP } });

@@ -17,7 +17,7 @@ import {
 import { useScheme } from '../../hooks/usePalette';
 import { openLink } from '../../services/links';
 import { QUOTE_INDENT } from './availableWidth';
-import { BodyBlocks } from './BodyBlocks';
+import { BodyBlocks, BodyParagraph } from './BodyBlocks';
 import { BodyList } from './BodyList';
 import { BodyIcon, BodyPicture } from './BodyPicture';
 import { BodyTable } from './BodyTable';
@@ -34,7 +34,6 @@ function engineConfig(scheme: Scheme): TRenderEngineConfig {
     emSize: TYPE.reading.fontSize,
     baseStyle: { ...TYPE.reading, color: palette.text, whiteSpace: 'pre' },
     tagsStyles: {
-      p: { marginVertical: 0 },
       h3: { ...TYPE.card, marginVertical: 0 },
       a: { color: link, textDecorationColor: link },
       hr: { marginVertical: 0, backgroundColor: palette.rule },
@@ -77,6 +76,7 @@ const ENGINE_CONFIGS = {
 const RENDERING: RenderHTMLConfig = {
   renderers: {
     body: BodyBlocks,
+    p: BodyParagraph,
     table: BodyTable,
     ol: BodyList,
     ul: BodyList,

@@ -65,6 +65,7 @@ export function TableBand({ cells, columns }: TableBandProps): ReactElement {
           // A phone cuts text to a fixed height, so the cell would never measure taller.
           minHeight: extent(rows, row, rowspan),
         };
+        const content = <CellContent tnode={tnode} width={width} />;
         return (
           <View
             key={index}
@@ -75,15 +76,16 @@ export function TableBand({ cells, columns }: TableBandProps): ReactElement {
                 width,
                 backgroundColor: tnode.styles.nativeBlockRet.backgroundColor,
               },
-              place && [styles.placed, place],
+              place ? [styles.placed, place] : styles.content,
             ]}
           >
-            <View
-              style={styles.content}
-              onLayout={spansRows ? measure(index) : undefined}
-            >
-              <CellContent tnode={tnode} width={width} />
-            </View>
+            {spansRows ? (
+              <View style={styles.content} onLayout={measure(index)}>
+                {content}
+              </View>
+            ) : (
+              content
+            )}
           </View>
         );
       })}

@@ -21,7 +21,7 @@ function hung(line: string): string | undefined {
   const words =
     (start.match(/<[^>]*>/g) ?? []).join('') + line.slice(start.length);
   // A phone gives a trailing space no width.
-  return `<div class="hanging"><p>${start.replace(/ $/, '\u00a0')}</p><p class="words">${words}</p></div>`;
+  return `<div class="hanging"><p>${start.replace(/ $/, '\u00a0')}</p><div class="words">${words}</div></div>`;
 }
 
 /** Sets the typed numbers and bullets of a paragraph apart, so that their lines wrap under their words. */

@@ -2,7 +2,7 @@ import { withHangingLines } from './hangingLines';
 import { topLevelBlocks, withoutTags } from './topLevelBlocks';
 
 const LINES_IN_SIGHT = 22;
-const CHARACTERS_PER_LINE = 28;
+const CHARACTERS_PER_LINE = 24;
 const LINES_PER_PICTURE = 6;
 /** A row counts as one piece, unless it is so long that it must be laying out the page. */
 const PIECE_END = /<tr>[^]{0,2000}?<\/tr>|\n|<\/(?:p|h3|li|figure)>/g;
