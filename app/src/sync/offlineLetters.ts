@@ -12,7 +12,7 @@ import { selectKeptNotices } from '../store/keptNotices';
 import { selectIsOffline, selectNotice } from '../store/selectors';
 import type { State } from '../store/state';
 import { selectUnreadQueue } from '../store/unreadQueue';
-import { oneAtATime } from '../utils/oneAtATime';
+import { sharingNextRun } from '../utils/oneAtATime';
 import { fetchLetter, storedLetter, warmLetters } from './letters';
 import { loadPicture } from './pictures';
 
@@ -105,14 +105,5 @@ async function run(): Promise<void> {
   }
 }
 
-const inTurn = oneAtATime();
-let next: Promise<void> | undefined;
-
 /** Stores the letters and pictures of unread and kept notices, and drops those of notices that are gone. */
-export function keepLettersOffline(): Promise<void> {
-  next ??= inTurn(() => {
-    next = undefined;
-    return run().catch(noop);
-  });
-  return next;
-}
+export const keepLettersOffline = sharingNextRun(() => run().catch(noop));
