@@ -59,3 +59,27 @@ test('Meals opens with today in view, and says when the week was read', async ({
     page.getByRole('heading', { name: 'Sun, May 17' }),
   ).toBeInViewport();
 });
+
+test('a second tab follows a change, and does not undo it', async ({
+  page,
+  app,
+  server,
+}) => {
+  await app.addChild();
+  await expect(childCard(page, '민준')).toBeVisible();
+  const other = await page.context().newPage();
+  await other.goto(server.url);
+  await button(other, 'Settings').click();
+  await other.getByRole('switch', { name: 'Push for 민준' }).click();
+  const isOff = [{ subscriptions: [{ pushEnabled: false }] }];
+  await expect.poll(app.students).toMatchObject(isOff);
+  await Promise.all([
+    page.waitForResponse('**/students'),
+    button(page, 'Refresh').click(),
+  ]);
+  await button(page, 'Settings').click();
+  await expect(
+    page.getByRole('switch', { name: 'Push for 민준' }),
+  ).not.toBeChecked();
+  expect(await app.students()).toMatchObject(isOff);
+});

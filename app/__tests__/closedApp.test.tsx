@@ -19,7 +19,7 @@ import { registerBackgroundTasks } from '../src/sync/push/backgroundTasks';
 import { Listener } from '../src/sync/push/listener';
 import { phoneGateway } from '../src/sync/push/phoneGateway';
 import { syncFamily } from '../src/sync/syncFamily';
-import { freshInstall, openApp, PUSH, tap } from './support/openApp';
+import { freshInstall, PUSH, showApp, tap } from './support/openApp';
 import { NOTICE } from './support/standInApi';
 
 // notifee's own check of a notification, which on a phone runs before the native call.
@@ -283,7 +283,7 @@ test('a tap that starts the app opens its notice once, clears its alert, and Bac
   notifee.getInitialNotification.mockResolvedValue({ notification });
 
   AppState.currentState = 'active';
-  await openApp({ gateway: phoneGateway, until: 'Open original' });
+  await showApp('Open original', phoneGateway);
   await waitFor(() => expect(alerts()).toEqual([]));
   await tap('Back');
   await act(() => reportEvent(tapped));

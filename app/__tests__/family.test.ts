@@ -159,3 +159,30 @@ test('marks, kept notices and shown pushes follow notices that an emptied databa
   expect(Object.keys(state.keptNotices)).toEqual(['n9']);
   expect(state.alertLog.shownPushes).toContain('n9');
 });
+
+test('a switch that is tapped back and forth on a slow line is never reported as refused', async () => {
+  const refusals = new Set();
+  const stop = store.subscribe(() =>
+    refusals.add(store.getState().serverCopy.unapplied['child/s1']?.refusal),
+  );
+  api.students = [STUDENT];
+  store.dispatch(family.actions.deleted('s2'));
+  let release;
+  for (const pushEnabled of [false, true, false]) {
+    const holding = api.holdAnswer('PATCH /subscriptions/u1');
+    store.dispatch(
+      family.actions.alertsChanged({
+        studentId: 's1',
+        kind: 'classNotice',
+        pushEnabled,
+      }),
+    );
+    release?.();
+    release = await holding;
+  }
+  release();
+  await syncFamily();
+  stop();
+  expect([...refusals]).toEqual([undefined]);
+  expect(api.students[0].subscriptions[0].pushEnabled).toBe(false);
+});

@@ -155,12 +155,13 @@ export function installStandInApi() {
         : { items: api.pushes };
     },
   };
+  const usualPage = call => pages[call] ?? pages[call.replace(/[^/]*$/, '*')];
   /** Holds back the call's next answer. Once it is asked for, gives the way to let it through. */
   api.holdAnswer = call =>
     new Promise(onAsked => {
       api.pages[call] = (...request) => {
         delete api.pages[call];
-        const answer = pages[call](...request);
+        const answer = usualPage(call)(...request);
         return new Promise(resolve => onAsked(() => resolve(answer)));
       };
     });
@@ -186,8 +187,7 @@ export function installStandInApi() {
           : { headers: {}, ...(FAULTS[fault] ?? fault) },
       );
     }
-    const page =
-      api.pages[call] ?? pages[call] ?? pages[call.replace(/[^/]*$/, '*')];
+    const page = api.pages[call] ?? usualPage(call);
     return {
       status: 200,
       headers: {},

@@ -53,14 +53,17 @@ export function childOf(student: Student, position: number): Child {
 
 type Placed = Pick<Student, 'schoolId' | 'classId' | 'schoolYear' | 'grade'>;
 
-/** A class brings its own grade, and only a class has a school year. */
+/** A class brings its own grade, and a school year belongs to a class or a grade. */
 export function placementOf({
   schoolId,
   classId,
   schoolYear,
   grade,
 }: Placed): Pick<Placed, 'schoolId'> & Partial<Placed> {
-  return classId ? { schoolId, classId, schoolYear } : { schoolId, grade };
+  if (classId) {
+    return { schoolId, classId, schoolYear };
+  }
+  return grade ? { schoolId, grade, schoolYear } : { schoolId };
 }
 
 export const isSamePlace = (one: Placed, other: Placed): boolean =>

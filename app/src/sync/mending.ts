@@ -1,11 +1,11 @@
 import { cutToLength, LIMITS, type Home } from '@notice-board/contract';
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { i18n } from '../i18n';
 import type { Call, Failure } from '../services/http';
 import { store } from '../store';
 import { serverCopy } from '../store/serverCopy';
 import type { Caller } from './caller';
-import { differences } from './differences';
+import { differences, type Difference } from './differences';
 
 const STAND_IN_MARK = ' *';
 
@@ -29,59 +29,73 @@ function secondBest(call: Call, { code }: Failure): Call | undefined {
     : undefined;
 }
 
-/** One attempt to make the server's copy match the parent's choices, over as many rounds as help. */
+interface Attempt {
+  /** Undefined when the server accepted the call. */
+  failure: Failure | undefined;
+  tookSecondBest: boolean;
+}
+
+const keyOf = ({ call }: Difference): string => JSON.stringify(call);
+
+/** Makes the server's copy match the parent's choices, over as many rounds as help. */
 export class Mending {
-  /** By call, as JSON. Undefined for one that the server accepted. */
-  private readonly failures = new Map<string, Failure | undefined>();
+  private attempts: Record<string, Attempt> = {};
 
   constructor(private readonly caller: Caller) {}
 
   /** Tells whether the server accepted anything, so that its copy is worth reading again. */
   async round(copy: Home): Promise<boolean> {
-    this.report(copy);
+    const found = differences(store.getState(), copy);
+    // A call that did its work may be needed again, when a switch is tapped back and forth.
+    this.attempts = pick(this.attempts, found.map(keyOf));
+    this.report(found);
     let hasChanged = false;
-    for (const { call } of differences(store.getState(), copy)) {
-      hasChanged = (await this.apply(call)) || hasChanged;
+    for (const difference of found) {
+      hasChanged = (await this.mend(difference)) || hasChanged;
       if (store.getState().connection.offline) {
         break;
       }
     }
     if (!hasChanged && !this.caller.isErased) {
-      this.report(copy);
+      this.report(differences(store.getState(), copy));
     }
     return hasChanged;
   }
 
-  private async apply(call: Call, isSecondBest = false): Promise<boolean> {
-    if (this.wasAccepted(call)) {
+  private async mend(difference: Difference): Promise<boolean> {
+    const before = this.attempts[keyOf(difference)];
+    if (before && !before.failure) {
       return false;
     }
-    const { error } = await this.caller.send(call);
-    this.failures.set(JSON.stringify(call), error);
-    const other = error && !isSecondBest && secondBest(call, error);
-    return other ? this.apply(other, true) : !error;
+    const { error: failure } = await this.caller.send(difference.call);
+    const other =
+      failure &&
+      !before?.tookSecondBest &&
+      secondBest(difference.call, failure);
+    const tookOther = other ? !(await this.caller.send(other)).error : false;
+    this.attempts[keyOf(difference)] = {
+      failure,
+      tookSecondBest: before?.tookSecondBest || tookOther,
+    };
+    return !failure || tookOther;
   }
 
-  private wasAccepted(call: Call): boolean {
-    const key = JSON.stringify(call);
-    return this.failures.has(key) && !this.failures.get(key);
+  private refusalOf(difference: Difference): string | undefined {
+    const attempt = this.attempts[keyOf(difference)];
+    if (attempt && !attempt.failure) {
+      return i18n.t('settings.ignored');
+    }
+    // An earlier refusal stands while it is tried again, so that its banner does not flicker.
+    return attempt?.failure && isRefusal(difference.call, attempt.failure)
+      ? attempt.failure.message
+      : store.getState().serverCopy.unapplied[difference.subject]?.refusal;
   }
 
-  private report(copy: Home): void {
-    const state = store.getState();
-    const unapplied = differences(state, copy).map(
-      ({ subject, call, isAbsent }) => {
-        const failure = this.failures.get(JSON.stringify(call));
-        // An earlier refusal stands while it is tried again, so that its banner does not flicker.
-        let refusal = state.serverCopy.unapplied[subject]?.refusal;
-        if (this.wasAccepted(call)) {
-          refusal = i18n.t('settings.ignored');
-        } else if (failure && isRefusal(call, failure)) {
-          refusal = failure.message;
-        }
-        return [subject, { refusal, isAbsent }];
-      },
-    );
+  private report(found: Difference[]): void {
+    const unapplied = found.map(difference => [
+      difference.subject,
+      { refusal: this.refusalOf(difference), isAbsent: difference.isAbsent },
+    ]);
     store.dispatch(serverCopy.actions.compared(Object.fromEntries(unapplied)));
   }
 }

@@ -1,6 +1,6 @@
 import type { Home } from '@notice-board/contract';
 import { ENDPOINTS } from '../services/endpoints';
-import { send, type Failure, type Outcome } from '../services/http';
+import { NO_ANSWER, send, type Failure, type Outcome } from '../services/http';
 import { store } from '../store';
 import { connection } from '../store/connection';
 import { device } from '../store/device';
@@ -13,9 +13,16 @@ import { registrationOf } from './differences';
 import { withFamilyLock } from './familyLock';
 import { Mending } from './mending';
 
+/** A Wi-Fi sign-in page may answer in JSON too. */
+async function askForHome(caller: Caller): Promise<Outcome<Home>> {
+  const outcome = await caller.send<Home>(ENDPOINTS.home());
+  return outcome.error || outcome.data?.device ? outcome : NO_ANSWER;
+}
+
+/** Registers a device that the server does not know. */
 async function fetchHome(caller: Caller): Promise<Outcome<Home>> {
   if (selectLastRefresh(store.getState()) !== null) {
-    const outcome = await caller.send<Home>(ENDPOINTS.home());
+    const outcome = await askForHome(caller);
     if (outcome.error?.code !== 'unknown_device') {
       return outcome;
     }
@@ -25,7 +32,7 @@ async function fetchHome(caller: Caller): Promise<Outcome<Home>> {
   const { error } = await caller.send(
     ENDPOINTS.register(registrationOf(store.getState())),
   );
-  return error ? { error } : caller.send(ENDPOINTS.home());
+  return error ? { error } : askForHome(caller);
 }
 
 async function mendServer(

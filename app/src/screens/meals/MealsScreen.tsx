@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppButton } from '../../components/common/AppButton';
+import { AppText } from '../../components/common/AppText';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { ScrollPage } from '../../components/shared/ScrollPage';
@@ -10,6 +11,7 @@ import { useLargeText } from '../../hooks/useLargeText';
 import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/navigation';
+import { formatUpdatedAt } from '../../utils/formatDate';
 import { useMeals } from './useMeals';
 import { WeekMenu } from './WeekMenu';
 import { WeekPicker } from './WeekPicker';
@@ -20,7 +22,7 @@ export function MealsScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const state = useMeals(params?.studentId);
-  const { student, sunday, goTo } = state;
+  const { student, sunday, goTo, week } = state;
   // The page opens scrolled to today, so its heading stays put wherever there is room for that.
   const isPinned = !useLargeText();
   const heading = (
@@ -32,7 +34,16 @@ export function MealsScreen({
 
   return (
     <ScreenFrame title={t('meals.title')}>
-      {student && isPinned && <View style={styles.pinned}>{heading}</View>}
+      {student && (
+        <View style={styles.pinned}>
+          {isPinned && heading}
+          <AppText variant="meta" color="secondary" centered>
+            {student.school.name}
+            {week &&
+              ` · ${t('meals.readAt', { time: formatUpdatedAt(Date.parse(week.fetchedAt), Date.now()) })}`}
+          </AppText>
+        </View>
+      )}
       {student ? (
         <ScrollPage key={isPinned ? student.schoolId + sunday : undefined}>
           {!isPinned && heading}
@@ -47,7 +58,7 @@ export function MealsScreen({
         </ScrollPage>
       ) : (
         <ScrollPage>
-          <StateMessage icon="fast-food-outline" title={t('meals.noStudent')} />
+          <StateMessage icon="nutrition-outline" title={t('meals.noStudent')} />
         </ScrollPage>
       )}
     </ScreenFrame>
@@ -59,7 +70,7 @@ const useStyles = themedStyles(palette => ({
     ...COLUMN,
     paddingHorizontal: SPACE.gutter,
     paddingVertical: 10,
-    gap: 8,
+    gap: 4,
     borderBottomWidth: 1,
     borderBottomColor: palette.fieldBorder,
   },

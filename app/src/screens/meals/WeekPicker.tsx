@@ -1,12 +1,15 @@
-import { addDays } from '@notice-board/contract';
+import { addDays, type SeoulDate } from '@notice-board/contract';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { DiscButton } from '../../components/common/DiscButton';
 import { Inline, Rest } from '../../components/common/Inline';
 import { Segments } from '../../components/common/Segments';
 import { useTranslation } from '../../i18n';
-import { formatDay, formatUpdatedAt } from '../../utils/formatDate';
+import { formatDay } from '../../utils/formatDate';
 import type { MealsState } from './useMeals';
+
+const unbrokenDay = (date: SeoulDate): string =>
+  formatDay(date, 'monthDay').replace(' ', '\u00a0');
 
 export function WeekPicker({
   students,
@@ -14,7 +17,6 @@ export function WeekPicker({
   chooseStudent,
   sunday,
   goTo,
-  week,
 }: MealsState): ReactElement {
   const { t } = useTranslation();
   return (
@@ -35,13 +37,7 @@ export function WeekPicker({
         />
         <Rest aria-live="polite">
           <AppText variant="card" centered>
-            {formatDay(sunday, 'monthDay')} –{' '}
-            {formatDay(addDays(sunday, 6), 'monthDay')}
-          </AppText>
-          <AppText variant="meta" color="secondary" centered>
-            {student?.school.name}
-            {week &&
-              ` · ${t('meals.readAt', { time: formatUpdatedAt(Date.parse(week.fetchedAt), Date.now()) })}`}
+            {unbrokenDay(sunday)} – {unbrokenDay(addDays(sunday, 6))}
           </AppText>
         </Rest>
         <DiscButton

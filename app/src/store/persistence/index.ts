@@ -54,3 +54,16 @@ export async function loadState(): Promise<void> {
   keepWriting();
   store.dispatch(stateReplaced({ ...durable, device, cache }));
 }
+
+/** For a browser, where another tab writes to the same storage. Two tabs would otherwise undo each other's changes. */
+export async function rereadDurableState(): Promise<void> {
+  const durable = await readDurableState();
+  const state = store.getState();
+  store.dispatch(
+    stateReplaced({
+      ...state,
+      ...durable,
+      device: durable.device ?? state.device,
+    }),
+  );
+}
