@@ -58,7 +58,7 @@ export function MealsScreen({
         </ScrollPage>
       ) : (
         <ScrollPage>
-          <StateMessage icon="nutrition-outline" title={t('meals.noStudent')} />
+          <StateMessage icon="fast-food-outline" title={t('meals.noStudent')} />
         </ScrollPage>
       )}
     </ScreenFrame>
