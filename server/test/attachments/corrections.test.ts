@@ -1,7 +1,9 @@
-import { isReadAs } from '@notice-board/contract';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isReadAs, MINUTE } from '@notice-board/contract';
 import { writeHwpx } from '@notice-board/stand-in';
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { addressesIn, classWithFiles, pasted, picture } from './support';
 
 const [red, blue] = await Promise.all([picture('red'), picture('blue')]);
@@ -134,4 +136,28 @@ test('files whose addresses change with a renumbering are no correction, even th
   const moved = await anHourLater();
   expect(moved).toMatchObject({ version: 1, contentKey: notice.contentKey });
   expect(moved.attachments[0].url).not.toBe(notice.attachments[0].url);
+});
+
+test('a heavy picture that has to be downloaded whole is checked hourly, not on each opening', async () => {
+  const { server, phone, publish, anHourLater } = await classWithFiles();
+  const site = { picture: red, downloads: 0 };
+  const host = createServer(({ url }, response) => {
+    site.downloads += Number(url === '/a.png');
+    response.end(
+      url === '/a.png'
+        ? Buffer.concat([site.picture, Buffer.alloc(300_000)])
+        : '',
+    );
+  }).listen(0, '127.0.0.1');
+  await once(host, 'listening');
+  onTestFinished(() => host.close().closeAllConnections());
+
+  const { notice } = await publish({
+    body: `<img src="http://127.0.0.1:${host.address().port}/a.png">`,
+  });
+  server.clock.advance(10 * MINUTE);
+  await phone.call('GET', `/notices/${notice.id}?wait=10`);
+  expect(site.downloads).toBe(1);
+  site.picture = blue;
+  expect(await anHourLater()).toMatchObject({ edited: true });
 });
