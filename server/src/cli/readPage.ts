@@ -30,7 +30,7 @@ export async function readPage(file: string, address: string): Promise<object> {
   }
   const page = parsePage({ url: url.href, bytes: await readFile(file) });
   const platform = PLATFORMS[locationAt(url.href).platform];
-  if (!platform.isPost(url) && !platform.postIdOn(page)) {
+  if (!platform.isPost(url) && !Number(platform.postIdOn(page))) {
     return {
       posts: readListPage(page, platform, Date.now()).map(post =>
         pick(post, ['sourcePostId', 'title', 'postedAt', 'pinned']),

@@ -33,8 +33,8 @@ test('check-site reports each step, and read-page reads the pages that it saved'
     [
       dggbMiddle,
       /Platform: dggb[^]*Meals this week: 5[^]*Verdict: ok/,
-      'pageIndex',
-      'nttId',
+      'ListAjax',
+      'DetailAjax',
       '신청서.txt',
     ],
   ]) {
