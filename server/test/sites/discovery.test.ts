@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { describeClass } from '../../src/sites/discovery/classLabel';
+import { boardAtAddress } from '../../src/sites/platforms';
 import { link, ORIGIN, readerOf, sitesForTest } from './support';
 
 const MENU =
@@ -283,5 +284,22 @@ test.each([
   });
   expect(weeklyPlans.map(board => [board.sourceId, board.grade])).toEqual(
     expected,
+  );
+});
+
+test.each([
+  ['/s/M01/index.do?s_idx=3', '/s/M01/list'],
+  [
+    '/s/na/ntt/selectNttList.do?bbsId=2&currPage=3',
+    '/s/na/ntt/selectNttList.do?bbsId=2',
+  ],
+  [
+    '/boardCnts/list.do?page=3&boardID=2&s=a',
+    '/boardCnts/list.do?s=a&boardID=2',
+  ],
+  ['/7/subMenu.do;jsessionid=A', '/7/subMenu.do'],
+])('an operator’s %s is read from %s', (address, locator) => {
+  expect(boardAtAddress(ORIGIN + address, '알립니다').locator).toBe(
+    ORIGIN + locator,
   );
 });

@@ -28,6 +28,15 @@ function postIdOf(
     : id;
 }
 
+/** An operator may copy the address of a later page, or of a search. */
+function firstPageOf(address: string): string {
+  const url = new URL(address);
+  [...url.searchParams.keys()]
+    .filter(name => /^(currPage|search(Type|Value))$/.test(name))
+    .forEach(name => url.searchParams.delete(name));
+  return url.href;
+}
+
 /** Gyeonggi, Busan, Daegu, Sejong, Jeonnam, Gyeongbuk, Gyeongnam and Jeju. */
 export const ntt: Platform = {
   name: 'ntt',
@@ -45,7 +54,7 @@ export const ntt: Platform = {
     return sourceId &&
       pathname.endsWith(LIST) &&
       !searchParams.get('clasHmpgId')
-      ? boardSource('ntt', sourceId, href)
+      ? boardSource('ntt', sourceId, firstPageOf(href))
       : undefined;
   },
 

@@ -100,13 +100,18 @@ export function ownFileLinks(
       return true;
     }
     const boxes = [element, ...ancestorsOf(element)];
-    return boxes.some(box => body.has(box))
-      ? !url || ownerOf(url) === ownerOf(page.url)
-      : inPost().has(element) ||
-          boxes.some(
-            box =>
-              isNamedForFiles(box) && !isWithin(layout.heading.titleNode, box),
-          );
+    if (boxes.some(box => body.has(box))) {
+      // With no address it is a script's, or was pasted from the teacher's own disk.
+      return url
+        ? ownerOf(url) === ownerOf(page.url)
+        : !/^(file|mhtml):/i.test(element.attribs.href ?? '');
+    }
+    return (
+      inPost().has(element) ||
+      boxes.some(
+        box => isNamedForFiles(box) && !isWithin(layout.heading.titleNode, box),
+      )
+    );
   });
   return uniqBy(
     [
