@@ -55,10 +55,10 @@ test('three children fit one screen, and one tap shows what each must bring and 
     await page.mouse.wheel(0, 400);
     expect(skimmed.size).toBe(16);
   }).toPass({ intervals: [50] });
-  // Each names its children and goes on past its date, with the teacher's words.
+  // Each names its children and goes on past its author, with the teacher's words.
   expect(
     [...skimmed].filter(
-      name => !/^Unread, .*(민준|서연|하준), .*(day|May \d+), ./s.test(name),
+      name => !/^Unread, .*(민준|서연|하준), .*김\*\*, (?!Has att)/s.test(name),
     ),
   ).toEqual([]);
   expect([...skimmed].filter(name => name.includes('민준, 서연'))).toHaveLength(
@@ -132,6 +132,9 @@ test('a kept notice heads Home, shows its correction and withdrawal, and can be 
   await childCard(page, '민준').click();
   await button(page, /체험비 안내/).click();
   await page.getByLabel('To do', { exact: true }).click();
+  await restartApp(page);
+  await button(page, 'Settings').click();
+  await button(page, 'Clear cache').click();
   await restartApp(page);
   const kept = button(page, /^민준 · 체험비 안내/);
   await expect(kept).toContainText('10,000원');

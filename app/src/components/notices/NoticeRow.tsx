@@ -78,10 +78,11 @@ export const NoticeRow = memo(function Row({
     ...children.map(child => child.student.label),
     names && boardName(board.kind),
     day,
-    ...marksOf(notice).map(mark => t(`notices.${mark}`)),
+    notice.author,
     muted && t('notices.muted'),
-    hasFiles && t('notices.hasFiles'),
+    ...marksOf(notice).map(mark => t(`notices.${mark}`)),
     words,
+    hasFiles && t('notices.hasFiles'),
   ];
   const readColor = isDimmed ? 'secondary' : 'neutral';
 

@@ -53,6 +53,7 @@ export function ScrollPage({
   return (
     <ScrollView
       ref={scroller}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         refresh && (

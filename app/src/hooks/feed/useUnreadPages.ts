@@ -6,7 +6,7 @@ import { selectNotice } from '../../store/selectors';
 import { selectUnreadIds, selectUnreadNotices } from '../../store/unread';
 import type { NoticePages } from './types';
 
-/** Narrows the pages to their unread notices, and reads on until it has them all. Without boards it does nothing. */
+/** Narrows the pages to their unread notices, which end where the last one is found. Without boards it does nothing. */
 export function useUnreadPages(
   pages: NoticePages,
   boards: readonly Subscription[] | undefined,
@@ -21,9 +21,10 @@ export function useUnreadPages(
     return loaded?.filter(id => unread.has(id));
   }, [loaded, unreadIds]);
 
+  const lastPage = loaded?.slice(-LIMITS.noticePageSize) ?? [];
+
   // The school's archive is left alone once a whole page is older than what is missing. One row may be misdated.
   const hasMore = useAppSelector(state => {
-    const lastPage = loaded?.slice(-LIMITS.noticePageSize) ?? [];
     const found = new Set(ids);
     return (
       pages.hasMore &&
@@ -35,8 +36,12 @@ export function useUnreadPages(
     );
   });
 
-  // A page may add no unread row, and then no scrolling would ask for the next.
-  const seeksUnread = hasMore && !pages.failure;
+  // With few rows, or after a page that added none, no scrolling would ask for the next.
+  const isStalled =
+    !ids ||
+    ids.length < LIMITS.noticePageSize ||
+    !lastPage.includes(ids.at(-1) ?? '');
+  const seeksUnread = hasMore && isStalled && !pages.failure;
   useEffect(() => {
     if (seeksUnread) {
       loadMore();
