@@ -72,6 +72,23 @@ test('each server has a rate of its own, and only the crowded one is busy, for t
   expect(budget.busyHosts(POLL)).toEqual([]);
 });
 
+test('a process that is busy half of the time still uses nine turns in ten', async () => {
+  const { flood, turns } = oneProcess();
+  flood('poll', POLL);
+  const start = Date.now();
+  for (const stall of fc.sample(fc.nat(100), {
+    seed: 3,
+    numRuns: 300,
+    unbiased: true,
+  })) {
+    vi.setSystemTime(Date.now() + stall);
+    await vi.advanceTimersToNextTimerAsync();
+  }
+  expect(turns.length).toBeGreaterThan(
+    (0.9 * 20 * (Date.now() - start)) / SECOND,
+  );
+});
+
 test('a clock that is set back does not stop the turns', async () => {
   const { flood, turns } = oneProcess();
   flood('poll', POLL);

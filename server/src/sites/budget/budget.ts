@@ -1,6 +1,7 @@
 import type { Clock } from '../../context';
 import { QueuedError } from '../errors';
 import type { Asker, Demand } from './demand';
+import { Pace } from './pace';
 import { Pauses } from './pauses';
 import { Rota } from './rota';
 import { Scheduler } from './scheduler';
@@ -25,14 +26,7 @@ export class Budget {
       throw new QueuedError();
     }
     const scheduler =
-      this.schedulers.get(server) ??
-      new Scheduler({
-        perSecond: this.requestsPerSecond,
-        isOurs: (turn, at) =>
-          turn % this.pauses.slowdownOf(server) === 0 &&
-          this.rota.holds(server, turn, at),
-        shares: () => this.rota.sharesAt(server),
-      });
+      this.schedulers.get(server) ?? this.createScheduler(server);
     this.schedulers.set(server, scheduler);
     scheduler.hosts.add(host);
     await scheduler.turn(demand);
@@ -58,5 +52,15 @@ export class Budget {
   close(): void {
     this.closed = true;
     this.schedulers.forEach(scheduler => scheduler.close());
+  }
+
+  private createScheduler(server: string): Scheduler {
+    const { rota, pauses } = this;
+    const pace = new Pace(this.requestsPerSecond, {
+      isOurs: (turn, at) =>
+        turn % pauses.slowdownOf(server) === 0 && rota.holds(server, turn, at),
+      catchUpMs: () => rota.catchUpMs(),
+    });
+    return new Scheduler(pace, () => rota.sharesAt(server));
   }
 }

@@ -4,6 +4,7 @@ import { divideRate, SHARES, type Shares, type Wants } from './shares';
 
 /** A process takes no turn unless it has read the plans within this time. */
 export const PLAN_TRUSTED_MS = 750;
+const CATCH_UP_MS = 250;
 
 /** The live processes, with what each wants by server. Every process derives the same turns from it. */
 export type Plan = {
@@ -53,6 +54,7 @@ export class Rota {
   onLapse?: () => void;
   private current: Plan = [];
   private replaced: ReplacedPlan[] = [];
+  private restsUntil = 0;
   /** Unset in a process that has no database, and so no others to share with. */
   private trustedUntil?: number;
 
@@ -76,9 +78,15 @@ export class Rota {
     return (
       this.trustedUntil === undefined ||
       (this.trustedUntil > 0 &&
+        turnAt >= this.restsUntil &&
         holderOf(this.current, server, turn) === this.id &&
         !this.replaced.some(mayBeAnothers))
     );
+  }
+
+  /** Only a process that is alone knows how full the last second was. */
+  catchUpMs(): number {
+    return this.current.length > 1 ? 0 : CATCH_UP_MS;
   }
 
   /** The part of this process's turns that each lane has the first right to. */
@@ -99,7 +107,13 @@ export class Rota {
       forgetAt: lapsesAt + PLAN_TRUSTED_MS,
     });
     // An empty plan says that every process has stopped.
-    this.replaced = next.length > 0 ? this.replaced : [];
+    if (next.length === 0) {
+      this.replaced = [];
+      this.restsUntil = 0;
+    } else if (this.current.length === 1) {
+      // The process that was alone may just have caught up.
+      this.restsUntil = lapsesAt + CATCH_UP_MS;
+    }
     this.current = next;
     for (const { id, seenAt } of next) {
       for (const { successor, followedUntil } of this.replaced) {

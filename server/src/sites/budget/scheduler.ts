@@ -1,6 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { SECOND } from '@notice-board/contract';
-import { clamp, mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { QueuedError } from '../errors';
 import {
   JointDemand,
@@ -10,19 +9,11 @@ import {
   type Lane,
 } from './demand';
 import { FairLine, TURNS_PER_VISIT, type Owner } from './fairLine';
+import type { Pace } from './pace';
 import { SHARES, type Shares, type Wants } from './shares';
 
 const BUSY_BACKLOG_SECONDS = 2;
-// Timers fire late. A turn may be taken this long after its time, and the gaps are wider to make up for it.
-const LATENESS_MS = 25;
 const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
-
-/** A server's turns are evenly spaced and numbered by the wall clock, so all processes count them alike. */
-interface Turns {
-  perSecond: number;
-  isOurs(turn: number, at: number): boolean;
-  shares(): Shares;
-}
 
 /** Ends a request's wait: with its turn, or with the reason why it gets none. */
 type Ticket = (refusal?: QueuedError) => void;
@@ -47,7 +38,10 @@ export class Scheduler {
   private pointer = 0;
   private timer?: NodeJS.Timeout;
 
-  constructor(private readonly turns: Turns) {}
+  constructor(
+    private readonly pace: Pace,
+    private readonly shares: () => Shares,
+  ) {}
 
   /** Resolves when the request may go, and rejects once nobody wants it. */
   turn(demand: Demand): Promise<void> {
@@ -75,7 +69,7 @@ export class Scheduler {
       });
       dropIfUnwanted();
       if (!this.timer) {
-        this.giveTurns();
+        this.giveTurns(Date.now());
       }
     });
   }
@@ -84,7 +78,7 @@ export class Scheduler {
   isBusyFor(asker: Asker): boolean {
     return (
       this.lines[asker.lane].heldBy(ownerOf(asker)) >
-      BUSY_BACKLOG_SECONDS * this.turns.perSecond * SHARES[asker.lane]
+      BUSY_BACKLOG_SECONDS * this.pace.perSecond * SHARES[asker.lane]
     );
   }
 
@@ -93,7 +87,7 @@ export class Scheduler {
       // A parent's request is usually the first of a few.
       const coming = line.size * (lane === 'parent' ? TURNS_PER_VISIT : 1);
       return {
-        part: (line.callsPerSecond() + coming) / this.turns.perSecond,
+        part: (line.callsPerSecond() + coming) / this.pace.perSecond,
         owners: Math.max(1, line.countOwners()),
       };
     });
@@ -130,23 +124,15 @@ export class Scheduler {
     };
   }
 
-  private giveTurns(): void {
+  private giveTurns(wantedSince: number): void {
     this.timer = undefined;
     const isWaiting = (lane: Lane): boolean => this.lines[lane].size > 0;
-    const gap = (SECOND + LATENESS_MS) / this.turns.perSecond;
     for (let first; (first = LANES.find(isWaiting));) {
-      const now = Date.now();
-      const upcoming = Math.floor(now / gap) + 1;
-      const turn = clamp(
-        this.nextTurn,
-        Math.ceil((now - LATENESS_MS) / gap),
-        upcoming,
-      );
-      this.nextTurn = Math.min(turn + 1, upcoming);
-      if (turn === upcoming || !this.turns.isOurs(turn, turn * gap)) {
+      const wait = this.pace.take(wantedSince);
+      if (wait > 0) {
         this.timer = setTimeout(
-          () => this.giveTurns(),
-          Math.max(1, Math.ceil(this.nextTurn * gap - now)),
+          () => this.giveTurns(wantedSince),
+          Math.ceil(wait),
         );
         return;
       }
@@ -159,7 +145,7 @@ export class Scheduler {
 
   /** Steps of the golden ratio fall evenly on any division of the circle. */
   private nextEntitledLane(): Lane | undefined {
-    const shares = this.turns.shares();
+    const shares = this.shares();
     this.pointer = (this.pointer + GOLDEN_RATIO) % 1;
     let left = this.pointer;
     return LANES.find(lane => (left -= shares[lane]) < 0);
