@@ -7,12 +7,11 @@ import {
   type SearchCoverage,
   type SeoulDate,
 } from '@notice-board/contract';
-import { chunk } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import { requestAttachments } from '../attachments/requests';
 import { boardWithId } from '../boards/store';
 import type { Context } from '../context';
-import type { BoardRow } from '../db/tables/notices';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, ignoreQueued } from '../sites/errors';
 import { intervals } from '../util/intervals';
@@ -21,7 +20,9 @@ import { rereadNotice } from './reread';
 
 const LEAST_DAYS_SEARCHED = 90;
 const WANTED_FOR = 30 * SECOND;
-const NOTICES_PER_STEP = 5;
+const BODIES_AT_ONCE = 5;
+// A letter that was asked for is fetched even if the search has ended.
+const LETTERS_AHEAD = 30;
 // A post whose page has failed for this long is searched by its title alone, as a private one is.
 const INTERVALS_TO_GIVE_UP = 6;
 
@@ -77,11 +78,6 @@ function unsearchedNotices(
     .execute();
 }
 
-const isListedSince = (
-  { listedSince }: Pick<BoardRow, 'listedSince'>,
-  since: SeoulDate,
-): boolean => listedSince !== null && listedSince <= since;
-
 /** From the newest back, so that what has been searched is always one stretch of time. */
 async function readBack(
   context: Context,
@@ -90,32 +86,33 @@ async function readBack(
   demand: Demand,
 ): Promise<void> {
   const { db } = context;
-  for (let ledFurther = true; ledFurther;) {
-    for (const step of chunk(
+  for (let goesOn = true; goesOn;) {
+    const [withoutBody, withLetters] = partition(
       await unsearchedNotices(context, [boardId], since),
-      NOTICES_PER_STEP,
-    )) {
-      // A page that has failed is tried again at its own time.
-      const untried = step.filter(
-        notice => notice.bodyPending && notice.failingSince === null,
-      );
+      notice => notice.bodyPending === 1,
+    );
+    await requestAttachments(
+      db,
+      context,
+      withLetters.slice(0, LETTERS_AHEAD).map(({ id }) => id),
+    );
+    // A page that has failed is tried again at its own time.
+    const untried = withoutBody
+      .filter(notice => notice.failingSince === null)
+      .slice(0, BODIES_AT_ONCE);
+    const board = await boardWithId(db, boardId);
+    if (untried.length > 0) {
       await Promise.all(
         untried.map(({ id }) => rereadNotice(context, id, demand)),
       );
-      await requestAttachments(
-        db,
-        context,
-        step.map(({ id }) => id),
-      );
+    } else if (board?.listedSince === null) {
+      return sweepBoard(context, board, demand);
+    } else {
+      goesOn =
+        board !== undefined &&
+        board.listedSince > since &&
+        (await readOlderPosts(context, board, demand));
     }
-    const board = await boardWithId(db, boardId);
-    if (board?.status !== 'ok' || isListedSince(board, since)) {
-      return;
-    }
-    ledFurther =
-      board.listedSince === null
-        ? await sweepBoard(context, board, demand).then(() => false)
-        : await readOlderPosts(context, board, demand);
   }
 }
 

@@ -39,7 +39,7 @@ async function walkAndStore(
         ...progress,
         ...(callsForSweep && { sweepAt: context.clock.now() }),
         ...(purpose === 'sweep' && {
-          sweepAt: nextSweep(context, walk.pageNo),
+          sweepAt: nextSweep(context, walk.stored.length),
         }),
       });
     }

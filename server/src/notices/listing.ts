@@ -27,7 +27,7 @@ export const STORED_COLUMNS = [
   'position',
   'pinned',
   'withdrawn',
-  'missingSince',
+  'unlisted',
   'revision',
 ] as const;
 

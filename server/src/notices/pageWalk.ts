@@ -14,7 +14,7 @@ export class PageWalk {
   listing!: Listing;
   meaning!: Reconciliation;
   /** The last page read. */
-  pageNo = 1;
+  private pageNo = 1;
 
   private constructor(
     private readonly context: Context,

@@ -78,9 +78,9 @@ function changesTo(
       sortKey: sortKeyOf(post, now),
       checkAt: now,
     }),
-    ...(!hasItsId && {
+    ...(!hasItsId && { currentPostId: sourcePostId }),
+    ...(sourcePostId !== notice.sourcePostId && {
       sourcePostId,
-      currentPostId: sourcePostId,
       sortKey: sortKeyOf(post, now),
       checkAt: now,
     }),
@@ -89,7 +89,7 @@ function changesTo(
       ...(notice.revision <= revision && { title }),
       checkAt: now,
     }),
-    ...(notice.missingSince !== null && { missingSince: null }),
+    ...(notice.unlisted === 1 && { unlisted: 0, missingSince: null }),
     ...(notice.withdrawn === 1 && { withdrawn: 0, checkAt: now }),
   };
 }
@@ -156,15 +156,18 @@ export function reconcile(
   const changes = new Map<string, Partial<NoticeRow>>();
   for (const notice of stored) {
     const post = postOf.get(notice);
-    const isNewlyLacking =
-      lacking.has(notice) && !notice.withdrawn && notice.missingSince === null;
+    // The page of an unlisted post may go on answering, so after one look it is left to the sweeps.
+    const isInDoubt =
+      lacking.has(notice) &&
+      !notice.withdrawn &&
+      (!notice.unlisted || purpose === 'sweep');
     const change = {
       ...(positionOf(notice) !== notice.position && {
         position: positionOf(notice),
       }),
       ...(post && changesTo(notice, post, hasItsId(notice), listing, now)),
       ...(!post && notice.pinned === 1 && { pinned: 0, checkAt: now }),
-      ...(isNewlyLacking && { checkAt: now }),
+      ...(isInDoubt && { unlisted: 1, checkAt: now }),
     };
     if (Object.keys(change).length > 0) {
       changes.set(notice.id, change);
@@ -189,8 +192,7 @@ export function reconcile(
           (hasItsId(notice) && serialOf(notice) < serialOf(last)),
       ),
     callsForSweep: [...listed].some(
-      notice =>
-        !hasItsId(notice) || notice.withdrawn || notice.missingSince !== null,
+      notice => !hasItsId(notice) || notice.unlisted,
     ),
     readFrom,
     readDownTo,

@@ -10,10 +10,11 @@ import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
-import { readContent, storeContent, type Content } from './content';
+import { fullTitle, readContent, storeContent, type Content } from './content';
 import { listLacks } from './laterPages';
+import { noticeWithId, withContent } from './rows';
 import { afterAbsence, type Absence } from './schedule';
-import { announceReturn, withContent } from './storeListing';
+import { announceReturn } from './storeListing';
 
 // If a list or another process changed one of these during the read, the read is repeated.
 const READ_AGAINST = [
@@ -28,13 +29,8 @@ const READ_AGAINST = [
 
 export type PageRead = Promise<Content | SourceError>;
 
-function noticeWithId(db: Db, id: string): Promise<NoticeRow | undefined> {
-  return db
-    .selectFrom('notices')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-}
+const isTitleOf = ({ title, pageTitle }: NoticeRow, onPage: string): boolean =>
+  onPage === pageTitle || onPage === fullTitle(title, onPage);
 
 async function examine(
   context: Context,
@@ -59,7 +55,7 @@ async function examine(
     // A notice that has lost its id may find another post at its address.
   } else if (
     notice.currentPostId !== null ||
-    [notice.title, notice.pageTitle].includes(page.columns.pageTitle)
+    isTitleOf(notice, page.columns.pageTitle)
   ) {
     return page;
   }

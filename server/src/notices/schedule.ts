@@ -14,8 +14,8 @@ import { intervals } from '../util/intervals';
 // In poll intervals. At the usual ten minutes, a little under an hour and a day, which leaves time to stand in line.
 const HOURLY = 5.8;
 const DAILY = 142;
-// Sweeps cost a board four requests a day, however many pages of it we hold.
-const SWEEP_GAP_PER_PAGE = 36;
+// With ten posts to a page, sweeps cost a board about four requests a day however many we hold.
+const SWEEP_GAP_PER_NOTICE = 3.6;
 
 const WATCHED_FOR = 7 * DAY;
 export const LOOKED_FOR = 30 * DAY;
@@ -61,11 +61,9 @@ function nextRetry(
     : null;
 }
 
-export function nextSweep(context: Timing, pageCount: number): number {
-  return (
-    context.clock.now() +
-    intervals(context, Math.min(pageCount * SWEEP_GAP_PER_PAGE, 7 * DAILY))
-  );
+export function nextSweep(context: Timing, noticeCount: number): number {
+  const gap = clamp(noticeCount * SWEEP_GAP_PER_NOTICE, DAILY / 2, 7 * DAILY);
+  return context.clock.now() + intervals(context, gap);
 }
 
 /** Why a post's page gave no content. It is `gone` while the list still has it, and `missing` when the list lacks it too. */

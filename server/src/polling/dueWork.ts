@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { claimPolls, claimSweeps, renewPollLeases } from '../boards/store';
 import type { Context } from '../context';
 import type { Tables } from '../db/database';
@@ -6,7 +6,7 @@ import type { BoardRow } from '../db/tables/notices';
 import { sweepBoard } from '../notices/laterPages';
 import { rereadNotice } from '../notices/reread';
 import { asSourceError, ignoreQueued } from '../sites/errors';
-import type { LeasedJobs } from '../util/leasedJobRunner';
+import type { Claim, LeasedJobs } from '../util/leasedJobRunner';
 import type { Poll } from './poller';
 
 export function duePolls(context: Context, poll: Poll): LeasedJobs<BoardRow> {
@@ -57,30 +57,55 @@ export function duePages(
       .returning('id')
       .execute();
 
+  async function claim({
+    count,
+    exceptHosts,
+    leasedUntil,
+  }: Claim): Promise<{ id: string }[]> {
+    const now = clock.now();
+    const isDue = sql<SqlBool>`"bodyPending" = ${Number(purpose === 'bodies')} and "checkAt" <= ${now} and notices."leasedUntil" <= ${now}`;
+    const isOnBoard = sql<SqlBool>`"boardId" = boards.id`;
+    const open = db
+      .selectFrom('boards')
+      .select('boards.id')
+      .where('status', '=', 'ok')
+      .where('unfollowedAt', 'is', null)
+      .$if(exceptHosts.length > 0, query =>
+        query.where('host', 'not in', exceptHosts),
+      );
+    // Asking the boards first spares a pass over the whole backlog of a server that has no turns.
+    // PostgreSQL would turn an EXISTS back into that pass.
+    const withWork = await open
+      .where(
+        db
+          .selectFrom('notices')
+          .select('boardId')
+          .where(isOnBoard)
+          .where(isDue)
+          .limit(1),
+        'is not',
+        null,
+      )
+      .limit(count)
+      .execute();
+    if (withWork.length === 0) {
+      return [];
+    }
+    const due = unlocked.where(isDue).where(({ eb, exists }) =>
+      withWork.length < count
+        ? eb(
+            'boardId',
+            'in',
+            withWork.map(board => board.id),
+          )
+        : exists(open.where(isOnBoard)),
+    );
+    return lease(due.orderBy('freshAt', 'desc').limit(count), leasedUntil);
+  }
+
   return {
     busyHosts: () => context.sites.busyHosts(demand),
-    claim: ({ count, exceptHosts, leasedUntil }) =>
-      lease(
-        unlocked
-          .where('bodyPending', '=', Number(purpose === 'bodies'))
-          .where('checkAt', '<=', clock.now())
-          .where('leasedUntil', '<=', clock.now())
-          .where(({ exists, selectFrom }) =>
-            exists(
-              selectFrom('boards')
-                .select('boards.id')
-                .whereRef('boards.id', '=', 'notices.boardId')
-                .where('status', '=', 'ok')
-                .where('unfollowedAt', 'is', null)
-                .$if(exceptHosts.length > 0, query =>
-                  query.where('host', 'not in', exceptHosts),
-                ),
-            ),
-          )
-          .orderBy('freshAt', 'desc')
-          .limit(count),
-        leasedUntil,
-      ),
+    claim,
     renew: async (ids, leasedUntil) =>
       void (await lease(
         unlocked.where('id', 'in', ids).where('leasedUntil', '>', 0),

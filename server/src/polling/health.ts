@@ -6,6 +6,8 @@ import type { BoardRow } from '../db/tables/notices';
 import { intervals } from '../util/intervals';
 
 const WORRYING_SHARE = 0.2;
+// The most of a server's rate that other work leaves to polls.
+const POLLS_SHARE = 0.85;
 
 export const healthSchema = z.object({
   status: z.enum(['ok', 'stalled']),
@@ -81,9 +83,9 @@ export async function findCrowdedServers({
     counts.set(server, (counts.get(server) ?? 0) + count);
   }
   return [...counts]
-    .filter(([, count]) => count > rate * seconds)
+    .filter(([, count]) => count > POLLS_SHARE * rate * seconds)
     .map(
       ([server, count]) =>
-        `${count} followed boards on ${server} cannot be polled every ${seconds} s at ${rate} requests a second. They need at least ${Math.ceil(count / seconds)}: raise SOURCE_REQUESTS_PER_SECOND or POLL_INTERVAL_SECONDS.`,
+        `${count} followed boards on ${server} cannot be polled every ${seconds} s at ${rate} requests a second. They need at least ${Math.ceil(count / seconds / POLLS_SHARE)}: raise SOURCE_REQUESTS_PER_SECOND or POLL_INTERVAL_SECONDS.`,
     );
 }

@@ -11,6 +11,7 @@ import type { BoardRow } from '../db/tables/notices';
 import { findSchool } from '../directory/findSchool';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
+import { isPassing } from '../sites/pages/refusal';
 import type { FirstPage } from '../sites/types';
 
 // The old address of a moved board may go on answering.
@@ -49,7 +50,9 @@ export async function openBoard(
     demand,
   );
   if (found instanceof SourceError) {
-    await recordFailedLookUp(context, board);
+    if (!isPassing(found)) {
+      await recordFailedLookUp(context, board);
+    }
     return { board, first: board.locator === null ? found : first };
   }
   const placed = await changeBoard(context, board.id, (trx, locked) =>

@@ -2,11 +2,13 @@ import { LIMITS, seoulMidnight } from '@notice-board/contract';
 import { requestAttachments } from '../attachments/requests';
 import { changeBoard, recordGoodPolls, recordProgress } from '../boards/store';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
 import type { BoardRow } from '../db/tables/notices';
 import { lacksUnread } from '../notices/laterPages';
-import { inSequence } from '../notices/listing';
+import { inSequence, type Listing } from '../notices/listing';
 import { oldestNewsDate } from '../notices/news';
 import { PageWalk } from '../notices/pageWalk';
+import type { AddedPost } from '../notices/reconcile';
 import { rereadNotice } from '../notices/reread';
 import { nextSweep, unreadSince } from '../notices/schedule';
 import { announceReturn, storeListing } from '../notices/storeListing';
@@ -18,26 +20,81 @@ import {
   isOwed,
   keptWaiting,
   queueOwedPushes,
+  type KeptWaiting,
 } from './firstRead';
 import { openBoard } from './openBoard';
-import { readNewPosts } from './readNewPosts';
+import { readNewPosts, type NewPages } from './readNewPosts';
+
+const USUAL_PAGE_SIZE = 10;
 
 export type PollOutcome = 'unchanged' | 'changed' | SourceError;
 
-/** A first read fills a phone's first page and finds all that can be unread. A later one finds all of the news. */
-function hasEnough(walk: PageWalk, followedAt: number): boolean {
-  const { lastPolledAt } = walk.board;
-  return (
-    walk.meaning.isCaughtUp ||
-    (lastPolledAt === null
-      ? inSequence(walk.listing.posts).length >= LIMITS.noticePageSize &&
-        walk.reaches(unreadSince(followedAt))
-      : !walk.meaning.endsInNewPost &&
-        walk.reaches(oldestNewsDate(lastPolledAt)))
-  );
+interface FetchedPosts {
+  listing: Listing;
+  fingerprint: string;
+  contents: NewPages['contents'];
+  waiting: KeptWaiting;
 }
 
-/** Fetches a board's list, reconciles it, and stores the notices with their pushes in one transaction. */
+const isPushed = (post: AddedPost, waiting: KeptWaiting): boolean =>
+  post.isNews || isOwed(post, firstDayOwed(waiting));
+
+/** A first read fills a phone's first page and finds all that can be unread. A later one finds all of the news. */
+function hasEnough(walk: PageWalk, savedAt: number): boolean {
+  const { board, stored, listing, meaning } = walk;
+  if (meaning.isCaughtUp) {
+    // A short page is probably the last, and then the notices below it are gone.
+    return (
+      listing.posts.length >= USUAL_PAGE_SIZE ||
+      stored.every(
+        notice => notice.unlisted || notice.position >= meaning.readDownTo,
+      )
+    );
+  }
+  return board.lastPolledAt === null
+    ? inSequence(listing.posts).length >= LIMITS.noticePageSize &&
+        walk.reaches(unreadSince(savedAt))
+    : !meaning.endsInNewPost &&
+        walk.reaches(oldestNewsDate(board.lastPolledAt));
+}
+
+/** The notices, their pushes and the board's progress are one transaction. Gives the devices that got a push. */
+async function storePoll(
+  trx: Db,
+  context: Context,
+  board: BoardRow,
+  { listing, fingerprint, contents, waiting }: FetchedPosts,
+): Promise<number[]> {
+  const now = context.clock.now();
+  const isFirstRead = board.lastPolledAt === null;
+  const { added, progress, callsForSweep } = await storeListing(
+    trx,
+    context,
+    board,
+    listing,
+    contents,
+  );
+  const sweepsNow =
+    callsForSweep ||
+    (isFirstRead && (await lacksUnread(trx, board.id, progress, now)));
+  await recordProgress(trx, board, {
+    ...progress,
+    fingerprint: listing.brokenOff ? null : fingerprint,
+    sweepAt: sweepsNow
+      ? now
+      : (board.sweepAt ?? nextSweep(context, added.length)),
+  });
+  await recordGoodPolls(trx, context, [board.id]);
+
+  const pushed = added.filter(post => isPushed(post, waiting));
+  const ids = pushed.map(post => post.id);
+  await requestAttachments(trx, context, ids);
+  return isFirstRead
+    ? queueOwedPushes(trx, context, board.id, pushed, waiting)
+    : queuePushes(trx, context, board.id, ids);
+}
+
+/** Fetches a board's list and its new posts, stores them, and wakes the phones that are owed a push. */
 export async function pollBoard(
   context: Context,
   claimed: BoardRow,
@@ -48,16 +105,14 @@ export async function pollBoard(
   if (!first || first instanceof SourceError) {
     return first ?? 'unchanged';
   }
-  const readAt = clock.now();
   const isFirstRead = board.lastPolledAt === null;
-  const waiting = await keptWaiting(db, board, readAt);
+  const waiting = await keptWaiting(db, board, clock.now());
   const owedFrom = firstDayOwed(waiting);
 
   const walk = await PageWalk.from(context, board, first, 'poll');
+  const savedAt = owedFrom ? seoulMidnight(owedFrom) : clock.now();
   const failure = await walk
-    .readUntil(() =>
-      hasEnough(walk, owedFrom ? seoulMidnight(owedFrom) : readAt),
-    )
+    .readUntil(() => hasEnough(walk, savedAt))
     .then(() => undefined, asSourceError);
   // The pages that we got are stored, unless only the others can tell who is owed what.
   if (
@@ -66,70 +121,40 @@ export async function pollBoard(
   ) {
     return failure;
   }
-  const brokenOff = isFirstRead ? undefined : failure;
+  const brokenOff = failure !== undefined && !isFirstRead;
 
-  // Of old posts only the newest, which Home shows, is read now.
-  const { contents, late } = await readNewPosts(
-    context,
-    board,
-    walk.meaning.added.filter(
-      (post, index, all) =>
-        post.isNews || isOwed(post, owedFrom) || index === all.length - 1,
-    ),
+  // Of the posts that alert nobody only the newest, which Home shows, is read now.
+  const { added, callsForSweep } = walk.meaning;
+  const toRead = added.filter(
+    post => isPushed(post, waiting) || post === added.at(-1),
   );
+  const { contents, late } = await readNewPosts(context, board, toRead);
 
-  const alerted = await changeBoard(context, board.id, async (trx, locked) => {
-    // The board was moved, left or first read meanwhile, so the next poll starts afresh.
-    if (
-      locked.locator !== board.locator ||
-      isFirstRead !== (locked.lastPolledAt === null)
-    ) {
-      return [];
-    }
-    const listing = { ...walk.listing, brokenOff: brokenOff !== undefined };
-    const { added, progress, callsForSweep } = await storeListing(
-      trx,
-      context,
-      locked,
-      listing,
-      contents,
-    );
-    await recordProgress(trx, locked, {
-      ...progress,
-      fingerprint: brokenOff ? null : first.fingerprint,
-      sweepAt:
-        callsForSweep ||
-        (isFirstRead && (await lacksUnread(trx, board.id, progress, readAt)))
-          ? readAt
-          : (locked.sweepAt ?? nextSweep(context, walk.pageNo)),
-    });
-    await recordGoodPolls(trx, context, [board.id]);
-    const pushed = added.filter(post => post.isNews || isOwed(post, owedFrom));
-    await requestAttachments(
-      trx,
-      context,
-      pushed.map(post => post.id),
-    );
-    return isFirstRead
-      ? queueOwedPushes(trx, context, board.id, pushed, waiting)
-      : queuePushes(
-          trx,
-          context,
-          board.id,
-          pushed.map(post => post.id),
-        );
-  });
+  const listing = { ...walk.listing, brokenOff };
+  const fetched = {
+    listing,
+    fingerprint: first.fingerprint,
+    contents,
+    waiting,
+  };
+  const alerted = await changeBoard(context, board.id, async (trx, locked) =>
+    // If the board was moved, left or first read meanwhile, the next poll starts afresh.
+    locked.locator === board.locator &&
+    (locked.lastPolledAt === null) === isFirstRead
+      ? storePoll(trx, context, locked, fetched)
+      : [],
+  );
 
   if (alerted?.length) {
     signals.send('pushesChanged', alerted);
+  }
+  if (callsForSweep) {
+    await announceReturn(context, board.id);
   }
   for (const [id, read] of late) {
     rereadNotice(context, id, { lane: 'poll' }, read)
       .catch(ignoreQueued)
       .catch(error => log.error({ err: error, id }, 'could not store a post'));
   }
-  if (walk.meaning.callsForSweep) {
-    await announceReturn(context, board.id);
-  }
-  return brokenOff ?? 'changed';
+  return brokenOff ? failure : 'changed';
 }

@@ -148,3 +148,18 @@ test('a title that the list cuts short is pushed whole, and only a real change t
     earlier: [{ title }],
   });
 });
+
+test('a corrected title makes a notice unread even when its page is private', async () => {
+  const { server, board, notices } = await followedClass();
+  const post = board.post({ title: '9:30 출발', fault: 'private' });
+  await pass(server, HOUR);
+  const [read] = await notices();
+  post.title = '8:40 출발';
+  await pass(server, HOUR);
+  const [corrected] = await notices();
+  expect(corrected).toMatchObject({
+    title: '8:40 출발',
+    earlier: [{ title: '9:30 출발' }],
+  });
+  expect(isReadAs(read.contentKey, corrected)).toBe(false);
+});

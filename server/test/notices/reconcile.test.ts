@@ -46,7 +46,7 @@ function createStore() {
     for (const { url, pinned, ...post } of meaning.added) {
       const state = {
         withdrawn: 0,
-        missingSince: null,
+        unlisted: 0,
         revision: 0,
         pinned: Number(pinned),
       };

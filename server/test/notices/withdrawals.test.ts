@@ -186,3 +186,19 @@ test.each([1, 4])(
     expect(await phone.takePushes()).toEqual([]);
   },
 );
+
+test('a post that the list lacks but whose page answers stays, and is not read at every poll', async () => {
+  const { server, board, notices } = await followedClass({
+    prepare: scene => postDaily(scene.board, 4),
+  });
+  const hidden = board.posts[3];
+  const rowsOn = board.rowsOn.bind(board);
+  board.rowsOn = pageNo => rowsOn(pageNo).filter(row => row.post !== hidden);
+  const reads = requestsFor(server, `/${hidden.id}`);
+  for (const title of ['하나', '둘', '셋']) {
+    board.post({ title });
+    await pass(server, INTERVAL);
+  }
+  expect(withdrawnAmong(await notices())).toEqual([]);
+  expect(reads).toHaveLength(1);
+});

@@ -25,6 +25,7 @@ const ADDED: Record<string, Column[]> = {
     ['openedAt', 'bigint', 0],
     ['failingSince', 'bigint'],
     ['pageGone', 'integer', 0],
+    ['unlisted', 'integer', 0],
     ['missingSince', 'bigint'],
     ['earlier', 'text', '[]'],
   ],
@@ -45,6 +46,7 @@ async function fillIn(db: Kysely<unknown>): Promise<void> {
     update notices
     set "position" = ranked.place,
       "freshAt" = case when ${dayEnd} < "storedAt" then ${dayEnd} else "storedAt" end,
+      unlisted = withdrawn,
       "bodyPending" = case when withdrawn = 1 then 1 else "bodyPending" end
     from (
       select id, row_number() over (partition by "boardId" order by "sortKey", id) as place
@@ -116,11 +118,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .where('missingSince', 'is not', null)
     .execute();
   await schema.dropIndex('noticesByNextCheck').execute();
-  // Due notices are claimed from this index alone.
-  await schema
-    .createIndex('noticesToCheck')
-    .on('notices')
-    .columns(['bodyPending', 'freshAt', 'checkAt', 'leasedUntil', 'boardId'])
-    .where('checkAt', 'is not', null)
-    .execute();
+  // Due notices are claimed from these two alone.
+  for (const [name, columns] of Object.entries({
+    noticesToCheck: ['bodyPending', 'freshAt', 'boardId'],
+    noticesToCheckByBoard: ['boardId', 'bodyPending'],
+  })) {
+    await schema
+      .createIndex(name)
+      .on('notices')
+      .columns([...columns, 'checkAt', 'leasedUntil'])
+      .where('checkAt', 'is not', null)
+      .execute();
+  }
 }

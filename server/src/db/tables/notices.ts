@@ -76,6 +76,8 @@ export interface NoticeRow extends ContentColumns {
   earlier: string;
   /** The board's revision at its last change. */
   revision: number;
+  /** The list lacks it at its place. */
+  unlisted: number;
   withdrawn: number;
   /** When both the list and its own page first lacked it. Once it is withdrawn, when that was. */
   missingSince: number | null;
