@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { phoneWithId, startTestServer } from '../../server/test/support/server';
+import { restartApp } from './steps';
 
 export { expect };
 
@@ -61,7 +62,7 @@ export const test = base.extend({
         201,
       );
       await server.runJob('poll');
-      await page.reload();
+      await restartApp(page);
     };
     /** Adds 민준 in 3학년 2반, after the drafts are posted there. Gives the class's board. */
     const addChild = async (...drafts) => {
