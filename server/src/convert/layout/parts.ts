@@ -84,12 +84,16 @@ export const wordsOf = (spans: Span[]): string =>
   spans.map(span => span.text).join('');
 
 /** Paragraphs and figures at any depth, in reading order. */
-export const leavesOf = (parts: Part[]): (Paragraph | Figure)[] =>
-  parts.flatMap(part =>
-    part.type === 'grid'
-      ? part.cells.flatMap(cell => leavesOf(cell.parts))
-      : part,
-  );
+function leavesOf(parts: Part[], leaves: (Paragraph | Figure)[] = []): (Paragraph | Figure)[] {
+  for (const part of parts) {
+    if (part.type === 'grid') {
+      part.cells.forEach(cell => leavesOf(cell.parts, leaves));
+    } else {
+      leaves.push(part);
+    }
+  }
+  return leaves;
+}
 
 export const paragraphsOf = (parts: Part[]): Paragraph[] =>
   leavesOf(parts).filter(part => part.type === 'paragraph');
