@@ -8,7 +8,10 @@ import { reflow } from './layout/reflow';
 import type { Content, Letter } from './types';
 import { UnreadableFile } from './unreadable';
 
-async function readPicture(bytes: Buffer, gallery: Gallery): Promise<Content> {
+async function pictureContent(
+  bytes: Buffer,
+  gallery: Gallery,
+): Promise<Content> {
   const prepared = await (
     await import('./pictures/prepare')
   ).preparePicture(bytes);
@@ -25,7 +28,7 @@ async function readPicture(bytes: Buffer, gallery: Gallery): Promise<Content> {
   };
 }
 
-async function readWritten(
+async function hangulContent(
   bytes: Buffer,
   format: Format,
   gallery: Gallery,
@@ -55,7 +58,7 @@ async function readWritten(
   };
 }
 
-async function readPrinted(bytes: Buffer, gallery: Gallery): Promise<Content> {
+async function pdfContent(bytes: Buffer, gallery: Gallery): Promise<Content> {
   const pages = await (await import('./pdf/readPdf')).readPdf(bytes);
   const letter = setLetterheadAside({
     parts: pages.flatMap(page => page.parts),
@@ -85,9 +88,9 @@ export async function readLetter(
   const gallery = new Gallery(picturePrefix);
   const content =
     format === 'image'
-      ? await readPicture(bytes, gallery)
+      ? await pictureContent(bytes, gallery)
       : format === 'pdf'
-        ? await readPrinted(bytes, gallery)
-        : await readWritten(bytes, format, gallery);
+        ? await pdfContent(bytes, gallery)
+        : await hangulContent(bytes, format, gallery);
   return { ...content, links: [...gallery.links], pictures: gallery.strips };
 }

@@ -238,6 +238,27 @@ test('tables that only lay out the page are unwrapped', async () => {
   ]);
 });
 
+test("a table's first row is no letterhead for having a small picture", async () => {
+  const corner = { picture: drawQrCode(await qrCodeOf('시간표')), side: 40 };
+  const file = editHwpx(
+    writeHwpx(
+      letterOf({
+        rows: [
+          [corner, '월', '화'],
+          ['1교시', '국어', '수학'],
+        ],
+      }),
+    ),
+    'section0',
+    xml =>
+      xml.replace(/<hp:tbl.*?<\/hp:tbl>/, '').replace('가을 운동회 안내', ''),
+  );
+  expect(rowsIn((await read(file)).html)).toEqual([
+    ['', '월', '화'],
+    ['1교시', '국어', '수학'],
+  ]);
+});
+
 test('a picture that cannot be shown is named, and costs the letter nothing', async () => {
   const { text } = await readBody('약도', {
     picture: Buffer.from('a metafile'),

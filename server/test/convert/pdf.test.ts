@@ -65,6 +65,23 @@ test('a table that is open at its sides is still a table', async () => {
   expect(letter.pagesLead).toBe(false);
 });
 
+test('a page that is stored on its side is read as it is seen', async () => {
+  const letter = await read(
+    drawPdf(pdf => {
+      pdf.page.dictionary.data.Rotate = 90;
+      pdf
+        .transform(0, -1, 1, 0, 0, 842)
+        .text('첫째 줄', 57, 100)
+        .text('둘째 줄');
+    }),
+  );
+  expect(letter).toMatchObject({
+    text: '첫째 줄\n둘째 줄',
+    pagesLead: false,
+    pages: [{ width: 2048 }],
+  });
+});
+
 test('the pages lead where a table has no lines', async () => {
   const letter = await read(drawPdf(drawFees));
   expect(letter.pagesLead).toBe(true);

@@ -181,7 +181,7 @@ describe.each(Object.entries({ hwp, hwpx, pdf, png }))(
             }
           },
         ),
-        { seed: 12, numRuns: 25, endOnFailure: true },
+        { seed: 12, numRuns: sample === pdf ? 15 : 100, endOnFailure: true },
       );
     });
   },

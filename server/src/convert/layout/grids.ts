@@ -48,3 +48,9 @@ export const bandsOf = (cells: GridCell[]): GridCell[][] =>
     cell => cell.row,
     cell => cell.row + cell.rowspan,
   );
+
+/** The same for bands that are parted alike. */
+export const columnsOf = (band: GridCell[] = []): string =>
+  uniq(band.map(cell => cell.column))
+    .sort()
+    .join();

@@ -1,10 +1,11 @@
 import { partition, takeWhile, uniqBy } from 'es-toolkit';
-import { bandsOf } from './grids';
+import { bandsOf, columnsOf } from './grids';
 import {
   figuresOf,
   gridOf,
   isBlank,
   isFilled,
+  leavesOf,
   lettersOf,
   paragraphOf,
   paragraphsOf,
@@ -33,24 +34,33 @@ type Field = Part[];
 const isCrest = ({ width, height }: Figure): boolean =>
   Math.max(width, height) <= LARGEST_CREST;
 
-function isLetterheadRow(fields: Field[], isFirst: boolean): boolean {
-  const parts = fields.flat();
+function isLetterheadRow(
+  parts: Part[],
+  isFirst: boolean,
+  headsTable: boolean,
+): boolean {
   const letters = lettersOf(parts);
-  if (letters.length > LONGEST_ROW) {
-    return false;
-  }
+  const hasCrest =
+    isFirst &&
+    leavesOf(parts).some(leaf => leaf.type === 'figure' && isCrest(leaf));
   return (
-    parts.every(isBlank) ||
-    paragraphsOf(parts).some(line => MASTHEAD.test(lettersOf([line]))) ||
-    (!SENTENCE.test(letters) &&
-      (IMPRINT.test(letters) || (isFirst && figuresOf(parts).some(isCrest))))
+    letters.length <= LONGEST_ROW &&
+    (parts.every(isBlank) ||
+      paragraphsOf(parts).some(line => MASTHEAD.test(lettersOf([line]))) ||
+      (!headsTable &&
+        !SENTENCE.test(letters) &&
+        (hasCrest || IMPRINT.test(letters))))
   );
 }
 
 /** Moves the leading rows that are letterhead into `fields`, and gives the rest. */
 function cutLetterhead(parts: Part[], fields: Field[]): Part[] {
-  const take = (row: Field[]): boolean => {
-    const isTaken = isLetterheadRow(row, fields.length === 0);
+  const take = (row: Field[], headsTable = false): boolean => {
+    const isTaken = isLetterheadRow(
+      row.flat(),
+      fields.length === 0,
+      headsTable,
+    );
     if (isTaken) {
       fields.push(...row.filter(field => !field.every(isBlank)));
     }
@@ -64,7 +74,12 @@ function cutLetterhead(parts: Part[], fields: Field[]): Part[] {
       continue;
     }
     const bands = bandsOf(part.cells);
-    const taken = takeWhile(bands, band => take(band.map(cell => cell.parts)));
+    const taken = takeWhile(bands, (band, place) =>
+      take(
+        band.map(cell => cell.parts),
+        band.length > 1 && columnsOf(band) === columnsOf(bands[place + 1]),
+      ),
+    );
     const [band, ...below] = bands.slice(taken.length);
     if (band) {
       // A frame around the page holds the letterhead too.

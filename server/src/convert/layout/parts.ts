@@ -84,7 +84,10 @@ export const wordsOf = (spans: Span[]): string =>
   spans.map(span => span.text).join('');
 
 /** Paragraphs and figures at any depth, in reading order. */
-function leavesOf(parts: Part[], leaves: (Paragraph | Figure)[] = []): (Paragraph | Figure)[] {
+export function leavesOf(
+  parts: Part[],
+  leaves: (Paragraph | Figure)[] = [],
+): (Paragraph | Figure)[] {
   for (const part of parts) {
     if (part.type === 'grid') {
       part.cells.forEach(cell => leavesOf(cell.parts, leaves));

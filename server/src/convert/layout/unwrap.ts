@@ -1,5 +1,11 @@
 import { cutWhere } from '../cutWhere';
-import { bandsOf, isBlankToFill, rowsOf, withoutSpacers } from './grids';
+import {
+  bandsOf,
+  columnsOf,
+  isBlankToFill,
+  rowsOf,
+  withoutSpacers,
+} from './grids';
 import {
   BLANK_LINE,
   boxOf,
@@ -82,9 +88,6 @@ function unwrapPiece(piece: GridCell[]): Part[] {
   }
   return isTable(cells) ? [gridOf(cells)] : stacked(filled);
 }
-
-const columnsOf = (band: GridCell[] = []): string =>
-  [...new Set(band.map(cell => cell.column))].sort().join();
 
 /** Cuts out the rows that run across the whole grid: titles, passages and notes. A table's heading and dividers stay. */
 function piecesOf(cells: GridCell[]): GridCell[][] {
