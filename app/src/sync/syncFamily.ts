@@ -68,8 +68,7 @@ async function eraseOnServer(): Promise<void> {
   }
 }
 
-/** Loads Home, and makes the server's copy match the parent's choices. Gives the failure, when Home could not be loaded. */
-export const syncFamily = sharingNextRun(async () => {
+const runInTurn = sharingNextRun(async () => {
   const caller = new Caller();
   const [failure] = await Promise.all([
     mendServer(caller, new Mending(caller)),
@@ -77,3 +76,16 @@ export const syncFamily = sharingNextRun(async () => {
   ]);
   return failure;
 });
+
+let latestRun: Promise<Failure | undefined> | undefined;
+
+/** Loads Home, and makes the server's copy match the parent's choices. Gives the failure, when Home could not be loaded. */
+export function syncFamily(): Promise<Failure | undefined> {
+  latestRun = runInTurn();
+  return latestRun;
+}
+
+/** Waits for the runs that were asked for already, and starts none. */
+export async function untilSynced(): Promise<void> {
+  await latestRun;
+}

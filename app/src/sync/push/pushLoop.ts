@@ -23,7 +23,7 @@ import { selectWasRead } from '../../store/unread';
 import { Caller } from '../caller';
 import { fetchNotice } from '../fetchNotices';
 import { keepLettersOffline } from '../offlineLetters';
-import { syncFamily } from '../syncFamily';
+import { syncFamily, untilSynced } from '../syncFamily';
 import { Listener } from './listener';
 import { SyncRoutine } from './syncRoutine';
 
@@ -44,6 +44,12 @@ async function prefetch(pushes: Push[]): Promise<void> {
 export const isOpen = (state: string | null | undefined): boolean =>
   state !== 'background' || Platform.OS === 'web';
 
+function isSyncDue(): boolean {
+  const state = store.getState();
+  const age = Date.now() - (selectLastRefresh(state) ?? 0);
+  return !state.connection.isAnswered || selectHasUnsent(state) || age > HOUR;
+}
+
 function refuseWhileBehind(): void {
   if (selectHoldsPushes(store.getState())) {
     throw new Error('The server lacks a change, so its pushes wait there.');
@@ -55,9 +61,10 @@ async function askForPushes(
   request: PushSync,
   signal: AbortSignal,
 ): Promise<Push[]> {
-  const state = store.getState();
-  const age = Date.now() - (selectLastRefresh(state) ?? 0);
-  if (!state.connection.isAnswered || selectHasUnsent(state) || age > HOUR) {
+  if (isSyncDue()) {
+    await untilSynced();
+  }
+  if (isSyncDue()) {
     const failure = await syncFamily();
     // A fault in the server's Home alone must not stop the alerts.
     if (failure && (failure.status ?? 0) < 500) {
