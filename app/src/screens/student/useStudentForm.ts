@@ -49,7 +49,7 @@ export function useStudentForm(
   const { control, trigger, handleSubmit, formState } = useForm({
     defaultValues: draftOf(student, params?.start === 'nextSchool', useToday()),
   });
-  const { isDirty, isSubmitted } = formState;
+  const { isDirty, isSubmitted, dirtyFields } = formState;
   const fields = useDraftFields(control, student);
   const { offer, boards } = fields;
   const [save, saved] = backend.useSaveStudentMutation();
@@ -83,7 +83,9 @@ export function useStudentForm(
       if (!error) {
         shareMutedWords(id);
       }
-      if (!error && boards) {
+      const sawBoards =
+        !student || params?.start === 'boards' || dirtyFields.extraKinds;
+      if (!error && boards && sawBoards) {
         dispatch(settings.actions.offerDismissed(OFFERS.schoolBoards(id)));
       }
     }
