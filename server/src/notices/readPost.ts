@@ -87,5 +87,8 @@ export async function readCleanedPost(
   const post = await clean(Buffer.concat([start, PAGE_END])).catch(
     ignoreTooLarge,
   );
-  return { ...(post ?? NOTHING_OF_IT), isCut: true };
+  // A small page gets here when its worker died, and has now been read whole.
+  return post
+    ? { ...post, isCut: post.isCut || answer.bytes.length > BYTES_OF_START }
+    : NOTHING_OF_IT;
 }
