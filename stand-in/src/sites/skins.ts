@@ -23,7 +23,7 @@ export interface BoardSkin {
   post(post: PostView): string;
 }
 
-export const NO_POSTS = '등록된 게시물이 없습니다.';
+const NO_POSTS = '등록된 게시물이 없습니다.';
 
 export const each = <Item>(
   items: readonly Item[],
