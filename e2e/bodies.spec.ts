@@ -61,7 +61,9 @@ for (const { file, body } of realBodies()) {
       .evaluateAll(items =>
         items.forEach(item =>
           item.prepend(
-            item.parentNode.start + [...item.parentNode.children].indexOf(item),
+            item.value ||
+              item.parentNode.start +
+                [...item.parentNode.children].indexOf(item),
           ),
         ),
       );

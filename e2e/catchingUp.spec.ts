@@ -26,11 +26,25 @@ test('five alerts are counted in a banner, and Next unread runs through them old
   await expect(page.getByRole('alert')).toContainText(
     '서연 · Class notice (1)',
   );
+  await page.evaluate(() =>
+    document.addEventListener(
+      'animationend',
+      ({ target, animationName, elapsedTime }) => {
+        if (target.textContent.includes('See new notices')) {
+          window.toastExit = [animationName, elapsedTime];
+        }
+      },
+    ),
+  );
   await button(page, /See new notices/).click();
+  await expect
+    .poll(() => page.evaluate(() => window.toastExit))
+    .toEqual(['FadeOutUp', 0.3]);
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await expect(noticeRows(page)).toHaveCount(5);
   await noticeRows(page).first().click();
 
-  const next = button(page, /^(Next unread|All read)/);
+  const next = button(page, /^(Next unread|Last one)/);
   const places = new Set();
   for (const [number, child] of [
     [1, '서연'],
@@ -49,7 +63,7 @@ test('five alerts are counted in a banner, and Next unread runs through them old
     );
   }
   expect(places.size).toBe(1);
-  await expect(next).toHaveAccessibleName('All read · Close');
+  await expect(next).toHaveAccessibleName('Last one · Close');
 
   await button(page, 'Mark unread').click();
   await expect(button(page, /Unread.*소식 \d|소식 \d.*Unread/)).toHaveText([
@@ -79,7 +93,7 @@ test('one tap keeps a notice, and its reminder must lie ahead', async ({
 
   await keep.click();
   await expect(reminder).toHaveCount(0);
-  await button(page, /Tap to undo/).click();
+  await button(page, /Removed from To do/).click();
   await expect(reminder).toBeVisible();
   await expect(keep).toBeChecked();
 });

@@ -12,6 +12,7 @@ import {
   childCard,
   cutNetwork,
   openNewestNotice,
+  restartApp,
   restoreNetwork,
   visibleText,
 } from './support/steps';
@@ -107,6 +108,11 @@ test('a letter is the body, shows once as HWP and PDF, and the other files fold 
   await button(page, 'Show the pages (1)').click();
   await expect(button(page, 'Enlarge: Page 1').locator('img')).toHaveCount(2);
   await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(
+    page
+      .getByRole('heading', { name: '상담 주간', exact: true })
+      .locator('../..'),
+  ).toHaveCSS('background-color', 'rgb(49, 46, 129)');
   await expectSoundScreen(page, 'letters');
 });
 
@@ -150,19 +156,19 @@ test('a pushed notice opens offline with its letter and picture, until the cache
   await page.emulateMedia({ colorScheme: 'dark' });
   await banner.click();
   await expect(visibleText(page, '쉽니다')).toHaveCSS('font-weight', '700');
-  await page.reload();
+  await restartApp(page);
   await openNewestNotice(page);
   await expect(visibleText(page, '도시락을 보내 주세요.')).toBeVisible();
   await expect(button(page, 'Enlarge: 약도').locator('img')).toHaveCount(1);
   await expectSoundScreen(page, 'pushed-offline');
 
-  await page.reload();
+  await restartApp(page);
   await button(page, 'Settings').click();
   await button(page, 'Clear cache').click();
   await expect.poll(() => shelved(page)).toEqual([]);
 
   await restoreNetwork(page);
-  await page.reload();
+  await restartApp(page);
   await expect.poll(() => shelved(page)).not.toEqual([]);
   await button(page, 'Settings').click();
   await button(page, 'Delete my data').click();

@@ -9,6 +9,7 @@ import {
   placeCells,
 } from '../src/components/body/tableGrid';
 import { withoutTags } from '../src/components/body/topLevelBlocks';
+import { resizeMethodFor } from '../src/utils/pictureStrips';
 
 const colour = fc
   .tuple(fc.nat(255), fc.nat(255), fc.nat(255))
@@ -82,9 +83,9 @@ test('columns fill the width, and give each cell at least the width that it can 
 
 const LONG = '수학 익힘책 42쪽부터 43쪽까지 풀어 오기';
 const markersOf = html =>
-  [...portionsOf(html).inSight.matchAll(/"hanging"><p>(.*?)<\/p>/g)].map(
-    ([, marker]) => withoutTags(marker).trim(),
-  );
+  [
+    ...portionsOf(html, Infinity).inSight.matchAll(/"hanging"><p>(.*?)<\/p>/g),
+  ].map(([, marker]) => withoutTags(marker).trim());
 
 test('typed numbers and bullets hang, and dates, decimals and centred lines do not', () => {
   const starts = [
@@ -139,7 +140,7 @@ test('a body keeps every character through its portions, and a long one is not d
   const textOf = html => withoutTags(html).replace(/\s/g, '');
   fc.assert(
     fc.property(fc.array(block, { maxLength: 30, size: 'max' }), blocks => {
-      const { inSight, rest } = portionsOf(blocks.join(''));
+      const { inSight, rest } = portionsOf(blocks.join(''), Infinity);
       expect(textOf(inSight + rest)).toBe(textOf(blocks.join('')));
       expect(rest).toMatch(
         blocks.length > 22
@@ -149,4 +150,21 @@ test('a body keeps every character through its portions, and a long one is not d
     }),
     { seed: 14 },
   );
+});
+
+test('a long table is drawn by rows: a screenful, then as many as were asked for', () => {
+  const table = `<table>${'<tr><td>가</td><td>1</td></tr>'.repeat(1000)}</table>`;
+  const rowsIn = html => html.split('</tr>').length - 1;
+  const { glimpse, rest, hasMore } = portionsOf(table, 600);
+  expect([rowsIn(glimpse), rowsIn(rest), hasMore]).toEqual([15, 400, true]);
+  expect(portionsOf(table, 1500).hasMore).toBe(false);
+});
+
+test('Android samples a picture unless that would blur it and the bitmaps fit the budget', () => {
+  const zoomed = { width: 2340, height: 3000 };
+  expect([
+    resizeMethodFor({ width: 330, height: 400 }, 1),
+    resizeMethodFor(zoomed, 6),
+    resizeMethodFor(zoomed, 7),
+  ]).toEqual(['resize', 'none', 'scale']);
 });

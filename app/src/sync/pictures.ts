@@ -21,6 +21,8 @@ async function fetchPicture(url: string): Promise<Blob> {
       responseType: 'blob',
       timeout: MINUTE,
       allowAbsoluteUrls: false,
+      // A copy in the system's own cache would outlast "Clear cache".
+      headers: { 'cache-control': 'no-store' },
     })
     .finally(() => connections.release());
   const type = String(headers['content-type']);

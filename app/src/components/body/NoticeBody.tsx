@@ -1,9 +1,21 @@
-import { memo, useContext, useMemo, type ReactElement } from 'react';
+import {
+  memo,
+  startTransition,
+  useContext,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RenderHTMLSource } from 'react-native-render-html';
 import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
+import { useTranslation } from '../../i18n';
 import { BLOCK_GAP, FrameWidth } from './availableWidth';
+import { FoldButton } from './FoldButton';
 import { portionsOf } from './portions';
+
+/** Some twenty screens. A pasted spreadsheet would otherwise mount thousands of views. */
+const LINES_AT_FIRST = 600;
 
 /** Draws what is in sight first, and the rest right after. Its width is the nearest `FrameWidth`. */
 export const NoticeBody = memo(function Body({
@@ -12,7 +24,12 @@ export const NoticeBody = memo(function Body({
   html: string;
 }): ReactElement {
   const width = useContext(FrameWidth);
-  const { inSight, rest, glimpse } = useMemo(() => portionsOf(html), [html]);
+  const { t } = useTranslation();
+  const [lines, setLines] = useState(LINES_AT_FIRST);
+  const { inSight, rest, glimpse, hasMore } = useMemo(
+    () => portionsOf(html, lines),
+    [html, lines],
+  );
   const isWhole = useAfterFirstFrame();
   return (
     // An edit must not reuse the sizes that were measured for the old body.
@@ -26,6 +43,12 @@ export const NoticeBody = memo(function Body({
               contentWidth={width}
             />
           ),
+      )}
+      {hasMore && (
+        <FoldButton
+          label={t('body.readOn')}
+          onPress={() => startTransition(() => setLines(2 * lines))}
+        />
       )}
     </View>
   );

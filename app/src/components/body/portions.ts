@@ -13,6 +13,7 @@ export interface Portions {
   rest: string;
   /** The start of the rest, down to the screen's edge. */
   glimpse: string;
+  hasMore: boolean;
 }
 
 function linesOf(piece: string): number {
@@ -25,28 +26,30 @@ function linesOf(piece: string): number {
   );
 }
 
-function lengthInSight(html: string): number {
+function lengthOfLines(html: string, count: number): number {
   let [lines, end] = [0, 0];
   for (const { 0: ending, index } of html.matchAll(PIECE_END)) {
     lines += linesOf(html.slice(end, index + ending.length));
     end = index + ending.length;
-    if (lines >= LINES_IN_SIGHT) {
+    if (lines >= count) {
       return end;
     }
   }
   return html.length;
 }
 
-/** The HTML as the renderer takes it. */
-export function portionsOf(served: string): Portions {
+/** About `mostLines` of the HTML, as the renderer takes it. It closes the elements that a cut leaves open. */
+export function portionsOf(served: string, mostLines: number): Portions {
   const html = served
     // A line break within a text costs nothing, while each `br` would be two more components.
     .replace(/<br ?\/?>/g, '\n')
     // The renderer would give every `img` a line of its own.
     .replace(/<img([^>]* class="icon"[^>]*?)\/?>/g, '<icon$1>\ufffc</icon>');
-  const portions = { inSight: '', rest: '', glimpse: '' };
-  let room = lengthInSight(html);
-  for (const block of topLevelBlocks(html)) {
+  const shown = html.slice(0, lengthOfLines(html, mostLines));
+  const hasMore = linesOf(html.slice(shown.length)) >= 1;
+  const portions = { inSight: '', rest: '', glimpse: '', hasMore };
+  let room = lengthOfLines(shown, LINES_IN_SIGHT);
+  for (const block of topLevelBlocks(shown)) {
     portions[block.length <= room ? 'inSight' : 'rest'] +=
       withHangingLines(block);
     if (room > 0 && block.length > room) {

@@ -6,6 +6,7 @@ export const body = defineStrings({
     enlarge: '{{name}} 크게 보기',
     pictureFailed:
       '그림을 불러오지 못했어요. 눌러서 다시 시도하거나 원문에서 확인해 주세요.',
+    readOn: '이어서 보기',
     wideTable: '옆으로 밀어서 표 보기',
   },
   en: {
@@ -13,6 +14,7 @@ export const body = defineStrings({
     enlarge: 'Enlarge: {{name}}',
     pictureFailed:
       'The picture could not be loaded. Tap to try again, or open the original.',
+    readOn: 'Read on',
     wideTable: 'Swipe to see the whole table',
   },
 });

@@ -14,7 +14,7 @@ import {
   type NoticeChanges,
 } from '../../utils/noticeChanges';
 import { ChangedLine } from './ChangedLine';
-import { FoldButton } from './FoldButton';
+import { FoldButton } from '../../components/body/FoldButton';
 
 const LINES_AT_FIRST = 6;
 const LINES_PER_TAP = 100;

@@ -8,7 +8,8 @@ import { ReminderSheet } from '../../components/modals/ReminderSheet';
 import { CORNERS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
-import { postToast } from '../../services/toasts';
+import { dismissToast, postToast } from '../../services/toasts';
+import { postUndoToast } from '../../services/undoToast';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { keptNotices, selectKept } from '../../store/keptNotices';
 import { formatUpdatedAt } from '../../utils/formatDate';
@@ -52,12 +53,10 @@ export function KeepChips({
   function toggle(): void {
     if (kept) {
       dispatch(keptNotices.actions.done(notice.id));
-      postToast({
-        key: TOAST_KEY,
-        title: t('detail.unkept'),
-        message: t('detail.undoTip'),
-        onPress: () => dispatch(keptNotices.actions.restored(kept)),
-      });
+      dismissToast(TOAST_KEY);
+      postUndoToast(t('detail.unkept'), () =>
+        dispatch(keptNotices.actions.restored(kept)),
+      );
     } else {
       dispatch(keptNotices.actions.kept({ notice, studentId }));
       postToast({ key: TOAST_KEY, title: t('detail.kept') });

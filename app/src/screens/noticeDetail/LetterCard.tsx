@@ -4,7 +4,7 @@ import { Callout } from '../../components/common/Callout';
 import { LoadingRows } from '../../components/shared/LoadingRows';
 import { useTranslation } from '../../i18n';
 import { FileLink } from './FileLink';
-import { FoldButton } from './FoldButton';
+import { FoldButton } from '../../components/body/FoldButton';
 import { LetterContent } from './LetterContent';
 import type { Letter } from './letters';
 import { ReadingCard } from './ReadingCard';

@@ -5,7 +5,7 @@ import { NoticeBody } from '../../components/body/NoticeBody';
 import { Picture } from '../../components/body/Picture';
 import { AppText } from '../../components/common/AppText';
 import { useTranslation } from '../../i18n';
-import { FoldButton } from './FoldButton';
+import { FoldButton } from '../../components/body/FoldButton';
 import { QrLinks } from './QrLinks';
 
 /** Sixty pages at once would take more memory than a phone has. */

@@ -5,6 +5,7 @@ import { PictureOwner } from '../../hooks/usePicture';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { Callout } from '../../components/common/Callout';
+import type { Action } from '../../components/common/TextAction';
 import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { useTranslation } from '../../i18n';
 import { openLink } from '../../services/links';
@@ -13,7 +14,6 @@ import { LetterCard } from './LetterCard';
 import { openAtFirst, type Letter } from './letters';
 import { QrLinks } from './QrLinks';
 import { ReadingCard } from './ReadingCard';
-import { RevealedOnChange } from './RevealedOnChange';
 
 interface NoticeContentProps {
   notice: Notice;
@@ -23,8 +23,10 @@ interface NoticeContentProps {
 
 function Shortfall({
   of,
+  action,
 }: {
   of: 'bodyPending' | 'bodyTooLarge' | 'unlistedFiles';
+  action?: Action;
 }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -33,6 +35,7 @@ function Shortfall({
       icon="alert-circle-outline"
       title={t(`detail.${of}`)}
       message={t(`detail.${of}Tip`)}
+      action={action}
     />
   );
 }
@@ -68,30 +71,27 @@ export function NoticeContent({
   const { t } = useTranslation();
   const isPainted = useAfterFirstFrame();
   const open = openAtFirst(letters);
+  const original = {
+    label: t('detail.openOriginal'),
+    onPress: () => openLink(notice.sourceUrl),
+  };
   return (
     <PictureOwner value={notice.id}>
-      <RevealedOnChange of={`${notice.version} ${notice.withdrawn}`}>
-        {notice.withdrawn ? (
-          <Callout
-            tone="danger"
-            icon="trash-outline"
-            title={t('detail.withdrawn')}
-            message={t('detail.withdrawnTip')}
-          />
-        ) : (
-          notice.edited && (
-            <Correction
-              key={notice.contentKey}
-              notice={notice}
-              readKey={readKey}
-            />
-          )
-        )}
-      </RevealedOnChange>
+      {notice.withdrawn ? (
+        <Callout
+          tone="danger"
+          icon="trash-outline"
+          title={t('detail.withdrawn')}
+          message={t('detail.withdrawnTip')}
+        />
+      ) : (
+        notice.edited && <Correction notice={notice} readKey={readKey} />
+      )}
+
       {notice.bodyPending && !notice.withdrawn && (
         <Shortfall of="bodyPending" />
       )}
-      {notice.bodyTooLarge && <Shortfall of="bodyTooLarge" />}
+      {notice.bodyTooLarge && <Shortfall of="bodyTooLarge" action={original} />}
       <Body notice={notice} />
       {(isPainted || !notice.bodyHtml) &&
         letters.map(letter => (
@@ -108,8 +108,7 @@ export function NoticeContent({
           variant="outline"
           icon="open-outline"
           role="link"
-          label={t('detail.openOriginal')}
-          onPress={() => openLink(notice.sourceUrl)}
+          {...original}
         />
       )}
     </PictureOwner>

@@ -1,14 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Callout } from '../../components/common/Callout';
 import { DiscButton } from '../../components/common/DiscButton';
-import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { ScrollPage } from '../../components/shared/ScrollPage';
 import { SPACE } from '../../constants/theme';
 import { useTranslation } from '../../i18n';
-import { useAppSelector } from '../../store';
-import { selectIsOffline } from '../../store/selectors';
 import type { AppRoutes, ScreenProps } from '../../types/navigation';
 import { boardName } from '../../utils/describe';
 import { MissingNotice } from './MissingNotice';
@@ -17,6 +13,7 @@ import { NoticeContent } from './NoticeContent';
 import { NoticeHero } from './NoticeHero';
 import { READING_GUTTER } from './ReadingCard';
 import { ShareBar } from './ShareBar';
+import { Staleness } from './Staleness';
 import { useNoticeDetail } from './useNoticeDetail';
 
 function NoticePage({
@@ -34,7 +31,6 @@ function NoticePage({
     retry,
     markUnread,
   } = useNoticeDetail(target);
-  const isOffline = useAppSelector(selectIsOffline);
   const title =
     student && board
       ? `${student.label} · ${boardName(board.kind)}`
@@ -77,16 +73,18 @@ function NoticePage({
         </>
       }
     >
-      <ScrollPage dense hero={<NoticeHero notice={notice} student={student} />}>
+      <ScrollPage
+        // A parent halfway down is taken back to the top, where a correction or withdrawal is told.
+        key={`${notice.version} ${notice.withdrawn}`}
+        dense
+        hero={<NoticeHero notice={notice} student={student} />}
+      >
         <View style={styles.cards}>
-          <OfflineBanner />
-          {!isOffline && (failure || board?.status === 'unavailable') && (
-            <Callout
-              icon="cloud-offline-outline"
-              title={t('detail.unchecked')}
-              message={t('detail.uncheckedTip')}
-            />
-          )}
+          <Staleness
+            notice={notice}
+            board={board}
+            hasCheckFailed={Boolean(failure)}
+          />
           <NoticeContent notice={notice} letters={letters} readKey={readKey} />
         </View>
       </ScrollPage>

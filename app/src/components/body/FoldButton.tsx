@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  AppButton,
-  type AppButtonProps,
-} from '../../components/common/AppButton';
+import { AppButton, type AppButtonProps } from '../common/AppButton';
 import { SPACE } from '../../constants/theme';
 
 export function FoldButton({

@@ -1,0 +1,117 @@
+import { NavigationContainer } from '@react-navigation/native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import { Dimensions, Modal } from 'react-native';
+import { ConfirmDialog } from '../src/components/modals/ConfirmDialog';
+import { openApp, PUSH } from './support/openApp';
+import { NOTICE, STUDENT } from './support/standInApi';
+
+async function openNotice(changes, set = {}) {
+  const { api, gateway } = await openApp(set);
+  api.pages['GET /notices/n1'] = () => ({ ...NOTICE, ...changes });
+  act(() => gateway.fireOpen(PUSH));
+  return gateway;
+}
+
+test('what could not be read is said, with a reason that this release does not know too', async () => {
+  await openNotice({
+    bodyHtml: '',
+    bodyTooLarge: true,
+    hasUnlistedFiles: true,
+    attachments: [
+      { ...NOTICE.attachments[0], status: 'unreadable', reason: 'later' },
+    ],
+  });
+  for (const text of [
+    /too large to show/,
+    /could not fetch/,
+    /This app cannot read it\. Tap/,
+  ]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText('This notice has no text.')).toBeNull();
+});
+
+test.each([
+  [1, 'This is a saved copy'],
+  [2, 'This copy is from before an edit'],
+])(
+  'a stored notice that cannot be checked, while Home knows version %i, says “%s”',
+  async (version, text) => {
+    const [board] = STUDENT.subscriptions;
+    const subscriptions = [
+      { ...board, recentNotices: [{ ...NOTICE, version }] },
+    ];
+    await openNotice(
+      {},
+      {
+        students: [{ ...STUDENT, subscriptions }],
+        faults: { 'GET /notices/n1': 429 },
+      },
+    );
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
+
+test('only web addresses become QR buttons, named by their true host', async () => {
+  await openNotice({
+    links: ['intent://pay', 'https://school.kr@other.test/a@b'],
+  });
+  expect(await screen.findByText(/QR code/)).toHaveTextContent(
+    'Open QR code · other.test',
+  );
+});
+
+test('with large text, Call, SMS and KakaoTalk keep their labels', async () => {
+  Dimensions.set({
+    window: { width: 360, height: 640, scale: 2, fontScale: 2 },
+  });
+  await openNotice({});
+  for (const label of ['Call school', 'Send SMS', 'Send via KakaoTalk']) {
+    expect(await screen.findByText(label)).toBeOnTheScreen();
+  }
+});
+
+test('an alert over a sheet can be tapped, which closes the sheet', async () => {
+  const gateway = await openNotice({});
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'To do' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Remind me' }));
+  act(() =>
+    gateway.fireMessage({
+      ...PUSH,
+      preview: '우산을 챙겨 주세요',
+      data: { ...PUSH.data, noticeId: 'n2' },
+    }),
+  );
+  const banner = within(
+    screen.UNSAFE_getAllByType(Modal).find(modal => modal.props.visible),
+  ).getByText('우산을 챙겨 주세요');
+  await act(async () => fireEvent.press(banner));
+  expect(
+    screen.queryByText('Set reminder', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+test('a dialog whose act is under way offers no way to cancel', () => {
+  const onCancel = jest.fn();
+  render(
+    <NavigationContainer>
+      <ConfirmDialog
+        visible
+        busy
+        title="Delete?"
+        confirmLabel="Delete"
+        onConfirm={jest.fn()}
+        onCancel={onCancel}
+      />
+    </NavigationContainer>,
+  );
+  fireEvent(screen.getByText('Delete?'), 'requestClose');
+  expect(screen.queryByText('Cancel')).toBeNull();
+  expect(onCancel).not.toHaveBeenCalled();
+});
