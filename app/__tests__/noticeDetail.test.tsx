@@ -7,7 +7,11 @@ import {
   within,
 } from '@testing-library/react-native';
 import { Dimensions, Modal } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { Exit } from '../src/components/animations/Exit';
 import { ConfirmDialog } from '../src/components/modals/ConfirmDialog';
+import { ToastHost } from '../src/components/shared/ToastHost';
+import { postToast } from '../src/services/toasts';
 import { openApp, PUSH } from './support/openApp';
 import { NOTICE, STUDENT } from './support/standInApi';
 
@@ -114,4 +118,21 @@ test('a dialog whose act is under way offers no way to cancel', () => {
   fireEvent(screen.getByText('Delete?'), 'requestClose');
   expect(screen.queryByText('Cancel')).toBeNull();
   expect(onCancel).not.toHaveBeenCalled();
+});
+
+test('a toast fades upwards for 300 ms before it is gone', () => {
+  jest.useFakeTimers();
+  render(<ToastHost />);
+  act(() => postToast({ title: 'Saved' }));
+  fireEvent.press(screen.getByLabelText('Close'));
+  act(() => jest.advanceTimersByTime(150));
+  const { opacity, transform } = getAnimatedStyle(
+    screen.UNSAFE_getByType(Exit).findByType('View'),
+  );
+  expect(opacity).toBeGreaterThan(0.2);
+  expect(opacity).toBeLessThan(0.8);
+  expect(transform[0].translateY).toBeLessThan(0);
+  act(() => jest.advanceTimersByTime(150));
+  expect(screen.UNSAFE_queryByType(Exit)).toBeNull();
+  jest.useRealTimers();
 });

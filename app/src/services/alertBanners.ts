@@ -46,7 +46,7 @@ function postCount(): void {
 export function showAlertBanner(alert: Alert): void {
   alerts = uniqBy([...stillShowing(), alert], keyOf);
   if (alerts.length > MOST_APART || isPosted(COUNT_KEY)) {
-    alerts.map(keyOf).filter(isPosted).forEach(dismissToast);
+    alerts.map(keyOf).forEach(dismissToast);
     postCount();
     return;
   }

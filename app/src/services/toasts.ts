@@ -18,7 +18,10 @@ export interface ToastContent {
 
 export interface PostedToast extends ToastContent {
   key: string;
+  isLeaving?: boolean;
 }
+
+export const LEAVING_MS = 300;
 
 let posted: readonly PostedToast[] = [];
 let nextKey = 0;
@@ -33,18 +36,29 @@ function publish(toasts: readonly PostedToast[]): void {
 export function postToast(content: ToastContent): void {
   const toast = { ...content, key: content.key ?? String(nextKey++) };
   publish(
-    isPosted(toast.key)
+    posted.some(other => other.key === toast.key)
       ? posted.map(other => (other.key === toast.key ? toast : other))
       : [toast, ...posted],
   );
 }
 
 export function isPosted(key: string): boolean {
-  return posted.some(toast => toast.key === key);
+  return posted.some(toast => toast.key === key && !toast.isLeaving);
 }
 
 export function dismissToast(key: string): void {
-  publish(posted.filter(toast => toast.key !== key));
+  if (isPosted(key)) {
+    publish(
+      posted.map(toast =>
+        toast.key === key ? { ...toast, isLeaving: true } : toast,
+      ),
+    );
+    setTimeout(
+      () =>
+        publish(posted.filter(toast => toast.key !== key || !toast.isLeaving)),
+      LEAVING_MS,
+    );
+  }
 }
 
 /** Adds a place where toasts are drawn, and gives the way to remove it. The toasts go with the last one. */

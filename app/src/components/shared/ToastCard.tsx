@@ -70,8 +70,10 @@ export function ToastCard({ toast }: { toast: PostedToast }): ReactElement {
         <Press
           style={styles.content}
           onPress={() => {
-            dismissToast(key);
-            onPress();
+            if (!toast.isLeaving) {
+              dismissToast(key);
+              onPress();
+            }
           }}
         >
           {content}

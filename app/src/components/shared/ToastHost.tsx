@@ -5,18 +5,14 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  FadeOutUp,
-  LayoutAnimationConfig,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../constants/theme';
-import { hostToasts, toastsFor } from '../../services/toasts';
+import { hostToasts, LEAVING_MS, toastsFor } from '../../services/toasts';
+import { Exit } from '../animations/Exit';
 import { ToastCard } from './ToastCard';
 
 const MOST_SHOWN = 3;
 const BELOW_HEADER = 64;
-const LEAVING = FadeOutUp.duration(300);
 
 /** Draws the newest toasts clear of the header's buttons. Older ones wait their turn. */
 export function ToastHost(): ReactElement {
@@ -27,15 +23,17 @@ export function ToastHost(): ReactElement {
   );
   const top = useSafeAreaInsets().top + BELOW_HEADER;
   return (
-    <LayoutAnimationConfig skipExiting>
-      <View collapsable={false} style={[styles.host, { top }]}>
-        {toasts?.slice(0, MOST_SHOWN).map(toast => (
-          <Animated.View key={toast.key} exiting={LEAVING}>
-            <ToastCard toast={toast} />
-          </Animated.View>
-        ))}
-      </View>
-    </LayoutAnimationConfig>
+    <View style={[styles.host, { top }]}>
+      {toasts?.slice(0, MOST_SHOWN).map(toast => (
+        <Exit
+          key={toast.key}
+          isLeaving={Boolean(toast.isLeaving)}
+          duration={LEAVING_MS}
+        >
+          <ToastCard toast={toast} />
+        </Exit>
+      ))}
+    </View>
   );
 }
 
