@@ -85,7 +85,12 @@ export function afterAbsence(
   if (absence === 'missing') {
     const missingSince = notice.missingSince ?? now;
     return now - missingSince < interval
-      ? { missingSince, pageGone: 1, checkAt: missingSince + interval }
+      ? {
+          missingSince,
+          unlisted: 1,
+          pageGone: 1,
+          checkAt: missingSince + interval,
+        }
       : { missingSince: now, withdrawn: 1, checkAt: now + interval };
   }
   const failingSince = notice.failingSince ?? now;
