@@ -7,7 +7,7 @@ const alertsSchema = z.looseObject({
   mutedWords: z.array(z.string()),
 });
 
-export const childSchema = z.looseObject({
+const childSchema = z.looseObject({
   id: z.string(),
   position: z.number(),
   label: z.string(),

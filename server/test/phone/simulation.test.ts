@@ -13,6 +13,7 @@ const WEIGHTS = {
   edit: 6,
   remove: 2,
   switchPush: 4,
+  switchOffInATunnel: 2,
   mute: 3,
   setQuiet: 3,
   post: 8,
@@ -248,6 +249,17 @@ test.each(SEEDS)(
       },
       switchPush: ({ child, number, isOn }) =>
         child && changeAlerts(child, number, { pushEnabled: isOn }),
+      async switchOffInATunnel({ child, number }) {
+        if (child) {
+          const { fates } = app;
+          app.fates = Array(50).fill('requestLost');
+          await changeAlerts(child, number, { pushEnabled: false });
+          post(oneOf(Object.values(child.place.boards), number), '소식');
+          await Promise.all([server.poll(), app.untilIdle()]);
+          app.fates = ['requestLost', ...fates];
+          await app.wakeUp();
+        }
+      },
       mute: ({ child, number, isOn }) =>
         child &&
         changeAlerts(child, number, { mutedWords: isOn ? ['채용'] : [] }),
