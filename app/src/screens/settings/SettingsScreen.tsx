@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/common/AppText';
 import { FamilyBanners } from '../../components/shared/FamilyBanners';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { PermissionBanner } from '../../components/shared/PermissionBanner';
@@ -11,6 +12,10 @@ import { PushSwitches } from './PushSwitches';
 import { QuietHoursCard } from './QuietHoursCard';
 import { StoredDataCard } from './StoredDataCard';
 import { useSettings } from './useSettings';
+
+// Hancom's licence for the HWP format asks for these exact words, in any language.
+const HWP_CREDIT =
+  '본 제품은 한컴의 HWP 문서 파일(.hwp) 공개 문서를 참고하여 개발하였습니다.';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +31,14 @@ export function SettingsScreen(): ReactElement {
         <QuietHoursCard {...state} />
         <DeliveryCard />
         <StoredDataCard {...state} />
+        <AppText
+          variant="meta"
+          color="secondary"
+          centered
+          accessibilityLanguage="ko"
+        >
+          {HWP_CREDIT}
+        </AppText>
       </ScrollPage>
     </ScreenFrame>
   );
