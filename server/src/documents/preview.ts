@@ -1,4 +1,4 @@
-import { cutToLength } from '@notice-board/contract';
+import { cutToLength, visibleLength } from '@notice-board/contract';
 import { dropWhile } from 'es-toolkit';
 
 const PREVIEW_LENGTH = 200;
@@ -112,5 +112,9 @@ export function previewOf({
     dropWhile(linesOf(bodyText), line => repeats(line, title)).join('\n'),
     ...fileNames,
   ];
-  return cutToLength(choices.find(Boolean) ?? '', PREVIEW_LENGTH).trimEnd();
+  const words = choices.find(Boolean) ?? '';
+  // A fee that is cut short must not look whole.
+  return visibleLength(words) > PREVIEW_LENGTH
+    ? `${cutToLength(words, PREVIEW_LENGTH - 1)}…`
+    : words;
 }

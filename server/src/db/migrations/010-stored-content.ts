@@ -46,7 +46,9 @@ function previewOf(notice: StoredNotice): string {
     .map(line => line.trim())
     .filter(line => line && squeezed(line) !== squeezed(notice.title))
     .join('\n');
-  return [...words].slice(0, 200).join('') || (filesOf(notice)[0]?.name ?? '');
+  return (
+    words.replace(/^(.{199}).{2,}/su, '$1…') || (filesOf(notice)[0]?.name ?? '')
+  );
 }
 
 async function writeTexts(db: Db, notices: StoredNotice[]): Promise<void> {
