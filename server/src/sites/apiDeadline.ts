@@ -43,12 +43,12 @@ export async function withApiDeadline<Result>(
   work: (demand: Demand) => Promise<Result>,
 ): Promise<Result> {
   const unwanted = new AbortController();
-  const timeInLine = new Stopwatch();
+  const timeAtSite = new Stopwatch();
   const working = work({
     lane: 'parent',
     deviceKey,
     signal: unwanted.signal,
-    onLine: () => timeInLine.start(),
+    onAtSite: () => timeAtSite.start(),
   });
   const done = await within(
     PARENT_PATIENCE,
@@ -57,12 +57,12 @@ export async function withApiDeadline<Result>(
   if (done) {
     return done.result;
   }
-  const wasInLine = timeInLine.read() > NEGLIGIBLE_WAIT;
+  const isOurDelay = timeAtSite.read() < PARENT_PATIENCE - NEGLIGIBLE_WAIT;
   setTimeout(
     () => unwanted.abort(),
-    wasInLine ? TIME_TO_ASK_AGAIN : TIME_TO_TRY_AGAIN,
+    isOurDelay ? TIME_TO_ASK_AGAIN : TIME_TO_TRY_AGAIN,
   ).unref();
-  throw wasInLine
+  throw isOurDelay
     ? new QueuedError()
     : new SourceError('siteDown', 'The school’s site is slow.');
 }

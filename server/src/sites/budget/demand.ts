@@ -11,8 +11,8 @@ export type Asker = (
 ) & {
   /** Once it aborts, the asker's requests leave the line. */
   signal?: AbortSignal;
-  /** Called as a request joins the line. What it gives is called as the request leaves. */
-  onLine?(): () => void;
+  /** Called when a request is with the site. What it gives is called when that ends. */
+  onAtSite?(): () => void;
 };
 
 export type Demand = Asker | JointDemand;

@@ -112,14 +112,12 @@ export class Scheduler {
     const remove = this.lines[lane].add(ownerOf(asker), refusal =>
       end(refusal),
     );
-    const onLeave = asker.onLine?.();
     if (signal) {
       setMaxListeners(0, signal);
       signal.addEventListener('abort', onGiveUp);
     }
     return () => {
       remove();
-      onLeave?.();
       signal?.removeEventListener('abort', onGiveUp);
     };
   }

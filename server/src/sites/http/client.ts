@@ -3,7 +3,7 @@ import { CookieJar } from 'tough-cookie';
 import type { Clock, Context } from '../../context';
 import { webUrl } from '../../html/urls';
 import { Budget } from '../budget/budget';
-import type { Demand } from '../budget/demand';
+import { JointDemand, type Demand } from '../budget/demand';
 import { SourceError } from '../errors';
 import { siteKeyOf } from '../platforms';
 import { createAddresses, type Addresses } from './addresses';
@@ -26,6 +26,19 @@ const REASON_BY_STATUS: Record<number, UnavailableReason> = {
   404: 'removed',
   410: 'removed',
 };
+
+function whileAtSite(
+  demand: Demand,
+  download: Promise<Download>,
+): Promise<Download> {
+  const ends: ((() => void) | undefined)[] = [];
+  const stopWatching = JointDemand.watch(demand, asker =>
+    ends.push(asker.onAtSite?.()),
+  );
+  return download.finally(() =>
+    [stopWatching, ...ends].forEach(end => end?.()),
+  );
+}
 
 /** The only way out to school sites. */
 export class SiteClient {
@@ -128,7 +141,10 @@ export class SiteClient {
     this.refuseWhilePaused(site);
     await this.budget.turn(server, url.hostname, demand);
     this.refuseWhilePaused(site);
-    const answer = await this.downloader.download(exchange);
+    const answer = await whileAtSite(
+      demand,
+      this.downloader.download(exchange),
+    );
     const until = pauseEnd(answer.status, answer.headers, this.clock.now());
     if (until) {
       this.budget.pauses.add({
