@@ -11,7 +11,11 @@ const settings = (): Settings => readSettings(process.env);
 program
   .name('notice-board')
   .description(manifest.description)
-  .version(manifest.version);
+  .version(manifest.version)
+  .addHelpText(
+    'after',
+    '\n본 제품은 한컴의 HWP 문서 파일(.hwp) 공개 문서를 참고하여 개발하였습니다.',
+  );
 
 program
   .command('demo')

@@ -17,6 +17,7 @@ import {
   read,
   rowsIn,
   squeezed,
+  withDeletions,
   writeHwp3,
 } from './support';
 
@@ -144,6 +145,27 @@ test('a tracked deletion is not shown as current', async () => {
     hwpxWithRun('<hp:t><hp:deleteBegin/>2만 원<hp:deleteEnd/> 3만 원</hp:t>'),
   );
   expect(text).toContain('[취소: 2만 원] 3만 원');
+});
+
+test.each([
+  ['an HWP', file => file],
+  ['a distribution copy', forDistribution],
+])('a tracked deletion in %s is not shown as current', async (_name, save) => {
+  const hwp = writeHwp(letterOf('회비 2만 원 3만 원', '지운 줄', '남은 줄'));
+  const { text } = await read(
+    save(
+      withDeletions(hwp, {
+        '회비 2만 원 3만 원': [
+          [3, 6],
+          [4, 7],
+        ],
+        '지운 줄': [[0, 5]],
+      }),
+    ),
+  );
+  expect(text).toMatch(
+    /회비 \[취소: 2만 원\] 3만 원\s+\[취소: 지운 줄\]\s+남은 줄/,
+  );
 });
 
 test('a 3D line shape strikes nothing out', async () => {

@@ -1,4 +1,5 @@
 import { createCipheriv } from 'node:crypto';
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { saveAs, writeHwpx, type SampleLetter } from '@notice-board/stand-in';
 import CFB from 'cfb';
 import { findAll, textContent } from 'domutils';
@@ -54,6 +55,29 @@ export function editHwp(
   }
   return CFB.write(file, { type: 'buffer' });
 }
+
+/** Gives the paragraphs with these words a record of ranges that were deleted while changes were tracked. */
+export const withDeletions = (
+  hwp: Uint8Array,
+  ranges: Record<string, number[][]>,
+) =>
+  editHwp(hwp, stream => {
+    let section = inflateRawSync(stream('Section0'));
+    for (const [words, pairs] of Object.entries(ranges)) {
+      const text = Buffer.from(`${words}\r`, 'utf16le');
+      const end = section.indexOf(text) + text.length;
+      const record = new Uint32Array([
+        70 | (1 << 10) | ((12 * pairs.length) << 20),
+        ...pairs.flatMap(pair => [...pair, 0x11000001]),
+      ]);
+      section = Buffer.concat([
+        section.subarray(0, end),
+        Buffer.from(record.buffer),
+        section.subarray(end),
+      ]);
+    }
+    return { '/BodyText/Section0': deflateRawSync(section) };
+  });
 
 /** Scrambles the text with a key that is hidden by C's `rand`, as Hancom's format for distribution says. */
 export const forDistribution = (hwp: Uint8Array) =>

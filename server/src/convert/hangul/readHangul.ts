@@ -17,8 +17,14 @@ export async function readHangul(
   if (format === 'hwpx') {
     return readHwpx(bytes);
   }
+  const letter = format === 'hwp' && readHwp(bytes);
+  if (letter) {
+    return letter;
+  }
+  const { saveAgain } = await import('./saveAgain');
+  // rhwp's HWPX would lose a distribution copy's tracked deletions.
   return (
-    (format === 'hwp' && readHwp(bytes)) ||
-    readHwpx((await import('./toHwpx')).toHwpx(bytes))
+    (format === 'hwp' && readHwp(saveAgain(bytes, 'Hwp'))) ||
+    readHwpx(saveAgain(bytes, 'Hwpx'))
   );
 }

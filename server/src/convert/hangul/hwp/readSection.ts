@@ -30,7 +30,8 @@ const TEXT_OF_CODE = new Map([
   [30, ' '],
   [31, ' '],
 ]);
-const HIGHLIGHTER = 2;
+// The kinds of range. The published format lacks the second, which open-source readers found in real files.
+const [HIGHLIGHTER, TRACKED_DELETION] = [2, 0x11];
 // Automatic numbers of lower kinds count pages and notes.
 const CAPTION_NUMBERS = [3, 4, 5];
 
@@ -105,18 +106,23 @@ function readControl(
 function changesOf(
   paragraph: HwpRecord,
   writer: ParagraphWriter,
+  manuscript: Manuscript,
 ): { at: number; apply(): void }[] {
   const runs = entriesOf(paragraph, TAG.characterRuns, 8, word => ({
     at: word(0),
     id: word(1),
   }));
-  const marks = entriesOf(paragraph, TAG.ranges, 12, word => ({
+  const ranges = entriesOf(paragraph, TAG.ranges, 12, word => ({
     from: word(0),
     to: word(1),
     value: word(2),
-  })).filter(
-    ({ from, to, value }) => to > from && value >>> 24 === HIGHLIGHTER,
-  );
+  })).filter(({ from, to }) => to > from);
+  const marks = ranges.filter(({ value }) => value >>> 24 === HIGHLIGHTER);
+  // A deleted table's paragraphs start inside its deletion.
+  let deletions = Number(manuscript.isDeleted);
+  const countDeletion = (step: number) => (): void => {
+    manuscript.isDeleted = (deletions += step) > 0;
+  };
   return [
     ...runs.map(({ at, id }) => ({ at, apply: () => writer.useStyle(id) })),
     ...marks.map(({ to }) => ({ at: to, apply: () => writer.highlight() })),
@@ -124,6 +130,12 @@ function changesOf(
       at: from,
       apply: () => writer.highlight(colourOf(bits(value, 0, 24))),
     })),
+    ...ranges
+      .filter(({ value }) => value >>> 24 === TRACKED_DELETION)
+      .flatMap(({ from, to }) => [
+        { at: from, apply: countDeletion(1) },
+        { at: to, apply: countDeletion(-1) },
+      ]),
   ].sort((one, other) => one.at - other.at);
 }
 
@@ -143,7 +155,7 @@ function readParagraph(
   );
   const text = dataOf(paragraph, TAG.text)?.toString('utf16le') ?? '';
   const controls = tagged(paragraph.children, TAG.control).reverse();
-  const changes = changesOf(paragraph, writer).reverse();
+  const changes = changesOf(paragraph, writer, manuscript).reverse();
   const nextChange = (): number => changes.at(-1)?.at ?? Infinity;
   for (let at = 0; at < text.length;) {
     while (nextChange() <= at) {
@@ -170,6 +182,7 @@ function readParagraph(
       writer.addText(TEXT_OF_CODE.get(code) ?? '');
     }
   }
+  changes.reverse().forEach(change => change.apply());
   return writer.finish();
 }
 

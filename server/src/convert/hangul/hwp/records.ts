@@ -1,7 +1,10 @@
 import { MOST_DEPTH, MOST_ELEMENTS } from '../../limits';
 import { tooIntricate } from '../../unreadable';
 
-/** The tags that we read, from Hancom's published format (한글 문서 파일 형식 5.0). */
+/**
+ * The tags that we read, from Hancom's published format (한글 문서 파일 형식 5.0), whose licence asks for this line:
+ * 본 제품은 한컴의 HWP 문서 파일(.hwp) 공개 문서를 참고하여 개발하였습니다.
+ */
 export const TAG = {
   binaryData: 18,
   borderFill: 20,
