@@ -5,6 +5,15 @@ import type { SiteMeal } from '../types';
 const ALLERGEN = String.raw`(?:1\d|[1-9])`;
 const BRACKETED = String.raw`[([（] ?${ALLERGEN}(?:(?: ?[.,·] ?| )${ALLERGEN})*[.,]? ?[)\]）]`;
 const CIRCLED = '[①-⑲]';
+/** The first of each other run of numbers in circles or brackets, and the one of ① to ⑲ that it stands for. */
+const OTHER_RUNS = {
+  '⑴': '①',
+  '⓫': '⑪',
+  '⓵': '①',
+  '❶': '①',
+  '➀': '①',
+  '➊': '①',
+};
 const ALLERGENS = new RegExp(
   [
     // Just before another list, a lone number is part of the name: 배추김치(1) (9).
@@ -36,7 +45,16 @@ export interface Dish {
 const ascending = (numbers: number[]): number[] =>
   uniq(numbers).sort((a, b) => a - b);
 
-export function readDish(line: string): Dish {
+function inPlainCircle(mark: string): string {
+  const [first = mark, plain = mark] =
+    Object.entries(OTHER_RUNS).findLast(([start]) => start <= mark) ?? [];
+  return String.fromCharCode(
+    plain.charCodeAt(0) + mark.charCodeAt(0) - first.charCodeAt(0),
+  );
+}
+
+export function readDish(typed: string): Dish {
+  const line = typed.replace(/[⑴-⒆⓫-⓳⓵-⓾❶-➓]/g, inPlainCircle);
   const marks =
     line
       .match(ALLERGENS)
