@@ -106,6 +106,9 @@ describe.each(Object.keys(SKINS))('in the %s skin', skin => {
     script(`up.AddUploadedFile('1', '신청서.hwp', folder + name);`),
     script(`up.AddUploadedFile('1', '학부모's 신청서.hwp', '/upload/1');`),
     script(`newWidget({ name: '신청서.hwp', id: 3 });`),
+    script(`newWidget({ name: 'form_2026.pdf', id: 3 });`),
+    script(`for (f of list) up.AddUploadedFile(f.id, f.name, f.path);`),
+    script(`up.fileAttachAddTxt(names[i], paths[i]);`),
   ])('a file that is shown as %s is said to be there', async unreadable => {
     for (const others of [[], ['안내.pdf']]) {
       const files = others.map(name => link('/upload/a.pdf', name)).join('');
@@ -115,6 +118,16 @@ describe.each(Object.keys(SKINS))('in the %s skin', skin => {
         attachments: others.map(name => ({ name })),
       });
     }
+  });
+
+  test.each([
+    script(`for (f of list) up.AddUploadedFile(f.id, f.name, f.path);`) +
+      '첨부파일이 없습니다.',
+    script(
+      `up.fileAttachAddTxt("", ""); up.accept('.hwp,.pdf', '*.zip', '.pdf');`,
+    ),
+  ])('the widget %s shows no file', async widget => {
+    expect(await read(widget)).toMatchObject({ hasUnlistedFiles: false });
   });
 
   test('of the links in a body, only those to the school’s own documents are files', async () => {

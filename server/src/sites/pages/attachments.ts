@@ -70,10 +70,7 @@ function filesBehind(links: FileLink[], scripted: SiteFile[]): SiteFile[] {
 
 function namesShown({ root }: Page, lists: AnyNode[]): string[] {
   const inScripts = stringsIn(scriptsIn(root)).filter(
-    text =>
-      /[가-힣]/.test(text) &&
-      !/\/|[ *]\./.test(text) &&
-      DOCUMENT_ENDING.test(text),
+    text => !/\/|(^|[ *,;|])\./.test(text) && DOCUMENT_ENDING.test(text),
   );
   const inLists = piecesOf(lists).flatMap(({ text }) =>
     KNOWN_TYPE.test(text) ? (nameIn(text) ?? text) : [],
