@@ -2,11 +2,14 @@ import { addDays, weekFrom, type SeoulDate } from '@notice-board/contract';
 import type { Clock } from '../context';
 import { yieldToEventLoop } from '../util/waiting';
 import { findClassBoard, listClasses } from './discovery/classes';
-import { nameOn, openHome } from './discovery/home';
+import { openHome } from './discovery/home';
+import { nameOn } from './discovery/ownSite';
 import { findSchoolBoards } from './discovery/schoolBoards';
+import { SourceError } from './errors';
 import { readFirstPage } from './firstPage';
 import type { Fetch } from './http/types';
 import { hasFingerprint } from './pages/fingerprint';
+import { ONLY_LISTED } from './pages/strayRows';
 import { parsePost } from './parsePost';
 import { supported, type MealsByDay } from './platform';
 import { locationAt, PLATFORMS } from './platforms';
@@ -93,8 +96,16 @@ export function createSiteReader(
         ? null
         : readFirstPage(visit, platform, board.locator, answer);
     },
-    fetchPost: (board, post) =>
-      PLATFORMS[board.platform].fetchPost(visitTo(board), post, board.locator),
+    async fetchPost(board, post) {
+      if (post.url.endsWith(ONLY_LISTED)) {
+        throw new SourceError('removed', 'The post has no page that we know.');
+      }
+      return PLATFORMS[board.platform].fetchPost(
+        visitTo(board),
+        post,
+        board.locator,
+      );
+    },
     async readPost(board, post) {
       const answer = await reader.fetchPost(board, post);
       await yieldToEventLoop();

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { describeClass } from '../../src/sites/discovery/classLabel';
 import { boardAtAddress } from '../../src/sites/platforms';
 import { link, ORIGIN, readerOf, sitesForTest } from './support';
@@ -183,6 +183,59 @@ test('the office’s banners on an unknown site are not the school’s boards', 
   });
 });
 
+describe('a page with more links to another site than to its own', () => {
+  const OFFICE = '가람교육지원청';
+  const boardsBeside = (own, address, name, at = '/') =>
+    readerOf({
+      [at]: `<title>가람중학교</title>${own}${link(address, '공지사항').repeat(6)}`,
+      [address]: `<title>공지사항 | ${name}</title>`,
+      '/s/M01/index.do': '<title>가람중학교</title>',
+      '/s/index.do': MENU,
+    }).findSchoolBoards(ORIGIN + at);
+
+  test.each([
+    ['https://office.test/boardCnts/list.do?boardID=1', OFFICE, '/'],
+    ['https://office.test/o/na/ntt/selectNttList.do?bbsId=1', '', '/'],
+    ['https://schools.test/nuri/M09/list', '누리중학교', '/'],
+    ['/o/M09/list', OFFICE, '/garam/'],
+  ])('does not get the board %s of "%s"', async (address, name, at) => {
+    await expect(
+      boardsBeside(link('/bbs.php?id=1', '메뉴'), address, name, at),
+    ).rejects.toMatchObject({ reason: 'notUnderstood' });
+  });
+
+  test.each([
+    [MENU, '/o/M09/list'],
+    [script(`location.href='/s/index.do'`), 'https://office.test/o/M09/list'],
+  ])('still gets its own (%#)', async (own, address) => {
+    expect(await boardsBeside(own, address, OFFICE)).toMatchObject({
+      schoolNotice: { sourceId: 'M01' },
+    });
+  });
+
+  test('gets those that bear its name on the office’s host', async () => {
+    const address = 'https://schools.test/garam/M09/list';
+    expect(await boardsBeside('', address, '가람중학교')).toMatchObject({
+      schoolNotice: { locator: address },
+    });
+  });
+});
+
+test.each([
+  ['오늘의 숙제', '오늘의숙제'.normalize('NFD')],
+  ['３반 Ｎｅｗｓ', '3반 news'],
+  ['숙제①', '숙제（1）'],
+])('the class menu %s is found by the override %s', async (shown, typed) => {
+  const [home, list] = [
+    '/_class/s/2026/G02020101',
+    '/_class/board/list/s/2026/G02020101/7001',
+  ];
+  const reader = readerOf({ [home]: link(list, shown) });
+  expect(await reader.findClassBoard(ORIGIN + home, typed)).toMatchObject({
+    locator: ORIGIN + list,
+  });
+});
+
 test('a school that has left a shared host does not get the office’s boards', async () => {
   const reader = readerOf({ '/gone': script('go()'), '/main.do': MENU });
   await expect(reader.openSite(`${ORIGIN}/gone`)).rejects.toMatchObject({
@@ -252,6 +305,11 @@ test.each([
       ['M11', 1],
       ['M11', 2],
     ],
+  ],
+  [
+    'a board for a list of grades',
+    item('M11', '주간학습(1,2,4학년)'),
+    [1, 2, 4].map(grade => ['M11', grade]),
   ],
   [
     'grades under a heading',

@@ -38,13 +38,14 @@ const table = rows =>
 describe.each(Object.entries(LISTS))(
   'a list of %s',
   (_name, [path, linkTo]) => {
-    const readerWith = rows =>
+    const readerShowing = list =>
       readerOf({
-        [path]: table(rows),
-        [AJAX]: table(rows),
+        [path]: list,
+        [AJAX]: list,
         '/7/subMenu.do':
           '<form id="boardFrm"><input name="bbsId" value="B2"></form>',
       });
+    const readerWith = rows => readerShowing(table(rows));
     const read = rows => readerWith(rows).readList(ORIGIN + path);
     const datesFrom = async dates =>
       (
@@ -93,6 +94,71 @@ describe.each(Object.entries(LISTS))(
         { seed: 14 },
       );
     });
+
+    test.each([
+      [`onclick="openPost('2', '124')"`, '124'],
+      ['href="/new/read.do?board=2&amp;no=124"', '124'],
+      ['href="https://forms.example/123"', expect.stringMatching(/^0\d+$/)],
+    ])(
+      'a new row whose link is %s is listed by its title, and opens the list',
+      async (attributes, sourcePostId) => {
+        const older = [linkTo('123', ''), '2026.05.12'];
+        const { fingerprint } = await read([older]);
+        const reader = readerWith([[attributes, '2026.05.13', '설문'], older]);
+        const { posts } = await reader.readListIfChanged(
+          ORIGIN + path,
+          fingerprint,
+        );
+        expect(posts).toMatchObject([
+          {
+            sourcePostId,
+            title: '설문',
+            postedAt: '2026-05-13',
+            url: expect.stringContaining(ORIGIN + path),
+          },
+          { sourcePostId: '123' },
+        ]);
+        reader.asked.length = 0;
+        await expect(reader.readPost(posts[0].url)).rejects.toThrow('no page');
+        expect(reader.asked).toEqual([]);
+      },
+    );
+
+    test.each([
+      `href="javascript:alert('비공개 글입니다')"`,
+      'href="/login.do"',
+    ])(
+      'a post that is closed with %s does not become a new one',
+      async attributes => {
+        const rows = [attributes, linkTo('123', '')].map(link => [
+          link,
+          '2026.05.12',
+        ]);
+        expect((await read(rows)).posts).toMatchObject([
+          { sourcePostId: '123' },
+        ]);
+      },
+    );
+
+    test.each(['', '<tr><td colspan="3">조회된 내용이 없습니다.'])(
+      'a table with the rows "%s" is empty only while the page counts no posts',
+      async rows => {
+        const readBeside = count =>
+          readerShowing(
+            count + table([]).replace('</table>', `${rows}</table>`),
+          ).readList(ORIGIN + path);
+        expect((await readBeside('총 0건')).posts).toEqual([]);
+        for (const count of [
+          '총 881건',
+          '전체<b> 1,063 </b>건',
+          '총 게시물 : 5개',
+        ]) {
+          await expect(readBeside(count)).rejects.toMatchObject({
+            reason: 'notUnderstood',
+          });
+        }
+      },
+    );
 
     test('years follow from the order', async () => {
       expect(await datesFrom(['01-05', '03-02', '12-30', '02-29'])).toEqual([

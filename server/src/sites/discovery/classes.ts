@@ -187,7 +187,11 @@ export function findClassBoard(
   const items = linksOf(classHome).filter(
     ({ url }) => !(url && platform.isPost(url)),
   );
-  const words = (label: string): string => label.replace(/[^\p{L}\p{N}]/gu, '');
+  const words = (label: string): string =>
+    label
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N}]/gu, '');
   const named = items.filter(
     link => ownLabel && words(menuLabelOf(link)) === words(ownLabel),
   );

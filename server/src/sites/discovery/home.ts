@@ -1,76 +1,19 @@
-import { groupBy, maxBy } from 'es-toolkit';
-import { elementsIn, textOf } from '../../html/dom';
 import { webUrl } from '../../html/urls';
-import { labelOf } from '../pages/labels';
-import { linksOf } from '../pages/links';
 import type { Page } from '../pages/page';
 import { isPassing, whyMissing } from '../pages/refusal';
 import type { SiteHome } from '../platform';
 import type { Visit } from '../session';
-import { PLATFORMS, UNSUPPORTED_PLATFORM } from '../platforms';
 import { asSourceError, SourceError } from '../errors';
 import { forwardsOf, usualHomes, waysOn } from '../pages/stubs';
+import { findOwnSite, isOnItsHost, sitesOn, type LinkedSite } from './ownSite';
 
 const MOST_STUBS = 5;
 // A page with fewer of a site's links may be a stub that carries a banner or two.
 const LINKS_OF_A_MENU = 4;
 
-type Recognised = SiteHome & { linkCount: number };
-
-/** The site that the page's links belong to. Banners lead to other schools and to the office. */
-function recognise(page: Page): Recognised | undefined {
-  const urls = linksOf(page).flatMap(({ url }) => url ?? []);
-  const sites = Object.values(PLATFORMS).flatMap(platform => {
-    const homes = urls.flatMap(url => {
-      const site = platform.siteOf(url);
-      return site === undefined
-        ? []
-        : { page, platform, origin: url.origin, site };
-    });
-    return Object.values(
-      groupBy(homes, ({ origin, site }) => `${origin} ${site}`),
-    ).flatMap(([home, ...others]) =>
-      home ? { ...home, linkCount: 1 + others.length } : [],
-    );
-  });
-  const onThisHost = sites.filter(
-    ({ origin }) => new URL(origin).host === page.url.host,
-  );
-  const linksToThisHost = urls.filter(
-    ({ host }) => host === page.url.host,
-  ).length;
-  const unsupported = urls.filter(url =>
-    UNSUPPORTED_PLATFORM.test(url.pathname),
-  );
-  const own =
-    onThisHost.find(
-      ({ site }) =>
-        site &&
-        (page.url.pathname + page.url.search).split(/[/?=&]/).includes(site),
-    ) ??
-    maxBy(
-      onThisHost.length > 0
-        ? onThisHost
-        : sites.filter(
-            ({ linkCount }) => linkCount > Math.max(1, linksToThisHost),
-          ),
-      ({ linkCount }) => linkCount,
-    );
-  if (
-    onThisHost.length === 0 &&
-    unsupported.some(url => !own || url.host === page.url.host)
-  ) {
-    throw new SourceError(
-      'unsupportedPlatform',
-      `The site runs on a platform that is not supported (${unsupported[0]?.pathname}).`,
-    );
-  }
-  return own;
-}
-
-const isOwn = ({ linkCount, origin, page }: Recognised): boolean =>
-  linkCount >= LINKS_OF_A_MENU ||
-  (new URL(origin).host === page.url.host && forwardsOf(page).length === 0);
+const isHome = (site: LinkedSite): boolean =>
+  site.links.length >= LINKS_OF_A_MENU ||
+  (isOnItsHost(site) && forwardsOf(site.page).length === 0);
 
 /** The first page, the stubs that it leads through, and then the usual addresses of a home page. */
 async function* pagesFrom(
@@ -110,7 +53,7 @@ async function* pagesFrom(
   ) {
     for (const url of usualHomes(passed, [first, ...later]).filter(isNew)) {
       const page = await open(url);
-      if (!(page instanceof SourceError) && recognise(page)) {
+      if (!(page instanceof SourceError) && sitesOn(page).length > 0) {
         yield page;
       }
     }
@@ -129,11 +72,12 @@ export async function openHome(
       'The directory has no homepage for this school.',
     );
   }
-  let home: Recognised | undefined;
+  let home: LinkedSite | undefined;
   let failure: SourceError | undefined;
   for await (const page of pagesFrom(visit, homepage)) {
-    home = page instanceof SourceError ? undefined : recognise(page);
-    if (home && isOwn(home)) {
+    home =
+      page instanceof SourceError ? undefined : await findOwnSite(visit, page);
+    if (home && isHome(home)) {
       break;
     }
     failure =
@@ -142,10 +86,4 @@ export async function openHome(
         : whyMissing(page, 'links of a known school-site platform');
   }
   return home ?? Promise.reject(failure);
-}
-
-export function nameOn({ root }: Page): string {
-  const [title] = elementsIn(root, 'title');
-  const [heading] = elementsIn(root, 'h1');
-  return `${textOf(title?.children ?? [])} ${heading ? labelOf(heading) : ''}`.trim();
 }

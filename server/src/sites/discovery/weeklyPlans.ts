@@ -1,3 +1,4 @@
+import { isForGrade } from '@notice-board/contract';
 import type { Element } from 'domhandler';
 import { prevElementSibling } from 'domutils';
 import { range, sortBy, uniqBy } from 'es-toolkit';
@@ -10,7 +11,7 @@ import type { SchoolBoardSource } from '../types';
 import { menusAbove, ownLinks, SIDE_MATTER } from './menus';
 
 const WEEKLY_PLAN = /주간(학습|교육)/;
-const GRADES = /(?<!\d)(?:([1-6])[~·,-])?([1-6])학년(?!도)/;
+const GRADES = /(?<!\d)(?:[1-6][~·,-])*[1-6]학년(?!도)/;
 const ONLY_GRADES = new RegExp(`^제?${GRADES.source}$`);
 const ONE_CLASS = /\d반|\d-\d(?!학년)/;
 const LEVELS_TO_HEADING = 3;
@@ -49,13 +50,12 @@ function menuItems({ platform }: SiteHome, links: Link[]): MenuItem[] {
     }
     const item = enclosing(element, 'li') ?? element;
     const labels = [label, ...menusAbove(link), ...headingBefore(item)];
-    const [, first, last = 0] =
-      GRADES.exec(labels.join(' '))?.map(Number) ?? [];
+    const [named] = GRADES.exec(labels.join(' ')) ?? [];
     return {
       board: { ...source, name: labelOf(element), grade: null },
       element,
       labels,
-      grades: last ? range(first || last, last + 1) : [],
+      grades: range(1, 7).filter(grade => named && isForGrade(named, grade)),
     };
   });
 }

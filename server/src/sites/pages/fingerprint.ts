@@ -8,7 +8,8 @@ const WHOLE_PAGE = 'page:';
 /** Each post link's id and text, cut from the bytes with no decoding or parsing. */
 function linkTexts(bytes: Buffer, { postIdPattern }: Platform): string {
   const source = bytes.toString('latin1');
-  let texts = '';
+  // The count shows a new row whose link has an unknown form.
+  let texts = `${source.split('</a>').length} links`;
   for (const { 0: id, index } of source.matchAll(postIdPattern)) {
     const rest = source.slice(index + id.length, index + LONGEST_LINK);
     const text = rest.slice(

@@ -17,9 +17,12 @@ import { rowsAround } from './listRows';
 import type { Page } from './page';
 import { cutShortError, refusalIn, statedRefusal, whyMissing } from './refusal';
 import { ownWordsOf, sideBoxesOf } from './sideBoxes';
+import { withStrayRows } from './strayRows';
 
 const SAYS_EMPTY =
   /(게시물|(?<![댓덧답]|이전 ?|다음 ?)글|자료|데이터|내용|알림장|결과|목록|된 정보)[이가] (없습니다|없어요)|((등록|조회)된 \S+|데이터가|자료가) 존재하지 않/;
+const COUNTS_POSTS =
+  /(총|전체|total) ?(게시[물글]|글)? ?(건?수)? ?:? ?[1-9][\d,]* ?(건|개(?! ?(학급|반)))/i;
 const DENIES_READING = /(접근|읽기|보기|열람) ?권한이 없/;
 
 interface BoardTable {
@@ -60,7 +63,7 @@ function outsideSideBoxes(links: PostLink[], page: Page): PostLink[] {
 }
 
 function isEmptyBoard(page: Page, tables: BoardTable[]): boolean {
-  if (page.cutShort.length > 0) {
+  if (page.cutShort.length > 0 || COUNTS_POSTS.test(ownWordsOf(page))) {
     return false;
   }
   const inTables = textOf(tables.flatMap(({ rows }) => rows.flat()));
@@ -98,13 +101,11 @@ export function readListPage(
       rows.flatMap(cells => cells[dateColumn] ?? []),
     ),
   );
-  const rows = rowsAround(
-    tablesHaveRows ? tabled : outsideSideBoxes(links, page),
-    {
-      platform,
-      now,
-      dateCells,
-    },
+  const around = { platform, now, dateCells };
+  const rows = withStrayRows(
+    rowsAround(tablesHaveRows ? tabled : outsideSideBoxes(links, page), around),
+    page,
+    around,
   );
   const dated = rows.filter(row => row.postedAt && row.title);
   if (dated.length === 0) {

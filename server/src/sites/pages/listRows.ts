@@ -51,7 +51,7 @@ export interface Row extends PostLink {
   markedAsPinned: boolean;
 }
 
-interface Surroundings {
+export interface Surroundings {
   platform: Platform;
   now: number;
   /** The cells that stand under a date heading. */

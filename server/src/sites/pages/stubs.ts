@@ -58,11 +58,16 @@ export function waysOn(stub: Page): URL[] {
   return [...forwardsOf(stub), ...pagesAt([...frames, ...entrances], stub.url)];
 }
 
+/** Not in a folder, as the schools on a shared host are. */
+export function isAtRoot({ pathname }: URL): boolean {
+  return /^\/(\w+\.\w+)?$/.test(pathname);
+}
+
 /** Where the platforms keep a home page, by the school ids in the stubs and in the addresses passed through. */
 export function usualHomes(passed: URL[], stubs: [Page, ...Page[]]): URL[] {
   const [{ url: first }] = stubs;
   // On a host that many schools share, its name and its /main.do are the office's.
-  const hasOwnHost = /^\/(\w+\.\w+)?$/.test(passed[0]?.pathname ?? '');
+  const hasOwnHost = isAtRoot(passed[0] ?? first);
   const paths = [
     ...passed.flatMap(url => [
       url.searchParams.get('sysId') ?? '',
