@@ -1,9 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
-  StatusBar,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -47,7 +46,13 @@ export function ScreenFrame({
   const sides = { paddingLeft: left, paddingRight: right };
   const isRoot = variant === 'root';
   const onAccent = variant === 'accent';
-  const isHeaderDark = useScheme() === 'dark' || onAccent;
+  const statusBarStyle = useScheme() === 'dark' || onAccent ? 'light' : 'dark';
+  // React Native's StatusBar calls a setter that iOS 27 ignores.
+  useEffect(() => {
+    if (Platform.OS !== 'web') {
+      navigation.setOptions({ statusBarStyle });
+    }
+  }, [navigation, statusBarStyle]);
   // The header never scrolls away, so it grows less than the page.
   const largeText = useLargeText();
   const usualVariant = isRoot ? 'card' : 'heading';
@@ -57,9 +62,6 @@ export function ScreenFrame({
       behavior="padding"
       style={[styles.page, !isFocused && COVERED]}
     >
-      {isFocused && (
-        <StatusBar barStyle={isHeaderDark ? 'light-content' : 'dark-content'} />
-      )}
       <View
         role="banner"
         style={[
