@@ -34,7 +34,10 @@ jest.mock('react-native-background-fetch', () => ({
     configure: jest.fn(async () => 2),
     finish: jest.fn(),
     registerHeadlessTask: jest.fn(),
+    scheduleTask: jest.fn(async () => true),
+    status: jest.fn(async () => 2),
     stop: jest.fn(async () => true),
+    STATUS_AVAILABLE: 2,
     NETWORK_TYPE_ANY: 1,
   },
 }));

@@ -14,7 +14,7 @@ import { keptNotices } from '../src/store/keptNotices';
 import { readMarks } from '../src/store/readMarks';
 import { selectStudents } from '../src/store/selectors';
 import { settings } from '../src/store/settings';
-import { matchService } from '../src/sync/push/backgroundRunners';
+import { matchService } from '../src/sync/push/service';
 import { registerBackgroundTasks } from '../src/sync/push/backgroundTasks';
 import { Listener } from '../src/sync/push/listener';
 import { phoneGateway } from '../src/sync/push/phoneGateway';

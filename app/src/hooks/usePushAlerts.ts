@@ -16,7 +16,7 @@ import { selectIsAlertWanted } from '../store/unread';
 import {
   matchService,
   selectWantsService,
-} from '../sync/push/backgroundRunners';
+} from '../sync/push/service';
 
 /** Takes away the alerts for notices that were read and students that were deleted. */
 function tidyAlerts(): void {

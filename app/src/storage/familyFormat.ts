@@ -94,6 +94,8 @@ export const markedUnreadSchema = z.array(
   noticeStampSchema.extend({ boardId: z.string() }),
 );
 
+export const instantSchema = z.number();
+
 export const textListSchema = z.array(z.string());
 
 const READ_MARK_SHARDS = 31;

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { alertLog } from './alertLog';
 import { cache } from './cache';
 import { connection } from './connection';
+import { delivery } from './delivery';
 import { device } from './device';
 import { family } from './family';
 import { keptNotices } from './keptNotices';
@@ -14,6 +15,7 @@ export const slices = combineSlices(
   alertLog,
   cache,
   connection,
+  delivery,
   device,
   family,
   keptNotices,

@@ -14,7 +14,7 @@ const MODULES = [
   'store/unread',
   'sync/backend',
   'sync/eraseEverything',
-  'sync/push/backgroundRunners',
+  'sync/push/wakeUp',
   'sync/start',
   'sync/syncFamily',
 ];
@@ -90,6 +90,7 @@ export class RunningApp {
         default: storage('durable'),
         createAsyncStorage: storage,
       },
+      [`${APP}/services/push/wakeUps`]: {},
       [`${APP}/services/push/notifier`]: {
         notifier: {
           isAllowed: async () => true,
@@ -142,7 +143,7 @@ export class RunningApp {
   async wakeUp() {
     await this.attempt(code =>
       code
-        .runBackgroundFetch(new AbortController().signal)
+        .runWakeUp(new AbortController().signal)
         .catch(error => error),
     );
     await this.untilIdle();

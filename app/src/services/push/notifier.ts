@@ -186,6 +186,9 @@ export const notifier: Notifier = {
     });
   },
 
+  isServiceShown: async () =>
+    (await notifier.listShown()).some(({ id }) => id === SERVICE_CHANNEL),
+
   stopService: () => notifee.stopForegroundService(),
   isBatteryOptimised: () => notifee.isBatteryOptimizationEnabled(),
   openBatterySettings: () => notifee.openBatteryOptimizationSettings(),

@@ -52,6 +52,7 @@ export const notifier: Notifier = {
   launchingTap: async () => undefined,
   defineService: noop,
   startService: asyncNoop,
+  isServiceShown: async () => false,
   stopService: asyncNoop,
   isBatteryOptimised: async () => false,
   openBatterySettings: asyncNoop,

@@ -25,6 +25,7 @@ export interface Notifier {
   launchingTap(): Promise<NotificationData>;
   defineService(run: () => Promise<void>): void;
   startService(): Promise<void>;
+  isServiceShown(): Promise<boolean>;
   stopService(): Promise<void>;
   isBatteryOptimised(): Promise<boolean>;
   openBatterySettings(): Promise<void>;

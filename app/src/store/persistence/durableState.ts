@@ -7,6 +7,7 @@ import {
   DELETED_CHILD,
   deviceSchema,
   followedBoardSchema,
+  instantSchema,
   markedUnreadSchema,
   readMarkShardSchema,
   serverCopySchema,
@@ -25,7 +26,7 @@ import type { State } from '../state';
 import { fitted } from './fitted';
 
 // The next answer from the server replaces these, so their loss is not worth a parent's worry.
-const REPLACEABLE = /^(followed\/|serverCopy|device|\w+Pushes|unreadable)/;
+const REPLACEABLE = /^(followed\/|serverCopy|device|heard|\w+Pushes|unreadable)/;
 
 export const durableMirror = new StorageMirror(durableStorage, {
   keepsUnreadable: true,
@@ -53,6 +54,7 @@ export function durableEntries(state: State): Entry[] {
     ...entriesUnder('readMarks/', readMarks.shards),
     ['markedUnread', readMarks.markedUnread],
     ...entriesUnder('', state.alertLog),
+    ['heardClosedAt', state.delivery.heardClosedAt],
     ...Object.entries(family.boards).flatMap(([id, boards]) =>
       entriesUnder(`followed/${id}/`, boards),
     ),
@@ -97,6 +99,7 @@ export async function readDurableState(): Promise<Partial<State>> {
       shownPushes: list('shownPushes'),
       openedPushes: list('openedPushes'),
     },
+    delivery: { heardClosedAt: one('heardClosedAt', instantSchema) ?? 0 },
     storageHealth: {
       unreadable: union(
         list('unreadable'),

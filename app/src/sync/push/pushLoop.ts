@@ -13,6 +13,7 @@ import { addToTray } from '../../services/push/tray';
 import { store } from '../../store';
 import { alertLog } from '../../store/alertLog';
 import { connection } from '../../store/connection';
+import { delivery } from '../../store/delivery';
 import { writeDurableState } from '../../store/persistence';
 import {
   selectHasUnsent,
@@ -24,7 +25,7 @@ import { Caller } from '../caller';
 import { fetchNotice } from '../fetchNotices';
 import { keepLettersOffline } from '../offlineLetters';
 import { syncFamily, untilSynced } from '../syncFamily';
-import { Listener } from './listener';
+import { Listener, type SetAlarm } from './listener';
 import { SyncRoutine } from './syncRoutine';
 
 const MOST_PREFETCHED = 60;
@@ -83,6 +84,12 @@ async function askForPushes(
     }
     throw error;
   }
+  store.dispatch(
+    delivery.actions.heard({
+      at: Date.now(),
+      isOpen: isOpen(AppState.currentState),
+    }),
+  );
   refuseWhileBehind();
   return data.items;
 }
@@ -117,10 +124,10 @@ const routine = new SyncRoutine({
 export const listener = new Listener(routine);
 
 /** Gives the way to stop. */
-export function keepListening(): () => void {
+export function keepListening(setAlarm?: SetAlarm): () => void {
   const reconnect = (): void => listener.reconnect();
   reconnect();
-  return stopAll(listener.hold(), onNetworkChange(reconnect));
+  return stopAll(listener.hold(setAlarm), onNetworkChange(reconnect));
 }
 
 /** For a runner that has only moments. */
