@@ -5,11 +5,10 @@ import {
   useReducer,
   useState,
 } from 'react';
-import { Image } from 'react-native';
 import { useAppSelector } from '../store';
 import { selectIsOffline } from '../store/selectors';
-import { loadPicture } from '../sync/pictures';
-import type { Size, Strip } from '../utils/pictureStrips';
+import { awaitPicture } from '../sync/pictures';
+import { sizeOfDataUrl, type Size, type Strip } from '../utils/pictureStrips';
 
 /** The id of the notice whose pictures are drawn. They leave the phone when it does. */
 export const PictureOwner = createContext('');
@@ -32,13 +31,11 @@ async function loadStrip(
   noticeId: string,
   source: StripSource,
 ): Promise<Strip> {
-  const uri = await loadPicture(noticeId, source.url);
+  const uri = await awaitPicture(noticeId, source.url);
   if (isSized(source)) {
     return { ...source, uri };
   }
-  const own = await new Promise<Size>((resolve, reject) =>
-    Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
-  );
+  const own = sizeOfDataUrl(uri);
   const width = source.width ?? own.width;
   return { uri, width, height: (width * own.height) / own.width };
 }

@@ -45,9 +45,7 @@ function dataUrlOf(blob: Blob): Promise<string> {
 
 async function download(noticeId: string, url: string): Promise<string> {
   const write = letterShelf.writerFor(noticeId, url);
-  const picture = await dataUrlOf(
-    await retry(() => fetchPicture(url), WHILE_QUEUED),
-  );
+  const picture = await dataUrlOf(await fetchPicture(url));
   write(picture).catch(noop);
   return picture;
 }
@@ -67,3 +65,7 @@ export async function loadPicture(
   downloads.set(url, loading);
   return loading;
 }
+
+/** For a screen. Background work does not wait in line, since its timer may never fire. */
+export const awaitPicture = (noticeId: string, url: string): Promise<string> =>
+  retry(() => loadPicture(noticeId, url), WHILE_QUEUED);
