@@ -89,6 +89,7 @@ test.each([
   /SCHEDULE_EXACT_ALARM" tools:node="remove"/,
   /app.notifee.core.ForegroundService"[^>]*foregroundServiceType="specialUse"[^>]*tools:replace="android:foregroundServiceType"/,
   /<queries>\s*<package android:name="com.kakao.talk"/,
+  /action.SENDTO" \/>\s*<data android:scheme="smsto"/,
   /allowBackup="false"/,
   /usesCleartextTraffic="\$\{usesCleartextTraffic\}"/,
 ])('the Android manifest has %s', entry => {
@@ -101,6 +102,9 @@ test.each([
   ['LSApplicationQueriesSchemes', 'kakaolink'],
   ['NSAllowsArbitraryLoads', '<false/>'],
   ['RCTAsyncStorageExcludeFromBackup', '<true/>'],
+  ['NSPhotoLibraryUsageDescription', 'never reads your photos'],
+  ['UIViewControllerBasedStatusBarAppearance', '<true/>'],
+  ['UISceneDelegateClassName', '$(PRODUCT_MODULE_NAME).SceneDelegate<'],
   ['UIAppFonts', 'Ionicons.ttf'],
 ])('Info.plist sets %s', (key, value) => {
   expect(
@@ -108,4 +112,20 @@ test.each([
       .split('<key>')
       .find(entry => entry.startsWith(`${key}<`)),
   ).toContain(value);
+});
+
+test('the scene that Info.plist names has its delegate', () => {
+  expect(read('ios/SchoolNoticeBoard/AppDelegate.swift')).toContain(
+    'class SceneDelegate: UIResponder, UIWindowSceneDelegate',
+  );
+});
+
+test.each(['ko', 'en'])('each purpose in Info.plist is in %s', language => {
+  const [stated, translated] = [
+    'Info.plist',
+    `${language}.lproj/InfoPlist.strings`,
+  ].map(file =>
+    matches(read(`ios/SchoolNoticeBoard/${file}`), /(\w+UsageDescription)/g),
+  );
+  expect(translated).toEqual(stated);
 });
