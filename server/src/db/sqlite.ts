@@ -16,8 +16,24 @@ class AtomicallyMigratedSqlite extends SqliteDialect {
   }
 }
 
+export function openSqliteFile(
+  path: string,
+  options?: Sqlite.Options,
+): Sqlite.Database {
+  try {
+    return new Sqlite(path, options);
+  } catch (cause) {
+    throw String(cause).includes('Could not locate the bindings file')
+      ? new Error(
+          'npm did not build better-sqlite3. Install the package again with --allow-scripts=better-sqlite3.',
+          { cause },
+        )
+      : cause;
+  }
+}
+
 export function openSqlite(path: string): Database {
-  const file = new Sqlite(path);
+  const file = openSqliteFile(path);
   file.pragma('journal_mode = WAL');
   // A save that the phone was told of must outlive a power cut.
   file.pragma('synchronous = FULL');
