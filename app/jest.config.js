@@ -13,6 +13,6 @@ module.exports = {
     '^react-native-render-html$': 'react-native-render-html/src',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|@notifee|@shopify|@reduxjs|react-redux|immer|uuid))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|@notifee|@shopify|@reduxjs|react-redux|immer|image-dimensions|uuid))',
   ],
 };

@@ -13,10 +13,7 @@ import { store, useAppSelector } from '../store';
 import { selectStudents } from '../store/selectors';
 import { settings } from '../store/settings';
 import { selectIsAlertWanted } from '../store/unread';
-import {
-  matchService,
-  selectWantsService,
-} from '../sync/push/service';
+import { matchService, selectWantsService } from '../sync/push/service';
 
 /** Takes away the alerts for notices that were read and students that were deleted. */
 function tidyAlerts(): void {

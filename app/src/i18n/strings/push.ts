@@ -64,7 +64,8 @@ export const push = defineStrings({
       'We cannot alert you to new notices. Pull to refresh to see them.',
     openSettings: 'Open system settings',
     service: 'Alert at once with the app closed',
-    serviceHint: 'Keeps one silent notification in the status bar, and uses more battery.',
+    serviceHint:
+      'Keeps one silent notification in the status bar, and uses more battery.',
     heard: 'Last heard from the server: {{time}}',
     heardClosed: 'With the app closed: {{time}}',
     notYet: 'not yet',

@@ -19,8 +19,7 @@ const STEPS = {
 };
 
 type Step = keyof typeof STEPS;
-type Way =
-  'noStudents' | 'web' | 'onlyOpen' | 'ios' | 'service' | 'noService';
+type Way = 'noStudents' | 'web' | 'onlyOpen' | 'ios' | 'service' | 'noService';
 
 interface Delivery {
   way: Way;

@@ -26,7 +26,8 @@ import type { State } from '../state';
 import { fitted } from './fitted';
 
 // The next answer from the server replaces these, so their loss is not worth a parent's worry.
-const REPLACEABLE = /^(followed\/|serverCopy|device|heard|\w+Pushes|unreadable)/;
+const REPLACEABLE =
+  /^(followed\/|serverCopy|device|heard|\w+Pushes|unreadable)/;
 
 export const durableMirror = new StorageMirror(durableStorage, {
   keepsUnreadable: true,
