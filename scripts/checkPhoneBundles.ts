@@ -27,3 +27,5 @@ for (const platform of ['android', 'ios']) {
     console.log('Skipped hermesc, which has no build for this machine.');
   }
 }
+process.chdir('..');
+run('vitest run --config bundles/vitest.config.ts');
