@@ -142,9 +142,7 @@ export class RunningApp {
   /** As the system's background fetch does. */
   async wakeUp() {
     await this.attempt(code =>
-      code
-        .runWakeUp(new AbortController().signal)
-        .catch(error => error),
+      code.runWakeUp(new AbortController().signal).catch(error => error),
     );
     await this.untilIdle();
   }
