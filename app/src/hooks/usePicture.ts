@@ -8,7 +8,8 @@ import {
 import { useAppSelector } from '../store';
 import { selectIsOffline } from '../store/selectors';
 import { awaitPicture } from '../sync/pictures';
-import { sizeOfDataUrl, type Size, type Strip } from '../utils/pictureStrips';
+import { sizeOfDataUrl } from '../utils/pictureSize';
+import type { Size, Strip } from '../utils/pictureStrips';
 
 /** The id of the notice whose pictures are drawn. They leave the phone when it does. */
 export const PictureOwner = createContext('');

@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit';
-import { imageDimensionsFromData } from 'image-dimensions';
 import { PixelRatio, type ImageProps } from 'react-native';
 
 export interface Size {
@@ -17,22 +16,6 @@ export interface Strip extends Size {
 const SAMPLED_SIDE = 2048;
 /** A strip has about 3 megapixels at most, so this bounds the unsampled bitmaps at about 80 MB. */
 const MOST_UNSAMPLED_STRIPS = 6;
-
-/** The server strips a picture's metadata, so its size comes well within this much Base64. */
-const HEADER_LENGTH = 4096;
-
-/** Android's `Image.getSize` rejects a data URL. */
-export function sizeOfDataUrl(url: string): Size {
-  const start = url.indexOf(',') + 1;
-  const header = atob(url.slice(start, start + HEADER_LENGTH));
-  const size = imageDimensionsFromData(
-    Uint8Array.from(header, byte => byte.charCodeAt(0)),
-  );
-  if (!size) {
-    throw new Error('The picture has no size.');
-  }
-  return size;
-}
 
 /** In whole device pixels, or a hairline would show between two strips. */
 export const heightAt = (width: number, strips: readonly Size[]): number =>
