@@ -1,24 +1,35 @@
 import type { ServerResponse } from 'node:http';
-import { SECOND, type Push, type PushSync } from '@notice-board/contract';
+import {
+  LIMITS,
+  SECOND,
+  type Push,
+  type PushSync,
+} from '@notice-board/contract';
+import { chunk, partition } from 'es-toolkit';
 import type { Context } from '../context';
 import { batched } from '../util/batched';
+import { yieldToEventLoop } from '../util/waiting';
 import { ApiError } from '../http/errors';
 import { selectDuePushes, type DuePushes } from './duePushes';
 import { createPushMetrics, type PushMetrics } from './metrics';
 import { pendingPushReader, type PendingPushRow } from './pending';
 import { forgetPushes, type DevicePushes } from './queue';
 import { HeldRequests } from './heldRequests';
+import { LastLooks } from './lastLooks';
 
-// Small, so that other calls get their turn while a whole province is released at 07:00.
-const READING = { maxBatchSize: 20 };
+// A class's followers fit one batch, and other calls wait little for it.
+const READING = { maxBatchSize: 40 };
 // Each batch is a commit, which waits for the disk.
-const FORGETTING = { maxBatchSize: 120, restMs: 15 };
+const FORGETTING = { maxBatchSize: 250, restMs: 15 };
+const DEVICES_PER_AUDIT_STEP = 200;
 const RETRY_AFTER_SECONDS = 30;
 
 export class Delivery {
   readonly room = new HeldRequests();
+  private readonly lastLooks = new LastLooks();
   private stopped = false;
   private readonly metrics: PushMetrics;
+  private readonly readMany: ReturnType<typeof pendingPushReader>;
   private readonly read: (deviceKey: number) => Promise<PendingPushRow[]>;
   private readonly forget = batched(
     FORGETTING,
@@ -31,10 +42,9 @@ export class Delivery {
   constructor(private readonly context: Context) {
     const { room } = this;
     this.metrics = createPushMetrics(context.metrics, room);
-    this.read = batched(READING, pendingPushReader(context.db));
-    context.signals.listen('pushesChanged', keys =>
-      room.waitersOf(keys).forEach(room.wake),
-    );
+    this.readMany = pendingPushReader(context.db);
+    this.read = batched(READING, this.readMany);
+    context.signals.listen('pushesChanged', keys => this.wake(keys));
     // The phone of an erased device learns of it from its next sync.
     context.signals.listen('devicesChanged', keys =>
       room.waitersOf(keys).forEach(room.dismiss),
@@ -48,6 +58,7 @@ export class Delivery {
   ): Promise<Push[]> {
     if (ack.length > 0) {
       await this.forget({ deviceKey, noticeIds: ack });
+      this.lastLooks.acknowledge(deviceKey, ack);
     }
     if (wait === 0 || response.destroyed) {
       return (await this.look(deviceKey)).due;
@@ -59,13 +70,20 @@ export class Delivery {
     try {
       while (!waiter.dismissed) {
         waiter.woken = false;
-        const { due, heldBy } = await this.look(deviceKey);
-        if (due.length > 0) {
-          return due;
+        let known = this.lastLooks.idle(deviceKey, this.context.clock.now());
+        if (!known) {
+          const { due, heldBy } = await this.look(deviceKey);
+          known = { handedOver: due.map(push => push.id), heldBy };
+          if (!waiter.woken && due.length < LIMITS.pushBatchSize) {
+            this.lastLooks.record(deviceKey, known);
+          }
+          if (due.length > 0) {
+            return due;
+          }
         }
         if (!waiter.woken) {
           this.refuseUnlessRoom();
-          await this.room.sleep(waiter, heldBy);
+          await this.room.sleep(waiter, known.heldBy);
         }
       }
       return [];
@@ -75,9 +93,37 @@ export class Delivery {
     }
   }
 
+  /** Finds what a lost signal would leave waiting, as when a process dies just after its commit. */
+  async audit(): Promise<void> {
+    for (const keys of chunk(
+      this.lastLooks.deviceKeys(),
+      DEVICES_PER_AUDIT_STEP,
+    )) {
+      if (this.stopped) {
+        return;
+      }
+      const [waiting, gone] = partition(keys, key => this.room.has(key));
+      this.lastLooks.forget(gone);
+      const pending = await this.readMany(waiting);
+      const now = this.context.clock.now();
+      this.wake(
+        waiting.filter(
+          (_key, index) =>
+            selectDuePushes(pending[index] ?? [], now).due.length > 0,
+        ),
+      );
+      await yieldToEventLoop();
+    }
+  }
+
   stop(): void {
     this.stopped = true;
     this.room.waitersOf('all').forEach(this.room.dismiss);
+  }
+
+  private wake(deviceKeys: readonly number[] | 'all'): void {
+    this.lastLooks.forget(deviceKeys);
+    this.room.waitersOf(deviceKeys).forEach(this.room.wake);
   }
 
   private async look(deviceKey: number): Promise<DuePushes> {

@@ -34,6 +34,11 @@ export function pushFeature(context: Context): Feature {
         run: async () => delivery.room.wakeAfterQuietHours(context.clock.now()),
       },
       {
+        name: 'audit-pushes',
+        everyMs: 50 * SECOND,
+        run: () => delivery.audit(),
+      },
+      {
         name: 'purge-pushes',
         everyMs: HOUR,
         run: () => purgeExpiredPushes(context),

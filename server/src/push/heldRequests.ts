@@ -1,7 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
 import { isQuiet, type QuietColumns } from './quietHours';
 
 // A phone that changes network leaves its last request behind, and nothing tells us.
 const REQUESTS_PER_DEVICE = 4;
+// Other calls get their turn while a whole province is released at 07:00.
+const RELEASE = { perStep: 40, restMs: 8 };
 
 export interface Waiter {
   readonly deviceKey: number;
@@ -64,17 +68,30 @@ export class HeldRequests {
     this.wake(waiter);
   };
 
+  has(deviceKey: number): boolean {
+    return this.byDevice.has(deviceKey);
+  }
+
   waitersOf(deviceKeys: readonly number[] | 'all'): Waiter[] {
     return deviceKeys === 'all'
       ? [...this.byDevice.values()].flat()
       : deviceKeys.flatMap(key => this.byDevice.get(key) ?? []);
   }
 
-  wakeAfterQuietHours(now: number): void {
+  /** In the order of their rows, so that a step reads and writes few pages. */
+  async wakeAfterQuietHours(now: number): Promise<void> {
+    const released: Waiter[] = [];
     this.inQuietHours.forEach((hours, waiter) => {
       if (!isQuiet(hours, now)) {
-        this.wake(waiter);
+        released.push(waiter);
       }
     });
+    released.sort((a, b) => a.deviceKey - b.deviceKey);
+    for (const waiters of chunk(released, RELEASE.perStep)) {
+      if (waiters.some(waiter => !waiter.dismissed)) {
+        waiters.forEach(this.wake);
+        await setTimeout(RELEASE.restMs);
+      }
+    }
   }
 }

@@ -50,6 +50,33 @@ test('a push is sent until it is acknowledged, for 7 days at most', async () => 
   ).toEqual([]);
 });
 
+test.each([
+  ['nothing pending', () => followedClass()],
+  ['a push held for the night', withHeldPush],
+])(
+  'renewing a held request with %s asks the database nothing',
+  async (_name, start) => {
+    const { server, phone } = await start();
+    sync(phone, { wait: 50 }).catch(() => {});
+    await untilHeld(server.context);
+    await server.context.db.schema.dropTable('pushes').execute();
+    expect(await sync(phone, { wait: 0.01 })).toEqual([]);
+    expect((await phone.call('POST', '/push/sync', {})).status).toBe(500);
+  },
+);
+
+test('a waiting phone gets a push whose signal was lost', async () => {
+  const { server, phone, board } = await followedClass();
+  const waiting = sync(phone, { wait: 50 });
+  await untilHeld(server.context);
+  server.context.signals.send = () => {};
+  board.post({ title: '소식' });
+  await server.poll();
+  await untilHeld(server.context);
+  await server.runJob('audit-pushes');
+  expect(await waiting).toMatchObject([{ body: '소식' }]);
+});
+
 test('a waiting phone is woken at the end of quiet hours, also after a restart', async () => {
   const { server, phone } = await withHeldPush();
   await server.restart();

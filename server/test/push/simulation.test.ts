@@ -54,11 +54,11 @@ class SimulatedPhone {
     return enabled && (hour - start + 24) % 24 < (end - start + 24) % 24;
   }
 
-  async syncAndCheck(now, loss?) {
+  async syncAndCheck(now, loss?, wait = 0) {
     const before = this.shown.length;
     Object.assign(this, { loss, reachedServer: false });
     await this.routine
-      .run(0)
+      .run(wait)
       .catch(error => expect(error.message).toBe('lost'));
     let due = [];
     if (this.reachedServer && !this.isQuiet(now)) {
@@ -170,7 +170,8 @@ test(
           timeZone: 'Asia/Seoul',
         });
       },
-      sync: ({ phone, loss }) => phone.syncAndCheck(server.clock.now(), loss),
+      sync: ({ phone, loss, wait }) =>
+        phone.syncAndCheck(server.clock.now(), loss, wait),
       wait: () => server.clock.advance(97 * MINUTE),
       restartApp: ({ phone }) => phone.startApp(),
       restartServer: () => server.restart(),
@@ -198,6 +199,8 @@ test(
       id: fc.constantFrom('a', 'b', 'c'),
       className: fc.constantFrom(...CLASSES),
       loss: fc.constantFrom(undefined, undefined, 'answer', 'acknowledgement'),
+      // A held request is answered from what the server remembers.
+      wait: fc.constantFrom(0, 0.001),
       quiet: fc.record({ enabled: fc.boolean(), start: hour, end: hour }),
     });
 
