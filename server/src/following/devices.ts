@@ -8,6 +8,7 @@ import {
   type QuietHours,
 } from '@notice-board/contract';
 import type { Context } from '../context';
+import type { Db, Tables } from '../db/database';
 import { ApiError } from '../http/errors';
 import { hashDeviceId, LAST_SEEN_PRECISION } from '../http/identities';
 import {
@@ -62,16 +63,24 @@ export async function setQuietHours(
   signals.send('pushesChanged', [deviceKey]);
 }
 
-export async function readDeviceChoices(
-  { db }: Context,
-  deviceKey: number,
-): Promise<Home['device']> {
-  const { pushToken, locale, ...quiet } = await db
+export const CHOICE_COLUMNS = [
+  'pushToken',
+  'locale',
+  ...QUIET_COLUMNS,
+] as const;
+type ChoiceColumns = Pick<Tables['devices'], (typeof CHOICE_COLUMNS)[number]>;
+
+export function readChoices(db: Db, deviceKey: number): Promise<ChoiceColumns> {
+  return db
     .selectFrom('devices')
-    .select(['pushToken', 'locale', ...QUIET_COLUMNS])
+    .select(CHOICE_COLUMNS)
     .where('key', '=', deviceKey)
     .executeTakeFirstOrThrow(() => new ApiError('unknown_device'));
-  return { pushToken, locale, quietHours: fromQuietColumns(quiet) };
+}
+
+export function presentChoices(columns: ChoiceColumns): Home['device'] {
+  const { pushToken, locale } = columns;
+  return { pushToken, locale, quietHours: fromQuietColumns(columns) };
 }
 
 /** With `seenBefore`, a device that has called since is spared. */

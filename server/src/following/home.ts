@@ -1,24 +1,29 @@
 import {
   boardKindSchema,
   followsClass,
-  type Student,
+  seoulDate,
+  weekStart,
+  type Home,
 } from '@notice-board/contract';
 import { groupBy, pick, sortBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
+import type { MealWeekRow } from '../db/tables/meals';
 import { FILTER_COLUMNS, titleFilterOf } from '../db/titleFilter';
-import { storedLunches } from '../meals/weeks';
+import { storedLunch } from '../meals/weeks';
 import { createSummaries } from '../notices/summaries';
+import { CHOICE_COLUMNS, presentChoices, readChoices } from './devices';
 
-/** Gives the reader of all that a device's Home shows. */
+/** Gives the reader of all that a device's Home shows. It is one query, since each costs a round trip on PostgreSQL. */
 export function createHomeReader(
   context: Context,
-): (deviceKey: number) => Promise<Student[]> {
+): (deviceKey: number) => Promise<Home> {
   const { db } = context;
   const summarize = createSummaries(db);
-  const readRows = prepared(db, (deviceKeys: number[]) =>
+  const readRows = prepared(db, ([sunday, deviceKey]: (string | number)[]) =>
     db
       .selectFrom('students')
+      .innerJoin('devices', 'devices.key', 'students.deviceKey')
       .innerJoin('schools', 'schools.id', 'students.schoolId')
       .leftJoin('classes', 'classes.id', 'students.classId')
       .innerJoin('subscriptions', join =>
@@ -27,13 +32,19 @@ export function createHomeReader(
           .onRef('subscriptions.studentId', '=', 'students.id'),
       )
       .innerJoin('boards', 'boards.id', 'subscriptions.boardId')
+      .leftJoin('mealWeeks', join =>
+        join
+          .onRef('mealWeeks.schoolId', '=', 'students.schoolId')
+          .on('sunday', '=', String(sunday)),
+      )
+      .select([...CHOICE_COLUMNS, 'meals', 'fetchedAt', 'expiresAt'])
       .select([
         'students.id',
         'position',
         'label',
         'students.schoolId',
         'students.classId',
-        'createdAt',
+        'students.createdAt',
       ])
       .select([
         'schools.name',
@@ -61,28 +72,24 @@ export function createHomeReader(
         'reason',
         'revision',
       ])
-      .where('students.deviceKey', 'in', deviceKeys),
+      .where('students.deviceKey', '=', Number(deviceKey)),
   );
 
   return async deviceKey => {
-    const rows = sortBy(await readRows([deviceKey]), [
+    const today = seoulDate(context.clock.now());
+    const sunday = weekStart(today);
+    const rows = sortBy(await readRows([sunday, deviceKey]), [
       'position',
       row => boardKindSchema.options.indexOf(row.kind),
     ]);
-    if (rows.length === 0) {
-      return [];
-    }
-    const [lunches, boards] = await Promise.all([
-      storedLunches(
-        context,
-        rows.map(row => row.schoolId),
-      ),
-      Promise.all(
-        rows.map(async row => ({ ...row, summary: await summarize(row) })),
-      ),
-    ]);
-    const boardsByStudent = groupBy(boards, row => row.position);
-    return uniqBy(rows, row => row.position).map(row => ({
+    const device = presentChoices(
+      rows[0] ?? (await readChoices(db, deviceKey)),
+    );
+    const boards = await Promise.all(
+      rows.map(async row => ({ row, summary: await summarize(row) })),
+    );
+    const boardsByStudent = groupBy(boards, ({ row }) => row.position);
+    const items = uniqBy(rows, row => row.position).map(row => ({
       ...pick(row, [
         'id',
         'label',
@@ -107,16 +114,29 @@ export function createHomeReader(
           'district',
         ]),
       },
-      lunch: lunches.get(row.schoolId) ?? null,
-      subscriptions: (boardsByStudent[row.position] ?? []).map(board => ({
-        id: board.subscriptionId,
-        ...titleFilterOf(board),
-        extra: followsClass(row.type) && board.kind !== 'classNotice',
-        followedAt: new Date(board.followedAt).toISOString(),
-        pushEnabled: board.pushEnabled === 1,
-        ...pick(board, ['boardId', 'kind', 'status', 'reason', 'revision']),
-        ...board.summary,
-      })),
+      lunch:
+        row.meals === null
+          ? null
+          : storedLunch(
+              context,
+              {
+                ...pick(row, ['schoolId', 'meals', 'fetchedAt', 'expiresAt']),
+                sunday,
+              } as MealWeekRow,
+              today,
+            ),
+      subscriptions: (boardsByStudent[row.position] ?? []).map(
+        ({ row: board, summary }) => ({
+          id: board.subscriptionId,
+          ...titleFilterOf(board),
+          extra: followsClass(row.type) && board.kind !== 'classNotice',
+          followedAt: new Date(board.followedAt).toISOString(),
+          pushEnabled: board.pushEnabled === 1,
+          ...pick(board, ['boardId', 'kind', 'status', 'reason', 'revision']),
+          ...summary,
+        }),
+      ),
     }));
+    return { items, device };
   };
 }

@@ -16,7 +16,6 @@ import type { Api } from '../http/api';
 import { ApiError } from '../http/errors';
 import { readTimeline } from '../notices/timeline';
 import { changeFollowing } from './changeFollowing';
-import { readDeviceChoices } from './devices';
 import { createHomeReader } from './home';
 import { saveStudent } from './saveStudent';
 import { setAlertChoice } from './subscriptions';
@@ -37,7 +36,7 @@ export function studentRoutes(api: Api, context: Context): void {
     mustExist: boolean,
   ): Promise<Student> => {
     await saveStudent(context, deviceKey, student, { mustExist });
-    return withId(await readHome(deviceKey), student.id);
+    return withId((await readHome(deviceKey)).items, student.id);
   };
 
   api.get(
@@ -48,10 +47,7 @@ export function studentRoutes(api: Api, context: Context): void {
         response: { 200: homeSchema },
       },
     },
-    async ({ device }) => ({
-      items: await readHome(device.key),
-      device: await readDeviceChoices(context, device.key),
-    }),
+    ({ device }) => readHome(device.key),
   );
 
   api.get(
@@ -132,7 +128,9 @@ export function studentRoutes(api: Api, context: Context): void {
     async ({ device, params, body }) => {
       await setAlertChoice(context, device.key, params.id, body);
       return withId(
-        (await readHome(device.key)).flatMap(student => student.subscriptions),
+        (await readHome(device.key)).items.flatMap(
+          student => student.subscriptions,
+        ),
         params.id,
       );
     },

@@ -3,8 +3,6 @@ import {
   isMealWeekInReach,
   lunchOn,
   mealTypeSchema,
-  seoulDate,
-  weekStart,
   type LunchOfDay,
   type Meal,
   type MealList,
@@ -105,26 +103,15 @@ export async function listMeals(
   };
 }
 
-/** Today's lunch by school, only where it is stored: Home never waits for a school's site. */
-export async function storedLunches(
+/** Only from what is stored: Home never waits for a school's site. */
+export function storedLunch(
   context: Context,
-  schoolIds: string[],
-): Promise<Map<string, LunchOfDay>> {
-  const date = seoulDate(context.clock.now());
-  const weeks = await context.db
-    .selectFrom('mealWeeks')
-    .selectAll()
-    .where('schoolId', 'in', schoolIds)
-    .where('sunday', '=', weekStart(date))
-    .execute();
-  return new Map(
-    weeks
-      .filter(week => serveStored(context, week, [date]))
-      .map(week => [
-        week.schoolId,
-        { date, meal: lunchOn(date, mealsOf(week)) },
-      ]),
-  );
+  week: MealWeekRow,
+  date: SeoulDate,
+): LunchOfDay | null {
+  return serveStored(context, week, [date])
+    ? { date, meal: lunchOn(date, mealsOf(week)) }
+    : null;
 }
 
 export async function purgeOldWeeks({ db, clock }: Context): Promise<void> {
