@@ -64,6 +64,10 @@ export function duePages(
   }: Claim): Promise<{ id: string }[]> {
     const now = clock.now();
     const isDue = sql<SqlBool>`"bodyPending" = ${Number(purpose === 'bodies')} and "checkAt" <= ${now} and notices."leasedUntil" <= ${now}`;
+    const anyDue = db.selectFrom('notices').select('boardId').where(isDue);
+    if (!(await anyDue.limit(1).executeTakeFirst())) {
+      return [];
+    }
     const isOnBoard = sql<SqlBool>`"boardId" = boards.id`;
     const open = db
       .selectFrom('boards')
