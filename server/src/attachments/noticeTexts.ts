@@ -3,6 +3,7 @@ import { groupBy, mapValues, uniq } from 'es-toolkit';
 import type { Db } from '../db/database';
 import { previewOf } from '../documents/preview';
 import { unpackLetter } from './packedLetter';
+import { sketchOf } from './sketches';
 
 // A letter has about a thousand. A handbook of hundreds of pages would slow every search of its board.
 const MOST_CHARACTERS_SEARCHED = 200_000;
@@ -53,7 +54,7 @@ export async function writeNoticeTexts(
 ): Promise<void> {
   const notice = await trx
     .selectFrom('notices')
-    .select(['title', 'bodyText', 'preview'])
+    .select(['boardId', 'title', 'pageTitle', 'bodyText', 'preview'])
     .where('id', '=', noticeId)
     .executeTakeFirstOrThrow();
   const files = (await fileWordsOf(trx, [noticeId]))[noticeId] ?? {
@@ -77,6 +78,18 @@ export async function writeNoticeTexts(
     .values({ noticeId, ...texts })
     .onConflict(conflict => conflict.column('noticeId').doUpdateSet(texts))
     .execute();
+  const sketch = sketchOf([
+    searchForm(notice.title),
+    searchForm(notice.pageTitle),
+    texts.searchForm,
+  ]);
+  await trx
+    .insertInto('noticeSketches')
+    .values({ boardId: notice.boardId, noticeId, sketch })
+    .onConflict(conflict =>
+      conflict.columns(['boardId', 'noticeId']).doUpdateSet({ sketch }),
+    )
+    .execute();
 }
 
 export async function eraseNoticeTexts(
@@ -85,6 +98,15 @@ export async function eraseNoticeTexts(
 ): Promise<void> {
   await trx
     .deleteFrom('noticeTexts')
+    .where('noticeId', '=', noticeId)
+    .execute();
+  await trx
+    .deleteFrom('noticeSketches')
+    .where(
+      'boardId',
+      '=',
+      trx.selectFrom('notices').select('boardId').where('id', '=', noticeId),
+    )
     .where('noticeId', '=', noticeId)
     .execute();
 }

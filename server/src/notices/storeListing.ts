@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit';
+import { writeNoticeTexts } from '../attachments/noticeTexts';
 import { forgetPostIds, markNoticesChanged } from '../boards/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -58,6 +59,9 @@ export async function storeListing(
       })
       .where('id', '=', id)
       .execute();
+    if (retitled && !retitled.bodyPending) {
+      await writeNoticeTexts(trx, id);
+    }
   }
 
   const rows = added.map(post => {

@@ -16,7 +16,7 @@ import { coverHistory } from './history';
 import { readOlderPosts } from './laterPages';
 import { requestBodies } from './listNotices';
 import { NOTICE_COLUMNS, presentNotices, type ShownRow } from './present';
-import { holdsWords, withMatchedLines } from './search';
+import { firstHolding, withMatchedLines } from './search';
 
 const CURSOR = /^([\d-]+)\.([\w-]+)$/;
 
@@ -71,10 +71,11 @@ async function plansOfOtherGrades(
 
 /** One row more than the page holds. The cursor names a place in the order, so a new post causes no gap and no repeat. */
 async function readRows(
-  db: Db,
+  context: Context,
   followers: Follower[],
   { cursor, limit, q }: TimelineQuery,
 ): Promise<ShownRow[]> {
+  const { db } = context;
   const [, sortKey, id] = CURSOR.exec(cursor ?? '') ?? [];
   if (cursor && !id) {
     throw new ApiError(
@@ -82,19 +83,21 @@ async function readRows(
       'cursor: must be the nextCursor of an earlier page',
     );
   }
+  const boardIds = ['', ...followers.map(row => row.boardId)];
   // The ids are sorted apart from the rows, whose bodies are large.
-  const ids = db
+  const sorted = db
     .selectFrom('notices')
     .select('id')
-    .where('boardId', 'in', ['', ...followers.map(row => row.boardId)])
+    .where('boardId', 'in', boardIds)
     .where('id', 'not in', ['', ...(await plansOfOtherGrades(db, followers))])
     .$if(Boolean(id), query =>
       query.where(sql<SqlBool>`("sortKey", id) < (${sortKey}, ${id})`),
     )
-    .$if(Boolean(q), query => query.where(holdsWords(q ?? '')))
     .orderBy('sortKey', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
+    .orderBy('id', 'desc');
+  const ids = q
+    ? ['', ...(await firstHolding(context, sorted, boardIds, q, limit + 1))]
+    : sorted.limit(limit + 1);
   return db
     .selectFrom('notices')
     .select(NOTICE_COLUMNS)
@@ -137,7 +140,7 @@ async function readWholePage(
   let floor = '';
   const fill = async (demand: Demand): Promise<void> => {
     const boards = await partlyListed(db, [...readable]);
-    rows = await readRows(db, followers, query);
+    rows = await readRows(context, followers, query);
     floor = boards[0]?.floor ?? '';
     const last = rows[query.limit - 1]?.sortKey ?? '';
     const lacking = boards.filter(board => board.floor > last);
@@ -183,7 +186,7 @@ export async function readTimeline(
     ? await coverHistory(context, uniq(followers.map(row => row.boardId)))
     : undefined;
   const { rows, siteHasMore } = q
-    ? { rows: await readRows(db, followers, query) }
+    ? { rows: await readRows(context, followers, query) }
     : await readWholePage(context, deviceKey, followers, query);
 
   const notices = await presentNotices(db, rows.slice(0, limit));

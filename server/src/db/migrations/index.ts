@@ -13,6 +13,7 @@ import * as siteMenus from './011-site-menus';
 import * as choices from './012-choices';
 import * as overrides from './013-overrides';
 import * as checkups from './014-checkups';
+import * as sketches from './015-sketches';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -30,4 +31,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '012-choices': choices,
   '013-overrides': overrides,
   '014-checkups': checkups,
+  '015-sketches': sketches,
 };

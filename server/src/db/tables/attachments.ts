@@ -80,9 +80,17 @@ export interface NoticeTextRow {
   searchForm: string;
 }
 
+/** Lets a search pass over a notice without reading it. Every notice with a body has one. */
+export interface NoticeSketchRow {
+  boardId: string;
+  noticeId: string;
+  sketch: Buffer;
+}
+
 export interface AttachmentTables {
   attachments: AttachmentRow;
   pastedPictures: PastedPictureRow;
   conversions: ConversionRow;
   noticeTexts: NoticeTextRow;
+  noticeSketches: NoticeSketchRow;
 }
