@@ -1,5 +1,5 @@
 import type { Notice } from '@notice-board/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Press, type PressProps } from '../../components/animations/Press';
 import { AppText } from '../../components/common/AppText';
 import { Glyph, type GlyphName } from '../../components/common/Glyph';
@@ -49,6 +49,7 @@ export function KeepChips({
   const dispatch = useAppDispatch();
   const kept = useAppSelector(state => selectKept(state, notice.id));
   const [isPicking, setPicking] = useState(false);
+  useEffect(() => () => dismissToast(TOAST_KEY), []);
 
   function toggle(): void {
     if (kept) {

@@ -1,16 +1,16 @@
-import { MINUTE, SECOND } from '@notice-board/contract';
+import { SECOND } from '@notice-board/contract';
 import { delay, noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppSelector } from '../../store';
 import { selectIsOffline } from '../../store/selectors';
 
-const LONGEST_HURRIED_GAP = 20 * SECOND;
+const USUAL_GAP = 10 * SECOND;
 
 /** Tells whether something is still to come. */
 export type Ask = (signal: AbortSignal, round: number) => Promise<boolean>;
 
 /**
- * Asks at widening gaps while something is to come, and else once a minute.
+ * Asks at widening gaps while something is to come, and else at the usual gap.
  * It starts afresh when the topic changes or the network returns, and rests while there is no topic.
  */
 export function useKeepAsking(topic: string | false, ask: Ask): void {
@@ -21,8 +21,8 @@ export function useKeepAsking(topic: string | false, ask: Ask): void {
     async function keepAsking({ signal }: AbortController): Promise<void> {
       for (let round = 0; !signal.aborted; round++) {
         const gap = (await askNow(signal, round))
-          ? Math.min(SECOND * 1.5 ** round, LONGEST_HURRIED_GAP)
-          : MINUTE;
+          ? Math.min(SECOND * 1.5 ** round, USUAL_GAP)
+          : USUAL_GAP;
         await delay(gap, { signal });
       }
     }
