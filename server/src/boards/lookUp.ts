@@ -34,20 +34,20 @@ export function boardsOf(
 export type OfferedBoard = BoardIdentity &
   Omit<SchoolBoard, 'id'> & { location: BoardSource };
 
-function asOffer(
-  school: Entry,
-  { kind, name, grade, ...location }: MenuBoard,
-): OfferedBoard {
-  const boardKey = `${school.id}/${kind}${grade ? `/${grade}` : ''}`;
-  return {
-    boardKey,
-    schoolId: school.id,
-    kind,
-    classId: null,
-    name,
-    grade,
-    location,
-  };
+/** A board that several grades share is on offer to each of them, under one key. */
+function offersOf(
+  { id: schoolId }: Entry,
+  boards: MenuBoard[],
+): OfferedBoard[] {
+  return boards.map(({ kind, name, grade, ...location }) => {
+    const grades = boards
+      .filter(
+        other => other.kind === kind && other.sourceId === location.sourceId,
+      )
+      .flatMap(other => other.grade ?? []);
+    const boardKey = [schoolId, kind, ...grades].join('/');
+    return { boardKey, schoolId, kind, classId: null, name, grade, location };
+  });
 }
 
 /** The school-wide boards that can be followed. */
@@ -66,7 +66,7 @@ export async function boardsOnOffer(
       ? overridden
       : Promise.reject(error);
   });
-  return boards.map(board => asOffer(school, board));
+  return offersOf(school, boards);
 }
 
 async function findSchoolBoard(
@@ -87,9 +87,9 @@ async function findSchoolBoard(
     return boards.weeklyPlans;
   }
   return (
-    boardsAmong(boards).find(
-      board => asOffer(school, board).boardKey === boardKey,
-    ) ??
+    offersOf(school, boardsAmong(boards)).find(
+      offer => offer.boardKey === boardKey,
+    )?.location ??
     new SourceError(
       'removed',
       'The school’s menus no longer name this board of weekly plans.',

@@ -49,7 +49,11 @@ export async function subscribe(
       pushEnabled: earlier?.pushEnabled ?? 1,
       mutedWords: earlier?.mutedWords ?? '[]',
       ...toColumns(alerts?.[kind]),
-      onlyGrade: boardKey.endsWith('/weeklyPlan') ? grade : null,
+      // A board of one grade needs no filter.
+      onlyGrade:
+        kind === 'weeklyPlan' && !/weeklyPlan\/\d$/.test(boardKey)
+          ? grade
+          : null,
     };
     const since = followedAt?.[kind];
     await trx

@@ -157,7 +157,7 @@ function boardMenu(platform: SitePlatform, school: School): string {
   const item = (board: Board, label = board.label, below = ''): string =>
     `<li>${link(platform.listAddress({ school, board }), label)}${below}</li>`;
   const [grades, others] = partition(school.boards, ({ label }) =>
-    /^\d학년$/.test(label),
+    /\d학년$/.test(label),
   );
   return (
     each(others, board => item(board)) +
