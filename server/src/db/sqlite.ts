@@ -21,14 +21,18 @@ export function openSqliteFile(
   options?: Sqlite.Options,
 ): Sqlite.Database {
   try {
-    return new Sqlite(path, options);
+    const file = new Sqlite(path, options);
+    // A file that is no database fails only when it is read.
+    file.pragma('schema_version');
+    return file;
   } catch (cause) {
-    throw String(cause).includes('Could not locate the bindings file')
-      ? new Error(
-          'npm did not build better-sqlite3. Install the package again with --allow-scripts=better-sqlite3.',
-          { cause },
-        )
-      : cause;
+    const { message } = cause as Error;
+    throw new Error(
+      message.includes('Could not locate the bindings file')
+        ? 'npm did not build better-sqlite3. Install the package again with --allow-scripts=better-sqlite3.'
+        : `Cannot use the database ${path}: ${message}`,
+      { cause },
+    );
   }
 }
 
