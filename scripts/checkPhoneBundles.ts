@@ -20,8 +20,9 @@ for (const platform of ['android', 'ios']) {
     { NOTICE_BOARD_API_URL: 'https://notices.example' },
   );
   if (compiler) {
+    // It refuses syntax and regular expressions that Hermes lacks. Optimising would take a minute more.
     run(
-      `../node_modules/hermes-compiler/hermesc/${compiler}/hermesc -w -O -emit-binary -out dist/${platform}.hbc ${bundle}`,
+      `../node_modules/hermes-compiler/hermesc/${compiler}/hermesc -w -O0 -emit-binary -out dist/${platform}.hbc ${bundle}`,
     );
   } else {
     console.log('Skipped hermesc, which has no build for this machine.');
