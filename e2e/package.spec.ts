@@ -14,32 +14,33 @@ const env = Object.fromEntries(
     ([name]) => !/^npm_(config_local_prefix|package|lifecycle)/.test(name),
   ),
 );
-const npm = (cwd, ...words) => execFileSync('npm', words, { cwd, env });
+const npm = (cwd, ...words) =>
+  execFileSync('npm', [...words, '--no-audit', '--loglevel=error'], {
+    cwd,
+    env,
+  });
 
 const SOURCES = {
-  'npm pack': folder => {
-    npm(CHECKOUT, 'pack', '--loglevel=error', '--pack-destination', folder);
-    return join(folder, readdirSync(folder)[0]);
-  },
-  'a git URL': () => `git+${pathToFileURL(CHECKOUT)}`,
+  'a checkout': [CHECKOUT],
+  'a git URL': ['--allow-git=all', `git+${pathToFileURL(CHECKOUT)}`],
 };
 
-for (const [name, makeSource] of Object.entries(SOURCES)) {
+for (const [name, source] of Object.entries(SOURCES)) {
   test(`installed from ${name}, it reads letters, and the demo alerts a parent to a teacher’s post`, async ({
     page,
     context,
   }) => {
     const folder = mkdtempSync(join(tmpdir(), 'notice-board-install-'));
+    npm(folder, 'pack', ...source);
     npm(
       folder,
       'install',
-      '--prefix',
-      '.',
-      '--no-audit',
-      '--loglevel=error',
-      makeSource(folder),
+      '--global',
+      `--prefix=${folder}`,
+      '--allow-scripts=better-sqlite3',
+      `./${readdirSync(folder)[0]}`,
     );
-    const command = join(folder, 'node_modules/.bin/notice-board');
+    const command = join(folder, 'bin/notice-board');
     for (const { name, bytes } of [
       DEMO_FILES.counsellingHwp,
       DEMO_FILES.counsellingPdf,
