@@ -1,6 +1,7 @@
 import { DAY, seoulDate, weekStart } from '@notice-board/contract';
 import PQueue from 'p-queue';
 import type { Context } from '../context';
+import { NO_SCHOOLS } from '../directory/countSchools';
 import type { Entry } from '../directory/entries';
 import { siteOverridesOf } from '../directory/overrides';
 import { readWeek } from '../meals/readWeek';
@@ -100,7 +101,7 @@ export async function* checkSchools(
     .orderBy('id')
     .execute();
   if (schools.length === 0) {
-    throw new Error('The database has no schools. Run import-schools first.');
+    throw new Error(NO_SCHOOLS);
   }
   const queue = new PQueue({ concurrency: SCHOOLS_AT_ONCE });
   const checks = schools.map(school =>

@@ -1,4 +1,7 @@
+import { createReadStream, statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
+import type { Writable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
 import { countBy } from 'es-toolkit';
@@ -14,6 +17,8 @@ import type { Context } from '../context';
 import type { Settings } from '../settings';
 import { withContext } from './openContext';
 import { startTimers } from './timers';
+
+const HEADER_BYTES = 200;
 
 function totalsOf(rows: ReportRow[]): string {
   const verdicts = VERDICTS.map(
@@ -43,6 +48,21 @@ async function* rowsWithProgress(context: Context): AsyncGenerator<ReportRow> {
   console.error(totalsOf(rows));
 }
 
+/** The ministry's file and the overrides lie in the same folder, under like names. */
+async function openReport(file: string): Promise<Writable> {
+  const facts = statSync(file, { throwIfNoEntry: false });
+  if (
+    facts?.isFile() &&
+    facts.size > 0 &&
+    !(await text(createReadStream(file, { end: HEADER_BYTES }))).includes(
+      'verdict',
+    )
+  ) {
+    throw new Error(`${file} is not an earlier report. Name another file.`);
+  }
+  return (await open(file, 'w')).createWriteStream();
+}
+
 /** The report goes to the file or to standard output, and all else to standard error. */
 export function checkProvince(
   { out }: { out?: string },
@@ -51,9 +71,7 @@ export function checkProvince(
   // The log would go to standard output too.
   const LOG_LEVEL = out ? settings.LOG_LEVEL : 'silent';
   return withContext({ ...settings, LOG_LEVEL }, async context => {
-    const target = out
-      ? (await open(out, 'w')).createWriteStream()
-      : process.stdout;
+    const target = out ? await openReport(out) : process.stdout;
     // A running server and this command spend one request budget.
     const cluster = clusterFeature(context);
     const stopTimers = startTimers(cluster.jobs, context.log);

@@ -2,13 +2,13 @@ import { lookAgainAt } from '../boards/lookAgain';
 import { importOverrides } from '../directory/importOverrides';
 import type { Settings } from '../settings';
 import { withContext } from './openContext';
-import { readCsvFile } from './readCsvFile';
+import { MOST_CSV_BYTES, readGivenFile } from './readGivenFile';
 
 export async function importOverridesFile(
   file: string,
   settings: Settings,
 ): Promise<string> {
-  const bytes = await readCsvFile(file);
+  const bytes = await readGivenFile(file, MOST_CSV_BYTES);
   return withContext(settings, async context => {
     const { count, changedSchoolIds } = await importOverrides(
       context.db,

@@ -6,7 +6,8 @@ import {
   type ImportReport,
 } from '../directory/importDirectory';
 import type { Settings } from '../settings';
-import { readCsvFile } from './readCsvFile';
+import { databaseName } from './databaseName';
+import { MOST_CSV_BYTES, readGivenFile } from './readGivenFile';
 
 const NAMES_SHOWN = 10;
 
@@ -64,11 +65,13 @@ export async function importSchools(
   settings: Settings,
   log: Logger,
 ): Promise<string> {
-  const bytes = await readCsvFile(file);
+  const bytes = await readGivenFile(file, MOST_CSV_BYTES);
   const database = await openDatabase(settings.DATABASE_URL, log);
-  return describe(
-    await importDirectory(database.db, bytes, region, options).finally(
-      database.close,
-    ),
-  );
+  const report = await importDirectory(
+    database.db,
+    bytes,
+    region,
+    options,
+  ).finally(database.close);
+  return `${describe(report)}\nDatabase: ${databaseName(settings)}`;
 }

@@ -1,15 +1,10 @@
-import {
-  mkdir,
-  readFile as readBytes,
-  stat,
-  writeFile,
-} from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pick } from 'es-toolkit';
 import { Converter } from '../convert/converter';
 import { MOST_FILE_BYTES } from '../convert/limits';
 import type { Letter } from '../convert/types';
-import { overBytes } from '../convert/unreadable';
+import { readGivenFile } from './readGivenFile';
 
 /** A PDF's pages, or the pictures of any other file. */
 async function savePages(
@@ -31,16 +26,10 @@ export async function readFile(
   file: string,
   pagesFolder?: string,
 ): Promise<object> {
-  const facts = await stat(file);
-  if (!facts.isFile()) {
-    throw new Error(`${file} is not a file.`);
-  }
-  if (facts.size > MOST_FILE_BYTES) {
-    throw overBytes(file, MOST_FILE_BYTES);
-  }
+  const bytes = await readGivenFile(file, MOST_FILE_BYTES);
   const converter = new Converter();
   const letter = await converter
-    .run('readFile', [await readBytes(file), 'picture-'])
+    .run('readFile', [bytes, 'picture-'])
     .finally(() => converter.close());
   if (pagesFolder) {
     await savePages(letter, pagesFolder);

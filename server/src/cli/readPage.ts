@@ -1,4 +1,3 @@
-import { readFile, stat } from 'node:fs/promises';
 import { pick } from 'es-toolkit';
 import { webUrl } from '../html/urls';
 import { readBlocks } from '../documents/readBlocks';
@@ -13,6 +12,7 @@ import {
   PLATFORMS,
   UNSUPPORTED_PLATFORM,
 } from '../sites/platforms';
+import { readGivenFile } from './readGivenFile';
 
 /** What a saved list or post page holds. Its address tells which of the two it is, but for Seoul's, which share one. */
 export async function readPage(file: string, address: string): Promise<object> {
@@ -25,10 +25,8 @@ export async function readPage(file: string, address: string): Promise<object> {
   if (UNSUPPORTED_PLATFORM.test(url.pathname)) {
     throw new Error(`${url} is on a site platform that is not supported.`);
   }
-  if ((await stat(file)).size > MOST_PAGE_BYTES) {
-    throw new Error(`${file} is over ${MOST_PAGE_BYTES / 2 ** 20} MB.`);
-  }
-  const page = parsePage({ url: url.href, bytes: await readFile(file) });
+  const bytes = await readGivenFile(file, MOST_PAGE_BYTES);
+  const page = parsePage({ url: url.href, bytes });
   const platform = PLATFORMS[locationAt(url.href).platform];
   if (!platform.isPost(url) && !Number(platform.postIdOn(page))) {
     return {

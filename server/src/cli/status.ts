@@ -1,12 +1,16 @@
 import { groupBy } from 'es-toolkit';
 import type { Context } from '../context';
+import { countSchools, NO_SCHOOLS } from '../directory/countSchools';
 import { FileStore } from '../files/fileStore';
 import { listFailingBoards, type FailingBoard } from '../polling/failures';
 import { countFollowedBoards, readPollingHealth } from '../polling/health';
 import type { Settings } from '../settings';
+import { databaseName } from './databaseName';
 import { withContext } from './openContext';
 
 interface Status {
+  database: string;
+  schools: number;
   followedBoards: number;
   /** How late the most overdue poll is, once polling has stalled. */
   stalledSeconds: number | null;
@@ -23,6 +27,8 @@ async function readStatus(context: Context): Promise<Status> {
   const { status, oldestOverdueBoard } = await readPollingHealth(context);
   const counts = await countFollowedBoards(context);
   return {
+    database: databaseName(settings),
+    schools: await countSchools(db),
     followedBoards: counts.reduce((sum, { count }) => sum + count, 0),
     stalledSeconds:
       status === 'stalled'
@@ -38,6 +44,8 @@ async function readStatus(context: Context): Promise<Status> {
 }
 
 function linesOf({
+  database,
+  schools,
   followedBoards,
   stalledSeconds,
   failing,
@@ -58,6 +66,8 @@ function linesOf({
           `Polling has stalled: a board is ${stalledSeconds} s overdue. Is serve running?`,
         ]
       : []),
+    ...(schools > 0 ? [] : [NO_SCHOOLS]),
+    `Database: ${database}, with ${schools} schools.`,
     `Disk: database ${inMegabytes(disk.databaseBytes)}, pictures ${inMegabytes(disk.filesBytes)} of ${inMegabytes(disk.filesQuotaBytes)}.`,
   ];
 }
@@ -76,5 +86,7 @@ export async function printStatus(
           .map(line => line.replace(/\p{Cc}/gu, ' '))
           .join('\n'),
   );
-  return status.failing.length === 0 && !status.stalledSeconds;
+  return (
+    status.schools > 0 && status.failing.length === 0 && !status.stalledSeconds
+  );
 }

@@ -132,7 +132,12 @@ test('check-province writes a row for each school that a spreadsheet can open, a
   const settings = { ...ON_LOOPBACK, DATABASE_URL: join(folder, 'db.sqlite') };
   writeFileSync(schools, province.directoryFiles()[0]);
   await runCommand(['import-schools', schools, '--region', 'P10'], settings);
+  expect(
+    (await runCommand(['check-province', '--out', schools], settings)).stderr,
+  ).toContain('not an earlier report');
+  expect(readFileSync(schools)).toEqual(province.directoryFiles()[0]);
 
+  writeFileSync(out, 'code,verdict\n1,ok\n');
   const { code, stderr } = await runCommand(
     ['check-province', '--out', out],
     settings,

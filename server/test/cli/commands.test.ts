@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { startProvince } from '@notice-board/stand-in';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { databaseName } from '../../src/cli/databaseName';
 import { startTimers } from '../../src/cli/timers';
 import { connect } from '../../src/db/open';
 import { deploy, eventually } from '../support/deployment';
@@ -34,6 +35,28 @@ test('import-schools reports what it did', async () => {
   );
   expect(stdout).toContain('Imported 10 schools for P10: 10 added');
   expect(stdout).toContain('no usable phone: 1 (한울학교)');
+  expect(stdout).toContain(`Database: ${join(folder, 'db.sqlite')}`);
+});
+
+test('status does not pass the empty database that a refused import leaves', async () => {
+  const folder = scratchFolder();
+  const run = (...words) =>
+    runCommand(words, { DATABASE_URL: join(folder, 'db.sqlite') });
+  const importFrom = file => run('import-schools', file, '--region', 'P10');
+  expect((await importFrom(folder)).stderr).toContain(`no file at ${folder}`);
+  expect((await importFrom(import.meta.filename)).code).toBe(1);
+  expect(await run('status')).toMatchObject({
+    code: 1,
+    stdout: expect.stringContaining('Run import-schools'),
+  });
+});
+
+test('a database is named without its password', () => {
+  expect(
+    databaseName({
+      DATABASE_URL: 'postgres://a:secret@db:5432/notices?password=secret',
+    }),
+  ).toBe('postgres://db:5432/notices');
 });
 
 test('serve answers its waiting phones when it stops, keeps metrics off the public port, and logs no label or id', async () => {
