@@ -182,3 +182,23 @@ test('a label that counts files which are not in the page says that they are the
     await readerOf({ [POST]: page }).readPost(ORIGIN + POST),
   ).toMatchObject({ attachments: [], hasUnlistedFiles: true });
 });
+
+test('a nameless box of files, with its changing count, is no part of the body', async () => {
+  const page = `<div><h3>안내</h3>${FACTS}<div class="bbsV_cont">본문</div><div>${FILE} (다운로드 3회)</div></div>`;
+  const post = await readerOf({ [POST]: page }).readPost(ORIGIN + POST);
+  expect(textOf(post.body)).toBe('본문');
+  expect(post.attachments).toMatchObject([{ name: '안내.hwp' }]);
+});
+
+test('in Seoul a file’s number may have no quotes', async () => {
+  const file = script(
+    `serverFileObj.name = '안내.hwp'; serverFileObj.atchFileId = 'F1'; serverFileObj.fileSn = 0;`,
+  );
+  const { attachments } = await readerOf({
+    '/7/subMenu.do': '<form><input name="bbsId" value="B2"></form>',
+    '/dggb/module/board/selectBoardDetailAjax.do': SKINS.table('본문', file),
+  }).readPost(`${ORIGIN}/7/subMenu.do`, { sourcePostId: '5' });
+  expect(attachments).toEqual([
+    { name: '안내.hwp', url: expect.stringMatching(/atchFileId=F1&fileSn=0$/) },
+  ]);
+});

@@ -300,3 +300,13 @@ test('a list behind a check for cookies is read, and then costs one request', as
   expect(await reader.readListIfChanged(ORIGIN + path, fingerprint)).toBeNull();
   expect(reader.asked).toHaveLength(3);
 });
+
+test('a session in Seoul is kept whatever quotes its list uses', async () => {
+  const reader = readerOf({
+    '/7/subMenu.do': '<form><input name="bbsId" value="B2"></form>',
+    [AJAX]: table([[`onclick='fnView( "B2", 5 )'`, '2026-05-13']]),
+  });
+  const { fingerprint } = await reader.readList(`${ORIGIN}/7/subMenu.do`);
+  await reader.readListIfChanged(`${ORIGIN}/7/subMenu.do`, fingerprint);
+  expect(reader.asked).toEqual(['/7/subMenu.do', AJAX, AJAX]);
+});

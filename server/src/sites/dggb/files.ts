@@ -1,10 +1,10 @@
 import { fieldOf } from '../pages/page';
-import { scriptsIn, STRING, valueOfString } from '../pages/scripts';
+import { scriptsIn, STRING, valueOf } from '../pages/scripts';
 import type { PostFiles, ScriptedFile } from '../platform';
 
 const DOWNLOAD = '/dggb/board/boardFile/downFile.do';
 const ASSIGNMENT = new RegExp(
-  String.raw`serverFileObj(?:\[['"]|\.)(name|atchFileId|fileSn)(?:['"]\])?\s*=(?!=)\s*(${STRING}(?=[ \t]*(?:[;\r\n]|$)))?`,
+  String.raw`serverFileObj(?:\[['"]|\.)(name|atchFileId|fileSn)(?:['"]\])?\s*=(?!=)\s*((?:${STRING}|\d+)(?=[ \t]*(?:[;\r\n]|$)))?`,
   'g',
 );
 
@@ -20,7 +20,7 @@ export const files: PostFiles = {
       if (described.at(-1)?.has(key) !== false) {
         described.push(new Map());
       }
-      described.at(-1)?.set(key, value && valueOfString(value));
+      described.at(-1)?.set(key, value && valueOf(value));
     }
     const found = described.map((file): ScriptedFile => {
       const { name, atchFileId, fileSn } = Object.fromEntries(file);

@@ -21,7 +21,11 @@ function fetchList(visit: Visit, menu: string, pageNo = 1): Promise<Answer> {
     path: LIST,
     fields: { pageIndex: String(pageNo) },
     provesSession: ({ url, bytes }) =>
-      bytes.includes(`fnView('${new URL(url).searchParams.get('bbsId')}'`),
+      [...bytes.toString('latin1').matchAll(dggb.postIdPattern)].some(
+        ([call]) =>
+          callsTo('fnView', `${call})`)[0]?.[0] ===
+          new URL(url).searchParams.get('bbsId'),
+      ),
   });
 }
 

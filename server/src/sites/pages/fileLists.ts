@@ -50,6 +50,15 @@ function isFileList(node: AnyNode, fileLinks: Set<Element>): boolean {
   );
 }
 
+/** A box with no label or name, which holds files and nothing else. */
+export function isBareFileBox(node: AnyNode, fileLinks: Set<Element>): boolean {
+  return (
+    isNamed(node, 'div') &&
+    elementsIn(node).some(element => fileLinks.has(element)) &&
+    isFileList(node, fileLinks)
+  );
+}
+
 /** With no file beside it, the same word may be a line that the teacher typed. */
 function isSkinsLabel(label: AnyNode, box: AnyNode, heading: AnyNode): boolean {
   const standsApart = box.parent !== null && isWithin(heading, box.parent);

@@ -10,7 +10,7 @@ import type { Platform } from '../platform';
 import type { SitePost } from '../types';
 import { attachmentsOf } from './attachments';
 import { fileLinksAmong, ownFileLinks } from './fileLinks';
-import { fileListsAmong } from './fileLists';
+import { fileListsAmong, isBareFileBox } from './fileLists';
 import { whyNoPost, whyNotThePost, type AskedPost } from './impostors';
 import { textWithoutBadges } from './labels';
 import type { Page } from './page';
@@ -37,12 +37,15 @@ export function readPostPage(
     box => hasClass(box, platform.hints.body) && !isWithin(lastNode, box),
   );
   const fileLinks = fileLinksAmong(fromTitleOn, page, platform);
-  const fileLists = fileListsAmong(
-    following,
-    lastNode,
-    new Set(fileLinks.map(link => link.element)),
-  ).filter(node => !bodyBox || !isWithin(node, bodyBox));
-  const body = bodyBox ? bodyIn(bodyBox) : bodyAfter(heading, fileLists);
+  const fileElements = new Set(fileLinks.map(link => link.element));
+  const fileLists = fileListsAmong(following, lastNode, fileElements).filter(
+    node => !bodyBox || !isWithin(node, bodyBox),
+  );
+  const body = bodyBox
+    ? bodyIn(bodyBox).filter(
+        node => node.parent === bodyBox || !isBareFileBox(node, fileElements),
+      )
+    : bodyAfter(heading, fileLists);
 
   const bodyEnd = bodyBox ?? body.at(-1);
   const postBox =

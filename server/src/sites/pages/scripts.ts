@@ -34,7 +34,7 @@ function unquote(literal: string): string {
   );
 }
 
-export function valueOfString(source: string): string {
+function valueOfString(source: string): string {
   return source.match(new RegExp(LITERAL, 'g'))?.map(unquote).join('') ?? '';
 }
 
@@ -46,7 +46,8 @@ export function stringsIn(script: string, before = /(?:)/): string[] {
   );
 }
 
-function valueOf(argument: string): string | undefined {
+/** A string's or a number's value. Undefined for what a script computes. */
+export function valueOf(argument: string): string | undefined {
   if (ONLY_STRING.test(argument)) {
     return valueOfString(argument);
   }
