@@ -12,7 +12,12 @@ import type { MealWeekRow } from '../db/tables/meals';
 import { FILTER_COLUMNS, titleFilterOf } from '../db/titleFilter';
 import { storedLunch } from '../meals/weeks';
 import { createSummaries } from '../notices/summaries';
+import { batched } from '../util/batched';
 import { CHOICE_COLUMNS, presentChoices, readChoices } from './devices';
+
+// A board's followers all ask at once after a push.
+const READING = { maxBatchSize: 16 };
+const WEEK_COLUMNS = ['sunday', 'meals', 'fetchedAt', 'expiresAt'] as const;
 
 /** Gives the reader of all that a device's Home shows. It is one query, since each costs a round trip on PostgreSQL. */
 export function createHomeReader(
@@ -20,65 +25,76 @@ export function createHomeReader(
 ): (deviceKey: number) => Promise<Home> {
   const { db } = context;
   const summarize = createSummaries(db);
-  const readRows = prepared(db, ([sunday, deviceKey]: (string | number)[]) =>
-    db
-      .selectFrom('students')
-      .innerJoin('devices', 'devices.key', 'students.deviceKey')
-      .innerJoin('schools', 'schools.id', 'students.schoolId')
-      .leftJoin('classes', 'classes.id', 'students.classId')
-      .innerJoin('subscriptions', join =>
-        join
-          .onRef('subscriptions.deviceKey', '=', 'students.deviceKey')
-          .onRef('subscriptions.studentId', '=', 'students.id'),
-      )
-      .innerJoin('boards', 'boards.id', 'subscriptions.boardId')
-      .leftJoin('mealWeeks', join =>
-        join
-          .onRef('mealWeeks.schoolId', '=', 'students.schoolId')
-          .on('sunday', '=', String(sunday)),
-      )
-      .select([...CHOICE_COLUMNS, 'meals', 'fetchedAt', 'expiresAt'])
-      .select([
-        'students.id',
-        'position',
-        'label',
-        'students.schoolId',
-        'students.classId',
-        'students.createdAt',
-      ])
-      .select([
-        'schools.name',
-        'type',
-        'phone',
-        'homepageUrl',
-        'regionCode',
-        'address',
-        'district',
-      ])
-      .select([
-        'classes.name as className',
-        'students.grade',
-        'classNo',
-        'students.schoolYear',
-      ])
-      .select([
-        'subscriptions.id as subscriptionId',
-        'boardId',
-        'pushEnabled',
-        ...FILTER_COLUMNS,
-        'followedAt',
-        'kind',
-        'status',
-        'reason',
-        'revision',
-      ])
-      .where('students.deviceKey', '=', Number(deviceKey)),
+  const readRows = prepared(
+    db,
+    ([sunday, ...deviceKeys]: (string | number)[]) =>
+      db
+        .selectFrom('students')
+        .innerJoin('devices', 'devices.key', 'students.deviceKey')
+        .innerJoin('schools', 'schools.id', 'students.schoolId')
+        .leftJoin('classes', 'classes.id', 'students.classId')
+        .innerJoin('subscriptions', join =>
+          join
+            .onRef('subscriptions.deviceKey', '=', 'students.deviceKey')
+            .onRef('subscriptions.studentId', '=', 'students.id'),
+        )
+        .innerJoin('boards', 'boards.id', 'subscriptions.boardId')
+        .leftJoin('mealWeeks', join =>
+          join
+            .onRef('mealWeeks.schoolId', '=', 'students.schoolId')
+            .on('sunday', '=', String(sunday)),
+        )
+        .select([...CHOICE_COLUMNS, ...WEEK_COLUMNS])
+        .select([
+          'students.deviceKey',
+          'students.id',
+          'position',
+          'label',
+          'students.schoolId',
+          'students.classId',
+          'students.createdAt',
+        ])
+        .select([
+          'schools.name',
+          'type',
+          'phone',
+          'homepageUrl',
+          'regionCode',
+          'address',
+          'district',
+        ])
+        .select([
+          'classes.name as className',
+          'students.grade',
+          'classNo',
+          'students.schoolYear',
+        ])
+        .select([
+          'subscriptions.id as subscriptionId',
+          'boardId',
+          'pushEnabled',
+          ...FILTER_COLUMNS,
+          'followedAt',
+          'kind',
+          'status',
+          'reason',
+          'revision',
+        ])
+        .where('students.deviceKey', 'in', deviceKeys.map(Number)),
   );
 
-  return async deviceKey => {
+  const readFamily = batched(READING, async (deviceKeys: readonly number[]) => {
     const today = seoulDate(context.clock.now());
-    const sunday = weekStart(today);
-    const rows = sortBy(await readRows([sunday, deviceKey]), [
+    const rows = await readRows([weekStart(today), ...deviceKeys]);
+    return deviceKeys.map(key => ({
+      today,
+      found: rows.filter(row => row.deviceKey === key),
+    }));
+  });
+
+  return async deviceKey => {
+    const { today, found } = await readFamily(deviceKey);
+    const rows = sortBy(found, [
       'position',
       row => boardKindSchema.options.indexOf(row.kind),
     ]);
@@ -117,14 +133,7 @@ export function createHomeReader(
       lunch:
         row.meals === null
           ? null
-          : storedLunch(
-              context,
-              {
-                ...pick(row, ['schoolId', 'meals', 'fetchedAt', 'expiresAt']),
-                sunday,
-              } as MealWeekRow,
-              today,
-            ),
+          : storedLunch(context, row as MealWeekRow, today),
       subscriptions: (boardsByStudent[row.position] ?? []).map(
         ({ row: board, summary }) => ({
           id: board.subscriptionId,
