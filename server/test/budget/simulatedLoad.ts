@@ -1,3 +1,4 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { setImmediate } from 'node:timers/promises';
 import { pino } from 'pino';
 import { onTestFinished, vi } from 'vitest';
@@ -12,12 +13,17 @@ import { createTestDatabase } from '../support/database';
 async function launch(environment) {
   const logs = [];
   const log = pino({}, { write: line => logs.push(JSON.parse(line)) });
+  const logDeparture = () => logs.push({ sentAt: Date.now() });
+  subscribe('undici:request:create', logDeparture);
   const service = await createService(readSettings(environment), Date, log);
   await service.api.ready();
   service.startJobs();
   return {
     logs,
-    stop: service.close,
+    stop: () =>
+      service
+        .close()
+        .then(() => unsubscribe('undici:request:create', logDeparture)),
     send: async call => {
       const { statusCode, body } = await service.api.inject(call);
       return { status: statusCode, text: body };
