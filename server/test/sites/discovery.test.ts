@@ -187,7 +187,7 @@ describe('a page with more links to another site than to its own', () => {
   const OFFICE = '가람교육지원청';
   const boardsBeside = (own, address, name, at = '/') =>
     readerOf({
-      [at]: `<title>가람중학교</title>${own}${link(address, '공지사항').repeat(6)}`,
+      [at]: `<title>행복한학교 전주가람중학교</title>${own}${link(address, '공지사항').repeat(6)}`,
       [address]: `<title>공지사항 | ${name}</title>`,
       '/s/M01/index.do': '<title>가람중학교</title>',
       '/s/index.do': MENU,

@@ -10,7 +10,7 @@ import type { SiteHome } from '../platform';
 import { PLATFORMS, UNSUPPORTED_PLATFORM } from '../platforms';
 import type { Visit } from '../session';
 
-const SCHOOL_NAME = /[가-힣]{2,}(?<!방과후|늘봄|우리)(학교|유치원)/;
+const SCHOOL_NAME = /[가-힣]{2,}(?<!방과후|늘봄|우리)(학교|유치원)/g;
 const OFFICE_NAME = /교육(지원)?청/;
 const MOST_SITES_ASKED = 3;
 
@@ -78,9 +78,14 @@ async function bearsOwnName(visit: Visit, site: LinkedSite): Promise<boolean> {
     throw linked;
   }
   const name = linked instanceof SourceError ? '' : nameOn(linked);
-  return SCHOOL_NAME.test(name)
-    ? name.includes(SCHOOL_NAME.exec(nameOn(page))?.[0] ?? '')
-    : isOnItsHost(site) && !OFFICE_NAME.test(name);
+  const schools = name.match(SCHOOL_NAME);
+  if (!schools) {
+    return isOnItsHost(site) && !OFFICE_NAME.test(name);
+  }
+  // One page may put the city before the name.
+  const isAmongThem = (own: string): boolean =>
+    schools.some(school => school.endsWith(own) || own.endsWith(school));
+  return nameOn(page).match(SCHOOL_NAME)?.some(isAmongThem) ?? true;
 }
 
 /** Banners lead to the office and to other schools, and can outnumber a school's own links. */
