@@ -10,6 +10,7 @@ import type { Context, Feature } from '../context';
 import { sendFile } from '../files/sendFile';
 import { Conversions } from './conversions';
 import { AttachmentFetcher } from './fetcher';
+import { sweepPastedPictures } from './pastedPictures';
 import { AttachmentQueue } from './queue';
 import { AttachmentServing } from './serving';
 
@@ -85,7 +86,7 @@ export function attachmentsFeature(context: Context): Feature {
         overlaps: true,
         run: () => queue.run(),
       },
-      { name: 'sweep-files', everyMs: HOUR, run: () => conversions.sweep() },
+      { name: 'sweep-files', everyMs: HOUR, run: async () => {await conversions.sweep(); await sweepPastedPictures(context);} },
     ],
     stop: () => stopping.abort(),
   };

@@ -12,6 +12,7 @@ import { isPassing } from '../sites/pages/refusal';
 import type { Conversions } from './conversions';
 import { download, type Download } from './download';
 import { writeNoticeTexts } from './noticeTexts';
+import { readPastedPicture } from './pastedPictures';
 import { MOST_TIMED_RETRIES, nextRetry } from './requests';
 
 // Until then a site that is down leaves the file pending, since most such failures pass.
@@ -49,22 +50,15 @@ export class AttachmentFetcher {
     demand: Demand,
   ): Promise<Download> {
     const { db, sites } = this.context;
-    const gone = (): SourceError =>
-      new SourceError('removed', 'The notice is no longer stored.');
     if (!url && digest) {
-      const { bytes } = await db
-        .selectFrom('pastedPictures')
-        .select('bytes')
-        .where('attachmentId', '=', id)
-        .executeTakeFirstOrThrow(gone);
-      return { bytes, digest, validator: null };
+      return { bytes: await readPastedPicture(db, id), digest, validator: null };
     }
     const place = await db
       .selectFrom('notices')
       .innerJoin('boards', 'boards.id', 'notices.boardId')
       .select(['sourceUrl', 'platform', 'locator', 'publicUrl'])
       .where('notices.id', '=', noticeId)
-      .executeTakeFirstOrThrow(gone);
+      .executeTakeFirstOrThrow(() => new SourceError('removed', 'The notice is no longer stored.'));
     return download(
       {
         reader: sites.reader(demand),

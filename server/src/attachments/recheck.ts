@@ -9,7 +9,8 @@ import type { Match } from './match';
 
 // An album is gone through in turns, over several reads of its post.
 const MOST_CHECKS_PER_READ = 6;
-const LIGHT_BYTES = 256 * 1024;
+// Letters and posters, which hold the fees and dates, are smaller. Photos are not.
+const LIGHT_BYTES = 3 * 2 ** 20;
 // In poll intervals: just under the hour at which a new post is read again.
 const HEAVY_FILE_GAP = 5;
 

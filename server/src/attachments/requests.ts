@@ -1,4 +1,4 @@
-import { chunk, uniq } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { AttachmentRow } from '../db/tables/attachments';
@@ -68,14 +68,13 @@ export async function requestRows(
   }
 }
 
-/** Has the notices' pictures and files fetched. Gives the ids of those that still wait for a file. */
+/** Has the notices' pictures and files fetched. */
 export async function requestAttachments(
   db: Db,
   context: Timing,
   noticeIds: readonly string[],
   deviceKey?: number,
-): Promise<string[]> {
-  const waiting: string[] = [];
+): Promise<void> {
   for (const ids of chunk(noticeIds, IDS_PER_STATEMENT)) {
     const rows = await db
       .selectFrom('attachments')
@@ -87,11 +86,5 @@ export async function requestAttachments(
       )
       .execute();
     await requestRows(db, context, rows, deviceKey);
-    waiting.push(
-      ...rows
-        .filter(row => row.role === 'file' && row.status === 'pending')
-        .map(row => row.noticeId),
-    );
   }
-  return uniq(waiting);
 }

@@ -1,4 +1,4 @@
-import { chunk, isEqual, pick } from 'es-toolkit';
+import { chunk, isEqual, omit, pick } from 'es-toolkit';
 import type { Db } from '../db/database';
 import type { AttachmentRow } from '../db/tables/attachments';
 
@@ -7,6 +7,7 @@ const ROWS_PER_STATEMENT = 200;
 const READ_WITH_POST = ['position', 'name', 'url', 'host'] as const;
 
 export type AttachmentToStore = Omit<AttachmentRow, 'noticeId'> & {
+  /** Of a pasted picture that is not stored yet. */
   pastedBytes?: Buffer;
 };
 
@@ -31,7 +32,7 @@ export async function storeAttachments(
   const leftOver = new Map(
     (await attachmentsOf(trx, noticeId)).map(row => [row.id, row]),
   );
-  for (const { pastedBytes, ...row } of attachments) {
+  for (const row of attachments) {
     const stored = leftOver.get(row.id);
     leftOver.delete(row.id);
     if (stored) {
@@ -50,14 +51,8 @@ export async function storeAttachments(
     } else {
       await trx
         .insertInto('attachments')
-        .values({ ...row, noticeId })
+        .values({ ...omit(row, ['pastedBytes']), noticeId })
         .execute();
-      if (pastedBytes) {
-        await trx
-          .insertInto('pastedPictures')
-          .values({ attachmentId: row.id, bytes: pastedBytes })
-          .execute();
-      }
     }
   }
   for (const ids of chunk([...leftOver.keys()], ROWS_PER_STATEMENT)) {

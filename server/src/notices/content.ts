@@ -1,6 +1,7 @@
 import { postedDate } from '@notice-board/contract';
 import { isEqual } from 'es-toolkit';
 import { eraseNoticeTexts, writeNoticeTexts } from '../attachments/noticeTexts';
+import { keepPastedPictures } from '../attachments/pastedPictures';
 import { requestAttachments } from '../attachments/requests';
 import { storeAttachments } from '../attachments/store';
 import type { Context } from '../context';
@@ -83,22 +84,17 @@ export async function readContent(
   try {
     const post = await readCleanedPost(context, reader, location, listed);
     // A page that was never read, or whose content was erased, has nothing to correct.
-    if (!stored?.pageTitle || stored.bodyPending) {
-      return contentOf(post, listed, firstContent(post));
-    }
-    if (!post.sourceKey) {
+    const held = stored?.pageTitle && !stored.bodyPending ? stored : undefined;
+    if (held && !post.sourceKey) {
       return new SourceError(
         'notUnderstood',
         'The page is too large to tell whether it is the post.',
       );
     }
     const origin = { reader, location, postUrl: listed.url };
-    return contentOf(
-      post,
-      listed,
-      await compareContent(context, origin, post, stored),
-      stored,
-    );
+    const comparison = held ? await compareContent(context, origin, post, held) : firstContent(post);
+    await keepPastedPictures(context, comparison.attachments);
+    return contentOf(post, listed, comparison, held);
   } catch (error) {
     if (error instanceof QueuedError) {
       throw error;

@@ -107,11 +107,10 @@ function attachmentsToStore(
 ): AttachmentToStore[] {
   return matches.map((match, position) => ({
     ...rowOf(match, position),
-    pastedBytes: match.source.pasted?.bytes,
-    ...(isCorrection &&
-      (match.isReplaced || !match.stored) && {
-        correctionKey: shortHash(match.newDigest ?? identityOf(match.source)),
-      }),
+    ...((match.isReplaced || !match.stored) && {
+      pastedBytes: match.source.pasted?.bytes,
+      correctionKey: isCorrection ? shortHash(match.newDigest ?? identityOf(match.source)) : null,
+    }),
   }));
 }
 

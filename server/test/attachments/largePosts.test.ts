@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { readPastedPicture } from '../../src/attachments/pastedPictures';
 import { addressesIn, classWithFiles, pasted, picture } from './support';
 
 const MEGABYTE = 2 ** 20;
@@ -30,7 +31,7 @@ test.each([
   },
 );
 
-test('three pasted 5 MB pictures keep the notice’s words', async () => {
+test('three pasted 5 MB pictures keep the notice’s words, and are stored in small pieces', async () => {
   const { server, publish, listed, imageAt } = await classWithFiles();
   const red = await picture('red');
   const heavy = range(3).map(fill =>
@@ -48,6 +49,12 @@ test('three pasted 5 MB pictures keep the notice’s words', async () => {
   expect(
     await Promise.all(addressesIn(notice.bodyHtml).map(imageAt)),
   ).toMatchObject(Array(3).fill({ colour: 'red' }));
+
+  const { db } = server.context;
+  const [, , id] = addressesIn(notice.bodyHtml)[2].split('/');
+  expect((await readPastedPicture(db, id)).equals(heavy[2])).toBe(true);
+  const pieces = await db.selectFrom('pastedPictures').selectAll().execute();
+  expect(Math.max(...pieces.map(({ bytes }) => bytes.length))).toBeLessThan(MEGABYTE);
 });
 
 test('an endless answer leaves a stored notice as it was', async () => {

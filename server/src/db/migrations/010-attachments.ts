@@ -77,15 +77,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await schema
     .createTable('pastedPictures')
-    .$call(columns({ attachmentId: 'text', bytes: 'bytea' }))
-    .addPrimaryKeyConstraint('pastedPicturesKey', ['attachmentId'])
-    .addForeignKeyConstraint(
-      'pastedPicturesAttachment',
-      ['attachmentId'],
-      'attachments',
-      ['id'],
-      key => key.onDelete('cascade'),
-    )
+    .$call(columns({ attachmentId: 'text', start: 'integer', storedAt: 'bigint', bytes: 'bytea' }))
+    .addPrimaryKeyConstraint('pastedPicturesKey', ['attachmentId', 'start'])
     .execute();
 
   await schema

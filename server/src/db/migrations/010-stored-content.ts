@@ -129,7 +129,7 @@ async function writeAttachments(
       .executeTakeFirstOrThrow();
     await db
       .insertInto('pastedPictures')
-      .values({ attachmentId: token, bytes })
+      .values({ attachmentId: token, start: 0, storedAt: 0, bytes })
       .execute();
     await db
       .updateTable('attachments')
