@@ -40,6 +40,8 @@ export const studentEditSchema = z.object({
   followedAt: z
     .partialRecord(boardKindSchema, z.iso.datetime({ offset: true }))
     .optional(),
+  /** With `followedAt`: when the phone last found the student on the server. Such a subscription is alerted to the posts from that day on. */
+  heardAt: z.iso.datetime({ offset: true }).optional(),
 });
 export type StudentEdit = z.infer<typeof studentEditSchema>;
 

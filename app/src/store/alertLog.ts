@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { union } from 'es-toolkit';
 import { noticesRenamed } from './noticesRenamed';
 
 // Far more than the pushes of the days for which a server, or its backup, may send one again.
@@ -14,7 +15,7 @@ export const alertLog = createSlice({
   initialState,
   reducers: {
     shown(state, { payload: ids }: PayloadAction<string[]>) {
-      state.shownPushes = [...state.shownPushes, ...ids].slice(-MOST_IDS);
+      state.shownPushes = union(state.shownPushes, ids).slice(-MOST_IDS);
     },
     opened(state, { payload: id }: PayloadAction<string>) {
       state.openedPushes = [...state.openedPushes, id].slice(-MOST_IDS);

@@ -15,6 +15,8 @@ export interface Unapplied {
 
 export interface ServerCopy {
   lastRefresh: number | null;
+  /** The last refresh that found every child on the server as the parent chose it. */
+  inStepAt?: number | null;
   /** The parent's choices that the server is not known to hold. */
   unapplied: Partial<Record<Subject, Unapplied>>;
 }
@@ -32,6 +34,9 @@ export const serverCopy = createSlice({
     compared(state, { payload }: PayloadAction<ServerCopy['unapplied']>) {
       if (!isEqual(state.unapplied, payload)) {
         state.unapplied = payload;
+      }
+      if (!Object.keys(payload).some(subject => subject.startsWith('child/'))) {
+        state.inStepAt = state.lastRefresh;
       }
     },
   },

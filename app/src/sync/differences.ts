@@ -18,7 +18,7 @@ import {
   type Child,
 } from '../store/child';
 import { selectQuietTimes } from '../store/selectors';
-import type { Subject } from '../store/serverCopy';
+import type { ServerCopy, Subject } from '../store/serverCopy';
 import { quietTimesOf } from '../store/settings';
 import type { State } from '../store/state';
 
@@ -65,7 +65,7 @@ function deviceDifferences(state: State, copy: Home['device']): Difference[] {
   return found;
 }
 
-function childCalls(child: Child, copy: Student | undefined): Call[] {
+function childCalls(child: Child, copy: Student | undefined, { inStepAt }: ServerCopy): Call[] {
   if (
     copy?.label !== child.label ||
     !isSamePlace(child, copy) ||
@@ -81,6 +81,7 @@ function childCalls(child: Child, copy: Student | undefined): Call[] {
           'followedAt',
         ]),
         ...placementOf(child),
+        heardAt: inStepAt ? new Date(inStepAt).toISOString() : undefined,
       }),
     ];
   }
@@ -103,7 +104,7 @@ export function differences(state: State, copy: Home): Difference[] {
       })),
     ...sortBy(Object.values(children), ['position']).flatMap(child => {
       const student = copy.items.find(({ id }) => id === child.id);
-      return childCalls(child, student).map((call): Difference => ({
+      return childCalls(child, student, state.serverCopy).map((call): Difference => ({
         subject: `child/${child.id}`,
         call,
         isAbsent: !student,

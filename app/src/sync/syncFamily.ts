@@ -11,6 +11,7 @@ import { sharingNextRun } from '../utils/oneAtATime';
 import { Caller } from './caller';
 import { registrationOf } from './differences';
 import { withFamilyLock } from './familyLock';
+import { silenceKnownNotices } from './lostBoards';
 import { Mending } from './mending';
 
 /** A Wi-Fi sign-in page may answer in JSON too. */
@@ -52,6 +53,7 @@ async function mendServer(
     if (caller.isErased || store.getState().family.children !== children) {
       return true;
     }
+    silenceKnownNotices(copy);
     store.dispatch(homeAnswered(copy));
     return mending.round(copy);
   });

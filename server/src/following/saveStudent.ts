@@ -15,6 +15,7 @@ import { within } from '../util/waiting';
 import { changeFollowing } from './changeFollowing';
 import { chooseBoards } from './chosenBoards';
 import { refuseOverLimits } from './limits';
+import { oweMissedPosts } from './missedPosts';
 import { subscribe } from './subscriptions';
 
 // After this the student is saved anyway, and the poller finds the boards.
@@ -152,7 +153,13 @@ export async function saveStudent(
           await requestLookUp(trx, context, board);
         }
       }
-      await subscribe(trx, context, deviceKey, student, boards);
+      const created = await subscribe(trx, context, deviceKey, student, boards);
+      if (asked.heardAt) {
+        await oweMissedPosts(trx, context, created, Date.parse(asked.heardAt));
+      }
     },
   );
+  if (asked.heardAt) {
+    context.signals.send('pushesChanged', [deviceKey]);
+  }
 }
