@@ -76,6 +76,7 @@ export const settingsSchema = z.looseObject({
 
 export const serverCopySchema = z.looseObject({
   lastRefresh: z.number().nullable(),
+  inStepAt: z.number().nullish(),
   unapplied: z.record(
     z.string(),
     z.looseObject({

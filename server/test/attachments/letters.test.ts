@@ -185,3 +185,11 @@ test('a worker that fails to start blames no file, and the retry outlives a rest
     { status: 'ready' },
   ]);
 });
+
+test('a first read fetches today’s letter, so that Home shows its words', async () => {
+  const { subscription } = await classWithFiles({
+    prepare: ({ board }) =>
+      board.post({ title: '우유 급식', body: '', files: [milk()] }),
+  });
+  expect((await subscription()).newestNotice.preview).toContain('흰 우유');
+});

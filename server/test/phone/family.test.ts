@@ -1,5 +1,6 @@
 import { HOUR } from '@notice-board/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createTestClock } from '../support/clock';
 import { postMany } from '../support/scene';
 import { serverAndApp } from './scene';
 
@@ -114,6 +115,23 @@ test.each(['restored', 'emptied'])(
     expect(app.alerts).toEqual(['A', 'B']);
   },
 );
+
+test('a post made while the database has lost the child alerts, and that day’s known posts do not', async () => {
+  vi.useFakeTimers({ toFake: ['Date'], now: createTestClock().now(), shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
+  const { server, app, board, pollAndWake, restore, emptyDatabase } = await parentOfOne(
+    own => own.post({ title: '등록 전' }),
+  );
+  board.post({ title: 'A' });
+  await pollAndWake();
+  await restore(emptyDatabase);
+  board.post({ title: 'B' });
+  await app.restart();
+  await app.wakeUp();
+  await server.runJobs();
+  await pollAndWake();
+  expect(app.alerts).toEqual(['A', 'B']);
+});
 
 test('quiet hours that were moved offline hold the post that was made meanwhile', async () => {
   const { server, app, board, pollAndWake } = await parentOfOne();
