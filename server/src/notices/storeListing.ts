@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow } from '../db/tables/notices';
 import { storeContent, type Content } from './content';
+import { inOrderOfArrival } from './dayOrder';
 import { STORED_COLUMNS, type Listing, type StoredNotice } from './listing';
 import { isShown } from './present';
 import { reconcile, type Reconciliation } from './reconcile';
@@ -64,7 +65,8 @@ export async function storeListing(
     }
   }
 
-  const rows = added.map(post => {
+  const ordered = await inOrderOfArrival(trx, context, board, added);
+  const rows = ordered.map(post => {
     const row = listedNotice(board.id, post, now);
     const content = contents.get(post.sourcePostId);
     // Whoever reads history asks for the bodies that they need.

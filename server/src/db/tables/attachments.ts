@@ -53,9 +53,11 @@ export interface AttachmentRow {
   correctionKey: string | null;
 }
 
-/** A pasted picture has no address to be fetched from again. */
+/** A piece of a pasted picture, which has no address to be fetched from again. */
 export interface PastedPictureRow {
   attachmentId: string;
+  start: number;
+  storedAt: number;
   bytes: Buffer;
 }
 
