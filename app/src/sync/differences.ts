@@ -65,7 +65,11 @@ function deviceDifferences(state: State, copy: Home['device']): Difference[] {
   return found;
 }
 
-function childCalls(child: Child, copy: Student | undefined, { inStepAt }: ServerCopy): Call[] {
+function childCalls(
+  child: Child,
+  copy: Student | undefined,
+  { inStepAt }: ServerCopy,
+): Call[] {
   if (
     copy?.label !== child.label ||
     !isSamePlace(child, copy) ||
@@ -104,11 +108,13 @@ export function differences(state: State, copy: Home): Difference[] {
       })),
     ...sortBy(Object.values(children), ['position']).flatMap(child => {
       const student = copy.items.find(({ id }) => id === child.id);
-      return childCalls(child, student, state.serverCopy).map((call): Difference => ({
-        subject: `child/${child.id}`,
-        call,
-        isAbsent: !student,
-      }));
+      return childCalls(child, student, state.serverCopy).map(
+        (call): Difference => ({
+          subject: `child/${child.id}`,
+          call,
+          isAbsent: !student,
+        }),
+      );
     }),
   ];
 }

@@ -86,7 +86,14 @@ export function attachmentsFeature(context: Context): Feature {
         overlaps: true,
         run: () => queue.run(),
       },
-      { name: 'sweep-files', everyMs: HOUR, run: async () => {await conversions.sweep(); await sweepPastedPictures(context);} },
+      {
+        name: 'sweep-files',
+        everyMs: HOUR,
+        run: async () => {
+          await conversions.sweep();
+          await sweepPastedPictures(context);
+        },
+      },
     ],
     stop: () => stopping.abort(),
   };

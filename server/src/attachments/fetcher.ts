@@ -51,14 +51,20 @@ export class AttachmentFetcher {
   ): Promise<Download> {
     const { db, sites } = this.context;
     if (!url && digest) {
-      return { bytes: await readPastedPicture(db, id), digest, validator: null };
+      return {
+        bytes: await readPastedPicture(db, id),
+        digest,
+        validator: null,
+      };
     }
     const place = await db
       .selectFrom('notices')
       .innerJoin('boards', 'boards.id', 'notices.boardId')
       .select(['sourceUrl', 'platform', 'locator', 'publicUrl'])
       .where('notices.id', '=', noticeId)
-      .executeTakeFirstOrThrow(() => new SourceError('removed', 'The notice is no longer stored.'));
+      .executeTakeFirstOrThrow(
+        () => new SourceError('removed', 'The notice is no longer stored.'),
+      );
     return download(
       {
         reader: sites.reader(demand),

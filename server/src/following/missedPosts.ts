@@ -4,20 +4,22 @@ import type { Db } from '../db/database';
 import { PUSH_LIFETIME, queuePushes } from '../push/queue';
 
 /**
- * For subscriptions that the database had lost. They count as saved when the phone last heard of
- * them, which a board's first read goes by. What was stored since is queued here.
+ * For the subscriptions that a save has just brought back. They count as saved when the phone last
+ * heard of them, which a board's first read goes by. What was stored since is queued here.
  */
 export async function oweMissedPosts(
   trx: Db,
   context: Context,
-  subscriptionIds: string[],
+  save: { deviceKey: number; studentId: string; at: number },
   heardAt: number,
 ): Promise<void> {
   const now = context.clock.now();
   const restored = await trx
     .selectFrom('subscriptions')
     .select(['id', 'deviceKey', 'boardId', 'followedAt'])
-    .where('id', 'in', ['', ...subscriptionIds])
+    .where('deviceKey', '=', save.deviceKey)
+    .where('studentId', '=', save.studentId)
+    .where('savedAt', '>=', save.at)
     .execute();
   for (const { id, deviceKey, boardId, followedAt } of restored) {
     const savedAt = Math.max(

@@ -153,9 +153,14 @@ export async function saveStudent(
           await requestLookUp(trx, context, board);
         }
       }
-      const created = await subscribe(trx, context, deviceKey, student, boards);
+      const save = {
+        deviceKey,
+        studentId: student.id,
+        at: context.clock.now(),
+      };
+      await subscribe(trx, context, deviceKey, student, boards);
       if (asked.heardAt) {
-        await oweMissedPosts(trx, context, created, Date.parse(asked.heardAt));
+        await oweMissedPosts(trx, context, save, Date.parse(asked.heardAt));
       }
     },
   );

@@ -92,7 +92,9 @@ export async function readContent(
       );
     }
     const origin = { reader, location, postUrl: listed.url };
-    const comparison = held ? await compareContent(context, origin, post, held) : firstContent(post);
+    const comparison = held
+      ? await compareContent(context, origin, post, held)
+      : firstContent(post);
     await keepPastedPictures(context, comparison.attachments);
     return contentOf(post, listed, comparison, held);
   } catch (error) {

@@ -109,7 +109,9 @@ function attachmentsToStore(
     ...rowOf(match, position),
     ...((match.isReplaced || !match.stored) && {
       pastedBytes: match.source.pasted?.bytes,
-      correctionKey: isCorrection ? shortHash(match.newDigest ?? identityOf(match.source)) : null,
+      correctionKey: isCorrection
+        ? shortHash(match.newDigest ?? identityOf(match.source))
+        : null,
     }),
   }));
 }

@@ -2,7 +2,7 @@ import { LIMITS, type SeoulDate } from '@notice-board/contract';
 import { changeBoard, locationOf, recordProgress } from '../boards/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import type { BoardProgress, BoardRow } from '../db/tables/notices';
+import type { BoardProgress, BoardRow, NoticeRow } from '../db/tables/notices';
 import type { Demand } from '../sites/budget/demand';
 import type { Listing, StoredNotice } from './listing';
 import { PageWalk } from './pageWalk';
@@ -124,18 +124,18 @@ export async function sweepBoard(
   });
 }
 
-/** Whether the list pages around a notice's place lack it. */
+/** Whether the list pages around a notice's place lack it, or have locked it since its page was read. */
 export async function listLacks(
   context: Context,
   board: BoardRow,
-  { id, position }: StoredNotice,
+  { id, position, bodyPending }: NoticeRow,
   demand: Demand,
 ): Promise<boolean> {
   const isAmong = (notices: Set<StoredNotice>): boolean =>
     [...notices].some(notice => notice.id === id);
   const isSettled = ({ listed, lacking }: Reconciliation): boolean =>
     isAmong(listed) || isAmong(lacking);
-  const { lacking } = await walkAndStore(
+  const { lacking, locked } = await walkAndStore(
     context,
     board,
     demand,
@@ -147,5 +147,5 @@ export async function listLacks(
       }
     },
   );
-  return isAmong(lacking);
+  return isAmong(lacking) || (!bodyPending && isAmong(locked));
 }

@@ -1,44 +1,40 @@
 import { LIMITS, SECOND, type Notice } from '@notice-board/contract';
 import { requestAttachments } from '../attachments/requests';
 import type { Context } from '../context';
-import type { NoticeRow } from '../db/tables/notices';
 import { ignoreQueued } from '../sites/errors';
 import { intervals } from '../util/intervals';
 import { within } from '../util/waiting';
 import { presentNotices } from './present';
-import { findFollowedNotice } from './queries';
+import { findFollowedNotice, type FollowedNotice } from './queries';
 import { rereadNotice } from './reread';
 
 // Long enough for a phone that is still waiting to ask again.
 const WANTED_FOR = 2 * LIMITS.noticeWaitSeconds * SECOND;
 const INTERVALS_FOR_A_HUGE_PAGE = 6;
 
+/** Openings have a page read once an interval. One that comes sooner books the next read, or a correction just made would wait for another parent. */
 async function readForParent(
   context: Context,
   deviceKey: number,
-  {
-    id,
-    openedAt,
-    bodyTooLarge,
-  }: Pick<NoticeRow, 'id' | 'openedAt' | 'bodyTooLarge'>,
+  { id, openedAt, checkAt, bodyTooLarge }: FollowedNotice,
 ): Promise<void> {
   const { db, clock } = context;
+  const notice = db.updateTable('notices').where('id', '=', id);
+  const readAt = Math.min(
+    openedAt + intervals(context, bodyTooLarge ? INTERVALS_FOR_A_HUGE_PAGE : 1),
+    checkAt ?? Infinity,
+  );
   await requestAttachments(db, context, [id], deviceKey);
-  if (
-    clock.now() - openedAt >=
-    intervals(context, bodyTooLarge ? INTERVALS_FOR_A_HUGE_PAGE : 1)
-  ) {
+  if (readAt <= clock.now()) {
     await rereadNotice(context, id, {
       lane: 'parent',
       deviceKey,
       signal: AbortSignal.timeout(WANTED_FOR),
     });
-    await db
-      .updateTable('notices')
-      .set({ openedAt: clock.now() })
-      .where('id', '=', id)
-      .execute();
+    await notice.set({ openedAt: clock.now() }).execute();
     await requestAttachments(db, context, [id], deviceKey);
+  } else if (openedAt <= clock.now() && !bodyTooLarge) {
+    await notice.set({ openedAt: readAt, checkAt: readAt }).execute();
   }
 }
 

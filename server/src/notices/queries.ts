@@ -31,14 +31,16 @@ export function findFollowedBoard(
     .executeTakeFirstOrThrow(notFound);
 }
 
+export type FollowedNotice = ShownRow & Pick<NoticeRow, 'openedAt' | 'checkAt'>;
+
 export function findFollowedNotice(
   db: Db,
   deviceKey: number,
   id: string,
-): Promise<ShownRow & Pick<NoticeRow, 'openedAt'>> {
+): Promise<FollowedNotice> {
   return db
     .selectFrom('notices')
-    .select([...NOTICE_COLUMNS, 'openedAt'])
+    .select([...NOTICE_COLUMNS, 'openedAt', 'checkAt'])
     .where('id', '=', id)
     .where('boardId', 'in', followedBy(db, deviceKey))
     .executeTakeFirstOrThrow(notFound);

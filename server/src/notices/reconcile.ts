@@ -34,6 +34,8 @@ export interface Reconciliation {
   listed: Set<StoredNotice>;
   /** The list lacks these at their place. Only a notice's own page can confirm that it is gone. */
   lacking: Set<StoredNotice>;
+  /** The listed ones that the list marks as private. */
+  locked: Set<StoredNotice>;
   /** The list ends in a notice that an earlier poll saw, so no news lies further down. */
   isCaughtUp: boolean;
   /** By its serial number the last row is newer than all that earlier polls saw, so news may lie further down. */
@@ -72,7 +74,10 @@ function changesTo(
     ...(Number(post.pinned) !== notice.pinned && {
       pinned: Number(post.pinned),
     }),
-    ...(url !== notice.sourceUrl && { sourceUrl: url }),
+    ...(url !== notice.sourceUrl && {
+      sourceUrl: url,
+      ...(post.locked && { checkAt: now }),
+    }),
     ...(postedDate(postedAt) !== postedDate(notice.postedAt) && {
       postedAt,
       sortKey: sortKeyOf(post, now),
@@ -89,8 +94,10 @@ function changesTo(
       ...(notice.revision <= revision && { title }),
       checkAt: now,
     }),
-    ...(notice.unlisted === 1 && { unlisted: 0, missingSince: null }),
-    ...(notice.withdrawn === 1 && { withdrawn: 0, checkAt: now }),
+    ...(notice.unlisted === 1 &&
+      !post.locked && { unlisted: 0, missingSince: null }),
+    ...(notice.withdrawn === 1 &&
+      !post.locked && { withdrawn: 0, checkAt: now }),
   };
 }
 
@@ -153,6 +160,7 @@ export function reconcile(
   );
 
   const postOf = new Map([...known].map(([post, notice]) => [notice, post]));
+  const locked = new Set(stored.filter(notice => postOf.get(notice)?.locked));
   const changes = new Map<string, Partial<NoticeRow>>();
   for (const notice of stored) {
     const post = postOf.get(notice);
@@ -180,6 +188,7 @@ export function reconcile(
     renumbered,
     listed,
     lacking,
+    locked,
     isCaughtUp:
       lastNotice !== undefined &&
       hasItsId(lastNotice) &&
@@ -192,7 +201,7 @@ export function reconcile(
           (hasItsId(notice) && serialOf(notice) < serialOf(last)),
       ),
     callsForSweep: [...listed].some(
-      notice => !hasItsId(notice) || notice.unlisted,
+      notice => !hasItsId(notice) || (notice.unlisted && !locked.has(notice)),
     ),
     readFrom,
     readDownTo,

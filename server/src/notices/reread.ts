@@ -10,6 +10,7 @@ import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
+import { isPassing } from '../sites/pages/refusal';
 import { fullTitle, readContent, storeContent, type Content } from './content';
 import { listLacks } from './laterPages';
 import { noticeWithId, withContent } from './rows';
@@ -32,6 +33,17 @@ export type PageRead = Promise<Content | SourceError>;
 const isTitleOf = ({ title, pageTitle }: NoticeRow, onPage: string): boolean =>
   onPage === pageTitle || onPage === fullTitle(title, onPage);
 
+const saysGone = ({ reason }: SourceError): boolean =>
+  reason === 'removed' || reason === 'loginNeeded';
+
+/** A deleted post's address may also lead to the home page, or to words that we do not know. */
+function mayBeGone(error: SourceError, notice: NoticeRow): boolean {
+  const isOdd = error.reason === 'notUnderstood' && !isPassing(error);
+  return (
+    saysGone(error) || (isOdd && (!notice.bodyPending || notice.unlisted === 1))
+  );
+}
+
 async function examine(
   context: Context,
   board: BoardRow,
@@ -49,7 +61,7 @@ async function examine(
       notice,
     ));
   if (page instanceof SourceError) {
-    if (page.reason !== 'removed' && page.reason !== 'loginNeeded') {
+    if (!mayBeGone(page, notice)) {
       return 'failed';
     }
     // A notice that has lost its id may find another post at its address.
@@ -66,7 +78,10 @@ async function examine(
   if (isLacking instanceof SourceError) {
     return 'failed';
   }
-  return isLacking ? 'missing' : 'gone';
+  if (isLacking) {
+    return 'missing';
+  }
+  return page instanceof SourceError && !saysGone(page) ? 'failed' : 'gone';
 }
 
 async function storeFinding(

@@ -1,4 +1,5 @@
 import { LIMITS, seoulMidnight } from '@notice-board/contract';
+import { union } from 'es-toolkit';
 import { requestAttachments } from '../attachments/requests';
 import { changeBoard, recordGoodPolls, recordProgress } from '../boards/store';
 import type { Context } from '../context';
@@ -10,7 +11,7 @@ import { oldestNewsDate } from '../notices/news';
 import { PageWalk } from '../notices/pageWalk';
 import type { AddedPost } from '../notices/reconcile';
 import { rereadNotice } from '../notices/reread';
-import { nextSweep, unreadSince } from '../notices/schedule';
+import { freshAtOf, nextSweep, unreadSince } from '../notices/schedule';
 import { announceReturn, storeListing } from '../notices/storeListing';
 import { queuePushes } from '../push/queue';
 import type { Demand } from '../sites/budget/demand';
@@ -33,7 +34,7 @@ interface FetchedPosts {
   listing: Listing;
   fingerprint: string;
   contents: NewPages['contents'];
-  waiting: KeptWaiting;
+  readAt: number;
 }
 
 const isPushed = (post: AddedPost, waiting: KeptWaiting): boolean =>
@@ -63,7 +64,7 @@ async function storePoll(
   trx: Db,
   context: Context,
   board: BoardRow,
-  { listing, fingerprint, contents, waiting }: FetchedPosts,
+  { listing, fingerprint, contents, readAt }: FetchedPosts,
 ): Promise<number[]> {
   const now = context.clock.now();
   const isFirstRead = board.lastPolledAt === null;
@@ -86,9 +87,16 @@ async function storePoll(
   });
   await recordGoodPolls(trx, context, [board.id]);
 
+  // More parents may have saved a child while the board was being read.
+  const waiting = await keptWaiting(trx, board, readAt);
   const pushed = added.filter(post => isPushed(post, waiting));
   const ids = pushed.map(post => post.id);
-  await requestAttachments(trx, context, ids);
+  const ofToday = added.filter(post => freshAtOf(post, now) === now);
+  await requestAttachments(
+    trx,
+    context,
+    union(pushed, ofToday).map(post => post.id),
+  );
   return isFirstRead
     ? queueOwedPushes(trx, context, board.id, pushed, waiting)
     : queuePushes(trx, context, board.id, ids);
@@ -106,7 +114,8 @@ export async function pollBoard(
     return first ?? 'unchanged';
   }
   const isFirstRead = board.lastPolledAt === null;
-  const waiting = await keptWaiting(db, board, clock.now());
+  const readAt = clock.now();
+  const waiting = await keptWaiting(db, board, readAt);
   const owedFrom = firstDayOwed(waiting);
 
   const walk = await PageWalk.from(context, board, first, 'poll');
@@ -135,7 +144,7 @@ export async function pollBoard(
     listing,
     fingerprint: first.fingerprint,
     contents,
-    waiting,
+    readAt,
   };
   const alerted = await changeBoard(context, board.id, async (trx, locked) =>
     // If the board was moved, left or first read meanwhile, the next poll starts afresh.

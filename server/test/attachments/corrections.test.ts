@@ -138,26 +138,32 @@ test('files whose addresses change with a renumbering are no correction, even th
   expect(moved.attachments[0].url).not.toBe(notice.attachments[0].url);
 });
 
-test.each([[1, 'on opening', 2], [4, 'only hourly', 1]])('a %i MB picture that has to be downloaded whole is checked %s', async (megabytes, _when, downloads) => {
-  const { server, phone, publish, anHourLater } = await classWithFiles();
-  const site = { picture: red, downloads: 0 };
-  const host = createServer(({ url }, response) => {
-    site.downloads += Number(url === '/a.png');
-    response.end(
-      url === '/a.png'
-        ? Buffer.concat([site.picture, Buffer.alloc(megabytes * 2 ** 20)])
-        : '',
-    );
-  }).listen(0, '127.0.0.1');
-  await once(host, 'listening');
-  onTestFinished(() => host.close().closeAllConnections());
+test.each([
+  [1, 'on opening', 2],
+  [4, 'only hourly', 1],
+])(
+  'a %i MB picture that has to be downloaded whole is checked %s',
+  async (megabytes, _when, downloads) => {
+    const { server, phone, publish, anHourLater } = await classWithFiles();
+    const site = { picture: red, downloads: 0 };
+    const host = createServer(({ url }, response) => {
+      site.downloads += Number(url === '/a.png');
+      response.end(
+        url === '/a.png'
+          ? Buffer.concat([site.picture, Buffer.alloc(megabytes * 2 ** 20)])
+          : '',
+      );
+    }).listen(0, '127.0.0.1');
+    await once(host, 'listening');
+    onTestFinished(() => host.close().closeAllConnections());
 
-  const { notice } = await publish({
-    body: `<img src="http://127.0.0.1:${host.address().port}/a.png">`,
-  });
-  server.clock.advance(10 * MINUTE);
-  await phone.call('GET', `/notices/${notice.id}?wait=10`);
-  expect(site.downloads).toBe(downloads);
-  site.picture = blue;
-  expect(await anHourLater()).toMatchObject({ edited: true });
-});
+    const { notice } = await publish({
+      body: `<img src="http://127.0.0.1:${host.address().port}/a.png">`,
+    });
+    server.clock.advance(10 * MINUTE);
+    await phone.call('GET', `/notices/${notice.id}?wait=10`);
+    expect(site.downloads).toBe(downloads);
+    site.picture = blue;
+    expect(await anHourLater()).toMatchObject({ edited: true });
+  },
+);

@@ -54,7 +54,9 @@ test('three pasted 5 MB pictures keep the notice’s words, and are stored in sm
   const [, , id] = addressesIn(notice.bodyHtml)[2].split('/');
   expect((await readPastedPicture(db, id)).equals(heavy[2])).toBe(true);
   const pieces = await db.selectFrom('pastedPictures').selectAll().execute();
-  expect(Math.max(...pieces.map(({ bytes }) => bytes.length))).toBeLessThan(MEGABYTE);
+  expect(Math.max(...pieces.map(({ bytes }) => bytes.length))).toBeLessThan(
+    MEGABYTE,
+  );
 });
 
 test('an endless answer leaves a stored notice as it was', async () => {

@@ -17,7 +17,9 @@ test.each([
     const daysAgo = days =>
       new Date(server.clock.now() - days * DAY).toISOString();
     if (isRead) {
-      await (await server.newPhone()).addStudent('서준', school.id, '3학년 2반');
+      await (
+        await server.newPhone()
+      ).addStudent('서준', school.id, '3학년 2반');
       await pass(server, 0, MINUTE);
     }
     const phone = await server.newPhone();

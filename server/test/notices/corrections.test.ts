@@ -163,3 +163,21 @@ test('a corrected title makes a notice unread even when its page is private', as
   });
   expect(isReadAs(read.contentKey, corrected)).toBe(false);
 });
+
+test('a fee that changes between two openings minutes apart is seen an interval after the first', async () => {
+  const { server, board, phone, notices } = await followedClass({
+    prepare: scene => postDaily(scene.board, 20),
+  });
+  const { id } = (await notices())[10];
+  const open = () => phone.call('GET', `/notices/${id}?wait=10`);
+  const reads = requestsFor(server, `/${board.posts[10].id}`);
+  await open();
+  board.posts[10].body = '15,000원';
+  for (const minutes of [2, 7, 1]) {
+    await open();
+    await pass(server, minutes * MINUTE);
+  }
+  expect((await notices())[10].bodyText).toBe('15,000원');
+  await open();
+  expect(reads).toHaveLength(2);
+});

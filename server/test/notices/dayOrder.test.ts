@@ -4,7 +4,12 @@ import { pollNow } from '../../src/polling/poller';
 import { pass, serverForTest, titlesOf } from '../support/scene';
 
 test.each([
-  ['count their posts apart', [6, 1], [7, 2, 8], ['schoolNotice', 'homeLetter']],
+  [
+    'count their posts apart',
+    [6, 1],
+    [7, 2, 8],
+    ['schoolNotice', 'homeLetter'],
+  ],
   ['both start at 1', [], [1, 1, 2], ['schoolNotice', 'homeLetter']],
   ['share a counter', [1, 2], [3, 4, 5], ['homeLetter', 'schoolNotice']],
 ])(

@@ -1,11 +1,13 @@
 import { DAY, HOUR, MINUTE } from '@notice-board/contract';
 import { expect, test } from 'vitest';
 import {
+  allNotices,
   followedClass,
   pass,
   postDaily,
   postMany,
   requestsFor,
+  serverForTest,
   titlesOf,
 } from '../support/scene';
 
@@ -18,6 +20,7 @@ test.each([
   ['as the oldest of four', 4, 3, 'gone'],
   ['with its address leading to the list', 12, 0, 'toList'],
   ['by making it private', 12, 9, 'private'],
+  ['with its address showing an unknown page', 25, 14, 'redesigned'],
 ])(
   'a post that is deleted %s is withdrawn by two reads an interval apart',
   async (_how, count, index, fault) => {
@@ -129,7 +132,7 @@ test('a withdrawn post is looked for at widening gaps, and erased after 30 days'
   });
 });
 
-test.each(['gone', 'deleted', 'private', 'toList'])(
+test.each(['gone', 'deleted', 'private', 'toList', 'redesigned'])(
   'post pages that answer "%s" under healthy lists change nothing',
   async fault => {
     const { server, board, phone, notices } = await followedClass({
@@ -201,4 +204,41 @@ test('a post that the list lacks but whose page answers stays, and is not read a
   }
   expect(withdrawnAmong(await notices())).toEqual([]);
   expect(reads).toHaveLength(1);
+});
+
+test.each(['error', 'maintenance'])(
+  'a post that the list lacks stays while its page answers "%s"',
+  async fault => {
+    const { server, school, board, notices } = await followedClass();
+    school.deletedPostFault = fault;
+    board.remove(board.posts[1]);
+    await pass(server, HOUR, INTERVAL, INTERVAL);
+    expect(withdrawnAmong(await notices())).toEqual([]);
+  },
+);
+
+test('a post that the list locks after we have read it is withdrawn until it is unlocked', async () => {
+  const server = await serverForTest();
+  const school = server.province.schools.boardCntsMiddle;
+  const board = school.board('공지사항');
+  const post = board.post({ title: '나중에 잠근 글', body: '명단' });
+  board.post({ title: '처음부터 잠긴 글', locked: true });
+  const phone = await server.newPhone();
+  const { body } = await phone.addStudent('지우', school.id);
+  const notices = () => allNotices(phone, body.subscriptions[0].boardId);
+  await pass(server, 0);
+
+  post.locked = true;
+  await pass(server, INTERVAL, INTERVAL);
+  expect(withdrawnAmong(await notices())).toEqual([post.title]);
+  board.post({ title: '다음 글' });
+  await pass(server, INTERVAL);
+  expect(withdrawnAmong(await notices())).toEqual([post.title]);
+  post.locked = false;
+  await pass(server, INTERVAL);
+  expect((await notices())[2]).toMatchObject({
+    withdrawn: false,
+    bodyText: '명단',
+    version: 1,
+  });
 });

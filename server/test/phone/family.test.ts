@@ -117,11 +117,14 @@ test.each(['restored', 'emptied'])(
 );
 
 test('a post made while the database has lost the child alerts, and that day’s known posts do not', async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: createTestClock().now(), shouldAdvanceTime: true });
+  vi.useFakeTimers({
+    toFake: ['Date'],
+    now: createTestClock().now(),
+    shouldAdvanceTime: true,
+  });
   onTestFinished(() => void vi.useRealTimers());
-  const { server, app, board, pollAndWake, restore, emptyDatabase } = await parentOfOne(
-    own => own.post({ title: '등록 전' }),
-  );
+  const { server, app, board, pollAndWake, restore, emptyDatabase } =
+    await parentOfOne(own => own.post({ title: '등록 전' }));
   board.post({ title: 'A' });
   await pollAndWake();
   await restore(emptyDatabase);

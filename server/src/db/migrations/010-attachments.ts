@@ -77,7 +77,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await schema
     .createTable('pastedPictures')
-    .$call(columns({ attachmentId: 'text', start: 'integer', storedAt: 'bigint', bytes: 'bytea' }))
+    .$call(
+      columns({
+        attachmentId: 'text',
+        start: 'integer',
+        storedAt: 'bigint',
+        bytes: 'bytea',
+      }),
+    )
     .addPrimaryKeyConstraint('pastedPicturesKey', ['attachmentId', 'start'])
     .execute();
 

@@ -87,7 +87,7 @@ export interface NoticeRow extends ContentColumns {
   /** When its own page is next read. */
   checkAt: number | null;
   leasedUntil: number;
-  /** When its page was last read because a parent opened it. */
+  /** When its page was last read, or is booked to be, because a parent opened it. */
   openedAt: number;
   /** Since when its own page has given no content. */
   failingSince: number | null;
