@@ -17,6 +17,8 @@ export interface Post {
   /** A bare name stands for a short text file. */
   files: (string | PostFile)[];
   pinned: boolean;
+  /** Only Gangwon's form of boardCnts shows it. */
+  locked?: boolean;
   fault?: Fault;
 }
 

@@ -5,6 +5,7 @@ import { readBlocks } from '../documents/readBlocks';
 import { withoutSessionIds } from '../documents/wording';
 import { writeBlocks, type WrittenDocument } from '../documents/write';
 import { asSourceError, type SourceError } from '../sites/errors';
+import { isPassing } from '../sites/pages/refusal';
 import { parsePost } from '../sites/parsePost';
 import type { Answer } from '../sites/http/types';
 import type { BoardLocation, PostAddress, SitePost } from '../sites/types';
@@ -89,8 +90,8 @@ export async function cleanPost(
       addressKey: shortHash(address.sourcePostId, address.url),
     };
   } catch (error) {
-    return {
-      failure: pick(asSourceError(error), ['reason', 'message', 'tooLarge']),
-    };
+    const failure = asSourceError(error);
+    const reason = isPassing(failure) ? 'siteDown' : failure.reason;
+    return { failure: { ...pick(failure, ['message', 'tooLarge']), reason } };
   }
 }

@@ -20,8 +20,10 @@ async function readForParent(
 ): Promise<void> {
   const { db, clock } = context;
   const notice = db.updateTable('notices').where('id', '=', id);
+  const gap = intervals(context, bodyTooLarge ? INTERVALS_FOR_A_HUGE_PAGE : 1);
+  const isBooked = openedAt > clock.now();
   const readAt = Math.min(
-    openedAt + intervals(context, bodyTooLarge ? INTERVALS_FOR_A_HUGE_PAGE : 1),
+    isBooked ? openedAt : openedAt + gap,
     checkAt ?? Infinity,
   );
   await requestAttachments(db, context, [id], deviceKey);
@@ -33,7 +35,7 @@ async function readForParent(
     });
     await notice.set({ openedAt: clock.now() }).execute();
     await requestAttachments(db, context, [id], deviceKey);
-  } else if (openedAt <= clock.now() && !bodyTooLarge) {
+  } else if (readAt !== checkAt && !bodyTooLarge) {
     await notice.set({ openedAt: readAt, checkAt: readAt }).execute();
   }
 }

@@ -12,6 +12,7 @@ export const MOST_POST_BYTES = 48 * 2 ** 20;
 
 export interface PostLink extends PostAddress {
   element: Element;
+  locked?: boolean;
 }
 
 /** What one family of school sites does its own way. */

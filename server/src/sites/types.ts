@@ -55,6 +55,8 @@ export interface ListedPost extends PostAddress {
   /** In the form of `Notice.postedAt`. */
   postedAt: string;
   pinned: boolean;
+  /** The list marks it as private. */
+  locked?: boolean;
 }
 
 export interface FirstPage {

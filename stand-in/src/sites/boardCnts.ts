@@ -73,8 +73,8 @@ export const boardCnts: SitePlatform = {
     title.length > LONGEST_TITLE
       ? `${title.slice(0, LONGEST_TITLE)}...`
       : title,
-  postLink: ({ board }, { id }, inside) =>
-    `<a href="javascript:" onclick="javascript:goView('${board.id}','${id}', '0', 'null', 'W', '1', 'N', '')">${inside}</a>`,
+  postLink: ({ board }, { id, locked }, inside) =>
+    `<a href="javascript:" onclick="javascript:goView('${board.id}','${id}', '0', '${locked ? 'Y' : 'null'}', 'W', '1', 'N', '')">${inside}</a>`,
   files: (place, post) =>
     each(
       keyedFiles(place, post),

@@ -44,6 +44,7 @@ export function postLinks(list: Page): PostLink[] {
       ? {
           element: link.element,
           sourcePostId: boardSeq,
+          locked: isLocked,
           url: isLocked
             ? addressOn(list.url, LIST, { boardID })
             : addressOn(list.url, path, query),
