@@ -1,9 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { sortBy } from 'es-toolkit';
-import type { Context } from '../context';
 import type { AttachmentRow } from '../db/tables/attachments';
 import { asSourceError } from '../sites/errors';
-import { intervals } from '../util/intervals';
+import { intervals, type Timing } from '../util/intervals';
 import { download, downloadIfChanged, type FileOrigin } from './download';
 import type { Match } from './match';
 
@@ -14,7 +13,6 @@ const LIGHT_BYTES = 3 * 2 ** 20;
 // In poll intervals: just under the hour at which a new post is read again.
 const HEAVY_FILE_GAP = 5;
 
-type Timing = Pick<Context, 'clock' | 'settings'>;
 type StoredMatch = Match & { stored: AttachmentRow };
 
 /** A file that nobody has seen needs no check, and one that must be downloaded whole is checked less often. */

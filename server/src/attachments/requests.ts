@@ -1,8 +1,7 @@
 import { chunk } from 'es-toolkit';
-import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { AttachmentRow } from '../db/tables/attachments';
-import { intervals } from '../util/intervals';
+import { intervals, type Timing } from '../util/intervals';
 
 const IDS_PER_STATEMENT = 500;
 // The rest of an album is fetched as a parent's phone asks for each picture.
@@ -11,8 +10,6 @@ export const MOST_TIMED_RETRIES = 6;
 
 /** The `fetchAt` of what a parent waits for. */
 export const FOR_A_PARENT = 0;
-
-type Timing = Pick<Context, 'clock' | 'settings'>;
 
 /** A minute, at the usual poll interval. */
 const firstRetryGap = (context: Timing): number => intervals(context, 0.1);

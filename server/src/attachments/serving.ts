@@ -5,6 +5,7 @@ import {
   type AttachmentContent,
 } from '@notice-board/contract';
 import PQueue from 'p-queue';
+import { followedBy } from '../boards/followedBy';
 import type { Context } from '../context';
 import { UnreadableFile } from '../convert/unreadable';
 import type { AttachmentRow } from '../db/tables/attachments';
@@ -133,14 +134,7 @@ export class AttachmentServing {
       .where('attachments.id', '=', id)
       .where('withdrawn', '=', 0);
     if (deviceKey !== undefined) {
-      query = query.where(
-        'boardId',
-        'in',
-        db
-          .selectFrom('subscriptions')
-          .select('boardId')
-          .where('deviceKey', '=', deviceKey),
-      );
+      query = query.where('boardId', 'in', followedBy(db, deviceKey));
     }
     return query.executeTakeFirstOrThrow(notFound);
   }

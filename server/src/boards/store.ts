@@ -10,6 +10,7 @@ import type { BoardLocation, PlatformName } from '../sites/types';
 import { intervals } from '../util/intervals';
 import type { Claim } from '../util/leasedJobRunner';
 import { shortHash } from '../util/shortHash';
+import { followedBy } from './followedBy';
 import type { BoardIdentity } from './lookUp';
 
 // Every change to a board's row is one of the transitions in this file.
@@ -271,12 +272,8 @@ export function requestEarlyPoll(
   deviceKey: number,
 ): Promise<BoardRow[]> {
   const now = context.clock.now();
-  const followed = context.db
-    .selectFrom('subscriptions')
-    .select('boardId')
-    .where('deviceKey', '=', deviceKey);
   const rested = unlockedBoards(context)
-    .where('id', 'in', followed)
+    .where('id', 'in', followedBy(context.db, deviceKey))
     .where('hurriedAt', '<=', now - LEAST_GAP_BETWEEN_PULLS)
     .where('retryAt', '<=', now);
   return updateAll(context, rested, { hurriedAt: now });

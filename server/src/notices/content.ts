@@ -130,15 +130,3 @@ export async function eraseContent(trx: Db, noticeId: string): Promise<void> {
   await storeAttachments(trx, noticeId, []);
   await eraseNoticeTexts(trx, noticeId);
 }
-
-const ELLIPSIS = / ?(\.{2,3}|…)$/;
-
-export const isCutShort = (listedTitle: string): boolean =>
-  ELLIPSIS.test(listedTitle);
-
-/** Lists shorten long titles, and the post's own page has the whole. */
-export function fullTitle(listed: string, onPage: string): string {
-  return isCutShort(listed) && onPage.startsWith(listed.replace(ELLIPSIS, ''))
-    ? onPage
-    : listed;
-}

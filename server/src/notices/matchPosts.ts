@@ -1,13 +1,13 @@
 import { postedDate } from '@notice-board/contract';
 import { groupBy, sortBy } from 'es-toolkit';
 import type { ListedPost } from '../sites/types';
-import { fullTitle } from './content';
 import {
   inSequence,
   serialOf,
   type Listing,
   type StoredNotice,
 } from './listing';
+import { fullTitle } from './titles';
 
 export interface Matching {
   known: Map<ListedPost, StoredNotice>;

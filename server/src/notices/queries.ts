@@ -1,22 +1,13 @@
 import type { NoticeQuery } from '@notice-board/contract';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Db, Tables } from '../db/database';
+import { sql, type SqlBool } from 'kysely';
+import { followedBy } from '../boards/followedBy';
+import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import { ApiError } from '../http/errors';
 import { NOTICE_COLUMNS, type ShownRow } from './present';
 import { holdsWords } from './search';
 
 const notFound = (): ApiError => new ApiError('not_found');
-
-function followedBy(
-  db: Db,
-  deviceKey: number,
-): SelectQueryBuilder<Tables, 'subscriptions', { boardId: string }> {
-  return db
-    .selectFrom('subscriptions')
-    .select('boardId')
-    .where('deviceKey', '=', deviceKey);
-}
 
 export function findFollowedBoard(
   db: Db,

@@ -3,7 +3,6 @@ import { dropWhile, minBy, sortBy } from 'es-toolkit';
 import type { BoardProgress, BoardRow, NoticeRow } from '../db/tables/notices';
 import type { ListedPost } from '../sites/types';
 import { shortHash } from '../util/shortHash';
-import { fullTitle } from './content';
 import {
   inSequence,
   serialOf,
@@ -14,6 +13,7 @@ import { matchPosts } from './matchPosts';
 import { findNews } from './news';
 import { placePosts } from './placePosts';
 import { progressAfter } from './progress';
+import { fullTitle } from './titles';
 
 type Board = BoardProgress & Pick<BoardRow, 'boardKey' | 'lastPolledAt'>;
 

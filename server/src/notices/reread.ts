@@ -11,11 +11,12 @@ import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
 import { isPassing } from '../sites/pages/refusal';
-import { fullTitle, readContent, storeContent, type Content } from './content';
+import { readContent, storeContent, type Content } from './content';
 import { listLacks } from './laterPages';
 import { noticeWithId, withContent } from './rows';
 import { afterAbsence, type Absence } from './schedule';
 import { announceReturn } from './storeListing';
+import { fullTitle } from './titles';
 
 // If a list or another process changed one of these during the read, the read is repeated.
 const READ_AGAINST = [

@@ -4,9 +4,10 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { NoticeRow } from '../db/tables/notices';
 import { shortHash } from '../util/shortHash';
-import { fullTitle, NO_CONTENT, type Content } from './content';
+import { NO_CONTENT, type Content } from './content';
 import type { AddedPost } from './reconcile';
 import { freshAtOf, nextReread } from './schedule';
+import { fullTitle } from './titles';
 
 const MOST_EARLIER = 10;
 

@@ -7,9 +7,8 @@ import {
   type SeoulDate,
 } from '@notice-board/contract';
 import { clamp } from 'es-toolkit';
-import type { Context } from '../context';
 import type { NoticeRow } from '../db/tables/notices';
-import { intervals } from '../util/intervals';
+import { intervals, type Timing } from '../util/intervals';
 
 // In poll intervals. At the usual ten minutes, a little under an hour and a day, which leaves time to stand in line.
 const HOURLY = 5.8;
@@ -20,8 +19,6 @@ const SWEEP_GAP_PER_NOTICE = 3.6;
 const WATCHED_FOR = 7 * DAY;
 export const LOOKED_FOR = 30 * DAY;
 const UNREAD_DAYS_BEFORE_FOLLOWING = 7;
-
-type Timing = Pick<Context, 'settings' | 'clock'>;
 
 /** The earliest date of a notice that can be unread. */
 export function unreadSince(followedAt: number): SeoulDate {

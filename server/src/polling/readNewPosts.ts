@@ -3,9 +3,10 @@ import PQueue from 'p-queue';
 import { locationOf } from '../boards/store';
 import type { Context } from '../context';
 import type { BoardRow } from '../db/tables/notices';
-import { isCutShort, readContent, type Content } from '../notices/content';
+import { readContent, type Content } from '../notices/content';
 import type { AddedPost } from '../notices/reconcile';
 import type { PageRead } from '../notices/reread';
+import { isCutShort } from '../notices/titles';
 import { SourceError } from '../sites/errors';
 import { within } from '../util/waiting';
 
