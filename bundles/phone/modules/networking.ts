@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+import { Agent, fetch } from 'undici';
 
 /** The address that the bundles are built for. */
 const BACKEND = 'https://notices.example';
@@ -11,6 +12,7 @@ export class Network {
   failing = /./;
   private requests = new Set();
   private blobs = [];
+  private dispatcher = new Agent();
 
   constructor(private readonly phone) {}
 
@@ -25,7 +27,8 @@ export class Network {
   }
 
   dropRequests() {
-    this.requests.forEach(request => request.socket.abort());
+    this.dispatcher.destroy();
+    this.dispatcher = new Agent();
   }
 
   /** As when a carrier forgets the connection of a sleeping phone: no answer, error or timeout follows. */
@@ -125,6 +128,9 @@ export class Network {
     const path = url.slice(BACKEND.length);
     return this.failure && this.failing.test(path)
       ? new Response('Bad Gateway', { status: this.failure })
-      : fetch(this.phone.server.url + path, options);
+      : fetch(this.phone.server.url + path, {
+          ...options,
+          dispatcher: this.dispatcher,
+        });
   }
 }
