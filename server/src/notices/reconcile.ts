@@ -60,6 +60,15 @@ function idOf(boardKey: string, post: ListedPost, taken: Set<string>): string {
   return taken.has(id) ? shortHash(id, post.title, post.url) : id;
 }
 
+/** A list with no years reads later as time passes or rows go, which must not make an old notice look new. */
+function isRedated(notice: StoredNotice, post: ListedPost): boolean {
+  const stored = postedDate(notice.postedAt);
+  const listed = postedDate(post.postedAt);
+  return post.lacksYear && listed.endsWith(stored.slice('YYYY'.length))
+    ? listed < stored
+    : listed !== stored;
+}
+
 /** What the list says anew of a stored notice. Its own page is then read for the rest. */
 function changesTo(
   notice: StoredNotice,
@@ -78,7 +87,7 @@ function changesTo(
       sourceUrl: url,
       ...(post.locked && { checkAt: now }),
     }),
-    ...(postedDate(postedAt) !== postedDate(notice.postedAt) && {
+    ...(isRedated(notice, post) && {
       postedAt,
       sortKey: sortKeyOf(post, now),
       checkAt: now,

@@ -54,6 +54,8 @@ export interface ListedPost extends PostAddress {
   title: string;
   /** In the form of `Notice.postedAt`. */
   postedAt: string;
+  /** The year in `postedAt` is our guess. */
+  lacksYear?: boolean;
   pinned: boolean;
   /** The list marks it as private. */
   locked?: boolean;

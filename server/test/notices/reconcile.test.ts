@@ -109,3 +109,12 @@ test('what is served is always the top of the site’s list, and reading the sam
     { seed: 10, numRuns: RUNS },
   );
 });
+
+test('only a list that states its years moves a notice into a later one', () => {
+  const { read, served } = createStore();
+  read([postOf(1, 370)], 10, 'poll');
+  read([{ ...postOf(1, 5), lacksYear: true }], 10, 'poll');
+  expect(served()).toMatchObject([{ postedAt: '2025-05-08' }]);
+  read([postOf(1, 5)], 10, 'poll');
+  expect(served()).toMatchObject([{ postedAt: '2026-05-08' }]);
+});

@@ -59,6 +59,7 @@ export function postsInOrder(
         postedAt,
         pinned: pinned || Boolean(earlier?.pinned),
         url,
+        ...(!row.hasYear && { lacksYear: true }),
         ...(row.locked && { locked: true }),
       });
     }
