@@ -95,7 +95,10 @@ test('5. A teacher’s post is pushed within one poll, and a tap opens it', asyn
   await teacher.close();
 
   await server.poll();
-  await button(page, `민준 · Class notice ${title.slice(0, 60)}`).click();
+  await button(
+    page,
+    `민준 · Class notice ${title.slice(0, 60)} 우산 챙기기`,
+  ).click();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await expect(page.getByRole('article')).toHaveText('우산 챙기기');
   await button(page, 'Back').click();
