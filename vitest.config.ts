@@ -1,10 +1,24 @@
 import { defineConfig } from 'vitest/config';
 
+const TESTS = ['{contract,server,stand-in}/test/**/*.test.ts'];
+// These swap modules or timers. The rest share their workers, which load the server once.
+const ISOLATED = ['server/test/{budget,phone}/*.test.ts'];
+const timeouts = { testTimeout: 120_000, hookTimeout: 60_000 };
+
 export default defineConfig({
   test: {
-    include: ['{contract,server,stand-in}/test/**/*.test.ts'],
     globalSetup: 'server/test/support/buildCommand.ts',
-    testTimeout: 120_000,
-    hookTimeout: 60_000,
+    projects: [
+      { test: { ...timeouts, name: 'isolated', include: ISOLATED } },
+      {
+        test: {
+          ...timeouts,
+          name: 'shared',
+          include: TESTS,
+          exclude: ISOLATED,
+          isolate: false,
+        },
+      },
+    ],
   },
 });
