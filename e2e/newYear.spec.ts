@@ -31,6 +31,29 @@ test('in March the card waits for the new classes, then suggests the next grade 
   expect(await app.students()).toMatchObject([{ id, schoolYear: 2027 }]);
 });
 
+test('a kindergarten child with no class is asked about school once in each new year', async ({
+  page,
+  app,
+  server,
+}) => {
+  const { kindergarten } = server.province.schools;
+  await addWithBoards(app.phone, '하준', kindergarten, undefined, [
+    'homeLetter',
+  ]);
+  const prompt = button(page, 'Pick an elementary school');
+  const opensWith = async (date, prompts) => {
+    await openOn(date, { page, server });
+    await expect(childCard(page, '하준')).toBeVisible();
+    await expect(prompt).toHaveCount(prompts);
+  };
+  await opensWith('2027-02-27', 0);
+  await opensWith('2027-05-03', 1);
+  await button(page, 'Close: A new school year has begun').click();
+  await expect(prompt).toHaveCount(0);
+  await opensWith('2028-01-10', 0);
+  await opensWith('2028-03-02', 1);
+});
+
 test('in March each kind of school leads to its next step, and the prompt clears where class links name no year', async ({
   page,
   app,

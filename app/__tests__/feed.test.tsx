@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { keepLettersOffline } from '../src/sync/offlineLetters';
+import { syncFamily } from '../src/sync/syncFamily';
 import { openApp, tap } from './support/openApp';
 import { NOTICE, STUDENT } from './support/standInApi';
 
@@ -102,4 +104,52 @@ test('a word is muted for every sibling on the board, also one who joins later',
   await tap('Edit 하준');
   await tap('Save');
   await waitFor(() => expect(muted()).toEqual([['입찰'], ['입찰'], ['입찰']]));
+});
+
+test('a word that is muted offline leaves the count and the card at once, and comes back with them', async () => {
+  const items = [dated(30, '교원 채용 공고'), dated(20)];
+  const board = { ...BOARD, newestNotice: items[0], recentNotices: items };
+  const { api } = await openApp({
+    students: [{ ...STUDENT, subscriptions: [board] }],
+    pages: { 'GET /boards/b1/notices': () => ({ items }) },
+  });
+  const toggleWord = async () => {
+    fireEvent.press(screen.getByText('민준'));
+    for (const name of ['Muted words', '채용', 'Close', 'Back']) {
+      await tap(name);
+    }
+  };
+  api.faults.all = 'timeout';
+  await toggleWord();
+  await screen.findByText('1 notice to read');
+  expect(screen.getByText('20일 소식')).toBeOnTheScreen();
+  expect(screen.queryByText('교원 채용 공고')).toBeNull();
+  await toggleWord();
+  await screen.findByText('2 notices to read');
+  expect(screen.getByText('교원 채용 공고')).toBeOnTheScreen();
+});
+
+test('an offline search finds a word in a stored letter, and shows its line', async () => {
+  const attachments = [{ ...NOTICE.attachments[0], status: 'ready' }];
+  const { api } = await openApp({
+    pages: {
+      'GET /boards/b1/notices': () => ({
+        items: [{ ...NOTICE, attachments }, dated(20)],
+      }),
+      'GET /attachments/a1': () => ({
+        status: 'ready',
+        text: '봄 행사\n갯벌 탐사 때 신을 장화',
+      }),
+    },
+  });
+  await act(keepLettersOffline);
+  api.faults.all = 'timeout';
+  await act(syncFamily);
+  await tap('Search notices');
+  fireEvent.changeText(
+    screen.getByLabelText('Search titles, text and files'),
+    '갯벌탐사',
+  );
+  await screen.findByText('갯벌 탐사 때 신을 장화');
+  expect(screen.getByTestId('notice-row')).toHaveTextContent(/내일 준비물/);
 });

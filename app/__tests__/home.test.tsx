@@ -10,7 +10,7 @@ import { ChildCard } from '../src/screens/home/ChildCard';
 import { createLocalGateway } from '../src/services/push/localGateway';
 import { formatUpdatedAt } from '../src/utils/formatDate';
 import { openApp, PUSH, tap } from './support/openApp';
-import { STUDENT } from './support/standInApi';
+import { NOTICE, STUDENT } from './support/standInApi';
 
 const [BOARD] = STUDENT.subscriptions;
 
@@ -154,6 +154,49 @@ test('a message shows as a toast that opens its notice, and Back leads to Home',
   await screen.findByText('Open original');
   await tap('Back');
   expect(await screen.findByText(/caught up/)).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'correction',
+    { preview: '15,000원', edited: true, version: 2, contentKey: 'k2' },
+    'Edited',
+    '15,000원',
+  ],
+  ['withdrawal', { withdrawn: true }, /withdrew/, 'Nothing posted yet'],
+])(
+  'a %s that was seen in the notice is on Home at once, and not unread',
+  async (_name, changes, inNotice, onHome) => {
+    const { api, gateway } = await openApp();
+    api.pages['GET /notices/n1'] = () => ({ ...NOTICE, ...changes });
+    act(() => gateway.fireOpen(PUSH));
+    await screen.findByText(inNotice);
+    await tap('Back');
+    await screen.findByText(/caught up/);
+    expect(screen.getByText(onHome)).toBeOnTheScreen();
+    expect(screen.queryByText(NOTICE.preview)).toBeNull();
+  },
+);
+
+test('a save that waits in line can be given up, unless the request under way is accepted', async () => {
+  const { api } = await openApp({ faults: { 'PUT /students/s1': 'queued' } });
+  await tap('Edit 민준');
+  fireEvent.changeText(screen.getByLabelText('Name or nickname'), '첫째');
+  await tap('Save');
+  fireEvent.press(await screen.findByText('Stop waiting'));
+  await waitFor(() => expect(screen.getByLabelText('Back')).toBeEnabled());
+  expect(screen.queryByText(/Could not save|in line/)).toBeNull();
+  expect(screen.getByDisplayValue('첫째')).toBeOnTheScreen();
+
+  api.faults = { 'PUT /students/s1': ['queued'] };
+  const holding = api.holdAnswer('PUT /students/s1');
+  await tap('Save');
+  const answer = await act(() => holding);
+  fireEvent.press(screen.getByText('Stop waiting'));
+  expect(screen.getByText(/^Stopping once/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Back')).toBeDisabled();
+  answer();
+  expect(await screen.findByLabelText('Edit 첫째')).toBeOnTheScreen();
 });
 
 test('“Last updated” gains its date after midnight', () => {

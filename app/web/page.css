@@ -22,3 +22,8 @@ body {
 * {
   scrollbar-width: none;
 }
+
+/* A double tap would select a button's words. */
+button {
+  user-select: none;
+}

@@ -1,6 +1,6 @@
 /** The keys under which the phone remembers that an offer was answered. */
 export const OFFERS = {
   schoolBoards: (studentId: string): string => `schoolBoards/${studentId}`,
-  firstClass: (studentId: string, year: number): string =>
-    `firstClass/${studentId}/${year}`,
+  newYear: (studentId: string, year: number): string =>
+    `newYear/${studentId}/${year}`,
 };

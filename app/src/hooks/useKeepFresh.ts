@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@notice-board/contract';
+import { SECOND } from '@notice-board/contract';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { followPhoneLanguage } from '../i18n';
@@ -10,6 +10,8 @@ import type { State } from '../store/state';
 import { syncFamily } from '../sync/syncFamily';
 
 const RETRY_GAP = 20 * SECOND;
+// Corrections, withdrawals and posts in quiet hours come with no push.
+const USUAL_GAP = 30 * SECOND;
 
 function selectRefreshGap(state: State): number {
   const statuses = selectSubscriptions(state).map(board => board.status);
@@ -22,7 +24,7 @@ function selectRefreshGap(state: State): number {
   if (statuses.includes('pending')) {
     return SECOND;
   }
-  return statuses.includes('unavailable') ? RETRY_GAP : 5 * MINUTE;
+  return statuses.includes('unavailable') ? RETRY_GAP : USUAL_GAP;
 }
 
 function resume(): void {

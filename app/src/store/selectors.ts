@@ -6,6 +6,8 @@ import {
 } from '@notice-board/contract';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { orderBy, sortBy, unionBy, uniq } from 'es-toolkit';
+import { shallowEqual } from 'react-redux';
+import { amendSummary } from './boardSummary';
 import type { Child, FollowedBoard } from './child';
 import type { ReadMarks } from './readMarks';
 import type { Unapplied } from './serverCopy';
@@ -18,11 +20,11 @@ const DEFAULT_QUIET_TIMES = quietTimesOf(DEFAULT_QUIET_HOURS);
 const studentOf = weakMapMemoize(
   (
     child: Child,
-    boards: FollowedBoard[] | undefined,
     markedUnread: ReadMarks['markedUnread'],
+    ...boards: FollowedBoard[]
   ): Student => ({
     ...child,
-    subscriptions: (boards ?? []).map(board => {
+    subscriptions: boards.map(board => {
       const own = markedUnread.filter(
         ({ boardId }) => boardId === board.boardId,
       );
@@ -41,16 +43,30 @@ const studentOf = weakMapMemoize(
   }),
 );
 
-/** The parent's choices, with the server's latest word on each board. */
+/** The parent's choices, with the latest that is known of each board. */
 export const selectStudents = createSelector(
   [
     (state: State) => state.family,
     (state: State) => state.readMarks.markedUnread,
+    (state: State) => state.cache.notices,
+    (state: State) => state.cache.revisions,
   ],
-  ({ children, boards }, markedUnread): Student[] =>
+  ({ children, boards }, markedUnread, notices, revisions): Student[] =>
     sortBy(Object.values(children), ['position']).map(child =>
-      studentOf(child, boards[child.id], markedUnread),
+      studentOf(
+        child,
+        markedUnread,
+        ...(boards[child.id] ?? []).map(board =>
+          amendSummary(
+            board,
+            { ...board, ...child.alerts[board.kind] },
+            { notices, revisions },
+          ),
+        ),
+      ),
     ),
+  // A page of notices that changes no summary redraws no screen.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export const selectSubscriptions = createSelector(

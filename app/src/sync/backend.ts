@@ -27,7 +27,14 @@ export const backend = createApi({
   // In seconds. A call that waits in the server's line gives up its place this long after its screen closed.
   keepUnusedDataFor: 5,
   endpoints: build => ({
-    saveStudent: build.mutation<null, NewStudent>({ queryFn: saveStudent }),
+    // Aborting the mutation would end it while a request that may yet succeed is on its way.
+    saveStudent: build.mutation<
+      null,
+      NewStudent & { leavesLine?: AbortSignal }
+    >({
+      queryFn: ({ leavesLine, ...form }, { endpoint, signal }) =>
+        saveStudent(form, { endpoint, signal: leavesLine ?? signal }),
+    }),
     schools: build.query<List<School>, SchoolQuery>({
       query: ENDPOINTS.schools,
     }),

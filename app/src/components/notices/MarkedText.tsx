@@ -1,5 +1,5 @@
 import { findWord, searchWords } from '@notice-board/contract';
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
 import { themedStyles } from '../../hooks/usePalette';
@@ -10,6 +10,17 @@ interface MarkedTextProps extends AppTextProps {
   query?: string;
 }
 
+/** A wider gap stands for each line break, and a list's number stays with its item. */
+const runTogether = (text: string): string =>
+  compact(
+    text.split('\n').map(line =>
+      line
+        .trim()
+        .replace(/\s+/g, ' ')
+        .replace(/^(\d+[.)]) /, '$1\u00a0'),
+    ),
+  ).join('\u2002 ');
+
 /** Marks the words of a search where each first stands. Given few lines, it runs the text's own together. */
 export function MarkedText({
   text,
@@ -17,9 +28,7 @@ export function MarkedText({
   ...rest
 }: MarkedTextProps): ReactElement {
   const styles = useStyles();
-  const line = (
-    rest.numberOfLines ? text.replace(/\s+/g, ' ') : text
-  ).normalize('NFC');
+  const line = (rest.numberOfLines ? runTogether(text) : text).normalize('NFC');
   const matches = searchWords(query).flatMap(
     word => findWord(line, word) ?? [],
   );

@@ -10,7 +10,7 @@ export interface FeedScope {
 export interface NoticePages {
   /** Undefined until the first page is here. */
   ids: string[] | undefined;
-  /** The rows are only those that the phone holds, and the server is being asked. */
+  /** More rows may come, from the server or from the letters that the phone stores. */
   isAwaited?: boolean;
   hasMore: boolean;
   failure: Failure | undefined;

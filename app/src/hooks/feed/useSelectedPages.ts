@@ -21,7 +21,7 @@ export function useSelectedPages(
   return {
     ...served,
     ...stored,
-    isAwaited,
+    isAwaited: isAwaited || stored.isAwaited,
     coverage: query?.q && !isAwaited ? 'stored' : undefined,
   };
 }

@@ -9,19 +9,24 @@ import { useMemo } from 'react';
 import { useAppSelector } from '../../store';
 import type { FeedQuery } from '../../sync/feeds';
 import type { NoticePages } from './types';
-
-function textOf({ bodyText, preview, attachments }: Notice): string {
-  return [bodyText, preview, ...attachments.map(file => file.name)].join('\n');
-}
+import { useLetterTexts } from './useLetterTexts';
 
 /** Answers a query from the notices that the phone holds. */
 export function useStoredPages(
   query: FeedQuery | undefined,
   boards: readonly Subscription[],
-): Pick<NoticePages, 'matchedLines'> & { ids: string[] } {
+): Pick<NoticePages, 'matchedLines' | 'isAwaited'> & { ids: string[] } {
   const notices = useAppSelector(state => query && state.cache.notices);
   const { q, pinned } = query ?? {};
+  const letters = useLetterTexts(q ? notices : undefined);
   return useMemo(() => {
+    const textOf = (notice: Notice): string =>
+      [
+        notice.bodyText,
+        letters?.get(notice),
+        notice.preview,
+        ...notice.attachments.map(file => file.name),
+      ].join('\n');
     const boardIds = new Set(boards.map(board => board.boardId));
     const found = Object.values(notices ?? {}).filter(
       notice =>
@@ -31,9 +36,10 @@ export function useStoredPages(
     );
     return {
       ids: orderBy(found, ['order'], ['desc']).map(({ id }) => id),
+      isAwaited: Boolean(q) && !letters,
       matchedLines: Object.fromEntries(
         q ? found.map(hit => [hit.id, matchedLine(textOf(hit), q)]) : [],
       ),
     };
-  }, [boards, notices, pinned, q]);
+  }, [boards, letters, notices, pinned, q]);
 }

@@ -44,6 +44,10 @@ export const home = defineStrings({
         title: '새 학년이 시작됐어요',
         message: '학년을 바꾸면 새 학년의 주간학습안내를 받아요.',
       },
+      mayStartSchool: {
+        title: '새 학년이 시작됐어요',
+        message: '초등학교에 입학했다면 새 학교를 골라 주세요.',
+      },
       graduated: {
         title: '새 학년이 시작됐어요',
         message: '새 학교를 고르면 소식을 이어서 받을 수 있어요.',
@@ -98,6 +102,11 @@ export const home = defineStrings({
       newGrade: {
         title: 'A new school year has begun',
         message: 'Change the grade to get its weekly plans.',
+      },
+      mayStartSchool: {
+        title: 'A new school year has begun',
+        message:
+          'If your child has started school, pick it to get its notices.',
       },
       graduated: {
         title: 'A new school year has begun',

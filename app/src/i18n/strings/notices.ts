@@ -9,8 +9,7 @@ export const notices = defineStrings({
     searching: '찾고 있어요',
     searchingOlder: '{{date}} 글까지 찾았고, 더 오래된 글을 읽고 있어요',
     searchedSince: '{{date}} 이후의 글과 첨부파일에서 찾았어요',
-    searchedStored:
-      '지금은 휴대폰에 저장된 글의 제목, 본문, 파일 이름에서만 찾았어요',
+    searchedStored: '지금은 휴대폰에 저장된 글과 첨부파일에서만 찾았어요',
     searchedReadable: '읽을 수 있는 게시판의 {{date}} 이후 글에서 찾았어요',
     searchedPart: '아직 읽지 못한 글이 있어 일부에서만 찾았어요',
     noMatchYet: '아직 찾지 못했어요',
@@ -52,7 +51,7 @@ export const notices = defineStrings({
     searchingOlder: 'Searched back to {{date}}. Reading older notices',
     searchedSince: 'Searched notices and files since {{date}}',
     searchedStored:
-      'For now this covers only the titles, text and file names saved on this phone',
+      'For now this covers only the notices and files saved on this phone',
     searchedReadable: 'Searched the boards that can be read, since {{date}}',
     searchedPart: 'Some notices could not be read yet, and were not searched',
     noMatchYet: 'Nothing found so far',

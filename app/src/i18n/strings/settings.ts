@@ -8,7 +8,7 @@ export const settings = defineStrings({
     students: '학생별 알림',
     noStudents: '학생을 추가하면 게시판마다 알림을 켜고 끌 수 있어요.',
     boardPush: '{{name}} · {{board}} 알림',
-    mutedWords: '알리지 않는 단어: {{words}}',
+    mutedWords: '알림 끌 낱말: {{words}}',
     quietSection: '알림 받는 시간',
     quietHours: '방해 금지 시간',
     quietHint: '이 시간에 온 알림은 모아 두었다가 끝날 때 보내 드려요.',
@@ -33,13 +33,13 @@ export const settings = defineStrings({
     data: '저장된 데이터',
     clearCache: '캐시 지우기',
     clearCacheHint:
-      '저장된 글과 급식만 지워요. 학생, 읽음 표시, 설정은 남아요.',
+      '저장된 글과 급식만 지워요. 학생, 챙길 일, 읽음 표시, 설정은 남아요.',
     cacheCleared: '캐시를 지웠어요',
     erase: '내 데이터 삭제',
     eraseHint: '서버와 이 휴대폰에서 모든 정보를 지워요.',
     eraseTitle: '데이터를 모두 삭제할까요?',
     eraseMessage:
-      '학생, 읽음 표시, 설정이 모두 지워지고 알림이 멈춰요. 되돌릴 수 없어요.',
+      '학생, 챙길 일, 읽음 표시, 설정이 모두 지워지고 알림이 멈춰요. 되돌릴 수 없어요.',
     erased: '데이터를 삭제했어요',
     erasedHere: '이 휴대폰의 데이터를 지웠어요',
     erasingOnServer:
@@ -78,13 +78,13 @@ export const settings = defineStrings({
     data: 'Stored data',
     clearCache: 'Clear cache',
     clearCacheHint:
-      'Removes saved notices and meals. Students, read marks and settings stay.',
+      'Removes saved notices and meals. Students, to-dos, read marks and settings stay.',
     cacheCleared: 'Cache cleared',
     erase: 'Delete my data',
     eraseHint: 'Erases everything from the server and this phone.',
     eraseTitle: 'Delete all your data?',
     eraseMessage:
-      'Students, read marks and settings are erased, and alerts stop. This cannot be undone.',
+      'Students, to-dos, read marks and settings are erased, and alerts stop. This cannot be undone.',
     erased: 'Your data was deleted',
     erasedHere: 'Deleted from this phone',
     erasingOnServer:

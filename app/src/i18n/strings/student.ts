@@ -54,6 +54,8 @@ export const student = defineStrings({
     nothingToFollow: '받을 수 있는 소식이 없어서 아직 저장할 수 없어요.',
     boardsFailed: '게시판 목록을 읽지 못했어요',
     inLine: '이용자가 많아 차례를 기다리고 있어요',
+    stopWaiting: '그만 기다리기',
+    lastTry: '이미 보낸 요청의 답만 확인하고 멈출게요',
     inLineTip: '이 화면에 계시면 자동으로 이어져요.',
     schoolBoards: '공지사항과 가정통신문을 받아요',
     schoolBoardsTip: '두 게시판이 자동으로 연결되니 반은 고르지 않아도 돼요.',
@@ -122,6 +124,8 @@ export const student = defineStrings({
     nothingToFollow: 'With nothing to follow, this cannot be saved yet.',
     boardsFailed: 'Could not read the boards',
     inLine: 'We are busy, and you are in line',
+    stopWaiting: 'Stop waiting',
+    lastTry: 'Stopping once the request already sent is answered',
     inLineTip: 'Stay on this screen and it goes on by itself.',
     schoolBoards: 'School notices and home letters',
     schoolBoardsTip:

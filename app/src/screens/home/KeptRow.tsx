@@ -59,7 +59,7 @@ export function KeptRow({ kept, onTick }: KeptRowProps): ReactElement {
             text={preview}
             variant="meta"
             color="neutral"
-            numberOfLines={1}
+            numberOfLines={2}
           />
         )}
         {remindAt !== null && (

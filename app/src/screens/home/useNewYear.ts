@@ -1,4 +1,9 @@
-import { followsClass, type Student } from '@notice-board/contract';
+import {
+  followsClass,
+  schoolYearAt,
+  seoulMidnight,
+  type Student,
+} from '@notice-board/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import dayjs from 'dayjs';
 import { useEffect } from 'react';
@@ -18,7 +23,13 @@ import {
 } from '../../utils/schoolYear';
 
 interface NewYear {
-  step: 'notOpen' | 'open' | 'newGrade' | 'graduated' | undefined;
+  step:
+    | 'notOpen'
+    | 'open'
+    | 'newGrade'
+    | 'graduated'
+    | 'mayStartSchool'
+    | undefined;
   grade: Grade | null;
   /** Given when the child follows no class, and so loses nothing by staying as they are. */
   dismiss: (() => void) | undefined;
@@ -36,13 +47,22 @@ export function useNewYear(student: Student): NewYear {
     student.schoolType === 'elementary' &&
     (grade?.number ?? 0) > ELEMENTARY_GRADES;
 
-  // A child who was added before the school opened its new pages has no class yet.
-  const offer = OFFERS.firstClass(student.id, dayjs(today).year());
-  const awaitsFirstClass =
+  const schoolYear = schoolYearAt(seoulMidnight(today));
+  const offer = OFFERS.newYear(student.id, schoolYear);
+  const asksClassless =
     !useAppSelector(state => selectIsDismissed(state, offer)) &&
     followsClass(student.schoolType) &&
-    student.classId === null &&
-    OPENING_MONTHS.includes(dayjs(today).format('MM'));
+    student.classId === null;
+  // A child who was added before the school opened its new pages has no class yet.
+  const awaitsFirstClass =
+    asksClassless && OPENING_MONTHS.includes(dayjs(today).format('MM'));
+  // Nothing tells a kindergarten child's age, so each new year may be the one for school.
+  const mayStartSchool =
+    asksClassless &&
+    student.schoolType === 'kindergarten' &&
+    student.subscriptions.some(
+      ({ followedAt }) => schoolYearAt(Date.parse(followedAt)) < schoolYear,
+    );
 
   const watchesClasses = (isBehind || awaitsFirstClass) && !hasGraduated;
   const { currentData, error, refetch } = backend.useClassesQuery(
@@ -60,10 +80,11 @@ export function useNewYear(student: Student): NewYear {
   const listed = currentData && (isOpen ? 'open' : 'notOpen');
   // With the classes unreadable, the form can still say why and offer the school's boards.
   const unlisted = isBehind && failureOf(error)?.reason ? 'open' : undefined;
+  const movingUp = mayStartSchool ? 'mayStartSchool' : undefined;
   const step =
     isNewYear && grade && !isBehind ? 'newGrade' : (listed ?? unlisted);
   return {
-    step: hasGraduated ? 'graduated' : step,
+    step: hasGraduated ? 'graduated' : (step ?? movingUp),
     grade,
     dismiss: isNewYear
       ? undefined

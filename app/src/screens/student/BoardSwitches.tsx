@@ -1,3 +1,4 @@
+import type { SchoolBoard } from '@notice-board/contract';
 import { range, xor } from 'es-toolkit';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -41,10 +42,16 @@ export function BoardSwitches({
   const hints: Record<string, string> = t('student.boardHint', {
     returnObjects: true,
   });
+  const hasPlans = (some: SchoolBoard[] = []): boolean =>
+    some.some(({ kind }) => kind === 'weeklyPlan');
+  // Where each grade has its own board, the switch appears only once the grade is known.
   const asksGrade =
     isClassless &&
     type.field.value !== 'kindergarten' &&
-    items?.some(({ kind }) => kind === 'weeklyPlan');
+    hasPlans(items) &&
+    (kinds.includes('weeklyPlan') ||
+      grade.field.value !== null ||
+      !hasPlans(boards));
 
   function onLayout(): void {
     if (isOwedView.current) {
@@ -56,17 +63,6 @@ export function BoardSwitches({
   return (
     <View ref={card} onLayout={onLayout}>
       <TitledCard icon="mail-open-outline" title={t('student.boardsSection')}>
-        {asksGrade && (
-          <Labelled label={t('student.grade')} hint={t('student.gradeHint')}>
-            <Chips
-              label={t('student.grade')}
-              options={GRADES}
-              selected={grade.field.value}
-              disabled={disabled}
-              onSelect={grade.field.onChange}
-            />
-          </Labelled>
-        )}
         <FormField
           of={extraKinds}
           label={t('student.boards')}
@@ -102,6 +98,17 @@ export function BoardSwitches({
             />
           ))}
         </FormField>
+        {asksGrade && (
+          <Labelled label={t('student.grade')} hint={t('student.gradeHint')}>
+            <Chips
+              label={t('student.grade')}
+              options={GRADES}
+              selected={grade.field.value}
+              disabled={disabled}
+              onSelect={grade.field.onChange}
+            />
+          </Labelled>
+        )}
       </TitledCard>
     </View>
   );

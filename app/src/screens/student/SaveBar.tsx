@@ -5,15 +5,16 @@ import { useTranslation } from '../../i18n';
 import { failureOf } from '../../services/http';
 import { explain } from '../../utils/describe';
 import { InLineNote } from './ListingWait';
-import type { StudentFormState } from './useStudentForm';
+import type { Saving } from './useSaving';
 
 /** Stays in sight, so that a failed save is seen wherever the form is scrolled to. */
 export function SaveBar({
   run,
   busy,
-  isInLine,
+  line,
+  stopWaiting,
   error,
-}: StudentFormState['saving']): ReactElement {
+}: Saving): ReactElement {
   const { t } = useTranslation();
   const cause = explain(error);
   const words = failureOf(error)?.code?.endsWith('_limit')
@@ -24,7 +25,18 @@ export function SaveBar({
       {cause !== undefined && (
         <Callout tone="danger" icon="alert-circle" {...words} />
       )}
-      {isInLine && <InLineNote />}
+      {line === 'leaving' && (
+        <Callout icon="hourglass-outline" title={t('student.lastTry')} />
+      )}
+      {line === 'waiting' && (
+        <InLineNote
+          action={{
+            icon: 'close',
+            label: t('student.stopWaiting'),
+            onPress: stopWaiting,
+          }}
+        />
+      )}
       <AppButton label={t('student.save')} busy={busy} onPress={run} />
     </>
   );

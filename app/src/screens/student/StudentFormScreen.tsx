@@ -19,15 +19,14 @@ export function StudentFormScreen({
   route: { params },
 }: ScreenProps<'StudentForm'>): ReactElement {
   const { t } = useTranslation();
-  const { student, fields, saving, isCommitted, deleting, leaving } =
-    useStudentForm(params);
+  const { student, fields, saving, deleting, leaving } = useStudentForm(params);
   const { label } = fields;
   const school = fields.school.field.value;
 
   return (
     <ScreenFrame
       title={t(student ? 'student.editTitle' : 'student.addTitle')}
-      backDisabled={isCommitted}
+      backDisabled={saving.isSent}
       footer={<SaveBar {...saving} />}
     >
       <ScrollPage>

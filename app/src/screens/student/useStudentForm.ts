@@ -1,4 +1,4 @@
-import { schoolYearAt, type Student } from '@notice-board/contract';
+import type { Student } from '@notice-board/contract';
 import {
   useNavigation,
   usePreventRemove,
@@ -6,18 +6,14 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { v4 as randomUuid } from 'uuid';
-import { OFFERS } from '../../constants/offers';
 import { useToday } from '../../hooks/useToday';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { family } from '../../store/family';
-import { selectIsWaitingInLine, selectStudent } from '../../store/selectors';
-import { settings } from '../../store/settings';
-import { backend } from '../../sync/backend';
+import { selectStudent } from '../../store/selectors';
 import type { AppRoutes, ScreenProps } from '../../types/navigation';
-import { draftOf, type StudentDraft } from './draft';
-import { shareMutedWords } from './shareMutedWords';
+import { draftOf } from './draft';
 import { useDraftFields, type DraftFields } from './useDraftFields';
+import { useSaving, type Saving } from './useSaving';
 
 interface Question {
   isAsking: boolean;
@@ -25,12 +21,10 @@ interface Question {
   cancel: () => void;
 }
 
-export interface StudentFormState {
+interface StudentFormState {
   student: Student | undefined;
   fields: DraftFields;
-  saving: { run: () => void; busy: boolean; isInLine: boolean; error: unknown };
-  /** The save has left the phone, and can no longer be called off. */
-  isCommitted: boolean;
+  saving: Saving;
   deleting: Question & { ask: () => void };
   leaving: Question;
 }
@@ -44,79 +38,38 @@ export function useStudentForm(
   const [student] = useState(
     useAppSelector(state => selectStudent(state, params?.studentId)),
   );
-  // Made once, so that saving again after a lost answer adds no second student.
-  const [id] = useState(() => student?.id ?? randomUuid());
   const { control, trigger, handleSubmit, formState } = useForm({
     defaultValues: draftOf(student, params?.start === 'nextSchool', useToday()),
   });
   const { isDirty, isSubmitted, dirtyFields } = formState;
   const fields = useDraftFields(control, student);
-  const { offer, boards } = fields;
-  const [save, saved] = backend.useSaveStudentMutation();
-  const [isHeld, setHeld] = useState(false);
+  const saving = useSaving({
+    student,
+    fields,
+    handleSubmit,
+    sawBoards:
+      !student || params?.start === 'boards' || Boolean(dirtyFields.extraKinds),
+  });
   const [deletion, setDeletion] = useState<'asked' | 'done'>();
   const [wayOut, setWayOut] = useState<NavigationAction>();
-
-  async function send(draft: StudentDraft): Promise<void> {
-    const { label, school, schoolClass, grade, extraKinds } = draft;
-    // A quick parent would otherwise save before 가정통신문 is there to start on.
-    const needsBoards =
-      offer.boards.isLoading &&
-      (school?.id !== student?.schoolId ||
-        (schoolClass?.grade ?? grade) !== student?.grade);
-    setHeld(needsBoards);
-    if (school && !needsBoards) {
-      const ownGrade = fields.isClassless ? grade : null;
-      const { error } = await save({
-        id,
-        label: label.trim(),
-        schoolId: school.id,
-        classId: schoolClass?.id,
-        schoolYear: ownGrade
-          ? schoolYearAt(Date.now())
-          : (schoolClass?.schoolYear ?? undefined),
-        grade: ownGrade ?? undefined,
-        extraBoardIds: boards?.flatMap(board =>
-          extraKinds.includes(board.kind) ? board.id : [],
-        ),
-      });
-      if (!error) {
-        shareMutedWords(id);
-      }
-      const sawBoards =
-        !student || params?.start === 'boards' || dirtyFields.extraKinds;
-      if (!error && boards && sawBoards) {
-        dispatch(settings.actions.offerDismissed(OFFERS.schoolBoards(id)));
-      }
-    }
-  }
-  const submit = handleSubmit(send, () => setHeld(false));
-  const resume = useEffectEvent(() => submit());
-  useEffect(() => {
-    if (isHeld && !offer.boards.isLoading) {
-      resume();
-    }
-  }, [isHeld, offer.boards.isLoading]);
 
   // An error goes when its cause does, which may lie in another field or in the school's answer.
   const causes = JSON.stringify([
     useWatch({ control }),
-    offer.classless,
-    boards,
+    fields.offer.classless,
+    fields.boards,
   ]);
   const reconsider = useEffectEvent(() => {
-    if (saved.isError) {
-      saved.reset();
-    }
+    saving.clearError();
     if (isSubmitted) {
       trigger();
     }
   });
   useEffect(() => reconsider(), [causes]);
 
-  const isDone = saved.isSuccess || deletion === 'done';
-  usePreventRemove((isDirty || saved.isLoading) && !isDone, ({ data }) =>
-    setWayOut(saved.isLoading ? undefined : data.action),
+  const isDone = saving.isSaved || deletion === 'done';
+  usePreventRemove((isDirty || saving.isSent) && !isDone, ({ data }) =>
+    setWayOut(saving.isSent ? undefined : data.action),
   );
   useEffect(() => {
     if (isDone) {
@@ -124,30 +77,23 @@ export function useStudentForm(
     }
   }, [isDone, navigation]);
 
-  const isSaveInLine = useAppSelector(state =>
-    selectIsWaitingInLine(state, 'saveStudent'),
-  );
   return {
     student,
     fields,
-    saving: {
-      run: () => submit(),
-      busy: isHeld || saved.isLoading,
-      isInLine: isSaveInLine || (isHeld && offer.boards.isInLine),
-      error: saved.error,
-    },
-    isCommitted: saved.isLoading,
+    saving,
     deleting: {
       isAsking: deletion === 'asked',
       ask: () => setDeletion('asked'),
       confirm: () => {
-        dispatch(family.actions.deleted(id));
+        if (student) {
+          dispatch(family.actions.deleted(student.id));
+        }
         setDeletion('done');
       },
       cancel: () => setDeletion(undefined),
     },
     leaving: {
-      isAsking: wayOut !== undefined && !saved.isLoading && !isDone,
+      isAsking: wayOut !== undefined && !saving.isSent && !isDone,
       confirm: () => wayOut && navigation.dispatch(wayOut),
       cancel: () => setWayOut(undefined),
     },
