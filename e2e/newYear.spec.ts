@@ -37,9 +37,12 @@ test('a kindergarten child with no class is asked about school once in each new 
   server,
 }) => {
   const { kindergarten } = server.province.schools;
-  await addWithBoards(app.phone, '하준', kindergarten, undefined, [
+  await addWithBoards(app.phone, '하준', kindergarten, '꽃잎반', [
     'homeLetter',
   ]);
+  const [{ id, label, schoolId }] = await app.students();
+  await app.phone.call('PUT', `/students/${id}`, { label, schoolId });
+  expect(await app.students()).toMatchObject([{ classId: null }]);
   const prompt = button(page, 'Pick an elementary school');
   const opensWith = async (date, prompts) => {
     await openOn(date, { page, server });

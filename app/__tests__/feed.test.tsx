@@ -134,7 +134,10 @@ test('an offline search finds a word in a stored letter, and shows its line', as
   const { api } = await openApp({
     pages: {
       'GET /boards/b1/notices': () => ({
-        items: [{ ...NOTICE, attachments }, dated(20)],
+        items: [
+          { ...NOTICE, attachments },
+          { ...dated(20), attachments: [] },
+        ],
       }),
       'GET /attachments/a1': () => ({
         status: 'ready',

@@ -6,8 +6,11 @@ import {
   within,
 } from '@testing-library/react-native';
 import { AppState, Linking, RefreshControl } from 'react-native';
+import { ToastCard } from '../src/components/shared/ToastCard';
 import { ChildCard } from '../src/screens/home/ChildCard';
 import { createLocalGateway } from '../src/services/push/localGateway';
+import { isPosted } from '../src/services/toasts';
+import { fetchNotice } from '../src/sync/fetchNotices';
 import { formatUpdatedAt } from '../src/utils/formatDate';
 import { openApp, PUSH, tap } from './support/openApp';
 import { NOTICE, STUDENT } from './support/standInApi';
@@ -178,11 +181,26 @@ test.each([
   },
 );
 
+test('an alert’s banner takes a correction’s words, and goes with a withdrawal', async () => {
+  const { api, gateway } = await openApp();
+  const learn = changes => {
+    api.pages['GET /notices/n1'] = () => ({ ...NOTICE, ...changes });
+    return act(() => fetchNotice('n1'));
+  };
+  act(() => gateway.fireMessage({ ...PUSH, preview: '10,000원' }));
+  await learn({ edited: true, preview: '15,000원' });
+  expect(
+    within(screen.UNSAFE_getByType(ToastCard)).getByText('15,000원'),
+  ).toBeOnTheScreen();
+  await learn({ withdrawn: true });
+  expect(isPosted('alert/n1')).toBe(false);
+});
+
 test('a save that waits in line can be given up, unless the request under way is accepted', async () => {
   const { api } = await openApp({ faults: { 'PUT /students/s1': 'queued' } });
   await tap('Edit 민준');
   fireEvent.changeText(screen.getByLabelText('Name or nickname'), '첫째');
-  await tap('Save');
+  fireEvent.press(screen.getByLabelText('Save'));
   fireEvent.press(await screen.findByText('Stop waiting'));
   await waitFor(() => expect(screen.getByLabelText('Back')).toBeEnabled());
   expect(screen.queryByText(/Could not save|in line/)).toBeNull();
@@ -190,12 +208,12 @@ test('a save that waits in line can be given up, unless the request under way is
 
   api.faults = { 'PUT /students/s1': ['queued'] };
   const holding = api.holdAnswer('PUT /students/s1');
-  await tap('Save');
+  fireEvent.press(screen.getByLabelText('Save'));
   const answer = await act(() => holding);
   fireEvent.press(screen.getByText('Stop waiting'));
   expect(screen.getByText(/^Stopping once/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Back')).toBeDisabled();
-  answer();
+  await act(async () => answer());
   expect(await screen.findByLabelText('Edit 첫째')).toBeOnTheScreen();
 });
 

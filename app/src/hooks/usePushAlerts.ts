@@ -2,6 +2,7 @@ import type { PushPayload } from '@notice-board/contract';
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import {
+  correctAlertBanners,
   openAlertedNotice,
   showAlertBanner,
   tidyAlertBanners,
@@ -15,12 +16,13 @@ import { settings } from '../store/settings';
 import { selectIsAlertWanted } from '../store/unread';
 import { matchService, selectWantsService } from '../sync/push/service';
 
-/** Takes away the alerts for notices that were read and students that were deleted. */
+/** Takes away the alerts for notices that were read or withdrawn, and for students that were deleted. */
 function tidyAlerts(): void {
   const state = store.getState();
   const isWanted = (target: PushPayload['data']): boolean =>
     selectIsAlertWanted(state, target);
   tidyAlertBanners(isWanted);
+  correctAlertBanners(state.cache.notices);
   tidyTray(isWanted).catch(noop);
 }
 
@@ -37,6 +39,7 @@ async function checkPermission(gateway: PushGateway): Promise<void> {
 export function usePushAlerts(gateway: PushGateway): void {
   const studentCount = useAppSelector(state => selectStudents(state).length);
   const readMarks = useAppSelector(state => state.readMarks);
+  const notices = useAppSelector(state => state.cache.notices);
   const wantsService = useAppSelector(selectWantsService);
   const hasStudents = studentCount > 0;
 
@@ -51,5 +54,5 @@ export function usePushAlerts(gateway: PushGateway): void {
     [gateway, hasStudents],
   );
   useEffect(() => nowAndOnResume(matchService), [wantsService]);
-  useEffect(tidyAlerts, [readMarks, studentCount]);
+  useEffect(tidyAlerts, [notices, readMarks, studentCount]);
 }

@@ -1,4 +1,9 @@
-import { SECOND, type Push, type PushPayload } from '@notice-board/contract';
+import {
+  SECOND,
+  type Notice,
+  type Push,
+  type PushPayload,
+} from '@notice-board/contract';
 import { StackActions } from '@react-navigation/native';
 import { countBy, uniqBy } from 'es-toolkit';
 import { Platform } from 'react-native';
@@ -26,6 +31,18 @@ export function openAlertedNotice({ data }: PushPayload): void {
   navigationRef.dispatch(StackActions.push('NoticeDetail', data));
 }
 
+function postBanner(alert: Alert): void {
+  postToast({
+    ...LOOK,
+    key: keyOf(alert),
+    title: alert.title,
+    message: alert.body,
+    excerpt: alert.preview,
+    durationMs: DURATION,
+    onPress: () => openAlertedNotice(alert),
+  });
+}
+
 function postCount(): void {
   postToast({
     ...LOOK,
@@ -48,17 +65,19 @@ export function showAlertBanner(alert: Alert): void {
   if (alerts.length > MOST_APART || isPosted(COUNT_KEY)) {
     alerts.map(keyOf).forEach(dismissToast);
     postCount();
-    return;
+  } else {
+    postBanner(alert);
   }
-  postToast({
-    ...LOOK,
-    key: keyOf(alert),
-    title: alert.title,
-    message: alert.body,
-    excerpt: alert.preview,
-    durationMs: DURATION,
-    onPress: () => openAlertedNotice(alert),
-  });
+}
+
+/** A banner that is still up takes its notice's corrected words. */
+export function correctAlertBanners(notices: Record<string, Notice>): void {
+  for (const alert of alerts) {
+    const notice = notices[alert.data.noticeId];
+    if (notice?.edited && isPosted(keyOf(alert))) {
+      postBanner({ ...alert, body: notice.title, preview: notice.preview });
+    }
+  }
 }
 
 export function tidyAlertBanners(

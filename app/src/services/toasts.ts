@@ -1,7 +1,7 @@
 import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { Tone } from '../constants/theme';
 
-export interface ToastContent {
+interface ToastContent {
   /** A toast with the same key is reworded in place. */
   key?: string;
   title: string;

@@ -120,10 +120,16 @@ const someUnapplied = (
     change => change && test(change),
   );
 
-/** Only then may a screen say that there is nothing new. */
 export const selectIsUpToDate = (state: State): boolean =>
   state.connection.isAnswered &&
   !someUnapplied(state, change => change.isAbsent || change.refusal);
+
+/** Only then may a screen say that these boards have nothing new. */
+export const selectAreCurrent = (
+  state: State,
+  boards: Subscription[],
+): boolean =>
+  selectIsUpToDate(state) && boards.every(({ status }) => status === 'ok');
 
 export const selectHasUnsent = (state: State): boolean =>
   state.device.erasedIds.length > 0 ||

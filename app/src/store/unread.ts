@@ -6,7 +6,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { uniqBy } from 'es-toolkit';
 import { markedKeyOf } from './readMarks';
-import { selectStudent, selectSubscriptions } from './selectors';
+import { selectNotice, selectStudent, selectSubscriptions } from './selectors';
 import type { State } from './state';
 
 type Marked = Pick<State, 'readMarks'>;
@@ -58,4 +58,5 @@ export const selectIsAlertWanted = (
   { noticeId, studentId }: PushPayload['data'],
 ): boolean =>
   !selectWasRead(state, noticeId) &&
+  !selectNotice(state, noticeId)?.withdrawn &&
   selectStudent(state, studentId) !== undefined;

@@ -7,7 +7,7 @@ import { callBackend } from './callBackend';
 
 const MOST_IN_MEMORY = 200;
 
-export type LetterOwner = Pick<Notice, 'id' | 'contentKey'>;
+type LetterOwner = Pick<Notice, 'id' | 'contentKey'>;
 
 const inMemory = new Map<string, AttachmentContent>();
 

@@ -7,7 +7,7 @@ const LINES_PER_PICTURE = 6;
 /** A row counts as one piece, unless it is so long that it must be laying out the page. */
 const PIECE_END = /<tr>[^]{0,2000}?<\/tr>|\n|<\/(?:p|h3|li|figure)>/g;
 
-export interface Portions {
+interface Portions {
   /** The blocks that are wholly on the first screen. */
   inSight: string;
   rest: string;

@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit';
 
-export interface Span {
+interface Span {
   colspan: number;
   rowspan: number;
 }

@@ -7,7 +7,7 @@ import { Press } from '../animations/Press';
 import { AppText } from './AppText';
 import { Pill } from './Pill';
 
-export interface SegmentsProps<Value> {
+interface SegmentsProps<Value> {
   options: readonly { value: Value; label: string; unread?: number }[];
   selected: Value;
   onSelect: (value: Value) => void;

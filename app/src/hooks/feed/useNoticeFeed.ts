@@ -4,7 +4,7 @@ import { i18n } from '../../i18n';
 import { postUndoToast } from '../../services/undoToast';
 import { store, useAppSelector } from '../../store';
 import { readMarks } from '../../store/readMarks';
-import { selectIsUpToDate, selectStudents } from '../../store/selectors';
+import { selectAreCurrent, selectStudents } from '../../store/selectors';
 import { selectUnreadIds, selectUnreadNotices } from '../../store/unread';
 import { followersOf, type Followers } from '../../utils/followers';
 import { useRefresh, type RefreshState } from '../useRefresh';
@@ -84,9 +84,7 @@ export function useNoticeFeed(
       useOwnGrades(board ? ofBoard : selected, followers),
       filter === 'unread' ? boards : undefined,
     ),
-    isCertain:
-      useAppSelector(selectIsUpToDate) &&
-      boards.every(({ status }) => status === 'ok'),
+    isCertain: useAppSelector(state => selectAreCurrent(state, boards)),
     refresh: useRefresh(),
     text,
     setText: next => {

@@ -14,7 +14,7 @@ import {
   selectIsDismissed,
   selectIsFamilyUnknown,
   selectIsOffline,
-  selectIsUpToDate,
+  selectAreCurrent,
   selectStudents,
   selectSubscriptions,
 } from '../../store/selectors';
@@ -59,9 +59,7 @@ export function useHome(): HomeState {
     isOffline: useAppSelector(selectIsOffline),
     refresh: useRefresh(),
     unreadCount: useAppSelector(state => selectUnreadIds(state, boards).length),
-    isCertain:
-      useAppSelector(selectIsUpToDate) &&
-      boards.every(board => board.status === 'ok'),
+    isCertain: useAppSelector(state => selectAreCurrent(state, boards)),
     kept: useAppSelector(selectKeptNotices),
     tickOff: kept => {
       dispatch(keptNotices.actions.done(kept.notice.id));

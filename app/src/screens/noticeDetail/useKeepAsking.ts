@@ -7,7 +7,7 @@ import { selectIsOffline } from '../../store/selectors';
 const USUAL_GAP = 10 * SECOND;
 
 /** Tells whether something is still to come. */
-export type Ask = (signal: AbortSignal, round: number) => Promise<boolean>;
+type Ask = (signal: AbortSignal, round: number) => Promise<boolean>;
 
 /**
  * Asks at widening gaps while something is to come, and else at the usual gap.

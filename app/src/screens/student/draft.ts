@@ -14,7 +14,7 @@ import {
   gradeOf,
 } from '../../utils/schoolYear';
 
-export type PickedClass = Pick<SchoolClass, 'id' | 'name' | 'grade'> &
+type PickedClass = Pick<SchoolClass, 'id' | 'name' | 'grade'> &
   Pick<Student, 'schoolYear'>;
 
 export interface StudentDraft {

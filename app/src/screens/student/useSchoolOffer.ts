@@ -14,7 +14,7 @@ import { backend } from '../../sync/backend';
 import { useSchoolBoardsQuery } from '../../sync/schoolBoards';
 import { areLastYears } from '../../utils/schoolYear';
 
-export interface Listing<Item> {
+interface Listing<Item> {
   items: Item[] | undefined;
   isLoading: boolean;
   /** Our own server has others to serve first. */
