@@ -1,5 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { deploy, eventually } from '../support/deployment';
@@ -32,47 +33,51 @@ async function expectNothingLostOrDoubled(
   expect(await phone.takePushes()).toEqual([]);
 }
 
+async function expectKillsToLoseNothing(delays) {
+  const scene = await deploy({ classCount: 8 });
+  const { post, titles } = poster(scene.boards);
+  const acknowledged = new Set();
+  const received = new Set();
+  const deliver = async () => {
+    const { items } = (
+      await scene.phone.call('POST', '/push/sync', { wait: 1 })
+    ).body;
+    items.forEach(push => received.add(push.body));
+    expect.soft(items.filter(push => acknowledged.has(push.body))).toEqual([]);
+    await scene.phone.call('POST', '/push/sync', {
+      ack: items.map(push => push.id),
+    });
+    items.forEach(push => acknowledged.add(push.body));
+    return [...received].sort();
+  };
+
+  let { serve } = scene;
+  for (const delay of delays) {
+    post();
+    const delivering = deliver()
+      .then(deliver)
+      .catch(() => {});
+    await new Promise(resolve => (scene.province.onRequest = resolve));
+    await setTimeout(delay);
+    await serve.stop('SIGKILL');
+    await delivering;
+    serve = await scene.start();
+  }
+  await eventually(deliver).toEqual(titles());
+  await expectNothingLostOrDoubled(scene, []);
+}
+
 test(
   '50 kills at random points of polling and delivery lose and double nothing',
   { timeout: 900_000 },
   async () => {
-    const scene = await deploy({ classCount: 8 });
-    const { post, titles } = poster(scene.boards);
-    const acknowledged = new Set();
-    const received = new Set();
-    const deliver = async () => {
-      const { items } = (
-        await scene.phone.call('POST', '/push/sync', { wait: 1 })
-      ).body;
-      items.forEach(push => received.add(push.body));
-      expect
-        .soft(items.filter(push => acknowledged.has(push.body)))
-        .toEqual([]);
-      await scene.phone.call('POST', '/push/sync', {
-        ack: items.map(push => push.id),
-      });
-      items.forEach(push => acknowledged.add(push.body));
-      return [...received].sort();
-    };
-
-    let { serve } = scene;
-    for (const delay of fc.sample(fc.nat(200), {
+    const delays = fc.sample(fc.nat(200), {
       seed: 9,
       numRuns: 50,
       unbiased: true,
-    })) {
-      post();
-      const delivering = deliver()
-        .then(deliver)
-        .catch(() => {});
-      await new Promise(resolve => (scene.province.onRequest = resolve));
-      await setTimeout(delay);
-      await serve.stop('SIGKILL');
-      await delivering;
-      serve = await scene.start();
-    }
-    await eventually(deliver).toEqual(titles());
-    await expectNothingLostOrDoubled(scene, []);
+    });
+    // Most of the time goes on waiting out a dead process's leases, so five servers wait side by side.
+    await Promise.all(chunk(delays, 10).map(expectKillsToLoseNothing));
   },
 );
 
