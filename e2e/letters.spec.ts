@@ -155,7 +155,10 @@ test('a pushed notice opens offline with its letter and picture, until the cache
   await cutNetwork(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   await banner.click();
-  await expect(visibleText(page, '쉽니다')).toHaveCSS('font-weight', '700');
+  await expect(page.getByRole('article').getByText('쉽니다')).toHaveCSS(
+    'font-weight',
+    '700',
+  );
   await restartApp(page);
   await openNewestNotice(page);
   await expect(visibleText(page, '도시락을 보내 주세요.')).toBeVisible();

@@ -149,5 +149,6 @@ test('Home loads in one request, a list asks only for pinned posts, and reading 
   expect(await countRedrawn()).toBe(5);
   await noticeRows(page).first().click();
   await button(page, 'Back').click();
+  await expect(noticeRows(page).first()).not.toHaveAccessibleName(/^Unread/);
   expect(await countRedrawn()).toBe(1);
 });

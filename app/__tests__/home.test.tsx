@@ -159,6 +159,15 @@ test('a message shows as a toast that opens its notice, and Back leads to Home',
   expect(await screen.findByText(/caught up/)).toBeOnTheScreen();
 });
 
+test('a notice that is left at once is read all the same', async () => {
+  const { gateway } = await openApp();
+  const frames = jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
+  act(() => gateway.fireOpen(PUSH));
+  frames.mockRestore();
+  await tap('Back');
+  expect(await screen.findByText(/caught up/)).toBeOnTheScreen();
+});
+
 test.each([
   [
     'correction',

@@ -48,10 +48,17 @@ export function useNoticeDetail({
   const staysUnread = useRef(false);
 
   useEffect(() => {
-    if (isWatched && notice && !staysUnread.current) {
-      dispatch(readMarks.actions.read([notice]));
+    function markRead(): void {
+      if (notice && !staysUnread.current) {
+        dispatch(readMarks.actions.read([notice]));
+      }
     }
-  }, [dispatch, isWatched, notice]);
+    if (isWatched) {
+      markRead();
+    }
+    // On a slow phone, Back can come before the screen counts as watched.
+    return navigation.addListener('beforeRemove', markRead);
+  }, [dispatch, isWatched, navigation, notice]);
 
   return {
     ...useRereading(noticeId, notice !== undefined, isWatched),
