@@ -89,6 +89,17 @@ test('a process that is busy half of the time still uses nine turns in ten', asy
   );
 });
 
+test('a request that is held up after its turn came still crowds no second', async () => {
+  const { budget } = oneProcess();
+  const departures = range(100).map(async index => {
+    await budget.turn('one', 'one.test', POLL);
+    vi.setSystemTime(Date.now() + (index % 30 === 5 ? 200 : 0));
+    return Date.now();
+  });
+  await vi.runAllTimersAsync();
+  expect(mostWithin(SECOND, await Promise.all(departures))).toBe(20);
+});
+
 test('a clock that is set back does not stop the turns', async () => {
   const { flood, turns } = oneProcess();
   flood('poll', POLL);

@@ -14,7 +14,7 @@ interface Rules {
 export class Pace {
   private readonly gap: number;
   private nextTurn = 0;
-  private readonly takenAt: number[] = [];
+  private readonly taken: { at: number }[] = [];
 
   constructor(
     readonly perSecond: number,
@@ -39,18 +39,21 @@ export class Pace {
     if (turn === upcoming || !rules.isOurs(turn, turn * gap)) {
       return Math.max(1, this.nextTurn * gap - now);
     }
-    this.takenAt.push(now);
+    const taken = { at: now };
+    this.taken.push(taken);
+    // The request leaves among the pending promises, which may be slow, so it counts from their end.
+    queueMicrotask(() => process.nextTick(() => (taken.at = Date.now())));
     return 0;
   }
 
   /** Catching up never puts more than the rate into one second. */
   private crowdedFor(now: number): number {
-    const { takenAt } = this;
+    const { taken } = this;
     const most = Math.ceil(this.perSecond);
     const span = most * this.gap;
-    while (Math.abs(now - (takenAt[0] ?? now)) >= span) {
-      takenAt.shift();
+    while (Math.abs(now - (taken[0]?.at ?? now)) >= span) {
+      taken.shift();
     }
-    return takenAt.length < most ? 0 : Number(takenAt[0]) + span - now;
+    return taken.length < most ? 0 : Number(taken[0]?.at) + span - now;
   }
 }
