@@ -94,3 +94,25 @@ test('a body that could not be read fills in on the open screen', async ({
   await expect(page.getByRole('article')).toHaveText('우산');
   await expect(page.getByText(/could not be read yet|Edited/)).toHaveCount(0);
 });
+
+test('a notice whose page fails at the school is called a saved copy, until it is read again', async ({
+  page,
+  app,
+  server,
+}) => {
+  const board = await app.addChild({
+    title: '소풍 안내',
+    body: '<p>10,000원</p>',
+  });
+  const warning = visibleText(page, 'This is a saved copy');
+  board.posts[0].fault = 'error';
+  await openNewestNotice(page);
+  await expect(warning).toBeVisible();
+  board.posts[0].fault = undefined;
+  await button(page, 'Back').click();
+  server.clock.advance(11 * MINUTE);
+  board.posts[0].body = '<p>15,000원</p>';
+  await button(page, /소풍 안내/).click();
+  await expect(page.getByRole('article')).toHaveText('15,000원');
+  await expect(warning).toHaveCount(0);
+});

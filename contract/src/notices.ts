@@ -106,6 +106,12 @@ export const noticeDetailQuerySchema = z.object({
   wait: z.coerce.number().min(0).max(LIMITS.noticeWaitSeconds).default(0),
 });
 
+export const noticeDetailSchema = noticeSchema.extend({
+  /** The latest reading of its page failed, so a correction may have been missed. */
+  rereadFailed: z.boolean(),
+});
+export type NoticeDetail = z.infer<typeof noticeDetailSchema>;
+
 const listedNoticeSchema = noticeSchema.extend({
   /** With `q`: the words around the first match. */
   matchedLine: z.string().optional(),

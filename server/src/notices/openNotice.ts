@@ -1,4 +1,9 @@
-import { LIMITS, SECOND, type Notice } from '@notice-board/contract';
+import {
+  LIMITS,
+  SECOND,
+  type Notice,
+  type NoticeDetail,
+} from '@notice-board/contract';
 import { requestAttachments } from '../attachments/requests';
 import type { Context } from '../context';
 import { ignoreQueued } from '../sites/errors';
@@ -46,7 +51,7 @@ export async function openNotice(
   deviceKey: number,
   id: string,
   waitMs: number,
-): Promise<Notice> {
+): Promise<NoticeDetail> {
   const { db, log } = context;
   let row = await findFollowedNotice(db, deviceKey, id);
   const reading = readForParent(context, deviceKey, row)
@@ -59,5 +64,9 @@ export async function openNotice(
     row = await findFollowedNotice(db, deviceKey, id);
   }
   const [notice] = await presentNotices(db, [row]);
-  return notice as Notice;
+  return {
+    ...(notice as Notice),
+    rereadFailed:
+      row.failingSince !== null && !row.withdrawn && !row.bodyPending,
+  };
 }

@@ -22,7 +22,8 @@ export function findFollowedBoard(
     .executeTakeFirstOrThrow(notFound);
 }
 
-export type FollowedNotice = ShownRow & Pick<NoticeRow, 'openedAt' | 'checkAt'>;
+export type FollowedNotice = ShownRow &
+  Pick<NoticeRow, 'openedAt' | 'checkAt' | 'failingSince'>;
 
 export function findFollowedNotice(
   db: Db,
@@ -31,7 +32,7 @@ export function findFollowedNotice(
 ): Promise<FollowedNotice> {
   return db
     .selectFrom('notices')
-    .select([...NOTICE_COLUMNS, 'openedAt', 'checkAt'])
+    .select([...NOTICE_COLUMNS, 'openedAt', 'checkAt', 'failingSince'])
     .where('id', '=', id)
     .where('boardId', 'in', followedBy(db, deviceKey))
     .executeTakeFirstOrThrow(notFound);

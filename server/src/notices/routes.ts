@@ -1,9 +1,9 @@
 import {
   idParamsSchema,
   noticeDetailQuerySchema,
+  noticeDetailSchema,
   noticeListSchema,
   noticeQuerySchema,
-  noticeSchema,
   SECOND,
 } from '@notice-board/contract';
 import type { Context } from '../context';
@@ -53,7 +53,7 @@ export function noticeRoutes(
           'One notice of a followed board, whose post is then read again',
         params: idParamsSchema,
         querystring: noticeDetailQuerySchema,
-        response: { 200: noticeSchema },
+        response: { 200: noticeDetailSchema },
       },
     },
     ({ device, params, query }) =>

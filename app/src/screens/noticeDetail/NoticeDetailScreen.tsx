@@ -28,6 +28,7 @@ function NoticePage({
     letters,
     readKey,
     failure,
+    hasCheckFailed,
     retry,
     markUnread,
   } = useNoticeDetail(target);
@@ -83,7 +84,7 @@ function NoticePage({
           <Staleness
             notice={notice}
             board={board}
-            hasCheckFailed={Boolean(failure)}
+            hasCheckFailed={hasCheckFailed}
           />
           <NoticeContent notice={notice} letters={letters} readKey={readKey} />
         </View>

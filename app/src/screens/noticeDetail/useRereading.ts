@@ -1,4 +1,4 @@
-import { LIMITS, SECOND, type Notice } from '@notice-board/contract';
+import { LIMITS, SECOND, type NoticeDetail } from '@notice-board/contract';
 import { useReducer, useState } from 'react';
 import { ENDPOINTS } from '../../services/endpoints';
 import type { Failure } from '../../services/http';
@@ -11,6 +11,8 @@ const UNFETCHED_PICTURE = /<img(?![^>]* height=)/;
 
 export interface Rereading {
   failure: Failure | undefined;
+  /** Our server or the school's did not answer. */
+  hasCheckFailed: boolean;
   retry: () => void;
 }
 
@@ -21,13 +23,14 @@ export function useRereading(
   isWatched: boolean,
 ): Rereading {
   const [failure, setFailure] = useState<Failure>();
+  const [hasSiteFailed, setHasSiteFailed] = useState(false);
   const [tries, countTry] = useReducer((count: number) => count + 1, 0);
   // With nothing to show yet, what the server has stored comes first.
   const wait = isKnown ? LIMITS.noticeWaitSeconds : 0;
 
   useKeepAsking(isWatched && `${wait} ${tries}`, async signal => {
     const askedAt = Date.now();
-    const { data, error } = await callBackend<Notice>({
+    const { data, error } = await callBackend<NoticeDetail>({
       ...ENDPOINTS.notice(noticeId, wait),
       signal,
     });
@@ -37,13 +40,16 @@ export function useRereading(
     if (error) {
       return error.code !== 'not_found';
     }
-    store.dispatch(cache.actions.noticesFetched([data]));
+    const { rereadFailed, ...notice } = data;
+    setHasSiteFailed(rereadFailed);
+    store.dispatch(cache.actions.noticesFetched([notice]));
     const ranOut = Date.now() - askedAt >= wait * SECOND;
     return ranOut || data.bodyPending || UNFETCHED_PICTURE.test(data.bodyHtml);
   });
 
   return {
     failure,
+    hasCheckFailed: failure !== undefined || hasSiteFailed,
     retry() {
       setFailure(undefined);
       countTry();
