@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ENDPOINTS } from '../services/endpoints';
+import { BACKEND_CALLS } from '../services/endpoints';
 import { NO_ANSWER } from '../services/http';
 import { callBackend } from '../sync/callBackend';
 import { syncFamily } from '../sync/syncFamily';
@@ -15,7 +15,7 @@ export function useRefresh(): RefreshState {
 
   async function onRefresh(): Promise<void> {
     setRefreshing(true);
-    if ((await callBackend(ENDPOINTS.pollBoards())) !== NO_ANSWER) {
+    if ((await callBackend(BACKEND_CALLS.pollBoards())) !== NO_ANSWER) {
       await syncFamily();
     }
     setRefreshing(false);

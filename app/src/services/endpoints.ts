@@ -21,7 +21,7 @@ const path = (parts: TemplateStringsArray, ...ids: string[]): string =>
 const PAGE = { limit: LIMITS.noticePageSize };
 
 /** Every call that the app makes. */
-export const ENDPOINTS = {
+export const BACKEND_CALLS = {
   register: (data: DeviceRegistration) => ({
     method: 'POST',
     url: '/devices',

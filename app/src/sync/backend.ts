@@ -7,7 +7,7 @@ import type {
   SchoolQuery,
 } from '@notice-board/contract';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { ENDPOINTS } from '../services/endpoints';
+import { BACKEND_CALLS } from '../services/endpoints';
 import type { Call, Failure } from '../services/http';
 import { laterMiddleware } from '../store';
 import { cache, mealKey } from '../store/cache';
@@ -36,15 +36,15 @@ export const backend = createApi({
         saveStudent(form, { endpoint, signal: leavesLine ?? signal }),
     }),
     schools: build.query<List<School>, SchoolQuery>({
-      query: ENDPOINTS.schools,
+      query: BACKEND_CALLS.schools,
     }),
     classes: build.query<List<SchoolClass>, string>({
-      query: ENDPOINTS.classes,
+      query: BACKEND_CALLS.classes,
     }),
     meals: build.query<null, { schoolId: string; sunday: string }>({
       async queryFn({ schoolId, sunday }, asker) {
         const { data: week, error } = await callBackend<MealList>(
-          ENDPOINTS.meals(schoolId, sunday),
+          BACKEND_CALLS.meals(schoolId, sunday),
           asker,
         );
         if (error) {

@@ -8,7 +8,7 @@ import { isEqual, pick, sortBy, xor } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { currentLocale } from '../i18n';
-import { ENDPOINTS } from '../services/endpoints';
+import { BACKEND_CALLS } from '../services/endpoints';
 import type { Call } from '../services/http';
 import {
   alertsOf,
@@ -53,13 +53,13 @@ function deviceDifferences(state: State, copy: Home['device']): Difference[] {
   if (lacks(copy.quietHours, hours)) {
     found.push({
       subject: 'quietHours',
-      call: ENDPOINTS.quietHours(hours),
+      call: BACKEND_CALLS.quietHours(hours),
     });
   }
   if (lacks(copy, pick(registration, ['pushToken', 'locale']))) {
     found.push({
       subject: 'registration',
-      call: ENDPOINTS.register(registration),
+      call: BACKEND_CALLS.register(registration),
     });
   }
   return found;
@@ -76,7 +76,7 @@ function childCalls(
     xor(child.extraBoardIds, extraBoardIdsOf(copy)).length > 0
   ) {
     return [
-      ENDPOINTS.addStudent({
+      BACKEND_CALLS.addStudent({
         ...pick(child, [
           'id',
           'label',
@@ -91,7 +91,7 @@ function childCalls(
   }
   return copy.subscriptions.flatMap(board => {
     const chosen = alertsOf(child.alerts[board.kind] ?? board);
-    return lacks(board, chosen) ? ENDPOINTS.alerts(board.id, chosen) : [];
+    return lacks(board, chosen) ? BACKEND_CALLS.alerts(board.id, chosen) : [];
   });
 }
 
@@ -104,7 +104,7 @@ export function differences(state: State, copy: Home): Difference[] {
       .filter(({ id }) => deletedIds.includes(id))
       .map(({ id }): Difference => ({
         subject: `child/${id}`,
-        call: ENDPOINTS.deleteStudent(id),
+        call: BACKEND_CALLS.deleteStudent(id),
       })),
     ...sortBy(Object.values(children), ['position']).flatMap(child => {
       const student = copy.items.find(({ id }) => id === child.id);

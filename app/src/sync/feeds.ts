@@ -1,5 +1,5 @@
 import type { NoticeList, SearchCoverage } from '@notice-board/contract';
-import { ENDPOINTS } from '../services/endpoints';
+import { BACKEND_CALLS } from '../services/endpoints';
 import { cache } from '../store/cache';
 import { backend } from './backend';
 import { callBackend } from './callBackend';
@@ -34,8 +34,8 @@ export const { useFeedInfiniteQuery } = backend.injectEndpoints({
         const cursor = pageParam ?? undefined;
         const { data, error } = await callBackend<NoticeList>(
           boardId
-            ? ENDPOINTS.boardNotices(boardId, { cursor, q, pinned })
-            : ENDPOINTS.timeline({ cursor, q, studentId }),
+            ? BACKEND_CALLS.boardNotices(boardId, { cursor, q, pinned })
+            : BACKEND_CALLS.timeline({ cursor, q, studentId }),
           access,
         );
         if (error) {

@@ -4,7 +4,7 @@ import {
   type Notice,
   type Subscription,
 } from '@notice-board/contract';
-import { ENDPOINTS } from '../services/endpoints';
+import { BACKEND_CALLS } from '../services/endpoints';
 import type { Outcome } from '../services/http';
 import { store } from '../store';
 import { cache } from '../store/cache';
@@ -23,7 +23,7 @@ async function mendHeldNotices({
   let cursor: string | undefined = changedSince < revision ? '' : undefined;
   while (cursor !== undefined) {
     const { data }: Outcome<List<Notice>> = await callBackend(
-      ENDPOINTS.boardNotices(boardId, {
+      BACKEND_CALLS.boardNotices(boardId, {
         changedSince,
         cursor,
         limit: LIMITS.noticePageMaxSize,
@@ -59,7 +59,7 @@ export async function fetchFirstPage(
 ): Promise<Outcome<null>> {
   const { boardId } = board;
   const { data: page, error } = await callBackend<List<Notice>>(
-    ENDPOINTS.boardNotices(boardId),
+    BACKEND_CALLS.boardNotices(boardId),
     asker,
   );
   if (error) {
@@ -77,7 +77,7 @@ export async function fetchLaterPage(
   asker: Asker,
 ): Promise<Outcome<null>> {
   const { data: page, error } = await callBackend<List<Notice>>(
-    ENDPOINTS.boardNotices(boardId, { cursor }),
+    BACKEND_CALLS.boardNotices(boardId, { cursor }),
     asker,
   );
   if (error && error.code !== 'invalid_request') {
@@ -92,7 +92,7 @@ export async function fetchLaterPage(
 }
 
 export async function fetchNotice(id: string): Promise<Outcome<null>> {
-  const { data, error } = await callBackend<Notice>(ENDPOINTS.notice(id));
+  const { data, error } = await callBackend<Notice>(BACKEND_CALLS.notice(id));
   if (error) {
     return { error };
   }

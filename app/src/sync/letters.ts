@@ -1,6 +1,6 @@
 import type { AttachmentContent, Notice } from '@notice-board/contract';
 import { isEqual, noop, orderBy } from 'es-toolkit';
-import { ENDPOINTS } from '../services/endpoints';
+import { BACKEND_CALLS } from '../services/endpoints';
 import { letterShelf } from '../storage/letterShelf';
 import { whenCacheIsCleared } from '../store/otherCaches';
 import { callBackend } from './callBackend';
@@ -70,7 +70,7 @@ export async function fetchLetter(
   const name = nameOf(notice, fileId);
   const write = letterShelf.writerFor(notice.id, name);
   const { data } = await callBackend<AttachmentContent>({
-    ...ENDPOINTS.attachment(fileId),
+    ...BACKEND_CALLS.attachment(fileId),
     params: { wait },
     signal,
   });

@@ -1,6 +1,6 @@
 import type { NewStudent, Student } from '@notice-board/contract';
 import { omit } from 'es-toolkit';
-import { ENDPOINTS } from '../services/endpoints';
+import { BACKEND_CALLS } from '../services/endpoints';
 import type { Outcome } from '../services/http';
 import { store } from '../store';
 import type { Child } from '../store/child';
@@ -33,12 +33,12 @@ async function save(
 ): Promise<Outcome<Student>> {
   const child = store.getState().family.children[form.id];
   if (!child) {
-    return caller.send(ENDPOINTS.addStudent(form));
+    return caller.send(BACKEND_CALLS.addStudent(form));
   }
   const whole = { ...form, ...carriedOver(child, form) };
-  const outcome = await caller.send<Student>(ENDPOINTS.editStudent(whole));
+  const outcome = await caller.send<Student>(BACKEND_CALLS.editStudent(whole));
   return outcome.error?.code === 'not_found'
-    ? caller.send(ENDPOINTS.addStudent(whole))
+    ? caller.send(BACKEND_CALLS.addStudent(whole))
     : outcome;
 }
 

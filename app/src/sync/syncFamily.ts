@@ -1,5 +1,5 @@
 import type { Home } from '@notice-board/contract';
-import { ENDPOINTS } from '../services/endpoints';
+import { BACKEND_CALLS } from '../services/endpoints';
 import { NO_ANSWER, send, type Failure, type Outcome } from '../services/http';
 import { store } from '../store';
 import { connection } from '../store/connection';
@@ -16,7 +16,7 @@ import { Mending } from './mending';
 
 /** A Wi-Fi sign-in page may answer in JSON too. */
 async function askForHome(caller: Caller): Promise<Outcome<Home>> {
-  const outcome = await caller.send<Home>(ENDPOINTS.home());
+  const outcome = await caller.send<Home>(BACKEND_CALLS.home());
   return outcome.error || outcome.data?.device ? outcome : NO_ANSWER;
 }
 
@@ -31,7 +31,7 @@ async function fetchHome(caller: Caller): Promise<Outcome<Home>> {
   // The id is on the phone before the server hears of it.
   await writeDurableState();
   const { error } = await caller.send(
-    ENDPOINTS.register(registrationOf(store.getState())),
+    BACKEND_CALLS.register(registrationOf(store.getState())),
   );
   return error ? { error } : askForHome(caller);
 }
@@ -63,7 +63,7 @@ async function mendServer(
 async function eraseOnServer(): Promise<void> {
   const { id: presentId, erasedIds } = store.getState().device;
   for (const id of erasedIds.filter(erased => erased !== presentId)) {
-    const { error } = await send(ENDPOINTS.eraseDevice(), id);
+    const { error } = await send(BACKEND_CALLS.eraseDevice(), id);
     if (!error || error.code === 'unknown_device') {
       store.dispatch(device.actions.erasureEnded(id));
     }

@@ -9,7 +9,9 @@ export function MissingNotice({
   isUnfollowed,
   failure,
   retry,
-}: Rereading & { isUnfollowed: boolean }): ReactElement {
+}: Pick<Rereading, 'failure' | 'retry'> & {
+  isUnfollowed: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   if (isUnfollowed || failure?.code === 'not_found') {
     return (

@@ -1,6 +1,6 @@
 import { LIMITS, SECOND, type NoticeDetail } from '@notice-board/contract';
 import { useReducer, useState } from 'react';
-import { ENDPOINTS } from '../../services/endpoints';
+import { BACKEND_CALLS } from '../../services/endpoints';
 import type { Failure } from '../../services/http';
 import { store } from '../../store';
 import { cache } from '../../store/cache';
@@ -31,7 +31,7 @@ export function useRereading(
   useKeepAsking(isWatched && `${wait} ${tries}`, async signal => {
     const askedAt = Date.now();
     const { data, error } = await callBackend<NoticeDetail>({
-      ...ENDPOINTS.notice(noticeId, wait),
+      ...BACKEND_CALLS.notice(noticeId, wait),
       signal,
     });
     if (!signal.aborted) {

@@ -11,7 +11,7 @@ import { useReveal } from '../../components/shared/ScrollPage';
 import { useTranslation } from '../../i18n';
 import { boardName, explain } from '../../utils/describe';
 import { ELEMENTARY_GRADES, gradeName } from '../../utils/schoolYear';
-import { FormField } from './FormField';
+import { CheckedField } from './CheckedField';
 import { ListingWait } from './ListingWait';
 import type { DraftFields } from './useDraftFields';
 
@@ -63,7 +63,7 @@ export function BoardSwitches({
   return (
     <View ref={card} onLayout={onLayout}>
       <TitledCard icon="mail-open-outline" title={t('student.boardsSection')}>
-        <FormField
+        <CheckedField
           of={extraKinds}
           label={t('student.boards')}
           hint={boards?.length === 0 ? t('student.noBoards') : undefined}
@@ -97,7 +97,7 @@ export function BoardSwitches({
               }
             />
           ))}
-        </FormField>
+        </CheckedField>
         {asksGrade && (
           <Labelled label={t('student.grade')} hint={t('student.gradeHint')}>
             <Chips

@@ -17,7 +17,7 @@ import type { FormStart } from '../../types/navigation';
 import { expectedGrade } from '../../utils/schoolYear';
 import { ClassChoice } from './ClassChoice';
 import { ClasslessNote } from './ClasslessNote';
-import { FormField } from './FormField';
+import { CheckedField } from './CheckedField';
 import { SchoolSearch } from './SchoolSearch';
 import type { DraftFields } from './useDraftFields';
 
@@ -74,7 +74,7 @@ export function SchoolFields({
           onSelect={fields.pickType}
         />
       </Labelled>
-      <FormField
+      <CheckedField
         of={fields.school}
         label={t('student.school')}
         error={t('student.schoolError')}
@@ -89,9 +89,9 @@ export function SchoolFields({
           disabled={disabled}
           onPress={() => open('school')}
         />
-      </FormField>
+      </CheckedField>
       {school && followsClass(type) && !hasNoClasses && (
-        <FormField
+        <CheckedField
           of={fields.schoolClass}
           label={t('student.gradeAndClass')}
           error={t('student.classError')}
@@ -105,7 +105,7 @@ export function SchoolFields({
             disabled={disabled}
             onPress={() => open('class')}
           />
-        </FormField>
+        </CheckedField>
       )}
       {!isOpen && <ClasslessNote offer={offer} />}
       {!followsClass(type) && (

@@ -10,7 +10,7 @@ import { ScrollPage } from '../../components/shared/ScrollPage';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/navigation';
 import { BoardSwitches } from './BoardSwitches';
-import { FormField } from './FormField';
+import { CheckedField } from './CheckedField';
 import { SaveBar } from './SaveBar';
 import { SchoolFields } from './SchoolFields';
 import { useStudentForm } from './useStudentForm';
@@ -32,7 +32,7 @@ export function StudentFormScreen({
       <ScrollPage>
         {!saving.error && <OfflineBanner />}
         <TitledCard icon="person-outline" title={t('student.whoSection')}>
-          <FormField
+          <CheckedField
             of={label}
             label={t('student.label')}
             hint={t('student.labelHint')}
@@ -47,7 +47,7 @@ export function StudentFormScreen({
               invalid={label.fieldState.invalid}
               onChangeText={label.field.onChange}
             />
-          </FormField>
+          </CheckedField>
         </TitledCard>
         <SchoolFields
           fields={fields}

@@ -5,7 +5,7 @@ import {
   type PushSync,
 } from '@notice-board/contract';
 import { AppState, Platform } from 'react-native';
-import { ENDPOINTS } from '../../services/endpoints';
+import { BACKEND_CALLS } from '../../services/endpoints';
 import { onNetworkChange, stopAll } from '../../services/lifecycle';
 import { Handlers } from '../../services/push/gateway';
 import { notifier } from '../../services/push/notifier';
@@ -74,7 +74,7 @@ async function askForPushes(
   }
   refuseWhileBehind();
   const { data, error } = await new Caller().send<List<Push>>({
-    ...ENDPOINTS.pushSync(request),
+    ...BACKEND_CALLS.pushSync(request),
     signal,
   });
   if (error) {

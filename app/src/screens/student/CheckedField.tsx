@@ -4,17 +4,17 @@ import type { View } from 'react-native';
 import { Labelled, type LabelledProps } from '../../components/common/Labelled';
 import { useReveal } from '../../components/shared/ScrollPage';
 
-interface FormFieldProps extends Omit<LabelledProps, 'ref'> {
+interface CheckedFieldProps extends Omit<LabelledProps, 'ref'> {
   of: { field: { ref: RefCallBack }; fieldState: ControllerFieldState };
   error: string;
 }
 
 /** The form focuses its first invalid field, which brings this one into view. */
-export function FormField({
+export function CheckedField({
   of: { field, fieldState },
   error,
   ...rest
-}: FormFieldProps): ReactElement {
+}: CheckedFieldProps): ReactElement {
   const view = useRef<View>(null);
   const reveal = useReveal();
   useImperativeHandle(field.ref, () => ({
