@@ -30,11 +30,13 @@ test('2. Adding a student in grade 3, class 2 shows the card, and the list loads
   await expect(childCard(page, '민준')).toContainText(
     '가람초등학교 · 3학년 2반',
   );
-  await expect(childCard(page, '민준')).toContainText(
+  await expect(childCard(page, '민준')).toContainText('6 unread');
+  await expect(childCard(page, '민준')).toContainText('학부모 상담 주간 안내');
+  await childCard(page, '민준').click();
+  await page.getByRole('tab', { name: 'Class notice' }).click();
+  await expect(noticeRows(page).first()).toContainText(
     '현장체험학습 준비물과 일정',
   );
-  await expect(childCard(page, '민준')).toContainText('3 unread');
-  await childCard(page, '민준').click();
   await expect(noticeRows(page)).toHaveCount(5);
   expect(await app.students()).toMatchObject([{ grade: 3, classNo: 2 }]);
 });

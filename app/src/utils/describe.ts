@@ -4,7 +4,6 @@ import {
   type Student,
 } from '@notice-board/contract';
 import { i18n } from '../i18n';
-import { failureOf } from '../services/http';
 
 export function placeOf({ school, className }: Student): string {
   return className ? `${school.name} · ${className}` : school.name;
@@ -21,15 +20,4 @@ export function reasonText(reason: string | null): string {
     option => option === reason,
   );
   return i18n.t(known ? `common.reason.${known}` : 'common.otherReason');
-}
-
-/** Why a call failed, in words for the parent. */
-export function explain(error: unknown): string | undefined {
-  const failure = failureOf(error);
-  return (
-    failure &&
-    (failure.reason
-      ? reasonText(failure.reason)
-      : (failure.message ?? i18n.t('common.checkConnection')))
-  );
 }

@@ -22,13 +22,11 @@ async function family() {
         });
         if (ago % 5 === 0) {
           middle.board('공지사항').post({ title: `공지 ${ago}`, date });
-          middle
-            .board('가정통신문')
-            .post({
-              title: `통신 ${ago}`,
-              date,
-              files: ago === 5 ? ['현장체험학습 100%.txt'] : [],
-            });
+          middle.board('가정통신문').post({
+            title: `통신 ${ago}`,
+            date,
+            files: ago === 5 ? ['현장체험학습 100%.txt'] : [],
+          });
         }
       }
     },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../i18n';
 import type { Failure } from '../../services/http';
-import { explain } from '../../utils/describe';
+import { explain } from '../../services/explain';
 import { StateMessage } from './StateMessage';
 
 interface LoadFailureProps extends Failure {

@@ -3,7 +3,7 @@ import { AppButton } from '../../components/common/AppButton';
 import { Callout } from '../../components/common/Callout';
 import { useTranslation } from '../../i18n';
 import { failureOf } from '../../services/http';
-import { explain } from '../../utils/describe';
+import { explain } from '../../services/explain';
 import { InLineNote } from './ListingWait';
 import type { Saving } from './useSaving';
 
