@@ -56,12 +56,13 @@ export const test = base.extend({
       (await phone.call('GET', '/students')).body.items;
     const cachedText = () => page.evaluate(readCache);
 
-    /** Saves a student without the form, waits for its first posts, and opens the app again. */
+    /** Saves a student without the form, waits for its first posts and their bodies, and opens the app again. */
     const addStudent = async (label, school, className?) => {
       expect((await phone.addStudent(label, school.id, className)).status).toBe(
         201,
       );
       await server.runJob('poll');
+      await server.runJob('recheck');
       await restartApp(page);
     };
     /** Adds 민준 in 3학년 2반, after the drafts are posted there. Gives the class's board. */
