@@ -132,8 +132,15 @@ test.runIf(!ON_POSTGRES && HAS_PRLIMIT)(
       execFileSync('prlimit', [`--pid=${scene.serve.pid}`, `--fsize=${size}:`]);
     const [{ id, boardId }] = await scene.subscriptions();
     post();
-    await new Promise(resolve => (scene.province.onRequest = resolve));
-    limitFileSize(0);
+    // Before the list is answered, or the poll could be over by the time that the limit holds.
+    const { province, boards } = scene;
+    const list = province.listUrlOf(province.schools.elementary, boards[0]);
+    province.onRequest = ({ url }) => {
+      if (province.url + url === list) {
+        province.onRequest = undefined;
+        limitFileSize(0);
+      }
+    };
     await eventually(() => scene.serve.logs.map(entry => entry.msg)).toContain(
       'polling failed',
     );
