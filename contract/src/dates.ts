@@ -16,7 +16,9 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 const SEOUL_OFFSET = 9 * HOUR;
 
 export function seoulDate(instant: number): SeoulDate {
-  return dayjs.utc(instant + SEOUL_OFFSET).format(DATE_FORMAT);
+  return new Date(instant + SEOUL_OFFSET)
+    .toISOString()
+    .slice(0, DATE_FORMAT.length);
 }
 
 export function seoulMidnight(date: SeoulDate): number {

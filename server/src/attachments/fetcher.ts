@@ -2,7 +2,7 @@ import {
   unreadableReasonSchema,
   type UnreadableReason,
 } from '@notice-board/contract';
-import { changeBoard, locationOf, markNoticesChanged } from '../boards/store';
+import { changeBoard, locationOf, markNoticeChanged } from '../boards/store';
 import type { Context } from '../context';
 import { UnreadableFile } from '../convert/unreadable';
 import type { AttachmentRow } from '../db/tables/attachments';
@@ -158,7 +158,7 @@ export class AttachmentFetcher {
         (updated.status !== row.status || updated.reason !== row.reason)
       ) {
         await writeNoticeTexts(trx, row.noticeId);
-        await markNoticesChanged(trx, context, board, [row.noticeId]);
+        await markNoticeChanged(trx, context, board, row.noticeId);
       }
     });
   }

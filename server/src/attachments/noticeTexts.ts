@@ -1,6 +1,9 @@
 import { searchForm } from '@notice-board/contract';
 import { groupBy, mapValues, uniq } from 'es-toolkit';
-import type { Db } from '../db/database';
+import type { Db, Tables } from '../db/database';
+import { prepared } from '../db/prepared';
+import type { AttachmentRow } from '../db/tables/attachments';
+import type { NoticeRow } from '../db/tables/notices';
 import { previewOf } from '../documents/preview';
 import { unpackLetter } from './packedLetter';
 import { sketchOf } from './sketches';
@@ -47,6 +50,60 @@ export async function fileTextsOf(
   return mapValues(await fileWordsOf(db, noticeIds), searchedText);
 }
 
+/** Of attachments that have not been fetched yet. */
+export function wordsOfUnread(
+  attachments: Pick<AttachmentRow, 'role' | 'name'>[],
+): FileWords {
+  const files = attachments.filter(({ role }) => role === 'file');
+  return { fileNames: files.map(file => file.name), letters: [] };
+}
+
+const upsertText = prepared((db, row: Tables['noticeTexts']) =>
+  db
+    .insertInto('noticeTexts')
+    .values(row)
+    .onConflict(conflict =>
+      conflict
+        .column('noticeId')
+        .doUpdateSet(eb => ({ searchForm: eb.ref('excluded.searchForm') })),
+    ),
+);
+
+const upsertSketch = prepared((db, row: Tables['noticeSketches']) =>
+  db
+    .insertInto('noticeSketches')
+    .values(row)
+    .onConflict(conflict =>
+      conflict
+        .columns(['boardId', 'noticeId'])
+        .doUpdateSet(eb => ({ sketch: eb.ref('excluded.sketch') })),
+    ),
+);
+
+const WORDED_COLUMNS = [
+  'id',
+  'boardId',
+  'title',
+  'pageTitle',
+  'bodyText',
+] as const;
+
+export async function writeSearchTexts(
+  trx: Db,
+  notice: Pick<NoticeRow, (typeof WORDED_COLUMNS)[number]>,
+  files: FileWords,
+): Promise<void> {
+  const { id: noticeId, boardId } = notice;
+  const text = searchForm(notice.bodyText + searchedText(files));
+  await upsertText(trx, { noticeId, searchForm: text });
+  const sketch = sketchOf([
+    searchForm(notice.title),
+    searchForm(notice.pageTitle),
+    text,
+  ]);
+  await upsertSketch(trx, { boardId, noticeId, sketch });
+}
+
 /** Writes a notice's preview and search text anew, from its body and the letters that are ready. */
 export async function writeNoticeTexts(
   trx: Db,
@@ -54,13 +111,11 @@ export async function writeNoticeTexts(
 ): Promise<void> {
   const notice = await trx
     .selectFrom('notices')
-    .select(['boardId', 'title', 'pageTitle', 'bodyText', 'preview'])
+    .select([...WORDED_COLUMNS, 'preview'])
     .where('id', '=', noticeId)
     .executeTakeFirstOrThrow();
-  const files = (await fileWordsOf(trx, [noticeId]))[noticeId] ?? {
-    fileNames: [],
-    letters: [],
-  };
+  const files =
+    (await fileWordsOf(trx, [noticeId]))[noticeId] ?? wordsOfUnread([]);
 
   const preview = previewOf({ ...notice, ...files });
   if (preview !== notice.preview) {
@@ -70,26 +125,7 @@ export async function writeNoticeTexts(
       .where('id', '=', noticeId)
       .execute();
   }
-  const texts = {
-    searchForm: searchForm(notice.bodyText + searchedText(files)),
-  };
-  await trx
-    .insertInto('noticeTexts')
-    .values({ noticeId, ...texts })
-    .onConflict(conflict => conflict.column('noticeId').doUpdateSet(texts))
-    .execute();
-  const sketch = sketchOf([
-    searchForm(notice.title),
-    searchForm(notice.pageTitle),
-    texts.searchForm,
-  ]);
-  await trx
-    .insertInto('noticeSketches')
-    .values({ boardId: notice.boardId, noticeId, sketch })
-    .onConflict(conflict =>
-      conflict.columns(['boardId', 'noticeId']).doUpdateSet({ sketch }),
-    )
-    .execute();
+  await writeSearchTexts(trx, notice, files);
 }
 
 export async function eraseNoticeTexts(

@@ -1,5 +1,6 @@
 import { chunk, isEqual, omit, pick } from 'es-toolkit';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { AttachmentRow } from '../db/tables/attachments';
 
 const ROWS_PER_STATEMENT = 200;
@@ -11,15 +12,29 @@ export type AttachmentToStore = Omit<AttachmentRow, 'noticeId'> & {
   pastedBytes?: Buffer;
 };
 
+const readAttachments = prepared((db, { noticeId }: { noticeId: string }) =>
+  db
+    .selectFrom('attachments')
+    .selectAll()
+    .where('noticeId', '=', noticeId)
+    .orderBy('position'),
+);
+
 export function attachmentsOf(
   db: Db,
   noticeId: string,
 ): Promise<AttachmentRow[]> {
-  return db
-    .selectFrom('attachments')
-    .selectAll()
-    .where('noticeId', '=', noticeId)
-    .orderBy('position')
+  return readAttachments(db, { noticeId });
+}
+
+export async function addAttachment(
+  trx: Db,
+  noticeId: string,
+  row: AttachmentToStore,
+): Promise<void> {
+  await trx
+    .insertInto('attachments')
+    .values({ ...omit(row, ['pastedBytes']), noticeId })
     .execute();
 }
 
@@ -49,10 +64,7 @@ export async function storeAttachments(
           .execute();
       }
     } else {
-      await trx
-        .insertInto('attachments')
-        .values({ ...omit(row, ['pastedBytes']), noticeId })
-        .execute();
+      await addAttachment(trx, noticeId, row);
     }
   }
   for (const ids of chunk([...leftOver.keys()], ROWS_PER_STATEMENT)) {

@@ -4,6 +4,7 @@ import { chunk } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Db, Tables } from '../db/database';
+import { isAmong, isSqlite, prepared } from '../db/prepared';
 import type { BoardProgress, BoardRow } from '../db/tables/notices';
 import { SourceError } from '../sites/errors';
 import type { BoardLocation, PlatformName } from '../sites/types';
@@ -37,16 +38,17 @@ function unlockedBoards({ db, hasRowLocks }: Context): BoardIds {
     .$if(hasRowLocks, query => query.forUpdate().skipLocked());
 }
 
+const updateBoard = prepared(
+  (db, { id, ...changes }: Partial<BoardRow> & Pick<BoardRow, 'id'>) =>
+    db.updateTable('boards').set(changes).where('id', '=', id),
+);
+
 async function update(
   db: Db,
   board: BoardRow,
   changes: Partial<BoardRow>,
 ): Promise<BoardRow> {
-  await db
-    .updateTable('boards')
-    .set(changes)
-    .where('id', '=', board.id)
-    .execute();
+  await updateBoard(db, { ...changes, id: board.id });
   return { ...board, ...changes };
 }
 
@@ -79,29 +81,31 @@ export function locationOf({
   return { platform: platform as PlatformName, locator, publicUrl };
 }
 
-export function boardWithId(db: Db, id: string): Promise<BoardRow | undefined> {
-  return db
-    .selectFrom('boards')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+const readBoard = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('boards').selectAll().where('id', '=', id),
+);
+
+export async function boardWithId(
+  db: Db,
+  id: string,
+): Promise<BoardRow | undefined> {
+  return (await readBoard(db, { id }))[0];
 }
 
 /** Every change to a board, its followers or its notices takes this lock first. */
-export function lockBoards(
-  trx: Db,
-  { hasRowLocks }: Context,
-  values: string[],
-  by: 'boardKey' | 'id' = 'boardKey',
-): Promise<BoardRow[]> {
-  return trx
-    .selectFrom('boards')
-    .selectAll()
-    .where(by, 'in', ['', ...values])
-    .orderBy('boardKey')
-    .$if(hasRowLocks, query => query.forUpdate())
-    .execute();
-}
+export const lockBoards = prepared(
+  (trx, named: { boardKeys: string[] } | { ids: string[] }) =>
+    trx
+      .selectFrom('boards')
+      .selectAll()
+      .where(
+        'ids' in named
+          ? isAmong(trx, 'id', named.ids)
+          : isAmong(trx, 'boardKey', named.boardKeys),
+      )
+      .orderBy('boardKey')
+      .$if(!isSqlite(trx), query => query.forUpdate()),
+);
 
 /** Runs a change under the board's lock, unless the board has been purged. */
 export function changeBoard<Result>(
@@ -110,7 +114,7 @@ export function changeBoard<Result>(
   change: (trx: Db, board: BoardRow) => Promise<Result>,
 ): Promise<Result | undefined> {
   return context.db.transaction().execute(async trx => {
-    const [board] = await lockBoards(trx, context, [boardId], 'id');
+    const [board] = await lockBoards(trx, { ids: [boardId] });
     return board && change(trx, board);
   });
 }
@@ -279,35 +283,50 @@ export function requestEarlyPoll(
   return updateAll(context, rested, { hurriedAt: now });
 }
 
+interface GoodPolls {
+  boardIds: readonly string[];
+  lastPolledAt: number;
+  intervalMs: number;
+}
+
+const updatePolled = prepared(
+  (db, { boardIds, lastPolledAt, intervalMs }: GoodPolls) => {
+    const [now, interval] = [lastPolledAt, intervalMs].map(
+      value => sql`cast(${value} as bigint)`,
+    );
+    const isPolled = isAmong(db, 'id', boardIds);
+    const inLockOrder = db
+      .selectFrom('boards')
+      .select('id')
+      .where(isPolled)
+      .orderBy('boardKey')
+      .forUpdate();
+    return db
+      .updateTable('boards')
+      .set({
+        ...NO_FAILURE,
+        status: 'ok',
+        lastPolledAt,
+        leasedUntil: 0,
+        nextPollAt: sql`${now} + ${interval} - (${now} - "pollOffsetMs") % ${interval}`,
+      })
+      .where(eb => (isSqlite(db) ? isPolled : eb('id', 'in', inLockOrder)))
+      .where('unfollowedAt', 'is', null)
+      .where('fingerprint', 'is not', null);
+  },
+);
+
 /** Leaves out a board that was left, or lost its fingerprint, while it was being read. */
 export async function recordGoodPolls(
   db: Db,
   context: Context,
   boardIds: readonly string[],
 ): Promise<void> {
-  const lastPolledAt = context.clock.now();
-  const [now, interval] = [lastPolledAt, intervals(context, 1)].map(
-    value => sql`cast(${value} as bigint)`,
-  );
-  const inLockOrder = db
-    .selectFrom('boards')
-    .select('id')
-    .where('id', 'in', boardIds)
-    .orderBy('boardKey')
-    .forUpdate();
-  await db
-    .updateTable('boards')
-    .set({
-      ...NO_FAILURE,
-      status: 'ok',
-      lastPolledAt,
-      leasedUntil: 0,
-      nextPollAt: sql`${now} + ${interval} - (${now} - "pollOffsetMs") % ${interval}`,
-    })
-    .where('id', 'in', context.hasRowLocks ? inLockOrder : boardIds)
-    .where('unfollowedAt', 'is', null)
-    .where('fingerprint', 'is not', null)
-    .execute();
+  await updatePolled(db, {
+    boardIds,
+    lastPolledAt: context.clock.now(),
+    intervalMs: intervals(context, 1),
+  });
 }
 
 /** Only a poll that was due sets the next try, so a parent's pull never lengthens the back-off. */
@@ -385,22 +404,29 @@ export function claimSweeps(
   );
 }
 
-/** Raises a locked board's revision, so that phones fetch the notices again. It follows the clock, so a restore repeats none. */
-export async function markNoticesChanged(
+/** Phones fetch the notices that bear the revision which this gives. It follows the clock, so a restore repeats none. */
+export async function raiseRevision(
   trx: Db,
   { clock }: Context,
   board: BoardRow,
-  noticeIds: readonly string[],
-): Promise<void> {
+): Promise<number> {
   const revision = Math.max(board.revision + 1, clock.now());
-  for (const ids of chunk(noticeIds, IDS_PER_STATEMENT)) {
-    await update(trx, board, { revision });
-    await trx
-      .updateTable('notices')
-      .set({ revision })
-      .where('id', 'in', ids)
-      .execute();
-  }
+  await update(trx, board, { revision });
+  return revision;
+}
+
+/** Has phones fetch a notice of a locked board again. */
+export async function markNoticeChanged(
+  trx: Db,
+  context: Context,
+  board: BoardRow,
+  noticeId: string,
+): Promise<void> {
+  await trx
+    .updateTable('notices')
+    .set({ revision: await raiseRevision(trx, context, board) })
+    .where('id', '=', noticeId)
+    .execute();
 }
 
 /** With its notices, unless it has been followed since. */

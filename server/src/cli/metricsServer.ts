@@ -2,6 +2,15 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics } from 'prom-client';
 import type { Context } from '../context';
 
+// Each of these walks over every open connection, and all calls would wait for that.
+const COSTLY_METRICS = [
+  'process_open_fds',
+  'nodejs_active_handles',
+  'nodejs_active_handles_total',
+  'nodejs_active_resources',
+  'nodejs_active_resources_total',
+];
+
 /** On a port of its own, so that the public proxy never exposes it. */
 export async function listenForMetrics({
   metrics,
@@ -12,6 +21,7 @@ export async function listenForMetrics({
     return undefined;
   }
   collectDefaultMetrics({ register: metrics });
+  COSTLY_METRICS.forEach(name => metrics.removeSingleMetric(name));
   const server = fastify();
   server.get('/metrics', async (_request, reply) =>
     reply.type(metrics.contentType).send(await metrics.metrics()),

@@ -1,25 +1,57 @@
-import { memoize, range } from 'es-toolkit';
-import type { Compilable } from 'kysely';
+import {
+  sql,
+  SqliteAdapter,
+  type Compilable,
+  type CompiledQuery,
+  type RawBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { Db } from './database';
 
-/**
- * For a query that costs more to build than to run: it is built once for each number of values.
- * `build` must use each of its stand-ins once, in order, and bind nothing else.
- */
-export function prepared<Value extends string | number, Row>(
+class StandIn {
+  constructor(readonly name: string) {}
+}
+
+export function isSqlite(db: Db): boolean {
+  return db.getExecutor().adapter instanceof SqliteAdapter;
+}
+
+/** For a prepared query: one statement serves lists of every length. */
+export function isAmong(
   db: Db,
-  build: (standIns: Value[]) => Compilable<Row>,
-): (values: readonly Value[]) => Promise<Row[]> {
-  const queryFor = memoize((count: number) =>
-    build(range(count) as Value[]).compile(),
-  );
-  return async parameters =>
-    parameters.length > 0
-      ? (
-          await db.executeQuery<Row>({
-            ...queryFor(parameters.length),
-            parameters,
-          })
-        ).rows
-      : [];
+  column: string,
+  values: readonly (string | number)[],
+): RawBuilder<SqlBool> {
+  return isSqlite(db)
+    ? sql`${sql.ref(column)} in (select value from json_each(${values}))`
+    : sql`${sql.ref(column)} = any(${values})`;
+}
+
+/**
+ * For a frequent query, since building one costs more than running it. It is built once for each
+ * set of inputs, with stand-ins for their values, so `build` may only bind them and never read them.
+ */
+export function prepared<Inputs extends object, Row>(
+  build: (db: Db, inputs: Inputs) => Compilable<Row>,
+): (db: Db, inputs: Inputs) => Promise<Row[]> {
+  const queries = new Map<string, CompiledQuery<Row>>();
+  return async (db, inputs) => {
+    const values = inputs as Record<string, unknown>;
+    const names = Object.keys(values).filter(
+      name => values[name] !== undefined,
+    );
+    const takesJson = isSqlite(db);
+    const shape = `${takesJson} ${names.join()}`;
+    let query = queries.get(shape);
+    if (!query) {
+      const standIns = names.map(name => [name, new StandIn(name)]);
+      query = build(db, Object.fromEntries(standIns)).compile();
+      queries.set(shape, query);
+    }
+    const parameters = query.parameters.map(bound => {
+      const value = bound instanceof StandIn ? values[bound.name] : bound;
+      return takesJson && Array.isArray(value) ? JSON.stringify(value) : value;
+    });
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
 }

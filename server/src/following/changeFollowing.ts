@@ -43,8 +43,8 @@ export function changeFollowing(
       await createBoards(trx, context, sortBy(joining, ['boardKey']));
     }
     const boardKeys = [...followed, ...joining].map(board => board.boardKey);
-    await change(trx, await lockBoards(trx, context, boardKeys));
-    for (const board of await lockBoards(trx, context, boardKeys)) {
+    await change(trx, await lockBoards(trx, { boardKeys }));
+    for (const board of await lockBoards(trx, { boardKeys })) {
       await startOrStopPolling(trx, context, board);
     }
     await forgetUnfollowedPushes(trx, deviceKey);

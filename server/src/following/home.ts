@@ -7,7 +7,7 @@ import {
 } from '@notice-board/contract';
 import { groupBy, pick, sortBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
+import { isAmong, prepared } from '../db/prepared';
 import type { MealWeekRow } from '../db/tables/meals';
 import { FILTER_COLUMNS, titleFilterOf } from '../db/titleFilter';
 import { storedLunch } from '../meals/weeks';
@@ -19,73 +19,77 @@ import { CHOICE_COLUMNS, presentChoices, readChoices } from './devices';
 const READING = { maxBatchSize: 16 };
 const WEEK_COLUMNS = ['sunday', 'meals', 'fetchedAt', 'expiresAt'] as const;
 
-/** Gives the reader of all that a device's Home shows. It is one query, since each costs a round trip on PostgreSQL. */
+/** One query, since each costs a round trip on PostgreSQL. */
+const readRows = prepared(
+  (
+    db,
+    { sunday, deviceKeys }: { sunday: string; deviceKeys: readonly number[] },
+  ) =>
+    db
+      .selectFrom('students')
+      .innerJoin('devices', 'devices.key', 'students.deviceKey')
+      .innerJoin('schools', 'schools.id', 'students.schoolId')
+      .leftJoin('classes', 'classes.id', 'students.classId')
+      .innerJoin('subscriptions', join =>
+        join
+          .onRef('subscriptions.deviceKey', '=', 'students.deviceKey')
+          .onRef('subscriptions.studentId', '=', 'students.id'),
+      )
+      .innerJoin('boards', 'boards.id', 'subscriptions.boardId')
+      .leftJoin('mealWeeks', join =>
+        join
+          .onRef('mealWeeks.schoolId', '=', 'students.schoolId')
+          .on('sunday', '=', sunday),
+      )
+      .select([...CHOICE_COLUMNS, ...WEEK_COLUMNS])
+      .select([
+        'students.deviceKey',
+        'students.id',
+        'position',
+        'label',
+        'students.schoolId',
+        'students.classId',
+        'students.createdAt',
+      ])
+      .select([
+        'schools.name',
+        'type',
+        'phone',
+        'homepageUrl',
+        'regionCode',
+        'address',
+        'district',
+      ])
+      .select([
+        'classes.name as className',
+        'students.grade',
+        'classNo',
+        'students.schoolYear',
+      ])
+      .select([
+        'subscriptions.id as subscriptionId',
+        'boardId',
+        'pushEnabled',
+        ...FILTER_COLUMNS,
+        'followedAt',
+        'kind',
+        'status',
+        'reason',
+        'revision',
+      ])
+      .where(isAmong(db, 'students.deviceKey', deviceKeys)),
+);
+
+/** Gives the reader of all that a device's Home shows. */
 export function createHomeReader(
   context: Context,
 ): (deviceKey: number) => Promise<Home> {
   const { db } = context;
   const summarize = createSummaries(db);
-  const readRows = prepared(
-    db,
-    ([sunday, ...deviceKeys]: (string | number)[]) =>
-      db
-        .selectFrom('students')
-        .innerJoin('devices', 'devices.key', 'students.deviceKey')
-        .innerJoin('schools', 'schools.id', 'students.schoolId')
-        .leftJoin('classes', 'classes.id', 'students.classId')
-        .innerJoin('subscriptions', join =>
-          join
-            .onRef('subscriptions.deviceKey', '=', 'students.deviceKey')
-            .onRef('subscriptions.studentId', '=', 'students.id'),
-        )
-        .innerJoin('boards', 'boards.id', 'subscriptions.boardId')
-        .leftJoin('mealWeeks', join =>
-          join
-            .onRef('mealWeeks.schoolId', '=', 'students.schoolId')
-            .on('sunday', '=', String(sunday)),
-        )
-        .select([...CHOICE_COLUMNS, ...WEEK_COLUMNS])
-        .select([
-          'students.deviceKey',
-          'students.id',
-          'position',
-          'label',
-          'students.schoolId',
-          'students.classId',
-          'students.createdAt',
-        ])
-        .select([
-          'schools.name',
-          'type',
-          'phone',
-          'homepageUrl',
-          'regionCode',
-          'address',
-          'district',
-        ])
-        .select([
-          'classes.name as className',
-          'students.grade',
-          'classNo',
-          'students.schoolYear',
-        ])
-        .select([
-          'subscriptions.id as subscriptionId',
-          'boardId',
-          'pushEnabled',
-          ...FILTER_COLUMNS,
-          'followedAt',
-          'kind',
-          'status',
-          'reason',
-          'revision',
-        ])
-        .where('students.deviceKey', 'in', deviceKeys.map(Number)),
-  );
 
   const readFamily = batched(READING, async (deviceKeys: readonly number[]) => {
     const today = seoulDate(context.clock.now());
-    const rows = await readRows([weekStart(today), ...deviceKeys]);
+    const rows = await readRows(db, { sunday: weekStart(today), deviceKeys });
     return deviceKeys.map(key => ({
       today,
       found: rows.filter(row => row.deviceKey === key),

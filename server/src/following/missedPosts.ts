@@ -34,18 +34,12 @@ export async function oweMissedPosts(
       .execute();
     const missed = await trx
       .selectFrom('notices')
-      .select('id')
+      .select(['id', 'title'])
       .where('boardId', '=', boardId)
       .where('sortKey', '>=', seoulDate(savedAt))
       .where('storedAt', '>', savedAt)
       .orderBy('position')
       .execute();
-    await queuePushes(
-      trx,
-      context,
-      boardId,
-      missed.map(notice => notice.id),
-      [deviceKey],
-    );
+    await queuePushes(trx, context, boardId, missed, [deviceKey]);
   }
 }

@@ -24,9 +24,16 @@ export const BLOCK_TAGS = new Set(
   ),
 );
 
+// Most texts have nothing but ASCII, whole syllables and single spaces.
+const MAY_BE_UNTIDY = /[^ -~가-힣]| {2}/;
+
 /** One line, composed, without the control characters that a database or a notification refuses. */
 export function tidy(text: string): string {
-  return text
+  const trimmed = text.trim();
+  if (!MAY_BE_UNTIDY.test(trimmed)) {
+    return trimmed;
+  }
+  return trimmed
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

@@ -1,8 +1,7 @@
 import { postedDate } from '@notice-board/contract';
 import { isEqual } from 'es-toolkit';
-import { eraseNoticeTexts, writeNoticeTexts } from '../attachments/noticeTexts';
+import { eraseNoticeTexts } from '../attachments/noticeTexts';
 import { keepPastedPictures } from '../attachments/pastedPictures';
-import { requestAttachments } from '../attachments/requests';
 import { storeAttachments } from '../attachments/store';
 import type { Context } from '../context';
 import type { CleanedPost } from '../convert/cleanPost';
@@ -109,20 +108,6 @@ export async function readContent(
     return new SourceError('notUnderstood', 'The post could not be read.', {
       cause: error,
     });
-  }
-}
-
-/** Call it in the transaction that wrote the content's columns, after them. */
-export async function storeContent(
-  trx: Db,
-  context: Context,
-  noticeId: string,
-  content: Content,
-): Promise<void> {
-  await storeAttachments(trx, noticeId, content.attachments);
-  await writeNoticeTexts(trx, noticeId);
-  if (content.earlier) {
-    await requestAttachments(trx, context, [noticeId]);
   }
 }
 

@@ -1,6 +1,7 @@
 import { postedDate } from '@notice-board/contract';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { BoardRow } from '../db/tables/notices';
 import { serialOf } from './listing';
 import type { AddedPost } from './reconcile';
@@ -15,20 +16,19 @@ interface Top {
 }
 
 /** The top sort keys of the board, and of those that its followers see beside it. */
-function topsBeside(db: Db, board: BoardRow): Promise<Top[]> {
-  const followers = db
-    .selectFrom('subscriptions')
-    .select('deviceKey')
-    .where('boardId', '=', board.id)
-    .limit(FOLLOWERS_LOOKED_AT);
-  const followed = db
-    .selectFrom('subscriptions')
-    .select('boardId')
-    .distinct()
-    .where('deviceKey', 'in', followers);
-  return db
-    .selectFrom(followed.as('followed'))
-    .select(({ selectFrom }) => {
+const topsBeside = prepared(
+  (db, { boardId, polledAt }: { boardId: string; polledAt: number }) => {
+    const followers = db
+      .selectFrom('subscriptions')
+      .select('deviceKey')
+      .where('boardId', '=', boardId)
+      .limit(FOLLOWERS_LOOKED_AT);
+    const followed = db
+      .selectFrom('subscriptions')
+      .select('boardId')
+      .distinct()
+      .where('deviceKey', 'in', followers);
+    return db.selectFrom(followed.as('followed')).select(({ selectFrom }) => {
       const top = selectFrom('notices')
         .select('sortKey')
         .whereRef('notices.boardId', '=', 'followed.boardId')
@@ -36,11 +36,11 @@ function topsBeside(db: Db, board: BoardRow): Promise<Top[]> {
         .limit(1);
       return [
         top.as('latest'),
-        top.where('storedAt', '<=', board.lastPolledAt ?? 0).as('earlier'),
+        top.where('storedAt', '<=', polledAt).as('earlier'),
       ];
-    })
-    .execute();
-}
+    });
+  },
+);
 
 function isMisplaced(post: AddedPost, { latest, earlier }: Top): boolean {
   const serial = serialOf(post);
@@ -61,7 +61,13 @@ export async function inOrderOfArrival(
   added: AddedPost[],
 ): Promise<AddedPost[]> {
   const news = added.filter(post => post.isNews);
-  const tops = news.length > 0 ? await topsBeside(trx, board) : [];
+  const tops =
+    news.length > 0
+      ? await topsBeside(trx, {
+          boardId: board.id,
+          polledAt: board.lastPolledAt ?? 0,
+        })
+      : [];
   const stamped = (post: AddedPost): AddedPost => ({
     ...post,
     sortKey: postedDate(post.sortKey) + clock.now() + serialOf(post),

@@ -12,6 +12,7 @@ import { within } from '../util/waiting';
 import { presentNotices } from './present';
 import { findFollowedNotice, type FollowedNotice } from './queries';
 import { rereadNotice } from './reread';
+import { updateNotice } from './rows';
 
 // Long enough for a phone that is still waiting to ask again.
 const WANTED_FOR = 2 * LIMITS.noticeWaitSeconds * SECOND;
@@ -24,7 +25,6 @@ async function readForParent(
   { id, openedAt, checkAt, bodyTooLarge }: FollowedNotice,
 ): Promise<void> {
   const { db, clock } = context;
-  const notice = db.updateTable('notices').where('id', '=', id);
   const gap = intervals(context, bodyTooLarge ? INTERVALS_FOR_A_HUGE_PAGE : 1);
   const isBooked = openedAt > clock.now();
   const readAt = Math.min(
@@ -38,10 +38,10 @@ async function readForParent(
       deviceKey,
       signal: AbortSignal.timeout(WANTED_FOR),
     });
-    await notice.set({ openedAt: clock.now() }).execute();
+    await updateNotice(db, { id, openedAt: clock.now() });
     await requestAttachments(db, context, [id], deviceKey);
   } else if (readAt !== checkAt && !bodyTooLarge) {
-    await notice.set({ openedAt: readAt, checkAt: readAt }).execute();
+    await updateNotice(db, { id, openedAt: readAt, checkAt: readAt });
   }
 }
 

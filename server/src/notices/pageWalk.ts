@@ -35,7 +35,7 @@ export class PageWalk {
     return new PageWalk(
       context,
       board,
-      await storedNotices(context.db, board.id),
+      await storedNotices(context.db, { boardId: board.id }),
       first,
       purpose,
     );

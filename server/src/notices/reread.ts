@@ -1,9 +1,11 @@
+import { writeNoticeTexts } from '../attachments/noticeTexts';
 import { requestAttachments } from '../attachments/requests';
+import { storeAttachments } from '../attachments/store';
 import {
   boardWithId,
   changeBoard,
   locationOf,
-  markNoticesChanged,
+  markNoticeChanged,
 } from '../boards/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -11,9 +13,9 @@ import type { BoardRow, NoticeRow } from '../db/tables/notices';
 import type { Demand } from '../sites/budget/demand';
 import { asSourceError, SourceError } from '../sites/errors';
 import { isPassing } from '../sites/pages/refusal';
-import { readContent, storeContent, type Content } from './content';
+import { readContent, type Content } from './content';
 import { listLacks } from './laterPages';
-import { noticeWithId, withContent } from './rows';
+import { noticeWithId, updateNotice, withContent } from './rows';
 import { afterAbsence, type Absence } from './schedule';
 import { announceReturn } from './storeListing';
 import { fullTitle } from './titles';
@@ -94,11 +96,7 @@ async function storeFinding(
 ): Promise<void> {
   const { id } = before;
   const update = (changes: Partial<NoticeRow>): Promise<unknown> =>
-    trx
-      .updateTable('notices')
-      .set({ ...changes, leasedUntil: 0 })
-      .where('id', '=', id)
-      .execute();
+    updateNotice(trx, { id, leasedUntil: 0, ...changes });
   const notice = await noticeWithId(trx, id);
   if (
     !notice ||
@@ -108,23 +106,24 @@ async function storeFinding(
   } else if (typeof finding === 'string') {
     const changes = afterAbsence(context, notice, finding);
     await update(changes);
-    await markNoticesChanged(
-      trx,
-      context,
-      board,
-      changes.withdrawn ? [id] : [],
-    );
+    if (changes.withdrawn) {
+      await markNoticeChanged(trx, context, board, id);
+    }
   } else {
     const changes = withContent(context, notice, finding);
     await update(changes);
-    await storeContent(trx, context, id, finding);
-    // The letters of a post that was stored on its first day are fetched ahead.
-    if (notice.bodyPending && notice.freshAt === notice.storedAt) {
+    await storeAttachments(trx, id, finding.attachments);
+    // The letters of a correction, and of a post that was stored on its first day, are fetched ahead.
+    if (
+      finding.earlier ||
+      (notice.bodyPending && notice.freshAt === notice.storedAt)
+    ) {
       await requestAttachments(trx, context, [id]);
     }
-    const isChanged =
-      finding.changed || notice.withdrawn || changes.title !== notice.title;
-    await markNoticesChanged(trx, context, board, isChanged ? [id] : []);
+    if (finding.changed || notice.withdrawn || changes.title !== notice.title) {
+      await writeNoticeTexts(trx, id);
+      await markNoticeChanged(trx, context, board, id);
+    }
   }
 }
 

@@ -2,6 +2,7 @@ import { FIRST_VERSION, type EarlierContent } from '@notice-board/contract';
 import { pick } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { NoticeRow } from '../db/tables/notices';
 import { shortHash } from '../util/shortHash';
 import { NO_CONTENT, type Content } from './content';
@@ -11,16 +12,21 @@ import { fullTitle } from './titles';
 
 const MOST_EARLIER = 10;
 
-export function noticeWithId(
+const readNotice = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('notices').selectAll().where('id', '=', id),
+);
+
+export async function noticeWithId(
   db: Db,
   id: string,
 ): Promise<NoticeRow | undefined> {
-  return db
-    .selectFrom('notices')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  return (await readNotice(db, { id }))[0];
 }
+
+export const updateNotice = prepared(
+  (db, { id, ...changes }: Partial<NoticeRow> & Pick<NoticeRow, 'id'>) =>
+    db.updateTable('notices').set(changes).where('id', '=', id),
+);
 
 /** A notice of which only the list's facts are known, and whose body nobody has asked for. */
 export function listedNotice(
@@ -30,7 +36,6 @@ export function listedNotice(
 ): NoticeRow {
   const { id, sourcePostId, position, sortKey, postedAt, title } = post;
   return {
-    ...NO_CONTENT,
     id,
     boardId,
     sourcePostId,
@@ -55,6 +60,7 @@ export function listedNotice(
     openedAt: 0,
     failingSince: null,
     pageGone: 0,
+    ...NO_CONTENT,
   };
 }
 

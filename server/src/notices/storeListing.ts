@@ -1,35 +1,36 @@
-import { chunk } from 'es-toolkit';
 import { writeNoticeTexts } from '../attachments/noticeTexts';
-import { forgetPostIds, markNoticesChanged } from '../boards/store';
+import { forgetPostIds, raiseRevision } from '../boards/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import type { BoardRow } from '../db/tables/notices';
-import { storeContent, type Content } from './content';
+import { prepared } from '../db/prepared';
+import type { BoardRow, NoticeRow } from '../db/tables/notices';
+import { addNotice } from './addNotice';
+import type { Content } from './content';
 import { inOrderOfArrival } from './dayOrder';
-import { STORED_COLUMNS, type Listing, type StoredNotice } from './listing';
+import { STORED_COLUMNS, type Listing } from './listing';
 import { isShown } from './present';
-import { reconcile, type Reconciliation } from './reconcile';
+import { reconcile, type AddedPost, type Reconciliation } from './reconcile';
 import {
   listedNotice,
   noticeWithId,
-  withContent,
+  updateNotice,
   withListedTitle,
 } from './rows';
 
-const ROWS_PER_INSERT = 50;
-
-export function storedNotices(
-  db: Db,
-  boardId: string,
-): Promise<StoredNotice[]> {
-  return db
+export const storedNotices = prepared((db, { boardId }: { boardId: string }) =>
+  db
     .selectFrom('notices')
     .select(STORED_COLUMNS)
-    .where('boardId', '=', boardId)
-    .execute();
-}
+    .where('boardId', '=', boardId),
+);
 
-/** Brings a locked board's notices in line with a list. `contents` holds the pages that were read, by post id. */
+const isSeen = (change: Partial<NoticeRow>): boolean =>
+  Object.keys(change).some(isShown);
+
+/**
+ * Brings a locked board's notices in line with a list. `contents` holds the pages that were read, by
+ * post id. The added posts that it gives have their whole titles where those pages tell them.
+ */
 export async function storeListing(
   trx: Db,
   context: Context,
@@ -40,11 +41,15 @@ export async function storeListing(
   const now = context.clock.now();
   const meaning = reconcile(
     board,
-    await storedNotices(trx, board.id),
+    await storedNotices(trx, { boardId: board.id }),
     listing,
     now,
   );
   const { added, changes, renumbered } = meaning;
+  const revision =
+    added.length > 0 || [...changes.values()].some(isSeen)
+      ? await raiseRevision(trx, context, board)
+      : board.revision;
 
   if (renumbered) {
     await forgetPostIds(trx, board.id);
@@ -52,48 +57,30 @@ export async function storeListing(
   for (const [id, change] of changes) {
     const { title } = change;
     const retitled = title && (await noticeWithId(trx, id));
-    await trx
-      .updateTable('notices')
-      .set({
-        ...change,
-        ...(retitled && withListedTitle(retitled, title, now)),
-      })
-      .where('id', '=', id)
-      .execute();
+    await updateNotice(trx, {
+      id,
+      ...change,
+      ...(isSeen(change) && { revision }),
+      ...(retitled && withListedTitle(retitled, title, now)),
+    });
     if (retitled && !retitled.bodyPending) {
       await writeNoticeTexts(trx, id);
     }
   }
 
-  const ordered = await inOrderOfArrival(trx, context, board, added);
-  const rows = ordered.map(post => {
+  const stored: AddedPost[] = [];
+  for (const post of await inOrderOfArrival(trx, context, board, added)) {
     const row = listedNotice(board.id, post, now);
-    const content = contents.get(post.sourcePostId);
+    row.revision = revision;
     // Whoever reads history asks for the bodies that they need.
-    const checkAt = listing.purpose === 'history' ? null : now;
-    return {
-      ...row,
-      checkAt,
-      ...(content && withContent(context, row, content)),
-    };
-  });
-  for (const part of chunk(rows, ROWS_PER_INSERT)) {
-    await trx.insertInto('notices').values(part).execute();
+    row.checkAt = listing.purpose === 'history' ? null : now;
+    const content = contents.get(post.sourcePostId);
+    stored.push({
+      ...post,
+      title: await addNotice(trx, context, row, content),
+    });
   }
-  for (const { id, sourcePostId } of added) {
-    const content = contents.get(sourcePostId);
-    if (content) {
-      await storeContent(trx, context, id, content);
-    }
-  }
-
-  await markNoticesChanged(trx, context, board, [
-    ...added.map(post => post.id),
-    ...[...changes]
-      .filter(([, change]) => Object.keys(change).some(isShown))
-      .map(([id]) => id),
-  ]);
-  return meaning;
+  return { ...meaning, added: stored };
 }
 
 /** A notice that comes back brings back the pushes that are still owed for it. Call this after the commit. */

@@ -57,8 +57,8 @@ export async function queueOwedPushes(
 ): Promise<number[]> {
   const alerted: number[][] = [];
   for (const [day, deviceKeys] of Object.entries(waiting)) {
-    const ids = added.filter(post => isOwed(post, day)).map(post => post.id);
-    alerted.push(await queuePushes(trx, context, boardId, ids, deviceKeys));
+    const owed = added.filter(post => isOwed(post, day));
+    alerted.push(await queuePushes(trx, context, boardId, owed, deviceKeys));
   }
   return alerted.flat();
 }

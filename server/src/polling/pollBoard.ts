@@ -90,16 +90,17 @@ async function storePoll(
   // More parents may have saved a child while the board was being read.
   const waiting = await keptWaiting(trx, board, readAt);
   const pushed = added.filter(post => isPushed(post, waiting));
-  const ids = pushed.map(post => post.id);
   const ofToday = added.filter(post => freshAtOf(post, now) === now);
   await requestAttachments(
     trx,
     context,
-    union(pushed, ofToday).map(post => post.id),
+    union(pushed, ofToday)
+      .filter(post => contents.get(post.sourcePostId)?.attachments.length)
+      .map(post => post.id),
   );
   return isFirstRead
     ? queueOwedPushes(trx, context, board.id, pushed, waiting)
-    : queuePushes(trx, context, board.id, ids);
+    : queuePushes(trx, context, board.id, pushed);
 }
 
 /** Fetches a board's list and its new posts, stores them, and wakes the phones that are owed a push. */

@@ -12,29 +12,38 @@ import { yieldToEventLoop } from '../util/waiting';
 import { ApiError } from '../http/errors';
 import { selectDuePushes, type DuePushes } from './duePushes';
 import { createPushMetrics, type PushMetrics } from './metrics';
-import { pendingPushReader, type PendingPushRow } from './pending';
+import { pendingPushesBesides } from './pending';
 import { forgetPushes, type DevicePushes } from './queue';
 import { HeldRequests } from './heldRequests';
 import { LastLooks } from './lastLooks';
 
 // A class's followers fit one batch, and other calls wait little for it.
-const READING = { maxBatchSize: 40 };
+const READING = { maxBatchSize: 100 };
 // Each batch is a commit, which waits for the disk.
 const FORGETTING = { maxBatchSize: 250, restMs: 15 };
 const DEVICES_PER_AUDIT_STEP = 200;
 const RETRY_AFTER_SECONDS = 30;
+
+export interface Receiver {
+  /** The phone waits for as long as this is open. */
+  response: ServerResponse;
+  /** Whether it goes on waiting after the first pushes. */
+  takesMore: boolean;
+  take(pushes: Push[]): void;
+}
 
 export class Delivery {
   readonly room = new HeldRequests();
   private readonly lastLooks = new LastLooks();
   private stopped = false;
   private readonly metrics: PushMetrics;
-  private readonly readMany: ReturnType<typeof pendingPushReader>;
-  private readonly read: (deviceKey: number) => Promise<PendingPushRow[]>;
+  private readonly read = batched(READING, (sent: readonly DevicePushes[]) =>
+    pendingPushesBesides(this.context.db, sent),
+  );
   private readonly forget = batched(
     FORGETTING,
     async (pushes: readonly DevicePushes[]) => {
-      this.metrics.forgotten.inc(await forgetPushes(this.context, pushes));
+      this.metrics.forgotten.inc(await forgetPushes(this.context.db, pushes));
       return pushes.map(() => undefined);
     },
   );
@@ -42,8 +51,6 @@ export class Delivery {
   constructor(private readonly context: Context) {
     const { room } = this;
     this.metrics = createPushMetrics(context.metrics, room);
-    this.readMany = pendingPushReader(context.db);
-    this.read = batched(READING, this.readMany);
     context.signals.listen('pushesChanged', keys => this.wake(keys));
     // The phone of an erased device learns of it from its next sync.
     context.signals.listen('devicesChanged', keys =>
@@ -51,17 +58,20 @@ export class Delivery {
     );
   }
 
+  /** Forgets what the phone acknowledges, and hands over each due push once, until the wait is over. */
   async sync(
     deviceKey: number,
     { ack, wait }: PushSync,
-    response: ServerResponse,
-  ): Promise<Push[]> {
+    receiver: Receiver,
+  ): Promise<void> {
     if (ack.length > 0) {
       await this.forget({ deviceKey, noticeIds: ack });
       this.lastLooks.acknowledge(deviceKey, ack);
     }
+    const sent: string[] = [];
+    const { response, takesMore } = receiver;
     if (wait === 0 || response.destroyed) {
-      return (await this.look(deviceKey)).due;
+      return this.handOver(await this.look(deviceKey, sent), sent, receiver);
     }
     const waiter = this.room.enter(deviceKey);
     const leave = (): void => this.room.dismiss(waiter);
@@ -72,13 +82,17 @@ export class Delivery {
         waiter.woken = false;
         let known = this.lastLooks.idle(deviceKey, this.context.clock.now());
         if (!known) {
-          const { due, heldBy } = await this.look(deviceKey);
-          known = { handedOver: due.map(push => push.id), heldBy };
-          if (!waiter.woken && due.length < LIMITS.pushBatchSize) {
+          const found = await this.look(deviceKey, sent);
+          this.handOver(found, sent, receiver);
+          if (sent.length === LIMITS.pushBatchSize) {
+            return;
+          }
+          known = { handedOver: [...sent], heldBy: found.heldBy };
+          if (!waiter.woken) {
             this.lastLooks.record(deviceKey, known);
           }
-          if (due.length > 0) {
-            return due;
+          if (sent.length > 0 && !takesMore) {
+            return;
           }
         }
         if (!waiter.woken) {
@@ -86,7 +100,6 @@ export class Delivery {
           await this.room.sleep(waiter, known.heldBy);
         }
       }
-      return [];
     } finally {
       clearTimeout(timer);
       leave();
@@ -95,6 +108,7 @@ export class Delivery {
 
   /** Finds what a lost signal would leave waiting, as when a process dies just after its commit. */
   async audit(): Promise<void> {
+    const { db, clock } = this.context;
     for (const keys of chunk(
       this.lastLooks.deviceKeys(),
       DEVICES_PER_AUDIT_STEP,
@@ -104,8 +118,11 @@ export class Delivery {
       }
       const [waiting, gone] = partition(keys, key => this.room.has(key));
       this.lastLooks.forget(gone);
-      const pending = await this.readMany(waiting);
-      const now = this.context.clock.now();
+      const pending = await pendingPushesBesides(
+        db,
+        waiting.map(deviceKey => ({ deviceKey, noticeIds: [] })),
+      );
+      const now = clock.now();
       this.wake(
         waiting.filter(
           (_key, index) =>
@@ -126,18 +143,29 @@ export class Delivery {
     this.room.waitersOf(deviceKeys).forEach(this.room.wake);
   }
 
-  private async look(deviceKey: number): Promise<DuePushes> {
+  private async look(deviceKey: number, sent: string[]): Promise<DuePushes> {
     const outcome = selectDuePushes(
-      await this.read(deviceKey),
+      await this.read({ deviceKey, noticeIds: sent }),
       this.context.clock.now(),
     );
     if (outcome.unwanted.length > 0) {
       await this.forget({ deviceKey, noticeIds: outcome.unwanted });
     }
-    if (outcome.due.length > 0) {
-      this.metrics.handedOver.inc(outcome.due.length);
-    }
     return outcome;
+  }
+
+  /** No more in all than the phone's next sync can acknowledge. */
+  private handOver(
+    { due }: DuePushes,
+    sent: string[],
+    receiver: Receiver,
+  ): void {
+    const pushes = due.slice(0, LIMITS.pushBatchSize - sent.length);
+    if (pushes.length > 0) {
+      pushes.forEach(push => sent.push(push.id));
+      this.metrics.handedOver.inc(pushes.length);
+      receiver.take(pushes);
+    }
   }
 
   /** An empty answer would bring the phone straight back, while a refusal makes it back off. */

@@ -51,15 +51,13 @@ export function selectDuePushes(
       wanted.set(noticeId, push);
     }
   }
-  const due = [...wanted.values()]
-    .slice(0, LIMITS.pushBatchSize)
-    .map(({ row, studentId, labels }) => ({
-      id: row.noticeId,
-      title: `${labels.join(', ')} · ${BOARD_KIND_NAMES[row.locale][row.kind]}`,
-      body: bodies.memo(row.title),
-      preview: row.preview,
-      data: { noticeId: row.noticeId, studentId },
-    }));
+  const due = [...wanted.values()].map(({ row, studentId, labels }) => ({
+    id: row.noticeId,
+    title: `${labels.join(', ')} · ${BOARD_KIND_NAMES[row.locale][row.kind]}`,
+    body: bodies.memo(row.title),
+    preview: row.preview,
+    data: { noticeId: row.noticeId, studentId },
+  }));
   const unwanted = rows.map(row => row.noticeId).filter(id => !wanted.has(id));
   return { due, unwanted };
 }

@@ -1,32 +1,13 @@
-import {
-  HOUR,
-  listOf,
-  pushSchema,
-  pushSyncSchema,
-  SECOND,
-} from '@notice-board/contract';
+import { HOUR, SECOND } from '@notice-board/contract';
 import type { Context, Feature } from '../context';
 import { Delivery } from './delivery';
 import { purgeExpiredPushes } from './queue';
+import { pushRoutes } from './routes';
 
 export function pushFeature(context: Context): Feature {
   const delivery = new Delivery(context);
   return {
-    deviceRoutes: api => {
-      api.post(
-        '/push/sync',
-        {
-          config: { untimed: true },
-          schema: {
-            summary: 'Acknowledge pushes, and take or wait for the due ones',
-            body: pushSyncSchema,
-            response: { 200: listOf(pushSchema) },
-          },
-        },
-        ({ device, body }, reply) =>
-          delivery.sync(device.key, body, reply.raw).then(items => ({ items })),
-      );
-    },
+    deviceRoutes: api => pushRoutes(api, delivery),
     jobs: [
       {
         name: 'release-quiet-pushes',

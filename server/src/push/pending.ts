@@ -1,13 +1,13 @@
 import type { BoardKind, Locale } from '@notice-board/contract';
-import type { Compilable } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../db/database';
-import { prepared } from '../db/prepared';
+import { isSqlite, prepared } from '../db/prepared';
 import { FILTER_COLUMNS, type FilterColumns } from '../db/titleFilter';
+import type { DevicePushes } from './queue';
 import { QUIET_COLUMNS, type QuietColumns } from './quietHours';
 
 /** A queued push as it stands now, once for each of the device's students on its board. */
 export interface PendingPushRow extends QuietColumns, FilterColumns {
-  deviceKey: number;
   locale: Locale;
   noticeId: string;
   queuedAt: number;
@@ -19,12 +19,19 @@ export interface PendingPushRow extends QuietColumns, FilterColumns {
   label: string | null;
 }
 
-function pendingQuery(
-  db: Db,
-  deviceKeys: number[],
-): Compilable<PendingPushRow> {
+/** Each value of the JSON object `asked` lists a device's key, and then the notice ids to leave out. */
+const readPending = prepared((db, { asked }: { asked: string }) => {
+  const entries = sql.raw(isSqlite(db) ? 'json_each' : 'jsonb_each');
+  const isNotLeftOut = isSqlite(db)
+    ? sql<SqlBool>`instr(asked.value, json_quote(pushes."noticeId")) = 0`
+    : sql<SqlBool>`not asked.value ? pushes."noticeId"`;
   return db
-    .selectFrom('pushes')
+    .selectFrom(sql<{ key: string }>`${entries}(${asked})`.as('asked'))
+    .innerJoin('pushes', join =>
+      join
+        .on('pushes.deviceKey', '=', sql`cast(asked.value ->> 0 as integer)`)
+        .on(isNotLeftOut),
+    )
     .innerJoin('devices', 'devices.key', 'pushes.deviceKey')
     .innerJoin('notices', 'notices.id', 'pushes.noticeId')
     .innerJoin('boards', 'boards.id', 'notices.boardId')
@@ -40,7 +47,7 @@ function pendingQuery(
         .onRef('students.id', '=', 'subscriptions.studentId'),
     )
     .select([
-      'pushes.deviceKey',
+      'asked.key as asker',
       'devices.locale',
       'pushes.noticeId',
       'pushes.queuedAt',
@@ -52,27 +59,20 @@ function pendingQuery(
       ...FILTER_COLUMNS,
       ...QUIET_COLUMNS,
     ])
-    .where('pushes.deviceKey', 'in', deviceKeys)
     .where(eb => eb('notices.withdrawn', '=', eb.lit(0)))
-    .orderBy('pushes.deviceKey')
     .orderBy('pushes.queuedAt')
     .orderBy('pushes.position')
     .orderBy('students.position');
-}
+});
 
-/** Gives each device's rows, oldest push first. */
-export function pendingPushReader(
+/** Gives each device's rows but those of the named notices, oldest push first. */
+export async function pendingPushesBesides(
   db: Db,
-): (deviceKeys: readonly number[]) => Promise<PendingPushRow[][]> {
-  const read = prepared(db, (deviceKeys: number[]) =>
-    pendingQuery(db, deviceKeys),
-  );
-  return async deviceKeys => {
-    const rows = await read(deviceKeys);
-    const byDevice = new Map(
-      deviceKeys.map(key => [key, [] as PendingPushRow[]]),
-    );
-    rows.forEach(row => byDevice.get(row.deviceKey)?.push(row));
-    return deviceKeys.map(key => byDevice.get(key) ?? []);
-  };
+  leftOut: readonly DevicePushes[],
+): Promise<PendingPushRow[][]> {
+  const asked = leftOut.map(each => [each.deviceKey, ...each.noticeIds]);
+  const rowsOfEach = leftOut.map((): PendingPushRow[] => []);
+  const rows = await readPending(db, { asked: JSON.stringify({ ...asked }) });
+  rows.forEach(row => rowsOfEach[Number(row.asker)]?.push(row));
+  return rowsOfEach;
 }

@@ -1,9 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { DAY, passesFilter } from '@notice-board/contract';
-import { uniq } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Db, Tables } from '../db/database';
+import { isSqlite, prepared } from '../db/prepared';
+import type { NoticeRow } from '../db/tables/notices';
 import { FILTER_COLUMNS, titleFilterOf } from '../db/titleFilter';
 
 export const PUSH_LIFETIME = 7 * DAY;
@@ -14,14 +15,30 @@ export interface DevicePushes {
   noticeIds: readonly string[];
 }
 
-/** The rows travel as one JSON value, so any number of them is one short statement. */
-function rowsOf(
-  { hasRowLocks: isPostgres }: Context,
-  rows: (string | number)[][],
-): RawBuilder<unknown> {
-  const elements = sql.raw(isPostgres ? 'jsonb_array_elements' : 'json_each');
-  return sql`${elements}(${JSON.stringify(rows)})`;
-}
+const readFollowers = prepared((db, { boardId }: { boardId: string }) =>
+  db
+    .selectFrom('subscriptions')
+    .select(['deviceKey', ...FILTER_COLUMNS])
+    .where('boardId', '=', boardId)
+    .where('pushEnabled', '=', 1),
+);
+
+type NewPushes = Omit<Tables['pushes'], 'deviceKey'> & { deviceKeys: number[] };
+
+const insertPushes = prepared(
+  (db, { deviceKeys, noticeId, position, queuedAt }: NewPushes) => {
+    const devices = isSqlite(db)
+      ? sql`json_each(${deviceKeys})`
+      : sql`unnest(cast(${deviceKeys} as integer[])) as value`;
+    // SQLite needs the WHERE to tell ON CONFLICT from a join.
+    const query = sql`
+      insert into pushes ("deviceKey", "noticeId", position, "queuedAt")
+      select value, ${noticeId}, cast(${position} as integer), cast(${queuedAt} as bigint)
+      from ${devices} where true
+      on conflict do nothing`;
+    return { compile: () => query.compile(db) };
+  },
+);
 
 /**
  * Queues the notices, given oldest first, once for each device that wants word of them now.
@@ -29,60 +46,43 @@ function rowsOf(
  */
 export async function queuePushes(
   trx: Db,
-  context: Context,
+  { clock }: Context,
   boardId: string,
-  noticeIds: readonly string[],
+  notices: readonly Pick<NoticeRow, 'id' | 'title'>[],
   onlyDevices?: readonly number[],
 ): Promise<number[]> {
-  if (noticeIds.length === 0) {
+  if (notices.length === 0) {
     return [];
   }
-  const followers = await trx
-    .selectFrom('subscriptions')
-    .select(['deviceKey', ...FILTER_COLUMNS])
-    .where('boardId', '=', boardId)
-    .where('pushEnabled', '=', 1)
-    .$if(onlyDevices !== undefined, query =>
-      query.where('deviceKey', 'in', [0, ...(onlyDevices ?? [])]),
-    )
-    .execute();
-  const notices = await trx
-    .selectFrom('notices')
-    .select(['id', 'title'])
-    .where('id', 'in', noticeIds)
-    .execute();
-  const rows = notices.flatMap(({ id, title }) => {
-    const position = noticeIds.indexOf(id);
-    return followers
+  const only = onlyDevices && new Set(onlyDevices);
+  const followers = (await readFollowers(trx, { boardId })).filter(
+    ({ deviceKey }) => only?.has(deviceKey) ?? true,
+  );
+  const queuedAt = clock.now();
+  const alerted = new Set<number>();
+  for (const [position, { id: noticeId, title }] of notices.entries()) {
+    const deviceKeys = followers
       .filter(follower => passesFilter(title, titleFilterOf(follower)))
-      .map(({ deviceKey }): [number, string, number] => [
-        deviceKey,
-        id,
-        position,
-      ]);
-  });
-  // SQLite needs the WHERE to tell ON CONFLICT from a join.
-  await sql`
-    insert into pushes ("deviceKey", "noticeId", position, "queuedAt")
-    select cast(value ->> 0 as integer), value ->> 1, cast(value ->> 2 as integer),
-      cast(${context.clock.now()} as bigint)
-    from ${rowsOf(context, rows)} where true
-    on conflict do nothing`.execute(trx);
-  return uniq(rows.map(([deviceKey]) => deviceKey));
+      .map(follower => follower.deviceKey);
+    await insertPushes(trx, { deviceKeys, noticeId, position, queuedAt });
+    deviceKeys.forEach(key => alerted.add(key));
+  }
+  return [...alerted];
 }
 
 export async function forgetPushes(
-  context: Context,
+  db: Db,
   pushes: readonly DevicePushes[],
 ): Promise<number> {
   const keys = pushes.flatMap(({ deviceKey, noticeIds }) =>
     noticeIds.map(noticeId => [deviceKey, noticeId]),
   );
+  const elements = sql.raw(isSqlite(db) ? 'json_each' : 'jsonb_array_elements');
   const { numAffectedRows } = await sql`
     delete from pushes where ("deviceKey", "noticeId") in (
       select cast(value ->> 0 as integer), value ->> 1
-      from ${rowsOf(context, keys)}
-    )`.execute(context.db);
+      from ${elements}(${JSON.stringify(keys)})
+    )`.execute(db);
   return Number(numAffectedRows);
 }
 

@@ -21,5 +21,7 @@ export function decode({ bytes, contentType = '' }: Answer): string {
   });
   return decodeBuffer(bytes, {
     userEncoding: labelled === UNLABELLED ? detect(bytes) : labelled,
+    // The page has been searched for its label already.
+    maxBytes: 0,
   });
 }

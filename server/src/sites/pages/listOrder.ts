@@ -16,9 +16,12 @@ function dateBelow(above: SeoulDate, { postedAt, hasYear }: Row): string {
   if (!postedAt) {
     return above;
   }
+  if (hasYear) {
+    return postedAt;
+  }
   const latest = addDays(above, DAYS_OUT_OF_ORDER);
   const date = postedDate(postedAt);
-  return hasYear || date <= latest
+  return date <= latest
     ? postedAt
     : postedAt.replace(
         date,

@@ -1,6 +1,6 @@
 import { isTag, type AnyNode, type Element } from 'domhandler';
 import { prevElementSibling } from 'domutils';
-import { compact, groupBy, mapValues } from 'es-toolkit';
+import { compact, groupBy, mapValues, once } from 'es-toolkit';
 import {
   ancestorsOf,
   elementsIn,
@@ -140,7 +140,10 @@ function describe(
   const isHinted = isTag(top) && hasClass(top, around.platform.hints.pinnedRow);
   const postedAt = dateAmong(facts, around);
   return {
-    ...link,
+    element: link.element,
+    sourcePostId: link.sourcePostId,
+    url: link.url,
+    locked: link.locked,
     top,
     title: wholeTitle(title, link.element),
     postedAt,
@@ -235,9 +238,9 @@ export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
             .find(row => row.postedAt && row.title) ?? []
         );
       }
-      const card = cardIn(link.element, link, around);
+      const card = once(() => cardIn(link.element, link, around));
       const title = textWithoutBadges(link.element);
-      let row = card;
+      let row: Row | undefined;
       for (const nodes of extentsOf(link, postsBelow)) {
         row = describe(
           link,
@@ -246,10 +249,13 @@ export function rowsAround(links: PostLink[], around: Surroundings): Row[] {
           piecesOf(nodes).filter(({ node }) => !isWithin(node, link.element)),
           around,
         );
-        if (row.postedAt || (card.postedAt && !enclosing(link.element, 'tr'))) {
+        if (
+          row.postedAt ||
+          (!enclosing(link.element, 'tr') && card().postedAt)
+        ) {
           break;
         }
       }
-      return !row.postedAt && card.postedAt ? card : row;
+      return row && (row.postedAt || !card().postedAt) ? row : card();
     });
 }
