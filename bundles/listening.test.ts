@@ -11,6 +11,19 @@ async function serviceWithScreenOff() {
   return scene;
 }
 
+test('with timers frozen, one request brings alerts in quick succession', async () => {
+  const { phone, post, expectAlerts } = await serviceWithScreenOff();
+  const titles = [];
+  let held;
+  for (const title of ['하나', '둘', '셋']) {
+    titles.push(title);
+    await post(title);
+    await expectAlerts(...titles);
+    held ??= phone.network.heldRequests[0].id;
+  }
+  expect(phone.network.heldRequests).toMatchObject([{ id: held }]);
+});
+
 describe('with timers frozen, Android listens again', () => {
   test('when the network returns, and after a request that died unnoticed in Doze', async () => {
     const { phone, post, expectAlerts } = await serviceWithScreenOff();

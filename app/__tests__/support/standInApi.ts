@@ -147,12 +147,15 @@ export function installStandInApi() {
       fetchedAt: '2026-05-13T00:00:00Z',
       expiresAt: '2099-01-01T00:00:00Z',
     }),
-    'POST /push/sync': ({ ack, wait }, { signal }) => {
+    'POST /push/sync': ({ ack }) => {
       api.pushes = api.pushes.filter(push => !ack.includes(push.id));
-      const isHeld = wait > 0 && api.pushes.length === 0;
-      return isHeld
+      return { items: api.pushes };
+    },
+    'POST /push/stream': (body, { signal }) => {
+      const answer = pages['POST /push/sync'](body);
+      return answer.items.length === 0
         ? new Promise(resolve => signal.addEventListener('abort', resolve))
-        : { items: api.pushes };
+        : answer;
     },
   };
   const usualPage = call => pages[call] ?? pages[call.replace(/[^/]*$/, '*')];
@@ -188,11 +191,12 @@ export function installStandInApi() {
       );
     }
     const page = api.pages[call] ?? usualPage(call);
+    const json = JSON.stringify((await page?.(body, config)) ?? { items: [] });
     return {
       status: 200,
       headers: {},
       config,
-      data: JSON.stringify((await page?.(body, config)) ?? { items: [] }),
+      data: call === 'POST /push/stream' ? `data: ${json}\n\n` : json,
     };
   };
   return api;

@@ -4,14 +4,17 @@ import {
   SECOND,
   type AlertChoice,
   type DeviceRegistration,
+  type List,
   type NewStudent,
   type NoticeQuery,
+  type Push,
   type PushSync,
   type QuietHours,
   type SchoolQuery,
   type SeoulDate,
   type TimelineQuery,
 } from '@notice-board/contract';
+import { asEventStream } from './eventStream';
 import { SLOW_CALL, type Call } from './http';
 
 /** An id stays one segment, whatever it holds. */
@@ -84,11 +87,18 @@ export const BACKEND_CALLS = {
     failsAlone: true,
   }),
 
-  // A held request is cut off for many reasons that are no outage.
-  pushSync: (data: PushSync) => ({
+  pushSync: (ack: PushSync['ack']) => ({
     method: 'POST',
     url: '/push/sync',
+    data: { ack, wait: 0 },
+    failsAlone: true,
+  }),
+  // A held request is cut off for many reasons that are no outage.
+  pushStream: (data: PushSync, onEvents: (soFar: List<Push>[]) => void) => ({
+    method: 'POST',
+    url: '/push/stream',
     data,
+    ...asEventStream(onEvents),
     timeout: data.wait * SECOND + SLOW_CALL,
     failsAlone: true,
   }),

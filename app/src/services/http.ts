@@ -19,7 +19,14 @@ export const httpClient = axios.create({
 
 export interface Call extends Pick<
   AxiosRequestConfig,
-  'url' | 'method' | 'params' | 'data' | 'timeout' | 'signal'
+  | 'url'
+  | 'method'
+  | 'params'
+  | 'data'
+  | 'timeout'
+  | 'signal'
+  | 'onDownloadProgress'
+  | 'transformResponse'
 > {
   /** Getting no answer is this call's own failure, and does not put the app offline. */
   failsAlone?: boolean;

@@ -39,8 +39,23 @@ export class Network {
   modulesFor(app) {
     let serial = 0;
     const send = {
-      android: (method, url, id, headers, data, responseType) =>
-        void this.send(app, id, { method, url, headers, data, responseType }),
+      android: (
+        method,
+        url,
+        id,
+        headers,
+        data,
+        responseType,
+        incrementalUpdates,
+      ) =>
+        void this.send(app, id, {
+          method,
+          url,
+          headers,
+          data,
+          responseType,
+          incrementalUpdates,
+        }),
       ios: (query, answer) =>
         app.later(() => {
           answer(++serial);
@@ -77,10 +92,15 @@ export class Network {
     request.socket.abort();
   }
 
-  private async send(app, id, { method, url, headers, data, responseType }) {
+  private async send(
+    app,
+    id,
+    { method, url, headers, data, responseType, incrementalUpdates },
+  ) {
     const request = { id, body: data.string, socket: new AbortController() };
     this.requests.add(request);
-    const events = [];
+    const emit = (name, ...values) =>
+      this.requests.has(request) && app.emit(name, [id, ...values]);
     try {
       const answer = await this.fetch(url, {
         method,
@@ -88,23 +108,28 @@ export class Network {
         body: request.body,
         signal: request.socket.signal,
       });
-      const bytes = Buffer.from(await answer.arrayBuffer());
-      events.push(
-        [
-          'didReceiveNetworkResponse',
-          answer.status,
-          Object.fromEntries(answer.headers),
-          url,
-        ],
-        ['didReceiveNetworkData', this.bodyAs(responseType, bytes)],
-        ['didCompleteNetworkResponse', null],
+      emit(
+        'didReceiveNetworkResponse',
+        answer.status,
+        Object.fromEntries(answer.headers),
+        url,
       );
+      if (incrementalUpdates && responseType === 'text') {
+        for await (const text of answer.body.pipeThrough(
+          new TextDecoderStream(),
+        )) {
+          // Android reports the progress as it was before the first read.
+          emit('didReceiveNetworkIncrementalData', text, 0, -1);
+        }
+      } else {
+        const bytes = Buffer.from(await answer.arrayBuffer());
+        emit('didReceiveNetworkData', this.bodyAs(responseType, bytes));
+      }
+      emit('didCompleteNetworkResponse', null);
     } catch (error) {
-      events.push(['didCompleteNetworkResponse', error.message]);
+      emit('didCompleteNetworkResponse', error.message);
     }
-    if (this.requests.delete(request)) {
-      events.forEach(([name, ...values]) => app.emit(name, [id, ...values]));
-    }
+    this.requests.delete(request);
   }
 
   private bodyAs(responseType, bytes) {

@@ -10,7 +10,7 @@ const CLASSES = ['1학년 1반', '2학년 1반', '3학년 1반', '4학년 1반']
 
 const spellHour = hour => `${String(hour).padStart(2, '0')}:00`;
 
-/** A phone that runs the app's own routine, beside an account of what it is owed. */
+/** A phone that runs the app's own routine, beside an account of what it is owed. It waits on a stream or on a plain sync. */
 class SimulatedPhone {
   students = new Map();
   quiet = { enabled: true, start: 22, end: 7 };
@@ -19,8 +19,8 @@ class SimulatedPhone {
   stored = new Set();
   loss;
 
-  constructor(api) {
-    this.api = api;
+  constructor(api, streams) {
+    Object.assign(this, { api, streams });
     this.startApp();
   }
 
@@ -29,15 +29,26 @@ class SimulatedPhone {
       isNews: push => !this.stored.has(push.id),
       recordShown: async ids => ids.forEach(id => this.stored.add(id)),
       show: async pushes => this.shown.push(...pushes.map(push => push.body)),
-      sync: async request => {
+      sync: async (request, _signal, onPushes) => {
         if (this.loss === 'acknowledgement' && request.ack.length > 0) {
           throw new Error('lost');
         }
-        const { body } = await this.api.call('POST', '/push/sync', request);
+        const pushes = [];
+        if (request.wait > 0 && this.streams) {
+          for await (const items of this.api.stream(request)) {
+            pushes.push(...items);
+            if (this.loss !== 'answer') {
+              onPushes([...pushes]);
+            }
+          }
+        } else {
+          const { body } = await this.api.call('POST', '/push/sync', request);
+          pushes.push(...body.items);
+        }
         this.reachedServer = true;
         return this.loss === 'answer'
           ? Promise.reject(new Error('lost'))
-          : body.items;
+          : pushes;
       },
     });
   }
@@ -58,7 +69,7 @@ class SimulatedPhone {
     const before = this.shown.length;
     Object.assign(this, { loss, reachedServer: false });
     await this.routine
-      .run(wait)
+      .run(wait, new AbortController().signal)
       .catch(error => expect(error.message).toBe('lost'));
     let due = [];
     if (this.reachedServer && !this.isQuiet(now)) {
@@ -85,7 +96,9 @@ test(
     const school = server.province.schools.elementary;
     const phones = [];
     while (phones.length < 3) {
-      phones.push(new SimulatedPhone(await server.newPhone()));
+      phones.push(
+        new SimulatedPhone(await server.newPhone(), phones.length > 0),
+      );
     }
     // The boards that have been read since they gained their first follower.
     const primed = new Set();

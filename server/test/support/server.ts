@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SECOND } from '@notice-board/contract';
 import { startProvince } from '@notice-board/stand-in';
+import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { pino } from 'pino';
 import { importProvince } from '../../src/cli/importProvince';
 import { createService } from '../../src/cli/service';
@@ -14,8 +15,8 @@ import { createTestDatabase } from './database';
 
 /** A phone that calls the API over HTTP. `getUrl` is asked on each call. */
 export function phoneWithId(getUrl, id) {
-  const call = async (method, path, body?) => {
-    const response = await fetch(getUrl() + path, {
+  const request = (method, path, body?) =>
+    fetch(getUrl() + path, {
       method,
       headers: {
         'x-device-id': id,
@@ -24,9 +25,21 @@ export function phoneWithId(getUrl, id) {
       },
       body: body && JSON.stringify(body),
     });
+  const call = async (method, path, body?) => {
+    const response = await request(method, path, body);
     const text = await response.text();
     return { status: response.status, body: text ? JSON.parse(text) : null };
   };
+
+  /** The pushes of each event, as it arrives. */
+  async function* stream(body) {
+    const events = (await request('POST', '/push/stream', body)).body
+      .pipeThrough(new TextDecoderStream())
+      .pipeThrough(new EventSourceParserStream());
+    for await (const { data } of events) {
+      yield JSON.parse(data).items;
+    }
+  }
 
   const classId = async (schoolId, className) => {
     const { body } = await call('GET', `/schools/${schoolId}/classes`);
@@ -48,7 +61,7 @@ export function phoneWithId(getUrl, id) {
     });
     return body.items;
   };
-  return { id, call, classId, addStudent, takePushes };
+  return { id, call, stream, classId, addStudent, takePushes };
 }
 
 export async function registerPhone(getUrl, registration = {}) {

@@ -57,10 +57,22 @@ function refuseWhileBehind(): void {
   }
 }
 
+/** Notes that the server answered, and gives the pushes in what it said. */
+function heard(answers: List<Push>[]): Push[] {
+  store.dispatch(
+    delivery.actions.heard({
+      at: Date.now(),
+      isOpen: isOpen(AppState.currentState),
+    }),
+  );
+  return answers.flatMap(answer => answer.items);
+}
+
 /** The parent's changes reach the server first, since it decides what is due. */
 async function askForPushes(
   request: PushSync,
   signal: AbortSignal,
+  onPushes: (soFar: Push[]) => void,
 ): Promise<Push[]> {
   if (isSyncDue()) {
     await untilSynced();
@@ -73,8 +85,17 @@ async function askForPushes(
     }
   }
   refuseWhileBehind();
-  const { data, error } = await new Caller().send<List<Push>>({
-    ...BACKEND_CALLS.pushSync(request),
+  const caller = new Caller();
+  const call =
+    request.wait > 0
+      ? BACKEND_CALLS.pushStream(request, events => {
+          if (!caller.isErased) {
+            onPushes(heard(events));
+          }
+        })
+      : BACKEND_CALLS.pushSync(request.ack);
+  const { data, error } = await caller.send<List<Push> | List<Push>[]>({
+    ...call,
     signal,
   });
   if (error) {
@@ -84,17 +105,11 @@ async function askForPushes(
     }
     throw error;
   }
-  store.dispatch(
-    delivery.actions.heard({
-      at: Date.now(),
-      isOpen: isOpen(AppState.currentState),
-    }),
-  );
-  refuseWhileBehind();
-  return data.items;
+  return heard([data].flat());
 }
 
 async function show(pushes: Push[]): Promise<void> {
+  refuseWhileBehind();
   // Without permission the open app still shows its own alert.
   if (await notifier.isAllowed({ prompt: false })) {
     await addToTray(pushes, { aloud: AppState.currentState !== 'active' });
