@@ -100,8 +100,8 @@ export const lockBoards = prepared(
       .selectAll()
       .where(
         'ids' in named
-          ? isAmong(trx, 'id', named.ids)
-          : isAmong(trx, 'boardKey', named.boardKeys),
+          ? isAmong(trx, 'id', { texts: named.ids })
+          : isAmong(trx, 'boardKey', { texts: named.boardKeys }),
       )
       .orderBy('boardKey')
       .$if(!isSqlite(trx), query => query.forUpdate()),
@@ -294,7 +294,7 @@ const updatePolled = prepared(
     const [now, interval] = [lastPolledAt, intervalMs].map(
       value => sql`cast(${value} as bigint)`,
     );
-    const isPolled = isAmong(db, 'id', boardIds);
+    const isPolled = isAmong(db, 'id', { texts: boardIds });
     const inLockOrder = db
       .selectFrom('boards')
       .select('id')

@@ -4,11 +4,14 @@ import { SECOND } from '@notice-board/contract';
 import { chunk } from 'es-toolkit';
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import { batched } from '../util/batched';
 import type { SignalName, Signals } from './database';
 
 const CHANNEL = 'notice_board';
 // A NOTIFY payload holds 8,000 bytes.
 const KEYS_PER_MESSAGE = 500;
+// Each query is a commit. A lone signal goes at once.
+const NOTIFYING = { maxBatchSize: 100, restMs: 50 };
 
 type Message = [sender: string, name: SignalName, keys: readonly number[]];
 
@@ -17,6 +20,22 @@ export class PostgresSignals implements Signals {
   private readonly events = new EventEmitter();
   private listening?: pg.PoolClient;
   private closed = false;
+  private lastSent?: Promise<unknown>;
+
+  private readonly notify = batched(
+    NOTIFYING,
+    async (messages: readonly Message[]) => {
+      await this.pool
+        .query('select pg_notify($1, unnest(cast($2 as text[])))', [
+          CHANNEL,
+          messages.map(message => JSON.stringify(message)),
+        ])
+        .catch(error =>
+          this.log.warn({ err: error }, 'could not signal other processes'),
+        );
+      return [...messages];
+    },
+  );
 
   constructor(
     private readonly pool: pg.Pool,
@@ -26,12 +45,7 @@ export class PostgresSignals implements Signals {
   send(name: SignalName, keys: readonly number[]): void {
     this.events.emit(name, keys);
     for (const part of chunk(keys, KEYS_PER_MESSAGE)) {
-      const message: Message = [this.sender, name, part];
-      this.pool
-        .query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify(message)])
-        .catch(error =>
-          this.log.warn({ err: error }, 'could not signal other processes'),
-        );
+      this.lastSent = this.notify([this.sender, name, part]);
     }
   }
 
@@ -66,9 +80,10 @@ export class PostgresSignals implements Signals {
     }
   }
 
-  close(): void {
+  async close(): Promise<void> {
     this.closed = true;
     this.disconnect();
+    await this.lastSent;
   }
 
   private disconnect(): void {

@@ -16,15 +16,26 @@ export function isSqlite(db: Db): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
 }
 
-/** For a prepared query: one statement serves lists of every length. */
+type List = { texts: readonly string[] } | { integers: readonly number[] };
+
+/** For a prepared query: a list as rows with one `value`, so that one statement serves every length. */
+export function rowsOf(db: Db, list: List): RawBuilder<unknown> {
+  const [values, type] =
+    'texts' in list ? [list.texts, 'text'] : [list.integers, 'integer'];
+  return isSqlite(db)
+    ? sql`(select value from json_each(${values}))`
+    : sql`(select unnest(cast(${values} as ${sql.raw(type)}[])) as value)`;
+}
+
+/** PostgreSQL looks an array's values up in an index, whatever it believes of the table's size. */
 export function isAmong(
   db: Db,
   column: string,
-  values: readonly (string | number)[],
+  list: List,
 ): RawBuilder<SqlBool> {
   return isSqlite(db)
-    ? sql`${sql.ref(column)} in (select value from json_each(${values}))`
-    : sql`${sql.ref(column)} = any(${values})`;
+    ? sql`${sql.ref(column)} in ${rowsOf(db, list)}`
+    : sql`${sql.ref(column)} = any(array${rowsOf(db, list)})`;
 }
 
 /**

@@ -77,7 +77,7 @@ const readRows = prepared(
         'reason',
         'revision',
       ])
-      .where(isAmong(db, 'students.deviceKey', deviceKeys)),
+      .where(isAmong(db, 'students.deviceKey', { integers: deviceKeys })),
 );
 
 /** Gives the reader of all that a device's Home shows. */

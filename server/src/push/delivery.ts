@@ -5,15 +5,16 @@ import {
   type Push,
   type PushSync,
 } from '@notice-board/contract';
-import { chunk, partition } from 'es-toolkit';
+import { chunk, partition, sumBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { batched } from '../util/batched';
 import { yieldToEventLoop } from '../util/waiting';
 import { ApiError } from '../http/errors';
+import type { DevicePushes } from './devicePushes';
 import { selectDuePushes, type DuePushes } from './duePushes';
 import { createPushMetrics, type PushMetrics } from './metrics';
 import { pendingPushesBesides } from './pending';
-import { forgetPushes, type DevicePushes } from './queue';
+import { forgetPushes } from './queue';
 import { HeldRequests } from './heldRequests';
 import { LastLooks } from './lastLooks';
 
@@ -43,7 +44,8 @@ export class Delivery {
   private readonly forget = batched(
     FORGETTING,
     async (pushes: readonly DevicePushes[]) => {
-      this.metrics.forgotten.inc(await forgetPushes(this.context.db, pushes));
+      await forgetPushes(this.context.db, pushes);
+      this.metrics.forgotten.inc(sumBy(pushes, each => each.noticeIds.length));
       return pushes.map(() => undefined);
     },
   );
@@ -120,7 +122,10 @@ export class Delivery {
       this.lastLooks.forget(gone);
       const pending = await pendingPushesBesides(
         db,
-        waiting.map(deviceKey => ({ deviceKey, noticeIds: [] })),
+        waiting.map(deviceKey => ({
+          deviceKey,
+          noticeIds: this.lastLooks.handedOver(deviceKey),
+        })),
       );
       const now = clock.now();
       this.wake(

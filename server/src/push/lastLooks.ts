@@ -24,6 +24,10 @@ export class LastLooks {
     }
   }
 
+  handedOver(deviceKey: number): readonly string[] {
+    return this.byDevice.get(deviceKey)?.handedOver ?? [];
+  }
+
   /** The last look, if it shows that nothing is due now. */
   idle(deviceKey: number, now: number): LastLook | undefined {
     const look = this.byDevice.get(deviceKey);

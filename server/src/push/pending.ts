@@ -1,9 +1,13 @@
 import type { BoardKind, Locale } from '@notice-board/contract';
-import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../db/database';
-import { isSqlite, prepared } from '../db/prepared';
+import { isAmong, prepared } from '../db/prepared';
 import { FILTER_COLUMNS, type FilterColumns } from '../db/titleFilter';
-import type { DevicePushes } from './queue';
+import {
+  isNamedIn,
+  namePushes,
+  type DevicePushes,
+  type NamedPushes,
+} from './devicePushes';
 import { QUIET_COLUMNS, type QuietColumns } from './quietHours';
 
 /** A queued push as it stands now, once for each of the device's students on its board. */
@@ -19,19 +23,9 @@ export interface PendingPushRow extends QuietColumns, FilterColumns {
   label: string | null;
 }
 
-/** Each value of the JSON object `asked` lists a device's key, and then the notice ids to leave out. */
-const readPending = prepared((db, { asked }: { asked: string }) => {
-  const entries = sql.raw(isSqlite(db) ? 'json_each' : 'jsonb_each');
-  const isNotLeftOut = isSqlite(db)
-    ? sql<SqlBool>`instr(asked.value, json_quote(pushes."noticeId")) = 0`
-    : sql<SqlBool>`not asked.value ? pushes."noticeId"`;
-  return db
-    .selectFrom(sql<{ key: string }>`${entries}(${asked})`.as('asked'))
-    .innerJoin('pushes', join =>
-      join
-        .on('pushes.deviceKey', '=', sql`cast(asked.value ->> 0 as integer)`)
-        .on(isNotLeftOut),
-    )
+const readPending = prepared((db, { deviceKeys, names }: NamedPushes) =>
+  db
+    .selectFrom('pushes')
     .innerJoin('devices', 'devices.key', 'pushes.deviceKey')
     .innerJoin('notices', 'notices.id', 'pushes.noticeId')
     .innerJoin('boards', 'boards.id', 'notices.boardId')
@@ -47,7 +41,7 @@ const readPending = prepared((db, { asked }: { asked: string }) => {
         .onRef('students.id', '=', 'subscriptions.studentId'),
     )
     .select([
-      'asked.key as asker',
+      'pushes.deviceKey',
       'devices.locale',
       'pushes.noticeId',
       'pushes.queuedAt',
@@ -59,20 +53,33 @@ const readPending = prepared((db, { asked }: { asked: string }) => {
       ...FILTER_COLUMNS,
       ...QUIET_COLUMNS,
     ])
+    .where(isAmong(db, 'pushes.deviceKey', { integers: deviceKeys }))
+    .where(({ not }) => not(isNamedIn(db, names)))
     .where(eb => eb('notices.withdrawn', '=', eb.lit(0)))
     .orderBy('pushes.queuedAt')
     .orderBy('pushes.position')
-    .orderBy('students.position');
-});
+    .orderBy('students.position'),
+);
 
 /** Gives each device's rows but those of the named notices, oldest push first. */
 export async function pendingPushesBesides(
   db: Db,
   leftOut: readonly DevicePushes[],
 ): Promise<PendingPushRow[][]> {
-  const asked = leftOut.map(each => [each.deviceKey, ...each.noticeIds]);
-  const rowsOfEach = leftOut.map((): PendingPushRow[] => []);
-  const rows = await readPending(db, { asked: JSON.stringify({ ...asked }) });
-  rows.forEach(row => rowsOfEach[Number(row.asker)]?.push(row));
-  return rowsOfEach;
+  const byDevice = new Map(
+    leftOut.map(({ deviceKey }) => [deviceKey, [] as PendingPushRow[]]),
+  );
+  const { deviceKeys, names } = namePushes(leftOut);
+  const rows = await readPending(db, {
+    deviceKeys,
+    // What one of a device's requests has had, another may still need.
+    names: byDevice.size === leftOut.length ? names : [],
+  });
+  rows.forEach(row => byDevice.get(row.deviceKey)?.push(row));
+  return leftOut.map(
+    ({ deviceKey, noticeIds }) =>
+      byDevice
+        .get(deviceKey)
+        ?.filter(row => !noticeIds.includes(row.noticeId)) ?? [],
+  );
 }

@@ -3,17 +3,18 @@ import { DAY, passesFilter } from '@notice-board/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db, Tables } from '../db/database';
-import { isSqlite, prepared } from '../db/prepared';
+import { isAmong, prepared, rowsOf } from '../db/prepared';
 import type { NoticeRow } from '../db/tables/notices';
 import { FILTER_COLUMNS, titleFilterOf } from '../db/titleFilter';
+import {
+  isNamedIn,
+  namePushes,
+  type DevicePushes,
+  type NamedPushes,
+} from './devicePushes';
 
 export const PUSH_LIFETIME = 7 * DAY;
 const DEVICES_PER_PURGE_STEP = 1000;
-
-export interface DevicePushes {
-  deviceKey: number;
-  noticeIds: readonly string[];
-}
 
 const readFollowers = prepared((db, { boardId }: { boardId: string }) =>
   db
@@ -27,14 +28,11 @@ type NewPushes = Omit<Tables['pushes'], 'deviceKey'> & { deviceKeys: number[] };
 
 const insertPushes = prepared(
   (db, { deviceKeys, noticeId, position, queuedAt }: NewPushes) => {
-    const devices = isSqlite(db)
-      ? sql`json_each(${deviceKeys})`
-      : sql`unnest(cast(${deviceKeys} as integer[])) as value`;
     // SQLite needs the WHERE to tell ON CONFLICT from a join.
     const query = sql`
       insert into pushes ("deviceKey", "noticeId", position, "queuedAt")
       select value, ${noticeId}, cast(${position} as integer), cast(${queuedAt} as bigint)
-      from ${devices} where true
+      from ${rowsOf(db, { integers: deviceKeys })} as devices where true
       on conflict do nothing`;
     return { compile: () => query.compile(db) };
   },
@@ -70,20 +68,18 @@ export async function queuePushes(
   return [...alerted];
 }
 
+const deletePushes = prepared((db, { deviceKeys, names }: NamedPushes) =>
+  db
+    .deleteFrom('pushes')
+    .where(isAmong(db, 'deviceKey', { integers: deviceKeys }))
+    .where(isNamedIn(db, names)),
+);
+
 export async function forgetPushes(
   db: Db,
   pushes: readonly DevicePushes[],
-): Promise<number> {
-  const keys = pushes.flatMap(({ deviceKey, noticeIds }) =>
-    noticeIds.map(noticeId => [deviceKey, noticeId]),
-  );
-  const elements = sql.raw(isSqlite(db) ? 'json_each' : 'jsonb_array_elements');
-  const { numAffectedRows } = await sql`
-    delete from pushes where ("deviceKey", "noticeId") in (
-      select cast(value ->> 0 as integer), value ->> 1
-      from ${elements}(${JSON.stringify(keys)})
-    )`.execute(db);
-  return Number(numAffectedRows);
+): Promise<void> {
+  await deletePushes(db, namePushes(pushes));
 }
 
 /** So that following a board again does not bring back what was held when the device left it. */
