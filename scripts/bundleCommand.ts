@@ -11,6 +11,7 @@ await build({
     main: 'server/src/cli/main.ts',
     worker: 'server/src/convert/worker.ts',
     watchdog: 'server/src/convert/watchdog.ts',
+    checkpointer: 'server/src/db/checkpointer.ts',
   },
   outdir,
   bundle: true,

@@ -1,20 +1,15 @@
 import type { Notice } from '@notice-board/contract';
 import { groupBy, pick, uniq } from 'es-toolkit';
 import type { Db } from '../db/database';
+import { isAmong, prepared } from '../db/prepared';
 import { PICTURES_PATH } from '../documents/pictureAddresses';
 import { placePictures } from '../documents/placePictures';
 import { imagesOf } from './conversions';
 
 type StoredBody = Pick<Notice, 'id' | 'bodyHtml'>;
 
-/** Looks up a page of notices' pictures and files. What it gives tells how the API shows each notice's. */
-export async function presentAttachments(
-  db: Db,
-  notices: readonly StoredBody[],
-): Promise<
-  (notice: StoredBody) => Pick<Notice, 'bodyHtml' | 'attachments' | 'links'>
-> {
-  const rows = await db
+const readRows = prepared((db, { noticeIds }: { noticeIds: string[] }) =>
+  db
     .selectFrom('attachments')
     .leftJoin('conversions', join =>
       join
@@ -32,9 +27,18 @@ export async function presentAttachments(
       'links',
       'pictures',
     ])
-    .where('noticeId', 'in', ['', ...notices.map(notice => notice.id)])
-    .orderBy('position')
-    .execute();
+    .where(isAmong(db, 'noticeId', { texts: noticeIds }))
+    .orderBy('position'),
+);
+
+/** Looks up a page of notices' pictures and files. What it gives tells how the API shows each notice's. */
+export async function presentAttachments(
+  db: Db,
+  notices: readonly StoredBody[],
+): Promise<
+  (notice: StoredBody) => Pick<Notice, 'bodyHtml' | 'attachments' | 'links'>
+> {
+  const rows = await readRows(db, { noticeIds: notices.map(({ id }) => id) });
   const rowsByNotice = groupBy(rows, row => row.noticeId);
 
   return ({ id, bodyHtml }) => {

@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { Db } from '../db/database';
+import { isAmong, prepared } from '../db/prepared';
 import type { AttachmentRow } from '../db/tables/attachments';
 import { intervals, type Timing } from '../util/intervals';
 
@@ -65,6 +66,18 @@ export async function requestRows(
   }
 }
 
+const readUnready = prepared(
+  (db, { noticeIds }: { noticeIds: readonly string[] }) =>
+    db
+      .selectFrom('attachments')
+      .selectAll()
+      .where(isAmong(db, 'noticeId', { texts: noticeIds }))
+      .where('status', '!=', 'ready')
+      .where(({ eb, or }) =>
+        or([eb('role', '=', 'file'), eb('position', '<', MOST_PICTURES_AHEAD)]),
+      ),
+);
+
 /** Has the notices' pictures and files fetched. */
 export async function requestAttachments(
   db: Db,
@@ -72,16 +85,12 @@ export async function requestAttachments(
   noticeIds: readonly string[],
   deviceKey?: number,
 ): Promise<void> {
-  for (const ids of chunk(noticeIds, IDS_PER_STATEMENT)) {
-    const rows = await db
-      .selectFrom('attachments')
-      .selectAll()
-      .where('noticeId', 'in', ids)
-      .where('status', '!=', 'ready')
-      .where(({ eb, or }) =>
-        or([eb('role', '=', 'file'), eb('position', '<', MOST_PICTURES_AHEAD)]),
-      )
-      .execute();
-    await requestRows(db, context, rows, deviceKey);
+  if (noticeIds.length > 0) {
+    await requestRows(
+      db,
+      context,
+      await readUnready(db, { noticeIds }),
+      deviceKey,
+    );
   }
 }

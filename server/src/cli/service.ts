@@ -1,6 +1,7 @@
+import { SECOND } from '@notice-board/contract';
 import type { Logger } from 'pino';
 import { clusterFeature } from '../cluster/feature';
-import type { Clock, Context, Job } from '../context';
+import type { Clock, Context, Feature, Job } from '../context';
 import { directoryFeature } from '../directory/feature';
 import { followingFeature } from '../following/feature';
 import type { Api } from '../http/api';
@@ -13,7 +14,12 @@ import type { Settings } from '../settings';
 import { openContext } from './openContext';
 import { startTimers } from './timers';
 
+const upkeepFeature = ({ upkeep }: Context): Feature => ({
+  jobs: [{ name: 'checkpoint', everyMs: SECOND, run: upkeep.checkpoint }],
+});
+
 const FEATURES = [
+  upkeepFeature,
   clusterFeature,
   directoryFeature,
   followingFeature,

@@ -37,8 +37,12 @@ export interface Signals {
   ): void;
 }
 
-/** SQLite's files keep what was deleted unless told otherwise. PostgreSQL vacuums by itself. */
+/** What SQLite's files need from us. PostgreSQL does it all by itself. */
 export interface Upkeep {
+  /** Resolves once all that was committed would outlive a power cut. */
+  syncToDisk(): Promise<void>;
+  /** Moves the latest commits from the log into the database's file. */
+  checkpoint(): Promise<void>;
   /** Leaves no deleted row readable in the files. */
   wipeDeleted(): Promise<void>;
   /** Writes the whole database anew, without its free space. */

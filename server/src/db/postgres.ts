@@ -48,6 +48,8 @@ export async function openPostgres(
     hasRowLocks: true,
     signals,
     upkeep: {
+      syncToDisk: asyncNoop,
+      checkpoint: asyncNoop,
       wipeDeleted: asyncNoop,
       compact: asyncNoop,
       sizeInBytes: async () =>

@@ -3,6 +3,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Tables } from './database';
+import { SqliteLog } from './sqliteLog';
 import { sqliteUpkeep } from './sqliteUpkeep';
 
 /** Kysely would migrate SQLite outside a transaction, where a kill leaves half a migration. */
@@ -38,9 +39,7 @@ export function openSqliteFile(
 
 export function openSqlite(path: string): Database {
   const file = openSqliteFile(path);
-  file.pragma('journal_mode = WAL');
-  // A save that the phone was told of must outlive a power cut.
-  file.pragma('synchronous = FULL');
+  const log = new SqliteLog(file);
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = ON');
 
@@ -68,7 +67,7 @@ export function openSqlite(path: string): Database {
       send: (name, keys) => events.emit(name, keys),
       listen: (name, listener) => events.on(name, listener),
     },
-    upkeep: sqliteUpkeep(file, db),
-    close: () => db.destroy(),
+    upkeep: sqliteUpkeep(file, db, log),
+    close: () => log.close().finally(() => db.destroy()),
   };
 }

@@ -1,11 +1,12 @@
 import type { Db } from '../db/database';
-import { ApiError } from '../http/errors';
+import { prepared } from '../db/prepared';
+import { firstFound } from '../http/errors';
 import type { Entry } from './entries';
 
-export function findSchool(db: Db, id: string): Promise<Entry> {
-  return db
-    .selectFrom('schools')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', 'school'));
+const readSchool = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('schools').selectAll().where('id', '=', id),
+);
+
+export async function findSchool(db: Db, id: string): Promise<Entry> {
+  return firstFound(await readSchool(db, { id }), 'school');
 }

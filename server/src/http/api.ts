@@ -33,8 +33,8 @@ declare module 'fastify' {
     admit: Admission;
   }
   interface FastifyContextConfig {
-    /** The route holds its requests, so their duration says nothing. */
-    untimed?: boolean;
+    /** The route's requests wait for pushes. */
+    isHeld?: boolean;
   }
   interface FastifyRequest {
     /** Set on device routes only. */

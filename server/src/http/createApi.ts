@@ -6,6 +6,7 @@ import type { Context, Feature } from '../context';
 import { createAdmission } from './admission';
 import { answerBrokenHttp, createErrorHandler } from './answerErrors';
 import type { Api } from './api';
+import { makeSavesDurable } from './durableSaves';
 import { ApiError } from './errors';
 import { speakJson } from './json';
 import { timeRoutes } from './metrics';
@@ -38,6 +39,7 @@ export async function createApi(
   speakJson(api);
   drainOnClose(api);
   timeRoutes(api, context.metrics);
+  makeSavesDurable(api, context.upkeep);
   await serveOpenApi(api);
   await api.register(rateLimit, { global: false });
   api.decorateRequest('device');

@@ -103,3 +103,11 @@ export class ApiError extends Error {
     };
   }
 }
+
+/** The first of the rows, or a 404. */
+export function firstFound<Row>([row]: Row[], what?: string): Row {
+  if (!row) {
+    throw new ApiError('not_found', what);
+  }
+  return row;
+}

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { DAY, MINUTE } from '@notice-board/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
+import { isAmong, prepared } from '../db/prepared';
 import type { KnownDevice } from './api';
 import { batched } from '../util/batched';
 
@@ -16,6 +17,14 @@ const DEVICES_PER_QUERY = 200;
 export function hashDeviceId(id: string): string {
   return hash('sha256', id.toLowerCase(), 'base64url');
 }
+
+const readDevices = prepared(
+  (db, { idHashes }: { idHashes: readonly string[] }) =>
+    db
+      .selectFrom('devices')
+      .select(['key', 'idHash', 'locale', 'lastSeenAt'])
+      .where(isAmong(db, 'idHash', { texts: idHashes })),
+);
 
 /** Says which device an id belongs to, from memory for devices that called lately. */
 export class Identities {
@@ -58,11 +67,7 @@ export class Identities {
   ): Promise<(KnownDevice | undefined)[]> {
     const readAt = this.context.clock.now();
     const changesBefore = this.changeCount;
-    const rows = await this.context.db
-      .selectFrom('devices')
-      .select(['key', 'idHash', 'locale', 'lastSeenAt'])
-      .where('idHash', 'in', idHashes)
-      .execute();
+    const rows = await readDevices(this.context.db, { idHashes });
     const found = new Map<string, KnownDevice>();
     for (const { key, idHash, locale } of rows) {
       const device = { key, locale, readAt };

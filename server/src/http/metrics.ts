@@ -3,7 +3,7 @@ import type { onResponseHookHandler } from 'fastify';
 import { Counter, Histogram, type Registry } from 'prom-client';
 import type { Api } from './api';
 
-/** Times the routes that are added after it, by their pattern, so that no id or search reaches a label. */
+/** Times the routes that are added after it, by their pattern, so that no id or search reaches a label. A held request's time says nothing. */
 export function timeRoutes(api: Api, registry: Registry): void {
   const durations = new Histogram({
     name: 'http_request_duration_seconds',
@@ -20,7 +20,7 @@ export function timeRoutes(api: Api, registry: Registry): void {
       );
       done();
     };
-    if (!route.config?.untimed) {
+    if (!route.config?.isHeld) {
       route.onResponse = [route.onResponse ?? [], observe].flat();
     }
   });

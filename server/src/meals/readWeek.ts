@@ -6,6 +6,7 @@ import {
   type SeoulDate,
 } from '@notice-board/contract';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import type { MealWeekRow } from '../db/tables/meals';
 import type { Entry } from '../directory/entries';
 import { readMenu } from '../menus/store';
@@ -94,15 +95,19 @@ export function readWeek(
   });
 }
 
-export function storedWeek(
+const readStored = prepared(
+  (db, { schoolId, sunday }: Pick<MealWeekRow, 'schoolId' | 'sunday'>) =>
+    db
+      .selectFrom('mealWeeks')
+      .selectAll()
+      .where('schoolId', '=', schoolId)
+      .where('sunday', '=', sunday),
+);
+
+export async function storedWeek(
   { db }: Context,
   school: Entry,
   sunday: SeoulDate,
 ): Promise<MealWeekRow | undefined> {
-  return db
-    .selectFrom('mealWeeks')
-    .selectAll()
-    .where('schoolId', '=', school.id)
-    .where('sunday', '=', sunday)
-    .executeTakeFirst();
+  return (await readStored(db, { schoolId: school.id, sunday }))[0];
 }

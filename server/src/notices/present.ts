@@ -58,8 +58,6 @@ export async function presentNotices(
 ): Promise<Notice[]> {
   const attachmentsOf = await presentAttachments(db, rows);
   return rows.map(row => ({
-    ...pick(row, SHOWN_AS_STORED),
-    ...attachmentsOf(row),
     order: row.sortKey,
     bodyPending: row.bodyPending === 1,
     bodyTooLarge: row.bodyTooLarge === 1,
@@ -68,6 +66,8 @@ export async function presentNotices(
     edited: row.edited === 1,
     earlier: JSON.parse(row.earlier),
     withdrawn: row.withdrawn === 1,
+    ...pick(row, SHOWN_AS_STORED),
+    ...attachmentsOf(row),
     ...(row.withdrawn === 1 && HIDDEN),
   }));
 }

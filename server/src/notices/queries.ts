@@ -2,40 +2,50 @@ import type { NoticeQuery } from '@notice-board/contract';
 import { sql, type SqlBool } from 'kysely';
 import { followedBy } from '../boards/followedBy';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';
-import { ApiError } from '../http/errors';
+import { ApiError, firstFound } from '../http/errors';
 import { NOTICE_COLUMNS, type ShownRow } from './present';
 import { holdsWords } from './search';
 
-const notFound = (): ApiError => new ApiError('not_found');
+interface Followed {
+  deviceKey: number;
+  id: string;
+}
 
-export function findFollowedBoard(
+const readBoard = prepared((db, { deviceKey, id }: Followed) =>
+  db
+    .selectFrom('boards')
+    .selectAll()
+    .where('id', '=', id)
+    .where('id', 'in', followedBy(db, deviceKey)),
+);
+
+export async function findFollowedBoard(
   db: Db,
   deviceKey: number,
   id: string,
 ): Promise<BoardRow> {
-  return db
-    .selectFrom('boards')
-    .selectAll()
-    .where('id', '=', id)
-    .where('id', 'in', followedBy(db, deviceKey))
-    .executeTakeFirstOrThrow(notFound);
+  return firstFound(await readBoard(db, { deviceKey, id }));
 }
 
 export type FollowedNotice = ShownRow &
   Pick<NoticeRow, 'openedAt' | 'checkAt' | 'failingSince'>;
 
-export function findFollowedNotice(
+const readNotice = prepared((db, { deviceKey, id }: Followed) =>
+  db
+    .selectFrom('notices')
+    .select([...NOTICE_COLUMNS, 'openedAt', 'checkAt', 'failingSince'])
+    .where('id', '=', id)
+    .where('boardId', 'in', followedBy(db, deviceKey)),
+);
+
+export async function findFollowedNotice(
   db: Db,
   deviceKey: number,
   id: string,
 ): Promise<FollowedNotice> {
-  return db
-    .selectFrom('notices')
-    .select([...NOTICE_COLUMNS, 'openedAt', 'checkAt', 'failingSince'])
-    .where('id', '=', id)
-    .where('boardId', 'in', followedBy(db, deviceKey))
-    .executeTakeFirstOrThrow(notFound);
+  return firstFound(await readNotice(db, { deviceKey, id }));
 }
 
 /**

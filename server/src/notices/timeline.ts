@@ -7,7 +7,7 @@ import { uniq } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import type { BoardRow } from '../db/tables/notices';
+import { isAmong, prepared } from '../db/prepared';
 import { ApiError } from '../http/errors';
 import { withApiDeadline } from '../sites/apiDeadline';
 import type { Demand } from '../sites/budget/demand';
@@ -26,8 +26,8 @@ interface Follower {
   onlyGrade: number | null;
 }
 
-function followersOn(db: Db, deviceKey: number): Promise<Follower[]> {
-  return db
+const followersOn = prepared((db, { deviceKey }: { deviceKey: number }) =>
+  db
     .selectFrom('subscriptions')
     .innerJoin('students', join =>
       join
@@ -36,9 +36,8 @@ function followersOn(db: Db, deviceKey: number): Promise<Follower[]> {
     )
     .select(['studentId', 'boardId', 'onlyGrade'])
     .where('subscriptions.deviceKey', '=', deviceKey)
-    .orderBy('position')
-    .execute();
-}
+    .orderBy('position'),
+);
 
 function studentsOf(
   { boardId, title }: Pick<ShownRow, 'boardId' | 'title'>,
@@ -108,11 +107,8 @@ async function readRows(
 }
 
 /** The answering boards with posts that we have not listed, each with the sort key down to which it is whole. */
-function partlyListed(
-  db: Db,
-  boardIds: string[],
-): Promise<(BoardRow & { floor: string })[]> {
-  return db
+const partlyListed = prepared((db, { boardIds }: { boardIds: string[] }) =>
+  db
     .selectFrom('boards')
     .innerJoin('notices', join =>
       join
@@ -121,11 +117,10 @@ function partlyListed(
     )
     .selectAll('boards')
     .select('sortKey as floor')
-    .where('boards.id', 'in', ['', ...boardIds])
+    .where(isAmong(db, 'boards.id', { texts: boardIds }))
     .where('status', '=', 'ok')
-    .orderBy('floor', 'desc')
-    .execute();
-}
+    .orderBy('floor', 'desc'),
+);
 
 /** A page never passes posts that a board has and we lack: they are listed first, or the page ends above them. */
 async function readWholePage(
@@ -139,7 +134,7 @@ async function readWholePage(
   let rows: ShownRow[] = [];
   let floor = '';
   const fill = async (demand: Demand): Promise<void> => {
-    const boards = await partlyListed(db, [...readable]);
+    const boards = await partlyListed(db, { boardIds: [...readable] });
     rows = await readRows(context, followers, query);
     floor = boards[0]?.floor ?? '';
     const last = rows[query.limit - 1]?.sortKey ?? '';
@@ -177,7 +172,7 @@ export async function readTimeline(
 ): Promise<Timeline> {
   const { db } = context;
   const { q, limit, studentId } = query;
-  const family = await followersOn(db, deviceKey);
+  const family = await followersOn(db, { deviceKey });
   const followers = family.filter(
     row => !studentId || row.studentId === studentId,
   );

@@ -31,7 +31,7 @@ export function pushRoutes(api: Api, delivery: Delivery): void {
   api.post(
     '/push/sync',
     {
-      config: { untimed: true },
+      config: { isHeld: true },
       schema: {
         summary: 'Acknowledge pushes, and take or wait for the due ones',
         body: pushSyncSchema,
@@ -51,7 +51,7 @@ export function pushRoutes(api: Api, delivery: Delivery): void {
   api.post(
     '/push/stream',
     {
-      config: { untimed: true },
+      config: { isHeld: true },
       schema: {
         summary: 'Acknowledge pushes, and take each due one during the wait',
         body: pushSyncSchema,

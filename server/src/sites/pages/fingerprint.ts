@@ -5,11 +5,20 @@ import type { ListedPost } from '../types';
 const LONGEST_LINK = 1500;
 const WHOLE_PAGE = 'page:';
 
+/** As `split` would, without making the pieces. */
+function countPieces(text: string, separator: string): number {
+  let count = 1;
+  for (let at = -1; (at = text.indexOf(separator, at + 1)) >= 0;) {
+    count += 1;
+  }
+  return count;
+}
+
 /** Each post link's id and text, cut from the bytes with no decoding or parsing. */
 function linkTexts(bytes: Buffer, { postIdPattern }: Platform): string {
   const source = bytes.toString('latin1');
   // The count shows a new row whose link has an unknown form.
-  let texts = `${source.split('</a>').length} links`;
+  let texts = `${countPieces(source, '</a>')} links`;
   for (const { 0: id, index } of source.matchAll(postIdPattern)) {
     const rest = source.slice(index + id.length, index + LONGEST_LINK);
     const text = rest.slice(
