@@ -12,6 +12,27 @@ export interface TextFormat {
   keepsLineBreaks?: boolean;
 }
 
+/** Unlike a spread, it gives every format the same shape, which V8 reads and copies many times faster. */
+export const copyOfFormat = (format: TextFormat): TextFormat =>
+  ({
+    bold: format.bold,
+    italic: format.italic,
+    underline: format.underline,
+    strike: format.strike,
+    script: format.script,
+    color: format.color,
+    highlight: format.highlight,
+    href: format.href,
+    align: format.align,
+    heading: format.heading,
+    keepsLineBreaks: format.keepsLineBreaks,
+  }) satisfies Record<keyof TextFormat, unknown>;
+
+export const NO_FORMAT = copyOfFormat({});
+
+/** What holds for a whole line. */
+export type LineFormat = Pick<TextFormat, 'align' | 'heading'>;
+
 export interface Image {
   address: string;
   width?: number;
@@ -43,7 +64,7 @@ export interface Cell {
 
 /** All that a cleaned body or a letter can hold. */
 export type Block =
-  | ({ type: 'text'; lines: Run[][] } & Pick<TextFormat, 'align' | 'heading'>)
+  | ({ type: 'text'; lines: Run[][] } & LineFormat)
   | ({ type: 'picture' } & Picture)
   | { type: 'rule' }
   | { type: 'quote'; blocks: Block[] }

@@ -1,10 +1,11 @@
-import type { Block, Picture, TextFormat, Run } from './blocks';
-import { tagsOf } from './toHtml';
+import type { Block, LineFormat, Picture, TextFormat, Run } from './blocks';
+import { lookAlike } from './toHtml';
 import { withLinks } from './typedLinks';
 
 const NO_BREAK = '\u00a0';
 // Teachers push text across a wide page with spaces, which a phone has no room for.
 const WIDEST_GAP = 4;
+const ODD_SPACES = /^ | {2}|[^\S ]/;
 
 const gap = (spaces: string): string =>
   NO_BREAK.repeat(Math.min(spaces.length, WIDEST_GAP));
@@ -21,10 +22,10 @@ export class Flow {
 
   addText(words: string, format: TextFormat): void {
     const last = this.line.at(-1);
-    const collapsed = words.replace(/[ \t\r\n\f]+/g, ' ');
+    const collapsed = words.replace(/[ \t\r\n\f]{2,}|[\t\r\n\f]/g, ' ');
     const text =
-      !last || last.text.endsWith(' ')
-        ? collapsed.replace(/^ /, '')
+      collapsed[0] === ' ' && (!last || last.text.at(-1) === ' ')
+        ? collapsed.slice(1)
         : collapsed;
     if (text) {
       this.line.push({ text, format });
@@ -52,9 +53,10 @@ export class Flow {
     this.endLine();
   }
 
-  endLine(): void {
-    const runs = joinRuns(this.line);
-    const format = this.line.find(isSeen)?.format;
+  /** Without a format of its own, a line has that of its first word. */
+  endLine(own?: LineFormat): void {
+    const first = this.line.find(isSeen);
+    const format = first && (own ?? first.format);
     if (format) {
       this.openPicture?.words?.push('after');
     }
@@ -67,13 +69,13 @@ export class Flow {
       last.align === format.align &&
       last.heading === format.heading
     ) {
-      last.lines.push(runs);
+      last.lines.push(joinRuns(this.line));
     } else if (format) {
       this.blocks.push({
         type: 'text',
         align: format.align,
         heading: format.heading,
-        lines: [runs],
+        lines: [joinRuns(this.line)],
       });
     }
     this.afterBlankLine =
@@ -94,30 +96,36 @@ export class Flow {
 
 /** Undoes the span per word. A space takes the format of the words before it. */
 function joinRuns(line: Run[]): Run[] {
-  const runs: (Run & { tags: string })[] = [];
+  const joined: Run[] = [];
+  let last: Run | undefined;
   for (const run of line.slice(0, line.findLastIndex(isSeen) + 1)) {
-    const { text, format, icon } = run;
-    const last = runs.at(-1);
-    const [tags] = tagsOf(format);
     if (
       last &&
       !last.icon &&
-      !icon &&
-      (last.tags === tags || (!text.trim() && !last.format.href))
+      !run.icon &&
+      (lookAlike(last.format, run.format) ||
+        (!run.text.trim() && !last.format.href))
     ) {
-      last.text += text;
+      last.text += run.text;
     } else {
-      runs.push({ ...run, tags });
+      joined.push((last = run));
     }
   }
-  return runs.flatMap(({ text, format, icon }, index) => {
-    if (icon) {
-      return { text, format, icon };
+  const runs: Run[] = [];
+  for (const run of joined) {
+    if (run.icon) {
+      runs.push(run);
+      continue;
     }
-    const kept = index === runs.length - 1 ? text.trimEnd() : text;
-    const spaced = kept.replace(/\s+/g, (spaces, at) =>
-      index === 0 && at === 0 ? gap(spaces) : `${gap(spaces).slice(1)} `,
-    );
-    return withLinks({ text: spaced, format });
-  });
+    const kept = run === last ? run.text.trimEnd() : run.text;
+    run.text = ODD_SPACES.test(kept)
+      ? kept.replace(/\s+/g, (spaces, at) =>
+          run === joined[0] && at === 0
+            ? gap(spaces)
+            : `${gap(spaces).slice(1)} `,
+        )
+      : kept;
+    withLinks(run).forEach(part => runs.push(part));
+  }
+  return runs;
 }

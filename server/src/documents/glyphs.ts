@@ -34,7 +34,14 @@ const PRIVATE_GLYPHS = new Map([
   [0xf012b, '(인)'],
 ]);
 
+// Latin, punctuation, signs and Hangul that are in their normal form wherever they stand.
+const UNCOMMON =
+  /[^\t-\r -~\u00a0-\u02ff\u2010-\u206f\u2190-\u22ff\u2460-\u27bf\u3000-\u3029ㄱ-ㆎ가-힣]/;
+
 export function withCommonGlyphs(text: string): string {
+  if (!UNCOMMON.test(text)) {
+    return text;
+  }
   return text
     .replace(
       /\p{Co}/gu,

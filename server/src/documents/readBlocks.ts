@@ -9,7 +9,7 @@ import {
   UNSEEN_TAGS,
 } from '../html/dom';
 import { webUrl } from '../html/urls';
-import type { Block, Cell, TextFormat } from './blocks';
+import { NO_FORMAT, type Block, type Cell, type TextFormat } from './blocks';
 import { shade } from './colours';
 import { Flow } from './flow';
 import { withCommonGlyphs } from './glyphs';
@@ -30,7 +30,8 @@ interface BodyOrigin {
   pictureAddress(source: string): string | undefined;
 }
 
-interface Place extends BodyOrigin {
+interface Place {
+  origin: BodyOrigin;
   format: TextFormat;
   frames: number;
   /** The cells that their table reads by itself. */
@@ -53,10 +54,9 @@ function pourTable(table: Element, flow: Flow, place: Place): void {
   table.children.forEach(child => pour(child, flow, place));
   const readCell = (cell: Element, rowsLeft: number): Cell => {
     const row = enclosing(cell, 'tr') ?? cell;
-    const format = [row, cell].reduce(
-      (outer, part) => formatWithin(part, styleOf(part), outer, true),
-      place.format,
-    );
+    const [rowStyle, style] = [styleOf(row), styleOf(cell)];
+    const ofRow = formatWithin(row, rowStyle, place.format, true);
+    const format = formatWithin(cell, style, ofRow, true);
     return {
       header: cell.name === 'th',
       colspan: clamp(
@@ -68,7 +68,7 @@ function pourTable(table: Element, flow: Flow, place: Place): void {
         (wholeNumber(cell.attribs.rowspan) ?? 1) || rowsLeft,
         rowsLeft,
       ),
-      shade: shade(styleOf(cell).background) ?? shade(styleOf(row).background),
+      shade: shade(style.background) ?? shade(rowStyle.background),
       blocks: blocksOf(cell.children, { ...place, format }),
     };
   };
@@ -140,8 +140,8 @@ function pourPicture(
   const source =
     written && /^data:image\//i.test(written)
       ? written
-      : webUrl(written, place.postUrl)?.href;
-  const address = source && place.pictureAddress(source);
+      : webUrl(written, place.origin.postUrl)?.href;
+  const address = source && place.origin.pictureAddress(source);
   if (!address) {
     return;
   }
@@ -165,21 +165,18 @@ function pourPicture(
 
 function pourElement(element: Element, flow: Flow, outer: Place): void {
   const { name, attribs, children } = element;
+  const { origin, frames, cells } = outer;
   const style = styleOf(element);
-  if (
-    UNSEEN_TAGS.has(name) ||
-    isHidden(element, style) ||
-    outer.cells.has(element)
-  ) {
+  if (UNSEEN_TAGS.has(name) || isHidden(element, style) || cells.has(element)) {
     return;
   }
   const isBlock = BLOCK_TAGS.has(name) || style.display === 'block';
   const format = formatWithin(element, style, outer.format, isBlock);
   format.href =
-    name === 'a' ? linkAddress(attribs.href, outer.postUrl) : format.href;
-  const place = { ...outer, format };
-  const framed = outer.frames < MOST_FRAMES &&
-    isBlock && { ...place, frames: outer.frames + 1 };
+    name === 'a' ? linkAddress(attribs.href, origin.postUrl) : format.href;
+  const place = { origin, format, frames, cells };
+  const framed = frames < MOST_FRAMES &&
+    isBlock && { origin, format, frames: frames + 1, cells };
 
   if (name === 'br') {
     flow.breakLine();
@@ -191,7 +188,7 @@ function pourElement(element: Element, flow: Flow, outer: Place): void {
     pourAddress(
       linkAddress(
         elementsIn(element).find(part => part.attribs.src)?.attribs.src,
-        outer.postUrl,
+        origin.postUrl,
       ),
       flow,
     );
@@ -231,8 +228,8 @@ export function readBlocks(
   origin: BodyOrigin,
 ): Block[] {
   return blocksOf(nodes, {
-    ...origin,
-    format: {},
+    origin,
+    format: NO_FORMAT,
     frames: 0,
     cells: new Set(),
   });

@@ -45,7 +45,8 @@ export function placeCells(rows: Cell[][]): PlacedCell[][] {
     above = row
       .filter(placed => placed.rowsLeft > 1 && placed.column < MOST_COLUMNS)
       .map(placed => ({
-        ...placed,
+        cell: placed.cell,
+        column: placed.column,
         continued: true,
         rowsLeft: placed.rowsLeft - 1,
       }));

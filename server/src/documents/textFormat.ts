@@ -1,5 +1,5 @@
 import type { Element } from 'domhandler';
-import type { TextFormat } from './blocks';
+import { copyOfFormat, type TextFormat } from './blocks';
 import { vivid } from './colours';
 
 // Word processors write dozens of declarations, many of them invalid, on each word. Only these are read.
@@ -41,7 +41,10 @@ export function formatWithin(
   outer: TextFormat,
   isBlock: boolean,
 ): TextFormat {
-  const format = { ...outer, ...FORMAT_OF_TAG.get(element.name) };
+  const format = Object.assign(
+    copyOfFormat(outer),
+    FORMAT_OF_TAG.get(element.name),
+  );
   const align = style['text-align'] ?? element.attribs.align?.toLowerCase();
   if (align && isBlock && element.name !== 'table') {
     format.align = align === 'center' || align === 'right' ? align : undefined;

@@ -3,12 +3,13 @@ import type { Block, Cell, Picture, TextFormat, Run } from './blocks';
 
 type Attributes = Record<string, string | number | false | undefined>;
 
-function openTag(name: string, attributes: Attributes = {}): string {
-  return `<${name}${Object.entries(attributes)
-    .map(([key, value]) =>
-      value ? ` ${key}="${escapeUTF8(String(value))}"` : '',
-    )
-    .join('')}>`;
+function openTag(name: string, attributes?: Attributes): string {
+  let tag = `<${name}`;
+  for (const key in attributes) {
+    const value = attributes[key];
+    tag += value ? ` ${key}="${escapeUTF8(String(value))}"` : '';
+  }
+  return `${tag}>`;
 }
 
 const element = (
@@ -17,40 +18,30 @@ const element = (
   attributes?: Attributes,
 ): string => `${openTag(name, attributes)}${inside}</${name}>`;
 
-export function tagsOf({
-  href,
-  bold,
-  italic,
-  underline,
-  strike,
-  script,
-  color,
-  highlight,
-}: TextFormat): [open: string, close: string] {
-  const style = href
-    ? ''
-    : [color && `color:${color}`, highlight && `background-color:${highlight}`]
-        .filter(Boolean)
-        .join(';');
-  const names = [
-    href && 'a',
-    style && 'span',
-    bold && 'b',
-    italic && 'i',
-    underline && !href && 'u',
-    strike && 's',
-    script,
-  ].flatMap(name => name || []);
-  return [
-    names
-      .map((name, index) => openTag(name, index === 0 ? { href, style } : {}))
-      .join(''),
-    names
-      .map(name => `</${name}>`)
-      .reverse()
-      .join(''),
-  ];
+const declarations = (first?: string, second?: string): string | undefined =>
+  first && second ? `${first};${second}` : first || second;
+
+/** A link has the look of a link, whatever its colours. */
+function formatted(words: string, format: TextFormat): string {
+  const { href, color, highlight } = format;
+  let html = format.script ? element(format.script, words) : words;
+  html = format.strike ? element('s', html) : html;
+  html = format.underline && !href ? element('u', html) : html;
+  html = format.italic ? element('i', html) : html;
+  html = format.bold ? element('b', html) : html;
+  if (href) {
+    return element('a', html, { href });
+  }
+  const style = declarations(
+    color && `color:${color}`,
+    highlight && `background-color:${highlight}`,
+  );
+  return style ? element('span', html, { style }) : html;
 }
+
+/** Whether words in the two formats are written the same. */
+export const lookAlike = (one: TextFormat, other: TextFormat): boolean =>
+  one === other || formatted('', one) === formatted('', other);
 
 function imageTag(
   { address, alt, width, height }: Picture,
@@ -74,10 +65,8 @@ function pictureHtml(picture: Picture): string {
 export const iconHtml = (icon: Picture): string =>
   imageTag(icon, { class: 'icon' });
 
-function runHtml({ text, format, icon }: Run): string {
-  const [open, close] = tagsOf(format);
-  return open + (icon ? iconHtml(icon) : escapeUTF8(text)) + close;
-}
+const runHtml = ({ text, format, icon }: Run): string =>
+  formatted(icon ? iconHtml(icon) : escapeUTF8(text), format);
 
 const linesHtml = (lines: Run[][]): string =>
   lines.map(runs => runs.map(runHtml).join('')).join('<br>');
@@ -93,16 +82,15 @@ function container(
     blocks.length === 1 && blocks[0]?.type === 'text' && !blocks[0].heading
       ? blocks[0]
       : undefined;
-  const style = [
+  attributes.style = declarations(
     lone?.align && `text-align:${lone.align}`,
     shade && `background-color:${shade}`,
-  ]
-    .filter(Boolean)
-    .join(';');
-  return element(name, lone ? linesHtml(lone.lines) : toHtml(blocks), {
-    ...attributes,
-    style,
-  });
+  );
+  return element(
+    name,
+    lone ? linesHtml(lone.lines) : toHtml(blocks),
+    attributes,
+  );
 }
 
 function cellHtml({ header, colspan, rowspan, shade, blocks }: Cell): string {

@@ -7,6 +7,9 @@ const LONGEST_REPEATED = 40;
 
 /** A message has no links, so an address follows its words unless they already spell it. */
 function withAddresses(runs: Run[]): string[] {
+  if (!runs.some(run => run.format.href)) {
+    return runs.map(run => run.text);
+  }
   const words = runs
     .map(run => run.text)
     .join('')
@@ -54,28 +57,33 @@ function tableText(rows: Cell[][]): string {
       .reduce((most, row) => (row.length > most.length ? row : most), [])
       .map(({ column }) => column),
   );
-  const fields = ({ cell, column, continued }: PlacedCell): string[] => {
-    // An empty cell keeps its place, so that the others stay under their headings.
-    const text = textOf(cell).replace(/\s+/g, ' ').trim() || '-';
-    const texts = [continued && text.length > LONGEST_REPEATED ? '〃' : text];
-    for (let next = column + 1; next < column + cell.colspan; next++) {
-      if (columns.has(next)) {
-        texts.push(text.length > LONGEST_REPEATED ? '〃' : text);
+  const rowText = (row: PlacedCell[]): string => {
+    const fields: string[] = [];
+    for (const { cell, column, continued } of row) {
+      // An empty cell keeps its place, so that the others stay under their headings.
+      const text =
+        textOf(cell)
+          .replace(/\s{2,}|[^\S ]/g, ' ')
+          .trim() || '-';
+      const again = text.length > LONGEST_REPEATED ? '〃' : text;
+      fields.push(continued ? again : text);
+      for (let next = column + 1; next < column + cell.colspan; next++) {
+        if (columns.has(next)) {
+          fields.push(again);
+        }
       }
     }
-    return texts;
+    return fields.join(' | ');
   };
-  return placed
-    .flatMap(row => {
-      const filled = row.filter(isFilled);
-      if (filled.every(({ continued }) => continued)) {
-        return [];
-      }
-      return filled.length > 1
-        ? row.flatMap(fields).join(' | ')
-        : filled.map(({ cell }) => textOf(cell));
-    })
-    .join('\n');
+  const lines: string[] = [];
+  for (const row of placed) {
+    const filled = row.filter(isFilled);
+    const [first, second] = filled;
+    if (first && !filled.every(({ continued }) => continued)) {
+      lines.push(second ? rowText(row) : textOf(first.cell));
+    }
+  }
+  return lines.join('\n');
 }
 
 function blockText(block: Block): string {

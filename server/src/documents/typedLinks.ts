@@ -14,6 +14,8 @@ const linkify = new LinkifyIt().tlds(
   true,
 );
 const WORD = /[!-~가-힣]{6,2000}/g;
+const MAYBE_ADDRESS = /:\/\/|\.[a-z]{2}/i;
+const MAYBE_PHONE = /\d{3}[-.– ]{0,3}\d{4}/;
 const HANGUL = /[가-힣]+/g;
 const ADDRESS_BEGUN = /:\/\/|www\.|\.[a-z]{2,4}\//;
 const ADDRESS_GOES_ON =
@@ -77,7 +79,7 @@ function masked(word: string): string {
 
 function addressesIn(text: string): TypedLink[] {
   return [...text.matchAll(WORD)]
-    .filter(([word]) => /:\/\/|\.[a-z]{2}/i.test(word))
+    .filter(([word]) => MAYBE_ADDRESS.test(word))
     .flatMap(({ 0: word, index }) =>
       (linkify.match(masked(word)) ?? [])
         .filter(({ schema, raw }) => schema || SURE_HOST.test(raw))
@@ -101,8 +103,12 @@ function phonesIn(text: string): TypedLink[] {
 }
 
 /** Makes links of the addresses and phone numbers that were typed as plain text. */
-export function withLinks({ text, format }: Run): Run[] {
-  const links = format.href ? [] : [...addressesIn(text), ...phonesIn(text)];
+export function withLinks(typed: Run): Run[] {
+  const { text, format } = typed;
+  if (format.href || !(MAYBE_ADDRESS.test(text) || MAYBE_PHONE.test(text))) {
+    return text ? [typed] : [];
+  }
+  const links = [...addressesIn(text), ...phonesIn(text)];
   const runs: Run[] = [];
   let done = 0;
   for (const { start, end, href } of sortBy(links, ['start'])) {

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { concatMap } from '../concatMap';
 import type { Box, Figure, Part, PrintedLetter, Size } from '../layout/parts';
 import { BLANK_LINE, isBlank } from '../layout/parts';
 import { MOST_PARAGRAPHS } from '../limits';
@@ -104,11 +105,10 @@ export class Manuscript {
   finish(sections: SetParagraph[][]): PrintedLetter {
     const read = sections.map(inReadingOrder);
     return {
-      parts: [
-        ...read.map(({ parts }) => parts),
-        [BLANK_LINE],
-        ...this.notes,
-      ].flat(),
+      parts: concatMap(
+        [...read.map(({ parts }) => parts), [BLANK_LINE], ...this.notes],
+        parts => parts,
+      ),
       margins: this.margins.flat(),
       pageCount: read.reduce((sum, { pageCount }) => sum + pageCount, 0),
     };

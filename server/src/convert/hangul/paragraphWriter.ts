@@ -1,10 +1,15 @@
-import type { TextFormat } from '../../documents/blocks';
+import {
+  copyOfFormat,
+  NO_FORMAT,
+  type TextFormat,
+} from '../../documents/blocks';
 import { vivid } from '../../documents/colours';
 import { withCommonGlyphs } from '../../documents/glyphs';
 import { linkAddress } from '../../documents/links';
 import { printedWidth } from '../layout/lines';
 import {
   isBlank,
+  paragraphOf,
   stampWords,
   wordsOf,
   type Paragraph,
@@ -15,7 +20,7 @@ import type { Manuscript } from './manuscript';
 import type { Float, SetLine, SetParagraph } from './readingOrder';
 import type { CharacterStyle, ParagraphStyle } from './styles';
 
-const PLAIN: CharacterStyle = { format: {}, size: 10 };
+const PLAIN: CharacterStyle = { format: NO_FORMAT, size: 10 };
 const LARGEST_ICON = 24;
 const FULL_LINE = 0.8;
 
@@ -58,7 +63,7 @@ export class ParagraphWriter {
     this.pen = vivid(colour);
   }
 
-  addText(words: string, extra?: TextFormat): void {
+  addText(words: string, script?: TextFormat['script']): void {
     const { format, size } = this.character;
     if (this.marker && words.trim()) {
       this.spans.unshift({
@@ -71,13 +76,7 @@ export class ParagraphWriter {
     if (words) {
       this.spans.push({
         text: withCommonGlyphs(words),
-        format: {
-          ...format,
-          ...extra,
-          strike: format.strike || this.manuscript.isDeleted,
-          highlight: this.pen ?? format.highlight,
-          href: this.manuscript.fields.at(-1),
-        },
+        format: this.formatNow(script),
         size,
       });
     }
@@ -95,7 +94,7 @@ export class ParagraphWriter {
 
   addNote(parts: Part[]): void {
     // In plain text, a bare mark would join the number before it.
-    this.addText(`(주${this.manuscript.addNote(parts)}`, { script: 'sup' });
+    this.addText(`(주${this.manuscript.addNote(parts)}`, 'sup');
   }
 
   breakLine(): void {
@@ -122,7 +121,9 @@ export class ParagraphWriter {
   }
 
   finish(): SetParagraph {
-    const line = { fillsLine: this.fillsLastLine(), ...this.takeLine() };
+    const fillsLine = this.fillsLastLine();
+    const line = this.takeLine();
+    line.fillsLine = fillsLine;
     return {
       parts:
         this.parts.length > 0 && isBlank(line)
@@ -131,6 +132,21 @@ export class ParagraphWriter {
       lines: this.lines,
       floats: this.floats,
     };
+  }
+
+  /** Most words share their style's own format, which spares comparing them later. */
+  private formatNow(script: TextFormat['script']): TextFormat {
+    const { isDeleted, fields } = this.manuscript;
+    const href = fields.at(-1);
+    if (!script && !isDeleted && !this.pen && !href) {
+      return this.character.format;
+    }
+    const format = copyOfFormat(this.character.format);
+    format.script = script ?? format.script;
+    format.strike ||= isDeleted;
+    format.highlight = this.pen ?? format.highlight;
+    format.href = href;
+    return format;
   }
 
   private offsetOf({ from, isFromTop, offset }: Anchor): number {
@@ -163,11 +179,8 @@ export class ParagraphWriter {
   }
 
   private takeLine(): Paragraph {
-    const {
-      spans,
-      style: { align, indent },
-    } = this;
+    const line = paragraphOf(this.spans, this.style);
     this.spans = [];
-    return { type: 'paragraph', spans, align, indent };
+    return line;
   }
 }

@@ -1,3 +1,4 @@
+import { concatMap } from '../concatMap';
 import type { Part } from '../layout/parts';
 
 /** A line as the word processor last set it. Files that other programs wrote may have none. */
@@ -54,10 +55,9 @@ export function inReadingOrder(paragraphs: SetParagraph[]): {
     lowest = top;
   };
   for (const { parts, lines, floats } of paragraphs) {
-    const [first, ...others] = lines;
     const previous = lowest;
     // Where no lines are set, each paragraph counts as a page, so its objects stay with it.
-    reach(isSet ? (first?.top ?? lowest + 2) : 0);
+    reach(isSet ? (lines[0]?.top ?? lowest + 2) : 0);
     placed.push({ page, top: lowest, parts });
     for (const float of floats) {
       placed.push({
@@ -66,12 +66,11 @@ export function inReadingOrder(paragraphs: SetParagraph[]): {
         parts: float.parts,
       });
     }
-    others.forEach(line => reach(line.top));
+    lines.forEach((line, index) => index > 0 && reach(line.top));
   }
+  placed.sort((one, other) => one.page - other.page || one.top - other.top);
   return {
-    parts: placed
-      .sort((one, other) => one.page - other.page || one.top - other.top)
-      .flatMap(({ parts }) => parts),
+    parts: concatMap(placed, ({ parts }) => parts),
     pageCount: isSet ? page : 1,
   };
 }

@@ -1,14 +1,9 @@
-import { groupBy, uniq } from 'es-toolkit';
-import { overlapping } from '../cutWhere';
-import { isFilled, type GridCell } from './parts';
+import { uniq } from 'es-toolkit';
+import { cutWhere, overlapping } from '../cutWhere';
+import { cellOf, isFilled, type GridCell } from './parts';
 
 // Nobody could write in a smaller cell.
 const SMALLEST_BLANK = 11;
-
-const AXES = [
-  ['row', 'rowspan'],
-  ['column', 'colspan'],
-] as const;
 
 /** An empty cell that a parent fills in, or whose emptiness says something. */
 export const isBlankToFill = (cell: GridCell): boolean =>
@@ -16,30 +11,46 @@ export const isBlankToFill = (cell: GridCell): boolean =>
   Math.min(cell.width, cell.height) >= SMALLEST_BLANK &&
   !isFilled(cell);
 
+/** Gives a function that tells how many distinct `starts` lie before an edge. */
+function counterOf(starts: number[]): (edge: number) => number {
+  const sorted = uniq(starts).sort((one, other) => one - other);
+  return edge => {
+    let low = 0;
+    for (let high = sorted.length; low < high;) {
+      const middle = (low + high) >> 1;
+      if ((sorted[middle] ?? edge) < edge) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
+  };
+}
+
 /** Drops the rows and columns in which only spacers and ornaments begin, and numbers the rest from 0. */
 export function withoutSpacers(cells: GridCell[]): GridCell[] {
   const needed = cells.filter(cell => isFilled(cell) || isBlankToFill(cell));
-  return AXES.reduce((kept, [start, span]) => {
-    const edges = uniq(
-      kept.flatMap(cell => [cell[start], cell[start] + cell[span]]),
-    ).sort((one, other) => one - other);
-    const isStart = new Set(needed.map(cell => cell[start]));
-    let count = 0;
-    const startsBefore = new Map(
-      edges.map(edge => [edge, isStart.has(edge) ? count++ : count]),
-    );
-    return kept.flatMap(cell => {
-      const from = startsBefore.get(cell[start]) ?? 0;
-      const to = startsBefore.get(cell[start] + cell[span]) ?? 0;
-      return to > from ? { ...cell, [start]: from, [span]: to - from } : [];
-    });
-  }, cells).sort(
-    (one, other) => one.row - other.row || one.column - other.column,
-  );
+  const rowsBefore = counterOf(needed.map(cell => cell.row));
+  const columnsBefore = counterOf(needed.map(cell => cell.column));
+  return cells
+    .map(cell => {
+      const row = rowsBefore(cell.row);
+      const column = columnsBefore(cell.column);
+      return cellOf(cell, {
+        row,
+        column,
+        rowspan: rowsBefore(cell.row + cell.rowspan) - row,
+        colspan: columnsBefore(cell.column + cell.colspan) - column,
+      });
+    })
+    .filter(cell => cell.rowspan > 0 && cell.colspan > 0)
+    .sort((one, other) => one.row - other.row || one.column - other.column);
 }
 
+/** The cells come row by row. */
 export const rowsOf = (cells: GridCell[]): GridCell[][] =>
-  Object.values(groupBy(cells, cell => cell.row));
+  cutWhere(cells, (before, cell) => before.row !== cell.row);
 
 /** Runs of rows that merged cells hold together. */
 export const bandsOf = (cells: GridCell[]): GridCell[][] =>

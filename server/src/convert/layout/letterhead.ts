@@ -10,6 +10,7 @@ import {
   paragraphOf,
   paragraphsOf,
   usualSize,
+  withParts,
   type Figure,
   type Paragraph,
   type Part,
@@ -39,7 +40,7 @@ function isLetterheadRow(
   isFirst: boolean,
   headsTable: boolean,
 ): boolean {
-  const letters = lettersOf(parts);
+  const letters = lettersOf(parts, LONGEST_ROW);
   const hasCrest =
     isFirst &&
     leavesOf(parts).some(leaf => leaf.type === 'figure' && isCrest(leaf));
@@ -85,7 +86,7 @@ function cutLetterhead(parts: Part[], fields: Field[]): Part[] {
       // A frame around the page holds the letterhead too.
       const isFrame = band.filter(isFilled).length === 1;
       const rest = band.map(cell =>
-        isFrame ? { ...cell, parts: cutLetterhead(cell.parts, fields) } : cell,
+        isFrame ? withParts(cell, cutLetterhead(cell.parts, fields)) : cell,
       );
       return [gridOf([rest, ...below].flat()), ...parts.slice(index + 1)];
     }
@@ -120,14 +121,17 @@ export function setLetterheadAside({
   }
   const notes = cutLetterhead(margins, fields);
   const titleSize = usualSize(rest) * TITLE_SCALE;
-  const [titles, others] = partition(uniqBy(fields, lettersOf), field => {
-    const letters = lettersOf(field);
-    return (
-      letters.length >= SHORTEST_TITLE &&
-      ![MASTHEAD, IMPRINT, MOTTO].some(words => words.test(letters)) &&
-      (usualSize(field) >= titleSize || /안내|알림/.test(letters))
-    );
-  });
+  const [titles, others] = partition(
+    uniqBy(fields, field => lettersOf(field)),
+    field => {
+      const letters = lettersOf(field);
+      return (
+        letters.length >= SHORTEST_TITLE &&
+        ![MASTHEAD, IMPRINT, MOTTO].some(words => words.test(letters)) &&
+        (usualSize(field) >= titleSize || /안내|알림/.test(letters))
+      );
+    },
+  );
   const [crests, banners] = partition(figuresOf(fields.flat()), isCrest);
   return {
     body: [...paragraphsOf(titles.flat()), ...rest],

@@ -1,11 +1,19 @@
-import { sumBy } from 'es-toolkit';
-import { wordsOf, type Paragraph, type Part, type Span } from './parts';
+import {
+  hasWords,
+  paragraphOf,
+  withoutSpaces,
+  wordsOf,
+  type Paragraph,
+  type Part,
+  type Span,
+} from './parts';
 
 const MARKER =
   /^\s*(\(?(\d{1,2}|[가나다라마바사아자차카타파하ㄱ-ㅎa-zA-Z])\)|(\d{1,2}|[가나다라마바사아자차카타파하ㄱ-ㅎa-zA-ZⅠ-Ⅻ])\.(?! ?\d{1,2}\.)|[-–―*※·ㆍ•∙‣⁃ㅇ→⇒\p{So}\p{No}])/u;
 const LABEL = /^[^:：.]{0,12}[가-힣][:：]/;
 // Particles and connectives, after which a sentence has to go on.
 const UNFINISHED = /([은는을를의에와과로고며여서및,]|[위대관통]한|[하되]도록)$/;
+const [FIRST_NARROW, LAST_NARROW] = [0x20, 0x10ff];
 
 type Line = Pick<Paragraph, 'spans'>;
 
@@ -25,19 +33,26 @@ export function markerOf({ spans }: Line): string | undefined {
   );
 }
 
-export const isItem = (line: Line): boolean => markerOf(line) !== undefined;
+export const isItem = ({ spans }: Line): boolean =>
+  Boolean(spans[0]?.icon) || MARKER.test(wordsOf(spans));
 
 /** It begins as a line of its own does: with a number, a bullet or a label. */
 export const beginsAnew = (line: Line): boolean =>
-  isItem(line) || LABEL.test(wordsOf(line.spans).replace(/\s+/g, ''));
+  isItem(line) || LABEL.test(withoutSpaces(wordsOf(line.spans)));
 
 /** An estimate: Hangul is as wide as it is high, and most else half as wide. */
-export const printedWidth = (spans: Span[]): number =>
-  sumBy(
-    spans,
-    ({ text, size }) =>
-      (size * (text.length + text.replace(/[ -\u10ff]+/g, '').length)) / 2,
-  );
+export function printedWidth(spans: Span[]): number {
+  let width = 0;
+  for (const { text, size } of spans) {
+    let halves = 2 * text.length;
+    for (let at = 0; at < text.length; at++) {
+      const code = text.charCodeAt(at);
+      halves -= Number(code >= FIRST_NARROW && code <= LAST_NARROW);
+    }
+    width += (size * halves) / 2;
+  }
+  return width;
+}
 
 /** Where its first word stands, whether a margin or spaces put it there. */
 export function startOf({ indent, spans }: Paragraph): number {
@@ -47,20 +62,16 @@ export function startOf({ indent, spans }: Paragraph): number {
 }
 
 function goesOn(above: Paragraph, line: Paragraph): boolean {
+  if (!above.fillsLine || above.align || line.align || !hasWords(line)) {
+    return false;
+  }
   const words = wordsOf(above.spans).trimEnd();
   // Spaces tuck the sentence's end under the first word of its item.
   const hangs =
     /^(?![다요음함임됨])[가-힣]/.test(words.slice(-1)) &&
     startOf(line) > startOf(above) &&
     /^ +\S.{0,50}(니다|세요)\.? *$/.test(wordsOf(line.spans));
-  return (
-    Boolean(above.fillsLine) &&
-    !above.align &&
-    !line.align &&
-    (endsWord(words) || hangs) &&
-    wordsOf(line.spans).trim() !== '' &&
-    !beginsAnew(line)
-  );
+  return (endsWord(words) || hangs) && !beginsAnew(line);
 }
 
 /** Joins the sentences that a writer broke at the paper's edge. */
@@ -84,7 +95,7 @@ export function rejoinBrokenLines(parts: Part[]): Part[] {
           ),
       );
     } else {
-      joined.push({ ...part, spans: [...part.spans] });
+      joined.push(paragraphOf(part.spans.slice(), part));
     }
   });
   return joined;

@@ -43,12 +43,14 @@ export interface Box extends Size {
   parts: Part[];
 }
 
-export interface GridCell extends Box {
+export interface CellPlace {
   row: number;
   column: number;
   rowspan: number;
   colspan: number;
 }
+
+export interface GridCell extends Box, CellPlace {}
 
 /** A table as it was drawn, which may be a frame, an ornament or a text box. */
 export interface Grid {
@@ -67,21 +69,54 @@ export interface PrintedLetter {
   pageCount: number;
 }
 
-export const paragraphOf = (spans: Span[]): Paragraph => ({
+// Parts are made by these functions and not by spreads, so that V8 sees one shape of each.
+
+export const paragraphOf = (
+  spans: Span[],
+  setting?: Pick<Paragraph, 'align' | 'indent' | 'fillsLine'>,
+): Paragraph => ({
   type: 'paragraph',
   spans,
-  indent: 0,
+  align: setting?.align,
+  indent: setting?.indent ?? 0,
+  fillsLine: setting?.fillsLine,
 });
+
+export const withText = (span: Span, text: string): Span =>
+  span.icon
+    ? { ...span, text }
+    : { text, format: span.format, size: span.size };
+
+export const cellOf = (
+  { width, height, ruled, shade, parts }: Box,
+  { row, column, rowspan, colspan }: CellPlace,
+): GridCell => ({
+  width,
+  height,
+  ruled,
+  shade,
+  parts,
+  row,
+  column,
+  rowspan,
+  colspan,
+});
+
+export function withParts(cell: GridCell, parts: Part[]): GridCell {
+  const copy = cellOf(cell, cell);
+  copy.parts = parts;
+  return copy;
+}
 
 export const BLANK_LINE = paragraphOf([]);
 
 export const gridOf = (cells: GridCell[]): Grid => ({ type: 'grid', cells });
 
 export const boxOf = (box: Box): Grid =>
-  gridOf([{ ...box, row: 0, column: 0, rowspan: 1, colspan: 1 }]);
+  gridOf([cellOf(box, { row: 0, column: 0, rowspan: 1, colspan: 1 })]);
 
 export const wordsOf = (spans: Span[]): string =>
-  spans.map(span => span.text).join('');
+  spans.reduce((words, span) => words + span.text, '');
 
 /** Paragraphs and figures at any depth, in reading order. */
 export function leavesOf(
@@ -101,17 +136,34 @@ export function leavesOf(
 export const paragraphsOf = (parts: Part[]): Paragraph[] =>
   leavesOf(parts).filter(part => part.type === 'paragraph');
 
-export const figuresOf = (parts: Part[]): Figure[] =>
-  leavesOf(parts).flatMap(part =>
-    part.type === 'figure' ? part : part.spans.flatMap(span => span.icon ?? []),
-  );
+export function figuresOf(parts: Part[]): Figure[] {
+  const figures: Figure[] = [];
+  for (const part of leavesOf(parts)) {
+    if (part.type === 'figure') {
+      figures.push(part);
+    } else {
+      part.spans.forEach(({ icon }) => icon && figures.push(icon));
+    }
+  }
+  return figures;
+}
 
-/** The text without its spaces, which letters use for layout. */
-export const lettersOf = (parts: Part[]): string =>
-  paragraphsOf(parts)
-    .map(({ spans }) => wordsOf(spans))
-    .join('')
-    .replace(/\s+/g, '');
+export const withoutSpaces = (words: string): string =>
+  words.replace(/\s+/g, '');
+
+/** The text without its spaces, which letters use for layout. It may stop once it has over `enough`. */
+export function lettersOf(parts: Part[], enough = Infinity): string {
+  let letters = '';
+  for (const part of leavesOf(parts)) {
+    if (part.type === 'paragraph' && letters.length <= enough) {
+      letters += withoutSpaces(wordsOf(part.spans));
+    }
+  }
+  return letters;
+}
+
+export const hasWords = ({ spans }: Pick<Paragraph, 'spans'>): boolean =>
+  spans.some(span => span.text.trim());
 
 export const isBlank = (part: Part): boolean =>
   part.type === 'grid'
@@ -132,12 +184,20 @@ export const inOneLine = (parts: Part[]): Span[] =>
 
 /** The type size of the middle letter, when all are sorted by size. */
 export function usualSize(parts: Part[]): number {
-  const spans = paragraphsOf(parts)
-    .flatMap(paragraph => paragraph.spans)
-    .map(({ size, text }) => ({ size, count: text.trim().length }))
-    .sort((one, other) => one.size - other.size);
-  let left = spans.reduce((sum, { count }) => sum + count, 0) / 2;
-  return spans.find(({ count }) => (left -= count) < 0)?.size ?? 0;
+  const counts = new Map<number, number>();
+  let left = 0;
+  for (const { spans } of paragraphsOf(parts)) {
+    for (const { size, text } of spans) {
+      const count = text.trim().length;
+      counts.set(size, (counts.get(size) ?? 0) + count);
+      left += count / 2;
+    }
+  }
+  return (
+    [...counts.keys()]
+      .sort((one, other) => one - other)
+      .find(size => (left -= counts.get(size) ?? 0) < 0) ?? 0
+  );
 }
 
 const LONGEST_STAMP = 8;

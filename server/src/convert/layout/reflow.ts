@@ -5,6 +5,7 @@ import {
   paragraphsOf,
   lettersOf,
   usualSize,
+  wordsOf,
   type Figure,
   type ShownPicture,
 } from './parts';
@@ -22,7 +23,7 @@ export function reflow(
     usualSize(
       parts.filter(
         part =>
-          part.type === 'paragraph' && /니다|니까/.test(lettersOf([part])),
+          part.type === 'paragraph' && /니\s*[다까]/.test(wordsOf(part.spans)),
       ),
     ),
   );

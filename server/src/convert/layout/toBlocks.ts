@@ -1,4 +1,4 @@
-import type { Block } from '../../documents/blocks';
+import { NO_FORMAT, type Block } from '../../documents/blocks';
 import { Flow } from '../../documents/flow';
 import { rowsOf } from './grids';
 import { isItem, rejoinBrokenLines, startOf } from './lines';
@@ -67,16 +67,15 @@ function pourParagraph(
   if (isPassage) {
     flow.breakLine();
   }
-  flow.addText(NO_BREAK.repeat(2 * level), {});
+  flow.addText(NO_BREAK.repeat(2 * level), NO_FORMAT);
   for (const span of closeUp(line.spans)) {
-    const format = { ...span.format, align, heading };
     const icon = span.icon && setting.pictures.get(span.icon);
     if (icon) {
-      flow.addIcon(icon, format);
+      flow.addIcon(icon, span.format);
     }
-    flow.addText(span.text, format);
+    flow.addText(span.text, span.format);
   }
-  flow.endLine();
+  flow.endLine({ align, heading });
   if (isPassage) {
     flow.breakLine();
   }

@@ -1,3 +1,4 @@
+import { concatMap } from '../concatMap';
 import { cutWhere } from '../cutWhere';
 import {
   bandsOf,
@@ -11,12 +12,14 @@ import {
   boxOf,
   figuresOf,
   gridOf,
+  hasWords,
   inOneLine,
   isBlank,
   isFilled,
   lettersOf,
   paragraphOf,
   paragraphsOf,
+  withParts,
   type GridCell,
   type Part,
 } from './parts';
@@ -31,17 +34,18 @@ const SECTION_NUMBER =
   /^([\dⅠ-Ⅻ①-⑳IVX]{1,3}\.?|[^\p{L}\d]|[<[]?(붙임|서식|참고|별첨|별지)\d*[>\]]?)$/u;
 
 const partsOf = (cells: GridCell[]): Part[] =>
-  cells.flatMap(cell => cell.parts);
-const lengthOf = (cell: GridCell): number => lettersOf(cell.parts).length;
+  concatMap(cells, cell => cell.parts);
+const isLonger = (parts: Part[], length: number): boolean =>
+  lettersOf(parts, length).length > length;
 const holdsGrid = (cell: GridCell): boolean =>
   cell.parts.some(part => part.type === 'grid');
 const isProse = (cell: GridCell): boolean =>
-  holdsGrid(cell) || lengthOf(cell) >= SHORTEST_PROSE;
+  holdsGrid(cell) || isLonger(cell.parts, SHORTEST_PROSE - 1);
 
 /** One cell under the other, in a frame where the page set a short passage apart. */
 function stacked(cells: GridCell[]): Part[] {
-  const parts = cells.flatMap(cell => [...cell.parts, BLANK_LINE]);
-  const { length } = lettersOf(parts);
+  const parts = concatMap(cells, cell => [...cell.parts, BLANK_LINE]);
+  const { length } = lettersOf(parts, LONGEST_FRAMED);
   const isTitle =
     length <= LONGEST_TITLE &&
     paragraphsOf(parts).filter(line => !isBlank(line)).length <= 2;
@@ -60,11 +64,13 @@ function stacked(cells: GridCell[]): Part[] {
 /** Whether the cells say anything by standing beside each other. */
 function isTable(cells: GridCell[]): boolean {
   const rows = rowsOf(
-    cells.filter(cell => lengthOf(cell) > 0 || isBlankToFill(cell)),
+    cells.filter(
+      cell => paragraphsOf(cell.parts).some(hasWords) || isBlankToFill(cell),
+    ),
   ).filter(row => row.length > 1);
   // A newsletter's columns, or a passage beside a picture with its caption.
   const areColumns = (row: GridCell[]): boolean =>
-    lettersOf(row[0]?.parts ?? []).length > LONGEST_LABEL &&
+    isLonger(row[0]?.parts ?? [], LONGEST_LABEL) &&
     (row.some(isProse) ||
       (rows.length === 1 && figuresOf(partsOf(cells)).length > 0));
   return cells.filter(isFilled).length > 1 && !rows.every(areColumns);
@@ -80,7 +86,7 @@ function unwrapPiece(piece: GridCell[]): Part[] {
     second &&
     first.row === second.row &&
     SECTION_NUMBER.test(lettersOf(first.parts)) &&
-    lengthOf(second) <= LONGEST_TITLE &&
+    !isLonger(second.parts, LONGEST_TITLE) &&
     !holdsGrid(second) &&
     figuresOf(partsOf(filled)).length === 0
   ) {
@@ -97,31 +103,29 @@ function piecesOf(cells: GridCell[]): GridCell[][] {
   );
   const roles = runs.map((run, index) => {
     const [above, below] = [runs[index - 1]?.at(-1), runs[index + 1]?.[0]];
-    const members = run.flat();
+    const members = concatMap(run, band => band);
     const mayStay =
       below && members.length === run.length && !members.some(holdsGrid);
     const divides = mayStay && columnsOf(above) === columnsOf(below);
     const heads =
       mayStay &&
       run.length === 1 &&
-      members.every(cell => cell.ruled && lengthOf(cell) <= LONGEST_LABEL);
+      members.every(cell => cell.ruled && !isLonger(cell.parts, LONGEST_LABEL));
     return { members, holdsAbove: divides, holdsBelow: divides || heads };
   });
   return cutWhere(
     roles,
     (above, role) => !above.holdsBelow && !role.holdsAbove,
-  ).map(piece => piece.flatMap(role => role.members));
+  ).map(piece => concatMap(piece, role => role.members));
 }
 
 /** Replaces the grids that only lay out the page by what they hold. */
 export function unwrap(parts: Part[]): Part[] {
-  return parts.flatMap(part =>
-    part.type === 'grid'
-      ? piecesOf(
-          withoutSpacers(
-            part.cells.map(cell => ({ ...cell, parts: unwrap(cell.parts) })),
-          ),
-        ).flatMap(unwrapPiece)
-      : part,
-  );
+  return concatMap(parts, part => {
+    if (part.type !== 'grid') {
+      return [part];
+    }
+    const cells = part.cells.map(cell => withParts(cell, unwrap(cell.parts)));
+    return concatMap(piecesOf(withoutSpacers(cells)), unwrapPiece);
+  });
 }

@@ -1,5 +1,6 @@
 import { inflateRawSync } from 'node:zlib';
 import CFB from 'cfb';
+import { concatMap } from '../../concatMap';
 import type { PrintedLetter } from '../../layout/parts';
 import { MOST_PICTURE_BYTES, MOST_TEXT_BYTES } from '../../limits';
 import { lockedFile, overBytes, unknownFormat } from '../../unreadable';
@@ -107,7 +108,7 @@ export function readHwp(bytes: Buffer): PrintedLetter | undefined {
     return readRecords(isCompressed ? inflate(stream) : stream);
   };
   const info = recordsAt('DocInfo');
-  const declared = info.flatMap(record => [record, ...record.children]);
+  const declared = concatMap(info, record => [record, ...record.children]);
   const manuscript = new Manuscript(
     readStyles(declared),
     storedPictures(declared, streamAt, isCompressed),

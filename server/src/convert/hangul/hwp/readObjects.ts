@@ -1,5 +1,6 @@
 import {
   boxOf,
+  cellOf,
   gridOf,
   type GridCell,
   type Part,
@@ -57,17 +58,21 @@ function readCells(
     }
     cells.at(-1)?.content.push(record);
   }
-  return cells.map(({ data, content }) => ({
-    column: data.readUInt16LE(8),
-    row: data.readUInt16LE(10),
-    colspan: data.readUInt16LE(12) || 1,
-    rowspan: data.readUInt16LE(14) || 1,
-    ...manuscript.filled(
-      readParts(content),
-      sizeAt(data, 16),
-      manuscript.styles.fill(data.readUInt16LE(32)),
+  return cells.map(({ data, content }) =>
+    cellOf(
+      manuscript.filled(
+        readParts(content),
+        sizeAt(data, 16),
+        manuscript.styles.fill(data.readUInt16LE(32)),
+      ),
+      {
+        row: data.readUInt16LE(10),
+        column: data.readUInt16LE(8),
+        rowspan: data.readUInt16LE(14) || 1,
+        colspan: data.readUInt16LE(12) || 1,
+      },
     ),
-  }));
+  );
 }
 
 function readPicture(

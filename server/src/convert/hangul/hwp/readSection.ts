@@ -14,6 +14,7 @@ import {
   stringAt,
   TAG,
   tagged,
+  textOf,
   type HwpRecord,
 } from './records';
 
@@ -102,21 +103,25 @@ function readControl(
   }
 }
 
-/** What changes in the look of a paragraph's text, by the character at which it does. */
-function changesOf(
+interface Change {
+  at: number;
+  apply(): void;
+}
+
+/** Where highlighter pens and tracked deletions begin and end. */
+function rangeChanges(
   paragraph: HwpRecord,
   writer: ParagraphWriter,
   manuscript: Manuscript,
-): { at: number; apply(): void }[] {
-  const runs = entriesOf(paragraph, TAG.characterRuns, 8, word => ({
-    at: word(0),
-    id: word(1),
-  }));
-  const ranges = entriesOf(paragraph, TAG.ranges, 12, word => ({
-    from: word(0),
-    to: word(1),
-    value: word(2),
+): Change[] {
+  const ranges = entriesOf(paragraph, TAG.ranges, 12, (stream, at) => ({
+    from: stream.readInt32LE(at),
+    to: stream.readInt32LE(at + 4),
+    value: stream.readInt32LE(at + 8),
   })).filter(({ from, to }) => to > from);
+  if (ranges.length === 0) {
+    return [];
+  }
   const marks = ranges.filter(({ value }) => value >>> 24 === HIGHLIGHTER);
   // A deleted table's paragraphs start inside its deletion.
   let deletions = Number(manuscript.isDeleted);
@@ -124,7 +129,6 @@ function changesOf(
     manuscript.isDeleted = (deletions += step) > 0;
   };
   return [
-    ...runs.map(({ at, id }) => ({ at, apply: () => writer.useStyle(id) })),
     ...marks.map(({ to }) => ({ at: to, apply: () => writer.highlight() })),
     ...marks.map(({ from, value }) => ({
       at: from,
@@ -136,24 +140,40 @@ function changesOf(
         { at: from, apply: countDeletion(1) },
         { at: to, apply: countDeletion(-1) },
       ]),
-  ].sort((one, other) => one.at - other.at);
+  ];
+}
+
+/** What changes in the look of a paragraph's text, by the character at which it does. */
+function changesOf(
+  paragraph: HwpRecord,
+  writer: ParagraphWriter,
+  manuscript: Manuscript,
+): Change[] {
+  const changes = entriesOf(paragraph, TAG.characterRuns, 8, (stream, at) => ({
+    at: stream.readInt32LE(at),
+    apply: () => writer.useStyle(stream.readInt32LE(at + 4)),
+  }));
+  rangeChanges(paragraph, writer, manuscript).forEach(change =>
+    changes.push(change),
+  );
+  return changes.sort((one, other) => one.at - other.at);
 }
 
 function readParagraph(
   paragraph: HwpRecord,
   manuscript: Manuscript,
 ): SetParagraph {
-  const lines = entriesOf(paragraph, TAG.lines, 36, word => ({
-    firstCharacter: word(0),
-    top: points(word(1)),
-    width: points(word(7)),
+  const lines = entriesOf(paragraph, TAG.lines, 36, (stream, at) => ({
+    firstCharacter: stream.readInt32LE(at),
+    top: points(stream.readInt32LE(at + 4)),
+    width: points(stream.readInt32LE(at + 28)),
   }));
   const writer = new ParagraphWriter(
     manuscript,
     paragraph.data.readUInt16LE(8),
     lines,
   );
-  const text = dataOf(paragraph, TAG.text)?.toString('utf16le') ?? '';
+  const text = textOf(paragraph);
   const controls = tagged(paragraph.children, TAG.control).reverse();
   const changes = changesOf(paragraph, writer, manuscript).reverse();
   const nextChange = (): number => changes.at(-1)?.at ?? Infinity;
@@ -162,7 +182,8 @@ function readParagraph(
       changes.pop()?.apply();
     }
     const start = at;
-    while (at < nextChange() && text.charCodeAt(at) >= SPACE) {
+    const end = Math.min(nextChange(), text.length);
+    while (at < end && text.charCodeAt(at) >= SPACE) {
       at++;
     }
     if (at > start) {

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { copyOfFormat } from '../../../documents/blocks';
 import { shade, vivid } from '../../../documents/colours';
 import { NUMERALS_NAMES } from '../numbering';
 import {
@@ -30,7 +31,7 @@ function readCharacterStyle(data: Buffer): CharacterStyle {
   const flags = data.readUInt32LE(46);
   return {
     size: points(data.readInt32LE(42)),
-    format: {
+    format: copyOfFormat({
       italic: bits(flags, 0, 1) === 1,
       bold: bits(flags, 1, 1) === 1,
       underline: bits(flags, 2, 2) === 1,
@@ -38,7 +39,7 @@ function readCharacterStyle(data: Buffer): CharacterStyle {
       strike: bits(flags, 18, 3) > 0 && bits(flags, 26, 4) <= LAST_STRIKE_SHAPE,
       color: vivid(colourOf(data.readUInt32LE(52))),
       highlight: vivid(colourOf(data.readUInt32LE(60))),
-    },
+    }),
   };
 }
 

@@ -29,10 +29,20 @@ export const TAG = {
   formObject: 91,
 } as const;
 
-export interface HwpRecord {
-  tag: number;
-  data: Buffer;
-  children: HwpRecord[];
+export class HwpRecord {
+  readonly children: HwpRecord[] = [];
+
+  constructor(
+    readonly tag: number,
+    readonly stream: Buffer,
+    readonly start: number,
+    readonly end: number,
+  ) {}
+
+  /** Made on demand, since a buffer for each record would cost more than reading it. */
+  get data(): Buffer {
+    return this.stream.subarray(this.start, this.end);
+  }
 }
 
 const LONG_SIZE = 0xfff;
@@ -41,9 +51,10 @@ const LONG_SIZE = 0xfff;
 export function readRecords(stream: Buffer): HwpRecord[] {
   const top: HwpRecord[] = [];
   const open = [top];
+  let deepest = 0;
   for (let at = 0, count = 0; at < stream.length; count++) {
     const header = stream.readUInt32LE(at);
-    const depth = Math.min((header >>> 10) & 0x3ff, open.length - 1);
+    const depth = Math.min((header >>> 10) & 0x3ff, deepest);
     const isLong = header >>> 20 === LONG_SIZE;
     const start = at + (isLong ? 8 : 4);
     at = start + (isLong ? stream.readUInt32LE(at + 4) : header >>> 20);
@@ -53,14 +64,10 @@ export function readRecords(stream: Buffer): HwpRecord[] {
     if (depth > MOST_DEPTH || count > MOST_ELEMENTS) {
       throw tooIntricate();
     }
-    const children: HwpRecord[] = [];
-    open[depth]?.push({
-      tag: header & 0x3ff,
-      data: stream.subarray(start, at),
-      children,
-    });
-    open.length = depth + 1;
-    open.push(children);
+    const record = new HwpRecord(header & 0x3ff, stream, start, at);
+    open[depth]?.push(record);
+    deepest = depth + 1;
+    open[deepest] = record.children;
   }
   return top;
 }
@@ -68,22 +75,30 @@ export function readRecords(stream: Buffer): HwpRecord[] {
 export const tagged = (records: HwpRecord[], tag: number): HwpRecord[] =>
   records.filter(record => record.tag === tag);
 
-export const dataOf = (
-  { children }: HwpRecord,
-  tag: number,
-): Buffer | undefined => children.find(child => child.tag === tag)?.data;
+const childOf = ({ children }: HwpRecord, tag: number): HwpRecord | undefined =>
+  children.find(child => child.tag === tag);
+
+export const dataOf = (parent: HwpRecord, tag: number): Buffer | undefined =>
+  childOf(parent, tag)?.data;
+
+export function textOf(paragraph: HwpRecord): string {
+  const text = childOf(paragraph, TAG.text);
+  return text?.stream.toString('utf16le', text.start, text.end) ?? '';
+}
 
 /** The entries of a child record that is an array. */
 export function entriesOf<Entry>(
   parent: HwpRecord,
   tag: number,
   entryBytes: number,
-  read: (word: (index: number) => number) => Entry,
+  read: (stream: Buffer, at: number) => Entry,
 ): Entry[] {
-  const data = dataOf(parent, tag);
+  const array = childOf(parent, tag);
   const entries: Entry[] = [];
-  for (let at = 0; data && at + entryBytes <= data.length; at += entryBytes) {
-    entries.push(read(index => data.readInt32LE(at + 4 * index)));
+  if (array) {
+    for (let at = array.start; at + entryBytes <= array.end; at += entryBytes) {
+      entries.push(read(array.stream, at));
+    }
   }
   return entries;
 }
@@ -94,7 +109,9 @@ export const stringAt = (data: Buffer, at: number): string =>
 
 /** Controls and shapes are named by four letters, stored backwards. */
 export const nameAt = (data: Buffer, at: number): string =>
-  [...data.toString('latin1', at, at + 4)].reverse().join('');
+  data
+    .subarray(at, at + 4)
+    .reduce((name, code) => String.fromCharCode(code) + name, '');
 
 /** Stored as red, green, blue and a byte that is set for "none". */
 export function colourOf(value: number): string | undefined {

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { copyOfFormat } from '../../../documents/blocks';
 import { shade, vivid } from '../../../documents/colours';
 import {
   HEAD_KINDS,
@@ -17,7 +18,7 @@ function readCharacterStyle(style: XmlElement): CharacterStyle {
   const has = (name: string): boolean => Boolean(childOf(style, name));
   return {
     size: points(numberOf(style, 'height')),
-    format: {
+    format: copyOfFormat({
       italic: has('italic'),
       bold: has('bold'),
       underline: childOf(style, 'underline')?.attributes.type === 'BOTTOM',
@@ -28,7 +29,7 @@ function readCharacterStyle(style: XmlElement): CharacterStyle {
       ),
       color: vivid(style.attributes.textColor),
       highlight: vivid(style.attributes.shadeColor),
-    },
+    }),
   };
 }
 
