@@ -5,6 +5,12 @@ import { vivid } from './colours';
 // Word processors write dozens of declarations, many of them invalid, on each word. Only these are read.
 const DECLARATION =
   /(?:^|;)\s*(color|background(?:-color)?|font-(?:weight|style)|text-(?:align|decoration(?:-line)?)|display|white-space(?:-collapse)?|vertical-align|list-style(?:-type)?|width|height)\s*:([^;!]*)/gi;
+const SHORTHANDS = new Map([
+  ['background-color', 'background'],
+  ['text-decoration-line', 'text-decoration'],
+  ['white-space-collapse', 'white-space'],
+  ['list-style-type', 'list-style'],
+]);
 
 const FORMAT_OF_TAG = new Map<string, TextFormat>([
   ...['b', 'strong', 'dt'].map(tag => [tag, { bold: true }] as const),
@@ -26,11 +32,12 @@ export type Style = Record<string, string | undefined>;
 
 export function styleOf({ attribs }: Element): Style {
   const style: Style = { color: attribs.color, background: attribs.bgcolor };
-  for (const [, name = '', value = ''] of attribs.style?.matchAll(
-    DECLARATION,
-  ) ?? []) {
-    style[name.toLowerCase().replace(/-(color|line|collapse|type)$/, '')] =
-      value.trim().toLowerCase();
+  const written = attribs.style ?? '';
+  // `matchAll` would copy the pattern for each element.
+  for (let match; (match = DECLARATION.exec(written));) {
+    const [, name = '', value = ''] = match;
+    const property = name.toLowerCase();
+    style[SHORTHANDS.get(property) ?? property] = value.trim().toLowerCase();
   }
   return style;
 }

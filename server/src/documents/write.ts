@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import sanitizeHtml from 'sanitize-html';
 import type { Block } from './blocks';
 import { LINK_SCHEMES } from './links';
@@ -8,7 +9,8 @@ import { toText } from './toText';
 const MOST_CHARACTERS = 300_000;
 // Of a longer document a parent needs only enough to tell what the original is about.
 const CHARACTERS_OF_START = 20_000;
-const COLOUR = [/^#[\da-f]{6}$/];
+const STYLE =
+  /^(((background-)?color:#[\da-f]{6}|text-align:(center|right))(;|$))+$/;
 
 const ALLOW_LIST: sanitizeHtml.IOptions = {
   allowedTags:
@@ -25,12 +27,16 @@ const ALLOW_LIST: sanitizeHtml.IOptions = {
     th: ['colspan', 'rowspan'],
   },
   allowedClasses: { img: ['icon'] },
-  allowedStyles: {
-    '*': {
-      color: COLOUR,
-      'background-color': COLOUR,
-      'text-align': [/^(center|right)$/],
-    },
+  // `allowedStyles` would start a CSS parser for each cell.
+  parseStyleAttributes: false,
+  transformTags: {
+    '*': (tagName, attribs) => ({
+      tagName,
+      attribs:
+        attribs.style === undefined || STYLE.test(attribs.style)
+          ? attribs
+          : omit(attribs, ['style']),
+    }),
   },
   allowedSchemes: LINK_SCHEMES,
 };

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { withCommonGlyphs } from '../../src/documents/glyphs';
+import { writeBlocks } from '../../src/documents/write';
 import { elementsIn, textOf } from '../../src/html/dom';
 import { parseHtml } from '../../src/html/parse';
 import { hasSharedData, realBodies } from '../support/sharedData';
@@ -69,6 +71,34 @@ test.each([
   ],
 ])('cleans %s', (pasted, html, text) => {
   expect(clean(pasted)).toEqual({ html, text, isCut: false });
+});
+
+test.each([
+  'red',
+  '#ff0000;position:fixed',
+  '#ff0000;background:url(https://school.test/)',
+  '#ff0000\n',
+])('the allow-list drops the colour %j', color => {
+  const lines = [[{ text: '가', format: { color } }]];
+  expect(writeBlocks([{ type: 'text', lines }]).html).toBe(
+    '<p><span>가</span></p>',
+  );
+});
+
+test('every character comes out composed, visible and in a common font', () => {
+  const odd = [];
+  for (let code = 0; code <= 0xffff; code++) {
+    for (const before of ['a', '가', '=']) {
+      const text = withCommonGlyphs(before + String.fromCharCode(code));
+      if (
+        text !== text.normalize() ||
+        /\p{Co}|(?!\s)\p{Cc}|[\u200b\ufeff]/u.test(text)
+      ) {
+        odd.push(code);
+      }
+    }
+  }
+  expect(odd).toEqual([]);
 });
 
 test('any soup of tags keeps each word once, and nothing that runs', () => {

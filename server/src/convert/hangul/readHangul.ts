@@ -1,10 +1,13 @@
+import { once } from 'es-toolkit';
 import type { Format } from '../formatOf';
 import type { PrintedLetter } from '../layout/parts';
 import { lockedFile } from '../unreadable';
-import { readHwp } from './hwp/readHwp';
-import { readHwpx } from './hwpx/readHwpx';
 
 const HWP3_PASSWORD_AT = 126;
+
+// A worker loads only the libraries of the files that it meets.
+const loadHwp = once(() => import('./hwp/readHwp'));
+const loadHwpx = once(() => import('./hwpx/readHwpx'));
 
 /** Reads any file of the Hangul word processor. */
 export async function readHangul(
@@ -15,8 +18,9 @@ export async function readHangul(
     throw lockedFile();
   }
   if (format === 'hwpx') {
-    return readHwpx(bytes);
+    return (await loadHwpx()).readHwpx(bytes);
   }
+  const { readHwp } = await loadHwp();
   const letter = format === 'hwp' && readHwp(bytes);
   if (letter) {
     return letter;
@@ -25,6 +29,6 @@ export async function readHangul(
   // rhwp's HWPX would lose a distribution copy's tracked deletions.
   return (
     (format === 'hwp' && readHwp(saveAgain(bytes, 'Hwp'))) ||
-    readHwpx(saveAgain(bytes, 'Hwpx'))
+    (await loadHwpx()).readHwpx(saveAgain(bytes, 'Hwpx'))
   );
 }

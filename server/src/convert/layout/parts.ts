@@ -162,6 +162,9 @@ export function lettersOf(parts: Part[], enough = Infinity): string {
   return letters;
 }
 
+export const isLonger = (parts: Part[], letters: number): boolean =>
+  lettersOf(parts, letters).length > letters;
+
 export const hasWords = ({ spans }: Pick<Paragraph, 'spans'>): boolean =>
   spans.some(span => span.text.trim());
 

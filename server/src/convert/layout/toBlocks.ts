@@ -5,6 +5,7 @@ import { isItem, rejoinBrokenLines, startOf } from './lines';
 import { Outline } from './outline';
 import {
   isBlank,
+  isLonger,
   lettersOf,
   usualSize,
   type Figure,
@@ -35,16 +36,22 @@ interface Setting {
 
 function isHeading(
   line: Paragraph,
-  letters: string,
   { textSize = Infinity, title }: Setting,
 ): boolean {
+  const headingSize = textSize * HEADING_SCALE;
+  const hasLargeType = line.spans.some(({ size }) => size >= headingSize);
+  if (!hasLargeType && title === undefined) {
+    return false;
+  }
+  const letters = lettersOf([line]);
   const standsOut = (): boolean =>
-    usualSize([line]) >= textSize * HEADING_SCALE &&
+    hasLargeType &&
+    usualSize([line]) >= headingSize &&
     !/니다|니까|[:：]/.test(letters);
   return (
     letters.length <= LONGEST_HEADING &&
-    !SIGNATURE.test(letters) &&
-    (letters === title || standsOut())
+    (letters === title || standsOut()) &&
+    !SIGNATURE.test(letters)
   );
 }
 
@@ -54,12 +61,11 @@ function pourParagraph(
   outline: Outline,
   setting: Setting,
 ): void {
-  const letters = lettersOf([line]);
-  const heading = isHeading(line, letters, setting) || undefined;
+  const heading = isHeading(line, setting) || undefined;
   const align =
     line.align ?? (startOf(line) >= FAR_RIGHT ? 'right' : undefined);
   const isPassage =
-    letters.length >= SHORTEST_PASSAGE && !isItem(line) && !align;
+    !align && !isItem(line) && isLonger([line], SHORTEST_PASSAGE - 1);
   if (heading || align || isPassage) {
     outline.end();
   }

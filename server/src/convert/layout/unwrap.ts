@@ -16,6 +16,7 @@ import {
   inOneLine,
   isBlank,
   isFilled,
+  isLonger,
   lettersOf,
   paragraphOf,
   paragraphsOf,
@@ -35,8 +36,6 @@ const SECTION_NUMBER =
 
 const partsOf = (cells: GridCell[]): Part[] =>
   concatMap(cells, cell => cell.parts);
-const isLonger = (parts: Part[], length: number): boolean =>
-  lettersOf(parts, length).length > length;
 const holdsGrid = (cell: GridCell): boolean =>
   cell.parts.some(part => part.type === 'grid');
 const isProse = (cell: GridCell): boolean =>

@@ -1,5 +1,6 @@
-import { inflateRawSync } from 'node:zlib';
+import { constants, inflateRawSync } from 'node:zlib';
 import CFB from 'cfb';
+import { clamp } from 'es-toolkit';
 import { concatMap } from '../../concatMap';
 import type { PrintedLetter } from '../../layout/parts';
 import { MOST_PICTURE_BYTES, MOST_TEXT_BYTES } from '../../limits';
@@ -20,16 +21,27 @@ const [COMPRESSED, DISTRIBUTED] = [0x1, 0x4];
 // A password, DRM, or either by certificate.
 const LOCKS = 0x2 | 0x10 | 0x100 | 0x400;
 const EMBEDDED_FILE = 1;
+const [TEXT_GROWTH, BITMAP_GROWTH] = [10, 64];
 
 type StreamAt = (path: string) => Buffer | undefined;
 
 /** Gives a function that inflates streams until they come to `limit` bytes in all. */
-function inflater(part: string, limit: number): (stream: Uint8Array) => Buffer {
+function inflater(
+  part: string,
+  limit: number,
+  usualGrowth: number,
+): (stream: Uint8Array) => Buffer {
   let left = limit;
   return stream => {
     try {
       const bytes = inflateRawSync(stream, {
         maxOutputLength: Math.max(1, left),
+        // What fits one chunk is not copied again, and the unused rest is never touched.
+        chunkSize: clamp(
+          stream.length * usualGrowth,
+          constants.Z_DEFAULT_CHUNK,
+          limit,
+        ),
       });
       left -= bytes.length;
       return bytes;
@@ -57,7 +69,7 @@ function storedPictures(
         storedBytes: stream.length,
         inflate: () =>
           [isCompressed, true, false][bits(flags, 4, 2)]
-            ? inflater('A picture', MOST_PICTURE_BYTES)(stream)
+            ? inflater('A picture', MOST_PICTURE_BYTES, BITMAP_GROWTH)(stream)
             : stream,
       });
     }
@@ -99,7 +111,7 @@ export function readHwp(bytes: Buffer): PrintedLetter | undefined {
     return undefined;
   }
   const isCompressed = Boolean(flags & COMPRESSED);
-  const inflate = inflater("The letter's text", MOST_TEXT_BYTES);
+  const inflate = inflater("The letter's text", MOST_TEXT_BYTES, TEXT_GROWTH);
   const recordsAt = (path: string): HwpRecord[] => {
     const stream = streamAt(path);
     if (!stream) {
