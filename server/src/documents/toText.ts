@@ -30,21 +30,19 @@ function withAddresses(runs: Run[]): string[] {
 function lineText(runs: Run[]): string {
   const isStruck = (index: number): boolean =>
     Boolean(runs[index]?.format.strike && runs[index].text.trim());
-  return (
-    withAddresses(runs)
-      .map((text, index) => {
-        if (!isStruck(index)) {
-          return text;
-        }
-        const opening = isStruck(index - 1) ? '' : '[취소: ';
-        const closing = isStruck(index + 1) ? '' : ']';
-        return text.replace(text.trim(), words => opening + words + closing);
-      })
-      .join('')
-      // The spaces on both sides of an icon.
-      .replaceAll('  ', ' ')
-      .replaceAll('\u00a0', ' ')
-  );
+  const marked = (text: string, index: number): string => {
+    if (!isStruck(index)) {
+      return text;
+    }
+    const opening = isStruck(index - 1) ? '' : '[취소: ';
+    const closing = isStruck(index + 1) ? '' : ']';
+    return text.replace(text.trim(), words => opening + words + closing);
+  };
+  // Two spaces are those on both sides of an icon.
+  return withAddresses(runs)
+    .map(marked)
+    .join('')
+    .replace(/ {2}|\u00a0/g, ' ');
 }
 
 function tableText(rows: Cell[][]): string {

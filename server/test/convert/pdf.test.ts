@@ -36,6 +36,17 @@ test('text is read from the top, whatever the order of drawing, on every page', 
   });
 });
 
+test('files that are read at once give what each gives alone', async () => {
+  const small = drawPdf(pdf => pdf.addPage({ size: [200, 2000] }).text('첫째'));
+  // It makes PDFium's memory grow.
+  const large = Buffer.concat([drawPdf(drawFees)], 29 * 2 ** 20);
+  const files = [small, large, small];
+  const together = await Promise.all(files.map(read));
+  for (const [index, file] of files.entries()) {
+    expect(together[index]).toEqual(await read(file));
+  }
+});
+
 test('lines wrapped inside a word are rejoined, even before 다.', async () => {
   const start =
     '학부모님의 관심에 늘 감사드리며 이번 학기에도 아래와 같이 방과후 수업을';

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import {
   hasWords,
   paragraphOf,
@@ -13,6 +14,7 @@ const MARKER =
 const LABEL = /^[^:：.]{0,12}[가-힣][:：]/;
 // Particles and connectives, after which a sentence has to go on.
 const UNFINISHED = /([은는을를의에와과로고며여서및,]|[위대관통]한|[하되]도록)$/;
+const TAB_SPACES = 4;
 const [FIRST_NARROW, LAST_NARROW] = [0x20, 0x10ff];
 
 type Line = Pick<Paragraph, 'spans'>;
@@ -20,21 +22,22 @@ type Line = Pick<Paragraph, 'spans'>;
 export const endsWord = (text: string): boolean =>
   UNFINISHED.test(text.trimEnd().slice(-3));
 
+const kindOf = memoize((marker: string) =>
+  marker
+    .replace(/\d+/, '1')
+    .replace(/[가-힣]/, '가')
+    .replace(/[a-z]/i, 'a')
+    .replace(/\p{Nl}/u, 'Ⅰ')
+    .replace(/\p{No}/u, '①'),
+);
+
 /** The kind of number or bullet that it begins with: the same for 1. and 2., and for ① and ②. */
 export function markerOf({ spans }: Line): string | undefined {
-  return (
-    spans[0]?.icon?.key ??
-    MARKER.exec(wordsOf(spans))?.[1]
-      ?.replace(/\d+/, '1')
-      .replace(/[가-힣]/, '가')
-      .replace(/[a-z]/i, 'a')
-      .replace(/\p{Nl}/u, 'Ⅰ')
-      .replace(/\p{No}/u, '①')
-  );
+  const typed = MARKER.exec(wordsOf(spans))?.[1];
+  return spans[0]?.icon?.key ?? (typed && kindOf(typed));
 }
 
-export const isItem = ({ spans }: Line): boolean =>
-  Boolean(spans[0]?.icon) || MARKER.test(wordsOf(spans));
+const isItem = (line: Line): boolean => markerOf(line) !== undefined;
 
 /** It begins as a line of its own does: with a number, a bullet or a label. */
 export const beginsAnew = (line: Line): boolean =>
@@ -56,9 +59,17 @@ export function printedWidth(spans: Span[]): number {
 
 /** Where its first word stands, whether a margin or spaces put it there. */
 export function startOf({ indent, spans }: Paragraph): number {
-  const spaces =
-    /^\s*/.exec(wordsOf(spans))?.[0].replaceAll('\t', '    ') ?? '';
-  return indent + (spaces.length * (spans[0]?.size ?? 0)) / 2;
+  let spaces = 0;
+  for (const { text } of spans) {
+    const count = text.length - text.trimStart().length;
+    for (let at = 0; at < count; at++) {
+      spaces += text[at] === '\t' ? TAB_SPACES : 1;
+    }
+    if (count < text.length) {
+      break;
+    }
+  }
+  return indent + (spaces * (spans[0]?.size ?? 0)) / 2;
 }
 
 function goesOn(above: Paragraph, line: Paragraph): boolean {

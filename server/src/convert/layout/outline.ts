@@ -1,14 +1,10 @@
-import { markerOf, startOf } from './lines';
-import type { Paragraph } from './parts';
-
 const SMALLEST_STEP = 4;
 
 /** Turns the page's indents into levels, since a phone has room for only a little of each. */
 export class Outline {
   private open: { marker: string; start: number }[] = [];
 
-  levelOf(line: Paragraph): number {
-    const [marker, start] = [markerOf(line), startOf(line)];
+  levelOf(marker: string | undefined, start: number): number {
     // Items of one kind are level, however their writer lined them up.
     const sibling = this.open.findIndex(item => item.marker === marker);
     const outer =

@@ -1,7 +1,7 @@
 import { NO_FORMAT, type Block } from '../../documents/blocks';
 import { Flow } from '../../documents/flow';
 import { rowsOf } from './grids';
-import { isItem, rejoinBrokenLines, startOf } from './lines';
+import { markerOf, rejoinBrokenLines, startOf } from './lines';
 import { Outline } from './outline';
 import {
   isBlank,
@@ -62,14 +62,14 @@ function pourParagraph(
   setting: Setting,
 ): void {
   const heading = isHeading(line, setting) || undefined;
-  const align =
-    line.align ?? (startOf(line) >= FAR_RIGHT ? 'right' : undefined);
-  const isPassage =
-    !align && !isItem(line) && isLonger([line], SHORTEST_PASSAGE - 1);
+  const marker = markerOf(line);
+  const start = startOf(line);
+  const align = line.align ?? (start >= FAR_RIGHT ? 'right' : undefined);
+  const isPassage = !align && !marker && isLonger([line], SHORTEST_PASSAGE - 1);
   if (heading || align || isPassage) {
     outline.end();
   }
-  const level = heading || align ? 0 : outline.levelOf(line);
+  const level = heading || align ? 0 : outline.levelOf(marker, start);
   if (isPassage) {
     flow.breakLine();
   }

@@ -50,7 +50,12 @@ export class Page {
     );
   }
 
-  draw(area: Area, scale: number): Pixels {
+  /** Lends out PDFium's own pixels: copies of 12 MB a page would pile up until the worker had to be replaced. */
+  async draw<Result>(
+    area: Area,
+    scale: number,
+    use: (pixels: Pixels) => Promise<Result>,
+  ): Promise<Result> {
     const pixels = (points: number): number => Math.round(points * scale);
     const width = pixels(sizeOf(area).width) || 1;
     const height = pixels(sizeOf(area).height) || 1;
@@ -70,9 +75,10 @@ export class Page {
       WITH_ANNOTATIONS | AS_RGBA,
     );
     const start = pdfium._FPDFBitmap_GetBuffer(bitmap);
-    const data = pdfium.HEAPU8.slice(start, start + width * height * 4);
-    pdfium._FPDFBitmap_Destroy(bitmap);
-    return { data, width, height };
+    const data = pdfium.HEAPU8.subarray(start, start + width * height * 4);
+    return use({ data, width, height }).finally(() =>
+      pdfium._FPDFBitmap_Destroy(bitmap),
+    );
   }
 
   close(): void {

@@ -52,9 +52,8 @@ function drawForPhone(
   widest: number,
 ): Promise<PreparedPicture> {
   const { width, height } = sizeOf(area);
-  return preparePixels(
-    page.draw(area, Math.min(FIGURE_SCALE, phoneScale(width, height, widest))),
-  );
+  const scale = Math.min(FIGURE_SCALE, phoneScale(width, height, widest));
+  return page.draw(area, scale, preparePixels);
 }
 
 /** Pictures are often stored in slices, which share two edges and meet with no line between them. */

@@ -1,3 +1,4 @@
+import { Mutex } from 'es-toolkit';
 import { MOST_PAGES } from '../limits';
 import { lockedFile, UnreadableFile } from '../unreadable';
 import { Page } from './page';
@@ -14,7 +15,7 @@ function isCutShort(bytes: Buffer): boolean {
   return end < 0 || bytes.includes(' obj', end);
 }
 
-export async function readPdf(bytes: Buffer): Promise<ReadPage[]> {
+async function readPages(bytes: Buffer): Promise<ReadPage[]> {
   if (isCutShort(bytes)) {
     throw new Error('The PDF has no end');
   }
@@ -46,4 +47,12 @@ export async function readPdf(bytes: Buffer): Promise<ReadPage[]> {
     pdfium._FPDF_CloseDocument(document);
     pdfium.wasmExports.free(copy);
   }
+}
+
+const turn = new Mutex();
+
+/** One at a time, since another file could make PDFium's memory grow while a page's pixels are lent out. */
+export async function readPdf(bytes: Buffer): Promise<ReadPage[]> {
+  await turn.acquire();
+  return readPages(bytes).finally(() => turn.release());
 }

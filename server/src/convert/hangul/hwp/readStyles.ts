@@ -27,7 +27,10 @@ const NUMBER_LEVELS = 7;
 const LAST_STRIKE_SHAPE = 12;
 const [SOLID, PICTURE, GRADIENT] = [1, 2, 4];
 
-function readCharacterStyle(data: Buffer): CharacterStyle {
+function readCharacterStyle(
+  data: Buffer,
+  inkOf: (colour: number) => string | undefined,
+): CharacterStyle {
   const flags = data.readUInt32LE(46);
   return {
     size: points(data.readInt32LE(42)),
@@ -37,8 +40,8 @@ function readCharacterStyle(data: Buffer): CharacterStyle {
       underline: bits(flags, 2, 2) === 1,
       script: ([undefined, 'sup', 'sub'] as const)[bits(flags, 15, 2)],
       strike: bits(flags, 18, 3) > 0 && bits(flags, 26, 4) <= LAST_STRIKE_SHAPE,
-      color: vivid(colourOf(data.readUInt32LE(52))),
-      highlight: vivid(colourOf(data.readUInt32LE(60))),
+      color: inkOf(data.readUInt32LE(52)),
+      highlight: inkOf(data.readUInt32LE(60)),
     }),
   };
 }
@@ -106,8 +109,11 @@ export function readStyles(records: HwpRecord[]): Styles {
       return entry && read(entry.data);
     });
   };
+  const inkOf = memoize((colour: number) => vivid(colourOf(colour)));
   return {
-    character: table(TAG.characterShape, 0, readCharacterStyle),
+    character: table(TAG.characterShape, 0, data =>
+      readCharacterStyle(data, inkOf),
+    ),
     paragraph: table(TAG.paragraphShape, 0, readParagraphStyle),
     fill: table(TAG.borderFill, 1, readFill),
     numbering: table(TAG.numbering, 1, readNumbering),
