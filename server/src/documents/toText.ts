@@ -7,6 +7,9 @@ const LONGEST_REPEATED = 40;
 
 /** A message has no links, so an address follows its words unless they already spell it. */
 function withAddresses(runs: Run[]): string[] {
+  if (!runs.some(run => run.format.href)) {
+    return runs.map(run => run.text);
+  }
   const words = runs
     .map(run => run.text)
     .join('')
@@ -27,21 +30,19 @@ function withAddresses(runs: Run[]): string[] {
 function lineText(runs: Run[]): string {
   const isStruck = (index: number): boolean =>
     Boolean(runs[index]?.format.strike && runs[index].text.trim());
-  return (
-    withAddresses(runs)
-      .map((text, index) => {
-        if (!isStruck(index)) {
-          return text;
-        }
-        const opening = isStruck(index - 1) ? '' : '[취소: ';
-        const closing = isStruck(index + 1) ? '' : ']';
-        return text.replace(text.trim(), words => opening + words + closing);
-      })
-      .join('')
-      // The spaces on both sides of an icon.
-      .replaceAll('  ', ' ')
-      .replaceAll('\u00a0', ' ')
-  );
+  const marked = (text: string, index: number): string => {
+    if (!isStruck(index)) {
+      return text;
+    }
+    const opening = isStruck(index - 1) ? '' : '[취소: ';
+    const closing = isStruck(index + 1) ? '' : ']';
+    return text.replace(text.trim(), words => opening + words + closing);
+  };
+  // Two spaces are those on both sides of an icon.
+  return withAddresses(runs)
+    .map(marked)
+    .join('')
+    .replace(/ {2}|\u00a0/g, ' ');
 }
 
 function tableText(rows: Cell[][]): string {
@@ -54,28 +55,33 @@ function tableText(rows: Cell[][]): string {
       .reduce((most, row) => (row.length > most.length ? row : most), [])
       .map(({ column }) => column),
   );
-  const fields = ({ cell, column, continued }: PlacedCell): string[] => {
-    // An empty cell keeps its place, so that the others stay under their headings.
-    const text = textOf(cell).replace(/\s+/g, ' ').trim() || '-';
-    const texts = [continued && text.length > LONGEST_REPEATED ? '〃' : text];
-    for (let next = column + 1; next < column + cell.colspan; next++) {
-      if (columns.has(next)) {
-        texts.push(text.length > LONGEST_REPEATED ? '〃' : text);
+  const rowText = (row: PlacedCell[]): string => {
+    const fields: string[] = [];
+    for (const { cell, column, continued } of row) {
+      // An empty cell keeps its place, so that the others stay under their headings.
+      const text =
+        textOf(cell)
+          .replace(/\s{2,}|[^\S ]/g, ' ')
+          .trim() || '-';
+      const again = text.length > LONGEST_REPEATED ? '〃' : text;
+      fields.push(continued ? again : text);
+      for (let next = column + 1; next < column + cell.colspan; next++) {
+        if (columns.has(next)) {
+          fields.push(again);
+        }
       }
     }
-    return texts;
+    return fields.join(' | ');
   };
-  return placed
-    .flatMap(row => {
-      const filled = row.filter(isFilled);
-      if (filled.every(({ continued }) => continued)) {
-        return [];
-      }
-      return filled.length > 1
-        ? row.flatMap(fields).join(' | ')
-        : filled.map(({ cell }) => textOf(cell));
-    })
-    .join('\n');
+  const lines: string[] = [];
+  for (const row of placed) {
+    const filled = row.filter(isFilled);
+    const [first, second] = filled;
+    if (first && !filled.every(({ continued }) => continued)) {
+      lines.push(second ? rowText(row) : textOf(first.cell));
+    }
+  }
+  return lines.join('\n');
 }
 
 function blockText(block: Block): string {

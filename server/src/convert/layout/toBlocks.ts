@@ -1,10 +1,11 @@
-import type { Block } from '../../documents/blocks';
+import { NO_FORMAT, type Block } from '../../documents/blocks';
 import { Flow } from '../../documents/flow';
 import { rowsOf } from './grids';
-import { isItem, rejoinBrokenLines, startOf } from './lines';
+import { markerOf, rejoinBrokenLines, startOf } from './lines';
 import { Outline } from './outline';
 import {
   isBlank,
+  isLonger,
   lettersOf,
   usualSize,
   type Figure,
@@ -35,16 +36,22 @@ interface Setting {
 
 function isHeading(
   line: Paragraph,
-  letters: string,
   { textSize = Infinity, title }: Setting,
 ): boolean {
+  const headingSize = textSize * HEADING_SCALE;
+  const hasLargeType = line.spans.some(({ size }) => size >= headingSize);
+  if (!hasLargeType && title === undefined) {
+    return false;
+  }
+  const letters = lettersOf([line]);
   const standsOut = (): boolean =>
-    usualSize([line]) >= textSize * HEADING_SCALE &&
+    hasLargeType &&
+    usualSize([line]) >= headingSize &&
     !/니다|니까|[:：]/.test(letters);
   return (
     letters.length <= LONGEST_HEADING &&
-    !SIGNATURE.test(letters) &&
-    (letters === title || standsOut())
+    (letters === title || standsOut()) &&
+    !SIGNATURE.test(letters)
   );
 }
 
@@ -54,29 +61,27 @@ function pourParagraph(
   outline: Outline,
   setting: Setting,
 ): void {
-  const letters = lettersOf([line]);
-  const heading = isHeading(line, letters, setting) || undefined;
-  const align =
-    line.align ?? (startOf(line) >= FAR_RIGHT ? 'right' : undefined);
-  const isPassage =
-    letters.length >= SHORTEST_PASSAGE && !isItem(line) && !align;
+  const heading = isHeading(line, setting) || undefined;
+  const marker = markerOf(line);
+  const start = startOf(line);
+  const align = line.align ?? (start >= FAR_RIGHT ? 'right' : undefined);
+  const isPassage = !align && !marker && isLonger([line], SHORTEST_PASSAGE - 1);
   if (heading || align || isPassage) {
     outline.end();
   }
-  const level = heading || align ? 0 : outline.levelOf(line);
+  const level = heading || align ? 0 : outline.levelOf(marker, start);
   if (isPassage) {
     flow.breakLine();
   }
-  flow.addText(NO_BREAK.repeat(2 * level), {});
+  flow.addText(NO_BREAK.repeat(2 * level), NO_FORMAT);
   for (const span of closeUp(line.spans)) {
-    const format = { ...span.format, align, heading };
     const icon = span.icon && setting.pictures.get(span.icon);
     if (icon) {
-      flow.addIcon(icon, format);
+      flow.addIcon(icon, span.format);
     }
-    flow.addText(span.text, format);
+    flow.addText(span.text, span.format);
   }
-  flow.endLine();
+  flow.endLine({ align, heading });
   if (isPassage) {
     flow.breakLine();
   }
