@@ -1,9 +1,9 @@
+import { decode as decodeBmp } from 'bmp-ts';
 import sharp, { type Sharp } from 'sharp';
 import { pictureTypeOf } from '../formatOf';
 import { MOST_PIXELS } from '../limits';
 import type { Area } from '../types';
 import { unknownFormat, UnreadableFile } from '../unreadable';
-import { openBitmap } from './bitmap';
 
 // Each picture is seen once, and the other cores belong to the API.
 sharp.cache(false);
@@ -18,6 +18,17 @@ export interface Pixels {
 
 export const fromPixels = ({ data, width, height }: Pixels): Sharp =>
   sharp(data, { raw: { width, height, channels: 4 } });
+
+function openBmp(bytes: Uint8Array): Sharp {
+  const pixels = decodeBmp(
+    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+    { toRGBA: true },
+  );
+  for (let alpha = 3; alpha < pixels.data.length; alpha += 4) {
+    pixels.data[alpha] = 255;
+  }
+  return fromPixels(pixels);
+}
 
 /** How a letter shows a picture. */
 export interface View {
@@ -50,7 +61,7 @@ export async function decodePicture(
   }
   const picture =
     type === 'bmp'
-      ? await openBitmap(bytes)
+      ? openBmp(bytes)
       : sharp(bytes, {
           limitInputPixels: false,
           failOn: 'truncated',
