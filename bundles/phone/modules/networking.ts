@@ -27,6 +27,7 @@ export class Network {
   }
 
   dropRequests() {
+    this.requests.forEach(request => request.socket.abort());
     this.dispatcher.destroy();
     this.dispatcher = new Agent();
   }
