@@ -4,8 +4,10 @@ import {
   type BoardSummary,
 } from '@notice-board/contract';
 import { omit } from 'es-toolkit';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Db } from '../db/database';
+import type { Db, Tables } from '../db/database';
+import { prepared } from '../db/prepared';
 import { titleFilterOf, type FilterColumns } from '../db/titleFilter';
 import { unreadSince } from './schedule';
 
@@ -23,6 +25,38 @@ export interface FollowedBoard extends FilterColumns {
   followedAt: number;
 }
 
+function standingOn(
+  db: Db,
+  boardId: string,
+): SelectQueryBuilder<
+  Tables,
+  'notices',
+  Record<'id' | 'title' | 'order', string>
+> {
+  return db
+    .selectFrom('notices')
+    .select(['id', 'title', 'sortKey as order'])
+    .where('boardId', '=', boardId)
+    .where('withdrawn', '=', sql.lit(0));
+}
+
+const readNewest = prepared(
+  (db, { boardId, count }: { boardId: string; count: number }) =>
+    standingOn(db, boardId)
+      .select(['postedAt', 'preview', 'edited'])
+      .orderBy('position', 'desc')
+      .limit(count),
+);
+
+const readRecent = prepared(
+  (db, { boardId, since }: { boardId: string; since: string }) =>
+    standingOn(db, boardId)
+      .select(['version', 'contentKey'])
+      .where('sortKey', '>=', since)
+      .orderBy('sortKey', 'desc')
+      .limit(sql.lit(LIMITS.recentNoticeIds)),
+);
+
 async function readSummary(
   db: Db,
   board: FollowedBoard,
@@ -31,36 +65,19 @@ async function readSummary(
   const filter = titleFilterOf(board);
   const isWanted = ({ title }: { title: string }): boolean =>
     passesFilter(title, filter);
-  const standing = db
-    .selectFrom('notices')
-    .select(['id', 'title', 'sortKey as order'])
-    .where('boardId', '=', board.boardId)
-    .where('withdrawn', '=', 0);
-  const readNewest = async (): Promise<Summary['newestNotice']> => {
+  const { boardId } = board;
+  const findNewest = async (): Promise<Summary['newestNotice']> => {
     for (const count of HEADLINE_LOOKS) {
-      const newest = (
-        await standing
-          .select(['postedAt', 'preview', 'edited'])
-          .orderBy('position', 'desc')
-          .limit(count)
-          .execute()
-      ).find(isWanted);
+      const newest = (await readNewest(db, { boardId, count })).find(isWanted);
       if (newest) {
         return { ...newest, edited: newest.edited === 1 };
       }
     }
     return null;
   };
-  const recent = (
-    await standing
-      .select(['version', 'contentKey'])
-      .where('sortKey', '>=', since)
-      .orderBy('sortKey', 'desc')
-      .limit(LIMITS.recentNoticeIds)
-      .execute()
-  ).filter(isWanted);
+  const recent = (await readRecent(db, { boardId, since })).filter(isWanted);
   return {
-    newestNotice: await readNewest(),
+    newestNotice: await findNewest(),
     recentNoticeIds: recent.map(notice => notice.id),
     recentNotices: recent.map(notice => omit(notice, ['title'])),
   };

@@ -13,6 +13,8 @@ const EVENTS = 'text/event-stream';
 const STREAM_HEADERS = {
   'content-type': `${EVENTS}; charset=utf-8`,
   'cache-control': 'no-store, no-transform',
+  // Caddy 2.6 goes by this one alone, and nginx by the next.
+  'content-encoding': 'identity',
   'x-accel-buffering': 'no',
 };
 

@@ -38,6 +38,21 @@ test('a stream brings each push once, and keeps it until it is acknowledged', as
   await renewed.return();
 });
 
+test('a stream tells proxies to pass each event on as it is', async () => {
+  const { server, phone } = await followedClass();
+  const answer = await fetch(`${server.url}/push/stream`, {
+    method: 'POST',
+    headers: { 'x-device-id': phone.id, 'content-type': 'application/json' },
+    body: '{}',
+  });
+  expect(Object.fromEntries(answer.headers)).toMatchObject({
+    'content-type': 'text/event-stream; charset=utf-8',
+    'content-encoding': 'identity',
+    'x-accel-buffering': 'no',
+  });
+  expect(await answer.text()).toBe('data: {"items":[]}\n\n');
+});
+
 test('a post’s text cannot end its event or forge another', async () => {
   const { server, board, nextEvent } = await listeningClass();
   board.post({
