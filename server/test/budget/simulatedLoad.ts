@@ -6,6 +6,7 @@ import { perform } from '../../../bench/load/stage';
 import { createService } from '../../src/cli/service';
 import { Converter } from '../../src/convert/converter';
 import { unknownFormat } from '../../src/convert/unreadable';
+import { SqliteLog } from '../../src/db/sqliteLog';
 import { readSettings } from '../../src/settings';
 import { Downloader } from '../../src/sites/http/download';
 import { createTestDatabase } from '../support/database';
@@ -53,7 +54,9 @@ export async function simulate(scenario, scale, environment) {
     setTimeout(() => controller.abort(), milliseconds);
     return controller.signal;
   });
-  // Worker processes live in real time.
+  // Worker processes and the disk live in real time.
+  vi.spyOn(SqliteLog.prototype, 'syncToDisk').mockResolvedValue();
+  vi.spyOn(SqliteLog.prototype, 'checkpoint').mockResolvedValue();
   vi.spyOn(Converter.prototype, 'run').mockRejectedValue(unknownFormat());
   const underWay = new Set();
   const holdingTheClock = work => {
