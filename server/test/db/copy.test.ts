@@ -1,5 +1,8 @@
 import { omit } from 'es-toolkit';
+import { sql } from 'kysely';
+import { pino } from 'pino';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../../src/db/open';
 import { createTestDatabase } from '../support/database';
 import { hasPostgres, startPostgres } from '../support/postgres';
 import { runCommand } from '../support/process';
@@ -41,6 +44,31 @@ test.runIf(hasPostgres)(
     expect(await phone.takePushes()).toEqual([]);
     const newcomer = await server.newPhone();
     expect((await newcomer.call('GET', '/students')).body.items).toEqual([]);
+  },
+);
+
+const RULES = {
+  sqlite: 'select sql from sqlite_schema order by 1',
+  postgres: `select indexdef from pg_indexes where schemaname = 'public'
+    union all select conname || pg_get_constraintdef(oid) from pg_constraint
+    union all select attname || attidentity::text from pg_attribute where attidentity <> ''
+    order by 1`,
+};
+
+test.for(hasPostgres ? ['sqlite', 'postgres'] : ['sqlite'])(
+  'a copy on %s has the indexes and constraints of a new database',
+  async kind => {
+    const create = async () =>
+      forTest(await createTestDatabase(kind === 'sqlite' ? '' : postgres.url));
+    const rulesOf = async ({ url }) => {
+      const { db, close } = await openDatabase(url, pino({ level: 'silent' }));
+      return (await sql.raw(RULES[kind]).execute(db).finally(close)).rows;
+    };
+    const [copied, fresh] = [await create(), await create()];
+    const source = forTest(await createReleasedDatabase(''));
+    expect((await copy(source, copied)).code).toBe(0);
+    expect(JSON.stringify(await rulesOf(copied))).toContain('noticesInOrder');
+    expect(await rulesOf(copied)).toEqual(await rulesOf(fresh));
   },
 );
 
