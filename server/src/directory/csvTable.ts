@@ -102,6 +102,8 @@ export function readTable<Kind extends string>(
     trim: true,
     relax_quotes: true,
     relax_column_count: true,
+    // Else a blank line sets the usual length, and the parser builds an error for every row.
+    skip_empty_lines: true,
     on_record: (cells, { lines: line }) => {
       const fits =
         cells.length >= leastCells &&

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { SchoolType } from '@notice-board/contract';
 import type { Tables } from '../db/database';
 import { normalizeHomepage } from './homepage';
-import { joinHost, withoutSpaces } from './hosts';
+import { joinHostAmong, withoutSpaces, type JoinHost } from './hosts';
 import { normalizePhone } from './phone';
 import { districtOf, regionCodeOf, type Region } from './regions';
 import { normalizeSchoolCode } from './schoolCode';
@@ -66,7 +66,7 @@ function schoolOf(row: SheetRow, region: Region): RowResult {
 function kindergartenOf(
   row: SheetRow,
   region: Region,
-  schools: Entry[],
+  joinHost: JoinHost,
 ): RowResult {
   if (!PUBLIC_KINDERGARTENS.includes(withoutSpaces(row.kind))) {
     return `not a public kindergarten (${row.kind})`;
@@ -76,7 +76,7 @@ function kindergartenOf(
     [region.code, districtOf(row.address), row.name].join('/'),
   );
   const id = `K${createHash('sha256').update(identity).digest('hex').slice(0, 12)}`;
-  return joinHost(entryOf(row, region, id, 'kindergarten'), schools);
+  return joinHost(entryOf(row, region, id, 'kindergarten'));
 }
 
 /** One province's entries in a sheet. `schools` are the stored ones, which attached kindergartens belong to. */
@@ -86,6 +86,7 @@ export function entriesOf(
   schools: Entry[],
 ): { entries: Entry[]; skipped: SkippedRow[] } {
   const isSchools = sheet.kind === 'schools';
+  const joinHost = joinHostAmong(schools);
   const entries = new Map<string, Entry>();
   const skipped: SkippedRow[] = [];
   for (const row of sheet.rows) {
@@ -103,7 +104,7 @@ export function entriesOf(
     }
     const result = isSchools
       ? schoolOf(row, region)
-      : kindergartenOf(row, region, schools);
+      : kindergartenOf(row, region, joinHost);
     if (typeof result === 'string') {
       skip(result);
     } else if (entries.has(result.id)) {

@@ -1,7 +1,7 @@
 import { chunk, isEqual, partition } from 'es-toolkit';
 import type { Db } from '../db/database';
 import { entriesOf, type Entry, type SkippedRow } from './entries';
-import { joinHost } from './hosts';
+import { joinHostAmong } from './hosts';
 import { changeDirectory } from './overrides';
 import { regionOf } from './regions';
 import { readSheet, type SheetKind } from './sheet';
@@ -51,15 +51,15 @@ export async function importDirectory(
     const [known, added] = partition(entries, entry =>
       storedById.has(entry.id),
     );
-    const changed = known.filter(
-      entry => !isEqual(entry, { ...storedById.get(entry.id) }),
-    );
+    const differs = (entry: Entry): boolean =>
+      !isEqual(entry, { ...storedById.get(entry.id) });
+    const changed = known.filter(differs);
     for (const rows of chunk(added, ROWS_PER_INSERT)) {
       await trx.insertInto('schools').values(rows).execute();
     }
     const attached =
       sheet.kind === 'schools'
-        ? kindergartens.map(kindergarten => joinHost(kindergarten, entries))
+        ? kindergartens.map(joinHostAmong(entries)).filter(differs)
         : [];
     for (const entry of [...changed, ...attached]) {
       await trx

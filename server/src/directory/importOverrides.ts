@@ -112,15 +112,17 @@ export function importOverrides(
         .values(part.map(override => ({ ...override, replaced: '' })))
         .execute();
     }
-    const changed = xorBy(earlier, overrides, ({ schoolId, field, value }) =>
-      [schoolId, field, value].join(),
-    ).map(override => override.schoolId);
+    const changed = new Set(
+      xorBy(earlier, overrides, ({ schoolId, field, value }) =>
+        [schoolId, field, value].join(),
+      ).map(override => override.schoolId),
+    );
     return {
       count: overrides.length,
       changedSchoolIds: schools
         .filter(
           ({ id, hostSchoolId }) =>
-            changed.includes(id) || changed.includes(hostSchoolId ?? ''),
+            changed.has(id) || changed.has(hostSchoolId ?? ''),
         )
         .map(school => school.id),
     };

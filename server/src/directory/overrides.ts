@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import type { Db } from '../db/database';
 import type { OverrideRow } from '../db/tables/directory';
 
@@ -26,6 +27,11 @@ async function writeContacts(
   trx: Db,
   from: 'value' | 'replaced',
 ): Promise<void> {
+  const attached = await trx
+    .selectFrom('schools')
+    .select(['id', 'hostSchoolId'])
+    .where('hostSchoolId', 'is not', null)
+    .execute();
   for (const field of Object.keys(CONTACT_COLUMNS) as Contact[]) {
     const column = CONTACT_COLUMNS[field];
     const rows = await trx
@@ -34,15 +40,18 @@ async function writeContacts(
       .select(['schoolId', 'value', 'replaced', `${column} as present`])
       .where('field', '=', field)
       .execute();
-    const overridden = rows.map(row => row.schoolId);
+    const overridden = new Set(rows.map(row => row.schoolId));
+    const guestsByHost = groupBy(
+      attached.filter(({ id }) => field === 'homepage' && !overridden.has(id)),
+      ({ hostSchoolId }) => String(hostSchoolId),
+    );
     for (const { schoolId, present, ...row } of rows) {
       const update = trx.updateTable('schools').set({ [column]: row[from] });
       await update.where('id', '=', schoolId).execute();
-      if (field === 'homepage') {
+      for (const { id } of guestsByHost[schoolId] ?? []) {
         await update
-          .where('hostSchoolId', '=', schoolId)
+          .where('id', '=', id)
           .where('homepageUrl', '=', present)
-          .where('id', 'not in', overridden)
           .execute();
       }
       await trx
