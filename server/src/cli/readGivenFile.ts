@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
+import { MEGABYTE } from '../convert/limits';
 import { overBytes } from '../convert/unreadable';
 
 /** The national directory is about 4 MB. */
-export const MOST_CSV_BYTES = 100 * 2 ** 20;
+export const MOST_CSV_BYTES = 100 * MEGABYTE;
 
 /** A file that is named on the command line. */
 export async function readGivenFile(

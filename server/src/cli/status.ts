@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Context } from '../context';
+import { MEGABYTE } from '../convert/limits';
 import { countSchools, NO_SCHOOLS } from '../directory/countSchools';
 import { FileStore } from '../files/fileStore';
 import { listFailingBoards, type FailingBoard } from '../polling/failures';
@@ -18,7 +19,6 @@ interface Status {
   disk: { databaseBytes: number; filesBytes: number; filesQuotaBytes: number };
 }
 
-const MEGABYTE = 2 ** 20;
 const inMegabytes = (bytes: number): string =>
   `${(bytes / MEGABYTE).toFixed(1)} MB`;
 

@@ -1,5 +1,4 @@
 import { SECOND, type NewStudent } from '@notice-board/contract';
-import { pick } from 'es-toolkit';
 import { findBoard, type BoardIdentity } from '../boards/lookUp';
 import { requestLookUp, setBoardLocation } from '../boards/store';
 import type { Context } from '../context';
@@ -129,13 +128,10 @@ export async function saveStudent(
   const locations = new Map(
     chosen.map(board => [board.boardKey, board.location]),
   );
-  const joining = chosen.map(board =>
-    pick(board, ['boardKey', 'schoolId', 'kind', 'classId']),
-  );
 
   await changeFollowing(
     context,
-    { deviceKey, studentId: student.id, joining },
+    { deviceKey, studentId: student.id, joining: chosen },
     async (trx, locked) => {
       await writeStudent(trx, context, deviceKey, student, {
         school,
