@@ -14,6 +14,12 @@ export interface StoredValues {
   unreadable: string[];
 }
 
+interface MirrorOptions {
+  keepsUnreadable: boolean;
+  /** What to store in a value's place. It is asked only for values that changed. */
+  fit?: (entry: Entry) => unknown;
+}
+
 const KEY = /^v(\d+)\/(.+)$/;
 const UNWRITTEN = Symbol('unwritten');
 
@@ -35,7 +41,7 @@ export class StorageMirror {
 
   constructor(
     private readonly storage: AsyncStorage,
-    private readonly options: { keepsUnreadable: boolean },
+    private readonly options: MirrorOptions,
   ) {}
 
   /** Migrates in memory, so the app opens on a full disk too. The next write stores the result. */
@@ -87,6 +93,7 @@ export class StorageMirror {
   write(entriesNow: () => Entry[]): Promise<void> {
     return this.inTurn(async () => {
       const { storage, stored } = this;
+      const { fit = ([, value]: Entry) => value } = this.options;
       const wanted = new Map(entriesNow());
       const changed = [...wanted].filter(
         ([name, value]) => stored.get(name) !== value,
@@ -100,7 +107,7 @@ export class StorageMirror {
       this.toSetAside = [];
       await writeTexts(
         storage,
-        changed.map(([name, value]) => [keyOf(name), JSON.stringify(value)]),
+        changed.map(entry => [keyOf(entry[0]), JSON.stringify(fit(entry))]),
       );
       await removeKeys(storage, [...dropped.map(keyOf), ...this.outdatedKeys]);
       this.outdatedKeys = [];

@@ -26,8 +26,11 @@ export function amendSummary(
     told: Told,
   ): Told => {
     const held = fresh[told.id];
-    return held && held.version >= (told.version ?? 0)
-      ? { ...told, ...pick(held, Object.keys(told) as (keyof Notice)[]) }
+    const fields = Object.keys(told) as (keyof Notice & keyof Told)[];
+    return held &&
+      held.version >= (told.version ?? 0) &&
+      fields.some(field => !Object.is(held[field], told[field]))
+      ? { ...told, ...pick(held, fields) }
       : told;
   };
   const newestHeld = (): Notice | undefined =>

@@ -1,5 +1,10 @@
 import type { List, MealList, Notice, Student } from '@notice-board/contract';
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  current,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { isEqual, pickBy, union } from 'es-toolkit';
 import { homeAnswered } from './homeAnswered';
 
@@ -35,8 +40,9 @@ const initialState: Cache = {
 
 /** An unchanged notice keeps its identity, so that it is neither drawn nor stored again. */
 function keep(state: Cache, notices: Notice[]): string[] {
+  const held = original(state)?.notices;
   for (const notice of notices.filter(
-    fetched => !isEqual(state.notices[fetched.id], fetched),
+    fetched => !isEqual(held?.[fetched.id], fetched),
   )) {
     state.notices[notice.id] = notice;
   }

@@ -1,5 +1,5 @@
 import type { AlertChoice, BoardKind, Student } from '@notice-board/contract';
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { isEqual, omitBy, pick, union, uniqBy } from 'es-toolkit';
 import {
   childOf,
@@ -29,8 +29,11 @@ const initialState: Family = { children: {}, boards: {}, deletedIds: [] };
 const unlessEqual = <Value>(before: Value | undefined, now: Value): Value =>
   isEqual(before, now) ? (before as Value) : now;
 
+/** Each student is put once in an action, so what was held before it will do. `current` would copy all the others. */
+const heldBefore = (draft: Family): Family => original(draft) ?? draft;
+
 function put(draft: Family, child: Child, { subscriptions }: Student): void {
-  const { children, boards } = current(draft);
+  const { children, boards } = heldBefore(draft);
   const hasMoved = !isSamePlace(children[child.id] ?? child, child);
   const before = hasMoved ? [] : (boards[child.id] ?? []);
   const chosen = uniqBy(
@@ -56,16 +59,18 @@ function put(draft: Family, child: Child, { subscriptions }: Student): void {
 
 /** The student as the server describes it, under the switches that the phone holds. */
 function merged(draft: Family, student: Student): Child {
-  const { children } = current(draft);
-  const own = children[student.id];
-  const last = Math.max(-1, ...Object.values(children).map(c => c.position));
+  const own = heldBefore(draft).children[student.id];
+  const last = Math.max(
+    -1,
+    ...Object.values(draft.children).map(c => c.position),
+  );
   const told = childOf(student, own?.position ?? last + 1);
   return { ...own, ...told, alerts: { ...told.alerts, ...own?.alerts } };
 }
 
 /** Takes in a student that the phone does not know. Of one that it knows, the server decides no choice. */
 function learn(draft: Family, student: Student): void {
-  const own = current(draft).children[student.id];
+  const own = heldBefore(draft).children[student.id];
   const told = merged(draft, student);
   if (!own) {
     put(draft, told, student);

@@ -3,31 +3,43 @@ import {
   type PushPayload,
   type Subscription,
 } from '@notice-board/contract';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { uniqBy } from 'es-toolkit';
-import { markedKeyOf } from './readMarks';
+import { markedKeyOf, type ReadMarks } from './readMarks';
 import { selectNotice, selectStudent, selectSubscriptions } from './selectors';
 import type { State } from './state';
 
 type Marked = Pick<State, 'readMarks'>;
 
+type Stamps = Subscription['recentNotices'];
+
+// Every mounted card, segment and row asks on every action, so a board is gone through once for each change.
+const unreadAmong = weakMapMemoize(
+  (readMarks: ReadMarks, notices: Stamps): Stamps => {
+    const marked = new Set(readMarks.markedUnread.map(({ id }) => id));
+    return notices.filter(
+      notice =>
+        marked.has(notice.id) ||
+        !isReadAs(markedKeyOf(readMarks, notice.id), notice),
+    );
+  },
+);
+
+const unreadOn = weakMapMemoize(
+  (readMarks: ReadMarks, subscriptions: readonly Subscription[]): Stamps =>
+    uniqBy(
+      subscriptions.flatMap(board =>
+        unreadAmong(readMarks, board.recentNotices),
+      ),
+      ({ id }) => id,
+    ),
+);
+
 /** Newest first within each board. A board that siblings share counts once. */
-export function selectUnreadNotices(
+export const selectUnreadNotices = (
   { readMarks }: Marked,
   subscriptions: readonly Subscription[],
-): Subscription['recentNotices'] {
-  const marked = new Set(readMarks.markedUnread.map(({ id }) => id));
-  return uniqBy(
-    subscriptions
-      .flatMap(board => board.recentNotices)
-      .filter(
-        notice =>
-          marked.has(notice.id) ||
-          !isReadAs(markedKeyOf(readMarks, notice.id), notice),
-      ),
-    ({ id }) => id,
-  );
-}
+): Stamps => unreadOn(readMarks, subscriptions);
 
 export function selectUnreadIds(
   state: Marked,

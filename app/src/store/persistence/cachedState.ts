@@ -1,3 +1,4 @@
+import type { Notice } from '@notice-board/contract';
 import { mapValues, noop, pickBy } from 'es-toolkit';
 import { cacheStorage } from '../../storage/databases';
 import { entriesUnder, StorageMirror, type Entry } from '../../storage/mirror';
@@ -17,6 +18,8 @@ const RECENT_NOTICES_KEPT = 60;
 
 export const cacheMirror = new StorageMirror(cacheStorage, {
   keepsUnreadable: false,
+  fit: ([name, value]) =>
+    name.startsWith('notice/') ? fitted(value as Notice) : value,
 });
 
 export function cacheEntries(state: State): Entry[] {
@@ -30,7 +33,7 @@ export function cacheEntries(state: State): Entry[] {
     ])
     .flatMap(id => notices[id] ?? []);
   return [
-    ...stored.map((notice): Entry => [`notice/${notice.id}`, fitted(notice)]),
+    ...stored.map((notice): Entry => [`notice/${notice.id}`, notice]),
     ...entriesUnder(
       'board/',
       mapValues(boards, board => board.firstPage),
