@@ -7,7 +7,9 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { BodyEngine } from './components/body/BodyEngine';
+import { BodyRehearsal } from './components/body/BodyRehearsal';
 import { CrashNotice } from './components/shared/CrashNotice';
+import { PhonePreferences } from './components/shared/PhonePreferences';
 import { ToastHost } from './components/shared/ToastHost';
 import { useKeepFresh } from './hooks/useKeepFresh';
 import { themedStyles } from './hooks/usePalette';
@@ -40,14 +42,13 @@ function LoadedApp({ gateway }: AppProps): ReactElement {
     <>
       {isLoaded && <AppStack onReady={() => setNavigable(true)} />}
       {isNavigable && <Upkeep gateway={gateway} />}
+      {isNavigable && <BodyRehearsal />}
       <ToastHost />
     </>
   );
 }
 
-export function App({
-  gateway = phoneGateway,
-}: Partial<AppProps>): ReactElement {
+function ThemedApp({ gateway }: AppProps): ReactElement {
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -61,6 +62,16 @@ export function App({
         </Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App({
+  gateway = phoneGateway,
+}: Partial<AppProps>): ReactElement {
+  return (
+    <PhonePreferences>
+      <ThemedApp gateway={gateway} />
+    </PhonePreferences>
   );
 }
 

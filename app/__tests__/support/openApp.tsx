@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import {
   act,
   configure,
@@ -21,9 +22,10 @@ export const PUSH = {
   data: { noticeId: 'n1', studentId: 's1' },
 };
 
-// RTK Query's timers would keep Jest running.
-afterAll(() => {
+// RTK Query's timers would keep Jest running. One of them, of 500 ms, cannot be stopped.
+afterAll(async () => {
   store.dispatch(backend.util.resetApiState());
+  await setTimeout(500);
 });
 
 export async function freshInstall() {

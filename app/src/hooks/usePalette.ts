@@ -1,8 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { mapValues } from 'es-toolkit';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { PALETTES, type Palette, type Scheme } from '../constants/theme';
 
+export const SchemeContext = createContext<Scheme>('light');
+
 export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(SchemeContext);
 }
 
 export function usePalette(): Palette {
@@ -21,3 +25,8 @@ export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
     return sheets[useScheme()];
   };
 }
+
+/** A text style for each colour. A browser gets these as classes, which cost less than a colour set in place. */
+export const useTextColors = themedStyles(palette =>
+  mapValues(palette, color => ({ color })),
+);

@@ -1,6 +1,7 @@
 import { localeSchema, type Locale } from '@notice-board/contract';
 import { mapValues } from 'es-toolkit';
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
+import { createContext, useContext } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { findBestLanguageTag } from 'react-native-localize';
 import { body } from './strings/body';
@@ -12,8 +13,6 @@ import { notices } from './strings/notices';
 import { push } from './strings/push';
 import { settings } from './strings/settings';
 import { student } from './strings/student';
-
-export { useTranslation } from 'react-i18next';
 
 const areas = {
   body,
@@ -52,6 +51,14 @@ i18n.use(initReactI18next).init({
   // Strings go to Text, never to HTML.
   interpolation: { escapeValue: false },
 });
+
+interface Translation {
+  t: TFunction;
+}
+
+export const TranslationContext = createContext<Translation>({ t: i18n.t });
+
+export const useTranslation = (): Translation => useContext(TranslationContext);
 
 export function currentLocale(): Locale {
   return i18n.resolvedLanguage === 'en' ? 'en' : 'ko';

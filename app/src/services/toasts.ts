@@ -26,10 +26,12 @@ export const LEAVING_MS = 300;
 let posted: readonly PostedToast[] = [];
 let nextKey = 0;
 const hosts = new Map<string, () => void>();
+let measuredHeight = 0;
+const heightWatchers = new Set<() => void>();
 
 function publish(toasts: readonly PostedToast[]): void {
   posted = toasts;
-  hosts.forEach(onChange => onChange());
+  [...hosts.values(), ...heightWatchers].forEach(onChange => onChange());
 }
 
 /** Shows a toast, from inside React or outside it. */
@@ -47,17 +49,16 @@ export function isPosted(key: string): boolean {
 }
 
 export function dismissToast(key: string): void {
-  if (isPosted(key)) {
-    publish(
-      posted.map(toast =>
-        toast.key === key ? { ...toast, isLeaving: true } : toast,
-      ),
-    );
-    setTimeout(
-      () =>
-        publish(posted.filter(toast => toast.key !== key || !toast.isLeaving)),
-      LEAVING_MS,
-    );
+  const shown = posted.find(toast => toast.key === key && !toast.isLeaving);
+  if (shown) {
+    const leaving = { ...shown, isLeaving: true };
+    publish(posted.map(toast => (toast === shown ? leaving : toast)));
+    setTimeout(() => {
+      // By now it may have been posted again, or gone with its host.
+      if (posted.includes(leaving)) {
+        publish(posted.filter(toast => toast !== leaving));
+      }
+    }, LEAVING_MS);
   }
 }
 
@@ -74,4 +75,21 @@ export function hostToasts(hostId: string, onChange: () => void): () => void {
 /** Newest first, and only for the latest host, which lies over the others. */
 export function toastsFor(hostId: string): readonly PostedToast[] | undefined {
   return [...hosts.keys()].at(-1) === hostId ? posted : undefined;
+}
+
+export const isLasting = (toast: PostedToast): boolean =>
+  toast.durationMs === Infinity;
+
+/** How tall the toasts that stay are together. */
+export const lastingHeight = (): number =>
+  posted.some(isLasting) ? measuredHeight : 0;
+
+export function noteLastingHeight(height: number): void {
+  measuredHeight = height;
+  heightWatchers.forEach(onChange => onChange());
+}
+
+export function watchLastingHeight(onChange: () => void): () => void {
+  heightWatchers.add(onChange);
+  return () => heightWatchers.delete(onChange);
 }

@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   HTMLContentModel,
   HTMLElementModel,
@@ -73,6 +74,8 @@ const ENGINE_CONFIGS = {
   dark: engineConfig('dark'),
 };
 
+const styles = StyleSheet.create({ text: { ...WHOLE_WORDS } });
+
 const RENDERING: RenderHTMLConfig = {
   renderers: {
     body: BodyBlocks,
@@ -88,7 +91,7 @@ const RENDERING: RenderHTMLConfig = {
   defaultTextProps: {
     selectable: true,
     lineBreakStrategyIOS: 'hangul-word',
-    style: WHOLE_WORDS,
+    style: styles.text,
   },
 };
 

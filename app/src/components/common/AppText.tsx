@@ -6,7 +6,7 @@ import {
   type ColorName,
   type TypeVariant,
 } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
+import { useTextColors } from '../../hooks/usePalette';
 
 export interface AppTextProps extends TextProps {
   variant?: TypeVariant;
@@ -21,7 +21,7 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const palette = usePalette();
+  const colors = useTextColors();
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
@@ -30,7 +30,7 @@ export function AppText({
         styles.base,
         styles[variant],
         centered && styles.centered,
-        { color: palette[color] },
+        colors[color],
         style,
       ]}
     />

@@ -14,10 +14,19 @@ import { useTranslation } from '../../i18n';
 
 const PULSE_MS = 800;
 
+interface PlaceholderProps extends ViewProps {
+  /** Nothing is on its way yet. A pulse that nobody sees would still be drawn on every frame. */
+  isResting?: boolean;
+}
+
 /** Stands in for content that is loading: holds `Bone`s in the content's shape, and pulses. */
-export function Placeholder({ style, ...rest }: ViewProps): ReactElement {
+export function Placeholder({
+  isResting,
+  style,
+  ...rest
+}: PlaceholderProps): ReactElement {
   const { t } = useTranslation();
-  const isStill = useReducedMotion();
+  const isStill = useReducedMotion() || isResting;
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.value }));
 

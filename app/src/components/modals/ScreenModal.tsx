@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -27,7 +27,13 @@ export function ScreenModal({
     }
   }, [isFocused, onClose, visible]);
 
-  if (!isFocused) {
+  // Most are never opened. One that was stays mounted, so that it can fade out.
+  const [wasOpened, setOpened] = useState(false);
+  if (visible && !wasOpened) {
+    setOpened(true);
+  }
+
+  if (!isFocused || !wasOpened) {
     return null;
   }
   return (

@@ -23,7 +23,8 @@ export function FeedEnd({ feed }: { feed: NoticeFeed }): ReactElement | null {
   }
   const isFirstRead = feed.boards.some(({ status }) => status === 'pending');
   if (!ids || isAwaited || hasMore || (isFirstRead && !hasRows)) {
-    return <LoadingRows height={ROW_HEIGHT} />;
+    const isResting = hasRows && !isAwaited && !feed.pages.isLoadingMore;
+    return <LoadingRows height={ROW_HEIGHT} isResting={isResting} />;
   }
   if (hasRows) {
     return null;

@@ -34,7 +34,7 @@ export function FeedList({
 }: FeedListProps): ReactElement {
   const paddingBottom = SPACE.bottom + useSafeAreaInsets().bottom;
   const { pages, followers, query } = feed;
-  const { matchedLines } = pages;
+  const { matchedLineOf } = pages;
   const renderItem = useCallback(
     ({ item, index }: { item: string; index: number }) => (
       <Entrance index={index}>
@@ -43,11 +43,11 @@ export function FeedList({
           followers={followers}
           names={names}
           query={query}
-          matchedLine={matchedLines?.[item]}
+          matchedLine={matchedLineOf?.(item)}
         />
       </Entrance>
     ),
-    [followers, matchedLines, names, query],
+    [followers, matchedLineOf, names, query],
   );
   // In a list of several boards it stands last, so that one failure does not push the others' news down.
   const unavailable = (

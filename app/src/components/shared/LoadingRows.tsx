@@ -7,12 +7,14 @@ import { Bone, Placeholder } from '../common/Placeholder';
 export function LoadingRows({
   height,
   count = 4,
+  isResting,
 }: {
   height: number;
   count?: number;
+  isResting?: boolean;
 }): ReactElement {
   return (
-    <Placeholder style={styles.rows}>
+    <Placeholder isResting={isResting} style={styles.rows}>
       {range(count).map(row => (
         <Bone key={row} height={height} radius={CORNERS.row} />
       ))}

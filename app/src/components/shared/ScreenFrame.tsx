@@ -13,6 +13,7 @@ import { themedStyles, useScheme } from '../../hooks/usePalette';
 import { useTranslation } from '../../i18n';
 import { AppText } from '../common/AppText';
 import { DiscButton } from '../common/DiscButton';
+import { ToastRoom } from './ToastHost';
 
 interface ScreenFrameProps {
   title: string;
@@ -29,6 +30,16 @@ interface ScreenFrameProps {
 // Keeps a browser's keyboard focus out of a covered screen.
 const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
+/** Apart from the header, so that covering a screen redraws nothing in it. */
+function Page({ children }: { children: ReactNode }): ReactElement {
+  const style = [useStyles().page, !useIsFocused() && COVERED];
+  return (
+    <KeyboardAvoidingView behavior="padding" style={style}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
 /** The page, its header, and the top and side insets. The bottom inset is the content's. */
 export function ScreenFrame({
   title,
@@ -41,7 +52,6 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   const isRoot = variant === 'root';
@@ -58,10 +68,7 @@ export function ScreenFrame({
   const usualVariant = isRoot ? 'card' : 'heading';
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.page, !isFocused && COVERED]}
-    >
+    <Page>
       <View
         role="banner"
         style={[
@@ -95,6 +102,7 @@ export function ScreenFrame({
           </AppText>
           <View style={styles.actions}>{actions}</View>
         </View>
+        <ToastRoom />
       </View>
       <View role="main" style={[styles.content, sides]}>
         {children}
@@ -107,7 +115,7 @@ export function ScreenFrame({
           <View style={styles.footerContent}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </Page>
   );
 }
 

@@ -13,11 +13,12 @@ export interface NoticePages {
   /** More rows may come, from the server or from the letters that the phone stores. */
   isAwaited?: boolean;
   hasMore: boolean;
+  isLoadingMore: boolean;
   failure: Failure | undefined;
   /** Fetches the next page, or tries again what failed. */
   loadMore: () => void;
-  /** With a search, by notice id. */
-  matchedLines?: Record<string, string | undefined>;
+  /** With a search. */
+  matchedLineOf?: (noticeId: string) => string | undefined;
   /** How far back a search has got, or that it only saw what the phone holds. */
   coverage?: SearchCoverage | 'stored';
 }

@@ -26,6 +26,7 @@ export function useBoardPages(board: Subscription | undefined): NoticePages {
   return {
     ids: cached?.ids,
     hasMore: cursor !== undefined,
+    isLoadingMore: later.isFetching,
     failure: cached ? laterFailure : standingFailureOf(first),
     loadMore: useCallback(
       () => (isCached ? cursor && fetchLater({ boardId, cursor }) : refetch()),

@@ -13,9 +13,12 @@ export function useOwnGrades(
   followers: Followers,
 ): NoticePages {
   const { ids: loaded } = pages;
+  const hasGradedBoard = Object.values(followers)
+    .flat()
+    .some(({ board }) => board.onlyGrade !== null);
   const others = useAppSelector(
     state =>
-      loaded?.filter(id => {
+      (hasGradedBoard ? loaded : [])?.filter(id => {
         const { boardId = '', title = '' } = selectNotice(state, id) ?? {};
         return followers[boardId]?.every(
           ({ board }) => !isForGrade(title, board.onlyGrade),

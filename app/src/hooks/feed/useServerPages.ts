@@ -53,17 +53,17 @@ export function useServerPages(
 
   const found = useMemo(() => {
     const items = currentData?.pages.flatMap(page => page.items);
+    const lines = new Map(items?.map(item => [item.id, item.matchedLine]));
     return {
       ids: items && uniq(items.map(({ id }) => id)),
-      matchedLines: Object.fromEntries(
-        items?.map(({ id, matchedLine }) => [id, matchedLine]) ?? [],
-      ),
+      matchedLineOf: (noticeId: string) => lines.get(noticeId),
     };
   }, [currentData]);
 
   return {
     ...found,
     hasMore: nextCursor !== undefined,
+    isLoadingMore: feed.isFetchingNextPage,
     failure,
     loadMore: failure ? refetch : () => setWantedCursor(nextCursor ?? null),
     coverage: searchedSince ? { searchedSince, complete } : undefined,

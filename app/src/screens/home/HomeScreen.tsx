@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { NotebookPicture } from '../../assets/NotebookPicture';
-import { Entrance } from '../../components/animations/Entrance';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { DiscButton } from '../../components/common/DiscButton';
@@ -15,7 +14,7 @@ import { StateMessage } from '../../components/shared/StateMessage';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/navigation';
 import { BoardsOffer } from './BoardsOffer';
-import { ChildCard } from './ChildCard';
+import { ChildCards } from './ChildCards';
 import { KeptCard } from './KeptCard';
 import { TodayHero } from './TodayHero';
 import { useHome } from './useHome';
@@ -74,11 +73,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         <FamilyBanners />
         <KeptCard kept={home.kept} onTick={home.tickOff} />
         <PermissionBanner />
-        {students.map((student, index) => (
-          <Entrance key={student.id} index={index}>
-            <ChildCard student={student} family={students} />
-          </Entrance>
-        ))}
+        <ChildCards students={students} />
         {!isOffline && (
           <BoardsOffer
             students={home.unoffered}

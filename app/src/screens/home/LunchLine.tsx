@@ -5,6 +5,7 @@ import {
   type Student,
 } from '@notice-board/contract';
 import { useNavigation } from '@react-navigation/native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
 import { Press } from '../../components/animations/Press';
 import { AppText } from '../../components/common/AppText';
@@ -17,25 +18,23 @@ import { themedStyles } from '../../hooks/usePalette';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { useAppSelector } from '../../store';
-import { mealKey } from '../../store/cache';
-import type { State } from '../../store/state';
+import { mealKey, type Cache } from '../../store/cache';
 
 interface LunchLineProps {
   student: Student;
   family: Student[];
 }
 
-/** Null when the school posted no lunch, and undefined while that is not known. */
-function selectDishes(
-  state: State,
-  { lunch, schoolId }: Student,
-  today: SeoulDate,
-): string | null | undefined {
-  const week = state.cache.meals[mealKey(schoolId, weekStart(today))];
-  const meal =
-    lunch?.date === today ? lunch.meal : week && lunchOn(today, week.items);
-  return meal && meal.dishes.join(', ');
-}
+/** For each child: null when the school posted no lunch, and undefined while that is not known. */
+const dishesOf = weakMapMemoize(
+  (meals: Cache['meals'], family: Student[], today: SeoulDate) =>
+    family.map(({ lunch, schoolId }) => {
+      const week = meals[mealKey(schoolId, weekStart(today))];
+      const meal =
+        lunch?.date === today ? lunch.meal : week && lunchOn(today, week.items);
+      return meal && meal.dishes.join(', ');
+    }),
+);
 
 export function LunchLine({ student, family }: LunchLineProps): ReactElement {
   const { t } = useTranslation();
@@ -44,11 +43,12 @@ export function LunchLine({ student, family }: LunchLineProps): ReactElement {
   const today = useToday();
   const largeText = useLargeText();
   const { failure } = useMealWeek(student.schoolId, weekStart(today));
-  const dishes = useAppSelector(state => selectDishes(state, student, today));
-  // By its dishes, since an attached kindergarten eats from its school's kitchen.
-  const firstToEatIt = useAppSelector(state =>
-    family.find(child => selectDishes(state, child, today) === dishes),
+  const lunches = useAppSelector(state =>
+    dishesOf(state.cache.meals, family, today),
   );
+  const dishes = lunches[family.indexOf(student)];
+  // By its dishes, since an attached kindergarten eats from its school's kitchen.
+  const firstToEatIt = family[lunches.indexOf(dishes)];
   const menu =
     dishes && firstToEatIt !== student
       ? t('home.sameLunch', { name: firstToEatIt?.label })
