@@ -12,7 +12,9 @@ import { Exit } from '../src/components/animations/Exit';
 import { ConfirmDialog } from '../src/components/modals/ConfirmDialog';
 import { ToastHost } from '../src/components/shared/ToastHost';
 import { postToast } from '../src/services/toasts';
-import { openApp, PUSH } from './support/openApp';
+import { store } from '../src/store';
+import { cache } from '../src/store/cache';
+import { openApp, PUSH, tap } from './support/openApp';
 import { NOTICE, STUDENT } from './support/standInApi';
 
 async function openNotice(changes, set = {}) {
@@ -69,6 +71,22 @@ test('only web addresses become QR buttons, named by their true host', async () 
   expect(await screen.findByText(/QR code/)).toHaveTextContent(
     'Open QR code · other.test',
   );
+});
+
+test('an enlarged picture stays open when the server learns its true size', async () => {
+  const sized = height => ({
+    bodyHtml: `<p>약도</p><img src="/pictures/a" alt="약도" width="600" height="${height}">`,
+  });
+  const changes = sized(400);
+  await openNotice(changes, {
+    pages: { 'GET /pictures/a': () => new Promise(() => {}) },
+  });
+  await tap('Enlarge: 약도');
+  Object.assign(changes, sized(420));
+  await act(async () =>
+    store.dispatch(cache.actions.noticesFetched([{ ...NOTICE, ...changes }])),
+  );
+  expect(screen.getByLabelText('Close')).toBeOnTheScreen();
 });
 
 test('with large text, Call, SMS and KakaoTalk keep their labels', async () => {

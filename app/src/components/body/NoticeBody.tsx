@@ -13,6 +13,7 @@ import { useTranslation } from '../../i18n';
 import { BLOCK_GAP, FrameWidth } from './availableWidth';
 import { FoldButton } from './FoldButton';
 import { portionsOf } from './portions';
+import { withoutTags } from './topLevelBlocks';
 
 /** Some twenty screens. A pasted spreadsheet would otherwise mount thousands of views. */
 const LINES_AT_FIRST = 600;
@@ -30,10 +31,11 @@ export const NoticeBody = memo(function Body({
     () => portionsOf(html, lines),
     [html, lines],
   );
+  const words = useMemo(() => withoutTags(html), [html]);
   const isWhole = useAfterFirstFrame();
   return (
-    // An edit must not reuse the sizes that were measured for the old body.
-    <View key={html} role="article" aria-busy={!isWhole} style={styles.blocks}>
+    // An edit must not reuse the sizes that were measured for the old body. A picture's new size is no edit.
+    <View key={words} role="article" aria-busy={!isWhole} style={styles.blocks}>
       {[inSight, isWhole ? rest : glimpse].map(
         (portion, index) =>
           portion !== '' && (
