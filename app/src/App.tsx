@@ -48,7 +48,7 @@ function LoadedApp({ gateway }: AppProps): ReactElement {
   );
 }
 
-function ThemedApp({ gateway }: AppProps): ReactElement {
+function AppSurface({ gateway }: AppProps): ReactElement {
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -70,7 +70,7 @@ export function App({
 }: Partial<AppProps>): ReactElement {
   return (
     <PhonePreferences>
-      <ThemedApp gateway={gateway} />
+      <AppSurface gateway={gateway} />
     </PhonePreferences>
   );
 }
