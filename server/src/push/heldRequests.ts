@@ -4,8 +4,8 @@ import { isQuiet, type QuietColumns } from './quietHours';
 
 // A phone that changes network leaves its last request behind, and nothing tells us.
 const REQUESTS_PER_DEVICE = 4;
-// Other calls get their turn while a whole province is released at 07:00.
-const RELEASE = { perStep: 40, restMs: 8 };
+// Other calls get their turn while a whole province is released at 07:00. At this pace 100,000 phones take a minute.
+const RELEASE = { perStep: 20, restMs: 10 };
 
 export interface Waiter {
   readonly deviceKey: number;
