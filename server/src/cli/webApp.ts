@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
-import { basename, dirname, join } from 'node:path';
+import { basename, dirname } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { Api } from '../http/api';
+import { builtPath } from '../util/builtPath';
 
-// The bundled command lies as deep in the package as this file does in the checkout.
-const WEB_APP_FOLDER = join(import.meta.dirname, '../../../dist/web');
+const WEB_APP_FOLDER = builtPath('web');
 
 // The digest of no text: react-native-web adds an empty <style>, and fills it by script.
 const EMPTY_STYLE = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";

@@ -1,11 +1,10 @@
 import { fork } from 'node:child_process';
-import { join } from 'node:path';
+import { builtPath } from '../util/builtPath';
 import { MOST_MILLISECONDS } from './limits';
 import { UnreadableFile } from './unreadable';
 import type { Reply, Request } from './worker';
 
-// The bundled command lies as deep in the package as this file does in the checkout.
-const ENTRY = join(import.meta.dirname, '../../../dist/server/cli/worker.js');
+const ENTRY = builtPath('server/cli/worker.js');
 
 /**
  * A process and not a thread, since only a process keeps a native decoder's crash

@@ -1,16 +1,12 @@
 import { once } from 'node:events';
 import { closeSync, fdatasync, openSync } from 'node:fs';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { Worker } from 'node:worker_threads';
 import type Sqlite from 'better-sqlite3';
 import { noop } from 'es-toolkit';
+import { builtPath } from '../util/builtPath';
 
-// The bundled command lies as deep in the package as this file does in the checkout.
-const CHECKPOINTER = join(
-  import.meta.dirname,
-  '../../../dist/server/cli/checkpointer.js',
-);
+const CHECKPOINTER = builtPath('server/cli/checkpointer.js');
 // The log starts over only when a commit finds all of it copied. Past this size the commit copies the last few pages itself.
 const MOST_PAGES = 4000;
 

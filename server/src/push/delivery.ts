@@ -20,7 +20,7 @@ import { LastLooks } from './lastLooks';
 
 // A class's followers fit one batch, and other calls wait little for it.
 const READING = { maxBatchSize: 100 };
-// Each batch is a commit, which waits for the disk.
+// Each batch is a commit, and on PostgreSQL that waits for the disk.
 const FORGETTING = { maxBatchSize: 250, restMs: 15 };
 const DEVICES_PER_AUDIT_STEP = 200;
 const RETRY_AFTER_SECONDS = 30;
