@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { serverForTest } from '../server/test/support/scene';
 import { Phone } from './phone';
+import { DEFAULT_DATABASE } from './phone/modules/asyncStorage';
 
 /** A fresh install on which a parent has just added a child in 3학년 2반. */
 export async function parentWith(os) {
@@ -31,7 +32,14 @@ export async function parentWith(os) {
       board.post({ title, body });
       return server.poll();
     },
-    expectAlerts: (...titles) =>
-      expect.poll(() => phone.notifications.alerts).toEqual(titles),
+    /** Waits until the app has also stored that it showed them. */
+    async expectAlerts(...titles) {
+      await expect.poll(() => phone.notifications.alerts).toEqual(titles);
+      await expect
+        .poll(() =>
+          JSON.parse(phone.database(DEFAULT_DATABASE).get('v2/shownPushes')),
+        )
+        .toHaveLength(titles.length);
+    },
   };
 }

@@ -92,6 +92,27 @@ describe.each(['android', 'ios'])('%s', os => {
     await phone.sees(/With the app closed: 15:5\d/);
   });
 
+  test('a kill at the moment of an alert does not repeat it, and a reboot that empties the tray then does not lose it', async () => {
+    const { phone, post } = await parentWith(os);
+    const { notifications, scheduler } = phone;
+    phone.reboot();
+    for (const mishap of ['kill', 'reboot']) {
+      await post(mishap);
+      notifications.atNextAlert = () => phone[mishap]();
+      await scheduler.grantFetch();
+      expect(phone.app).toBeUndefined();
+      await scheduler.grantFetch();
+      expect([...notifications.tray.values()]).toContainEqual(
+        expect.objectContaining({
+          notification: expect.objectContaining({
+            body: expect.stringMatching(mishap),
+          }),
+        }),
+      );
+    }
+    expect(notifications.alerts).toEqual(['kill', 'reboot', 'reboot']);
+  });
+
   test('a reminder rings after a reboot with no app and no network, and opens its notice', async () => {
     const { server, phone, post } = await parentWith(os);
     await post('동의서', '금요일까지 제출');

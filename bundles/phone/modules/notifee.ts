@@ -15,6 +15,8 @@ export class Notifications {
   triggers = new Map();
   /** The body of each notice's alert that was ever shown. */
   alerts = [];
+  /** Happens once, at the moment of the next alert. */
+  atNextAlert?: () => void;
   /** The id of the foreground service's notification, while Android runs it. */
   service?: string;
   private channels = new Set();
@@ -141,7 +143,11 @@ export class Notifications {
     const { id, body, android } = notification;
     if (this.isAllowed && (!android || this.channels.has(android.channelId))) {
       this.tray.set(id, { id, notification, date: String(this.phone.now()) });
-      this.alerts.push(...(body?.split('\n', 1) ?? []));
+      if (body) {
+        this.alerts.push(body.split('\n')[0]);
+        this.atNextAlert?.();
+        this.atNextAlert = undefined;
+      }
     }
   }
 }

@@ -3,7 +3,7 @@ import {
   type Push,
   type PushPayload,
 } from '@notice-board/contract';
-import { uniqBy } from 'es-toolkit';
+import { differenceBy, uniqBy } from 'es-toolkit';
 import { notifier } from './notifier';
 import { entriesThatFit } from './trayPlan';
 
@@ -39,7 +39,7 @@ function keepOnly(
   );
 }
 
-/** Shows pushes, given oldest first, grouped by student. Only the newest makes a sound. */
+/** Shows pushes, given oldest first, grouped by student. Only the newest makes a sound, and none that the tray has. */
 export async function addToTray(
   pushes: Push[],
   { aloud }: { aloud: boolean },
@@ -55,8 +55,9 @@ export async function addToTray(
     entries.filter(({ id }) => fitting.has(id)),
   );
   const added = pushes.filter(({ id }) => fitting.has(id));
-  for (const push of added) {
-    await notifier.show(push, { aloud: aloud && push === added.at(-1) });
+  const unseen = differenceBy(added, shown, ({ id }) => id);
+  for (const push of unseen) {
+    await notifier.show(push, { aloud: aloud && push === unseen.at(-1) });
   }
   for (const newest of uniqBy(added.reverse(), push => push.data.studentId)) {
     await notifier.showGroup(groupIdOf(newest.data.studentId), newest);

@@ -53,7 +53,7 @@ export class SyncRoutine {
     }
   }
 
-  /** Shown before it is recorded: after a kill between the two, the tray replaces it by its id. */
+  /** Shown before it is recorded: after a kill between the two, the tray knows it by its id. */
   private async showOnce(pushes: Push[]): Promise<void> {
     const { isNews, show, recordShown } = this.ports;
     const news = pushes.filter(isNews);
