@@ -1,13 +1,17 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** False until the component has been painted once, so that work which can wait stays out of that frame. */
-export function useAfterFirstFrame(): boolean {
+/**
+ * False until the component has been painted once, so that work which can wait stays out of that frame.
+ * Urgent work comes in the next frame, ahead of all the rest.
+ */
+export function useAfterFirstFrame({ isUrgent = false } = {}): boolean {
   const [isAfter, setAfter] = useState(false);
   useEffect(() => {
+    const goOn = (): void => setAfter(true);
     const frame = requestAnimationFrame(() =>
-      startTransition(() => setAfter(true)),
+      isUrgent ? goOn() : startTransition(goOn),
     );
     return () => cancelAnimationFrame(frame);
-  }, []);
+  }, [isUrgent]);
   return isAfter;
 }

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
+  StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -27,8 +28,11 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
-// Keeps a browser's keyboard focus out of a covered screen.
-const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+// Keeps a browser's keyboard focus out of a covered screen. `visibility` would restyle all that is in it.
+const COVERED = Platform.select({
+  web: StyleSheet.create({ page: { contentVisibility: 'hidden' } as ViewStyle })
+    .page,
+});
 
 /** Apart from the header, so that covering a screen redraws nothing in it. */
 function Page({ children }: { children: ReactNode }): ReactElement {

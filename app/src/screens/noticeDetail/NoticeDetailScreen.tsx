@@ -7,6 +7,7 @@ import { SPACE } from '../../constants/theme';
 import { useTranslation } from '../../i18n';
 import type { AppRoutes, ScreenProps } from '../../types/navigation';
 import { boardName } from '../../utils/describe';
+import { LateButtons } from './LateButtons';
 import { MissingNotice } from './MissingNotice';
 import { NextUnread } from './NextUnread';
 import { NoticeContent } from './NoticeContent';
@@ -59,19 +60,21 @@ function NoticePage({
       title={title}
       actions={
         !notice.withdrawn && (
-          <DiscButton
-            variant="onAccent"
-            icon="mail-unread-outline"
-            label={t('detail.markUnread')}
-            onPress={markUnread}
-          />
+          <LateButtons atOnce={isCatchingUp}>
+            <DiscButton
+              variant="onAccent"
+              icon="mail-unread-outline"
+              label={t('detail.markUnread')}
+              onPress={markUnread}
+            />
+          </LateButtons>
         )
       }
       footer={
-        <>
+        <LateButtons atOnce={isCatchingUp}>
           <ShareBar notice={notice} letters={letters} school={student.school} />
           {next}
-        </>
+        </LateButtons>
       }
     >
       <ScrollPage
