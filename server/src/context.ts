@@ -11,10 +11,7 @@ export interface Clock {
   now(): number;
 }
 
-export interface Context extends Pick<
-  Database,
-  'db' | 'hasRowLocks' | 'signals' | 'upkeep'
-> {
+export interface Context extends Pick<Database, 'db' | 'signals' | 'upkeep'> {
   clock: Clock;
   converter: Converter;
   log: Logger;

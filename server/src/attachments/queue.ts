@@ -1,5 +1,6 @@
 import { MINUTE } from '@notice-board/contract';
 import type { Context } from '../context';
+import { isSqlite } from '../db/prepared';
 import type { AttachmentRow } from '../db/tables/attachments';
 import type { Asker } from '../sites/budget/demand';
 import { ignoreQueued } from '../sites/errors';
@@ -79,7 +80,7 @@ export class AttachmentQueue {
   }
 
   private async claim(forParent: boolean): Promise<AttachmentRow | undefined> {
-    const { db, clock, hasRowLocks } = this.context;
+    const { db, clock } = this.context;
     const inLane = [...this.underWay.keys()].filter(
       row => (row.wantedBy !== null) === forParent,
     );
@@ -93,7 +94,7 @@ export class AttachmentQueue {
       .select('id')
       .$if(full.length > 0, query => query.where(taker, 'not in', full))
       .limit(1)
-      .$if(hasRowLocks, query => query.forUpdate().skipLocked());
+      .$if(!isSqlite(db), query => query.forUpdate().skipLocked());
     const next = forParent
       ? unclaimed.where('fetchAt', '=', FOR_A_PARENT).orderBy('position')
       : // The latest first, so that news does not wait behind a search's history.

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { isSqlite } from '../db/prepared';
 
 // A sketch is a Bloom filter of a text's characters and pairs of characters, which SQL can test.
 // Sketches are stored, so a change to how bits are chosen needs a migration.
@@ -52,15 +53,12 @@ export function sketchOf(forms: string[]): Buffer {
 }
 
 /** For a query on `noticeSketches`: true for every text with all the words, and for few others. */
-export function mayHoldWords(
-  { hasRowLocks: isPostgres }: Pick<Context, 'hasRowLocks'>,
-  words: string[],
-): RawBuilder<SqlBool> {
+export function mayHoldWords(db: Db, words: string[]): RawBuilder<SqlBool> {
   const tests = [sql`true`];
   forEachBit(gramsOf(words).slice(0, MOST_GRAMS_TESTED), (place, mask) => {
-    const byte = isPostgres
-      ? sql`get_byte(sketch, ${place} % length(sketch))`
-      : sql`unicode(substr(sketch, ${place} % length(sketch) + 1, 1))`;
+    const byte = isSqlite(db)
+      ? sql`unicode(substr(sketch, ${place} % length(sketch) + 1, 1))`
+      : sql`get_byte(sketch, ${place} % length(sketch))`;
     tests.push(sql`(${byte} & ${mask}) > 0`);
   });
   return sql`${sql.join(tests, sql` and `)}`;

@@ -31,11 +31,11 @@ const NO_FAILURE = {
 type BoardIds = SelectQueryBuilder<Tables, 'boards', { id: string }>;
 
 /** Leaves out the boards that another process is changing, so that a change to many waits for none. */
-function unlockedBoards({ db, hasRowLocks }: Context): BoardIds {
+function unlockedBoards({ db }: Context): BoardIds {
   return db
     .selectFrom('boards')
     .select('id')
-    .$if(hasRowLocks, query => query.forUpdate().skipLocked());
+    .$if(!isSqlite(db), query => query.forUpdate().skipLocked());
 }
 
 const updateBoard = prepared(

@@ -8,6 +8,7 @@ import {
   type Row,
 } from './bulkLoaders';
 import type { Database } from './database';
+import { isSqlite } from './prepared';
 import { tablesInOrder, type TableShape } from './tableOrder';
 
 const ROWS_PER_INSERT = 500;
@@ -111,15 +112,15 @@ export async function copyRows(
     .execute(async source => {
       await sql
         .raw(
-          from.hasRowLocks
-            ? 'begin isolation level repeatable read'
-            : 'begin deferred',
+          isSqlite(from.db)
+            ? 'begin deferred'
+            : 'begin isolation level repeatable read',
         )
         .execute(source);
       await untyped(to)
         .transaction()
         .execute(target => {
-          const loader = (to.hasRowLocks ? postgresLoader : sqliteLoader)(
+          const loader = (isSqlite(to.db) ? sqliteLoader : postgresLoader)(
             target,
           );
           return loader.around(tables, async () => {

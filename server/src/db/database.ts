@@ -52,8 +52,6 @@ export interface Upkeep {
 
 export interface Database {
   db: Db;
-  /** Whether `FOR UPDATE` exists. SQLite needs none, as it runs one transaction at a time. */
-  hasRowLocks: boolean;
   signals: Signals;
   upkeep: Upkeep;
   close(): Promise<void>;

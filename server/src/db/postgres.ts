@@ -45,7 +45,6 @@ export async function openPostgres(
           void (await connection.executeQuery(PLANNING)),
       }),
     }),
-    hasRowLocks: true,
     signals,
     upkeep: {
       syncToDisk: asyncNoop,

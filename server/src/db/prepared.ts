@@ -12,6 +12,7 @@ class StandIn {
   constructor(readonly name: string) {}
 }
 
+/** Among other things it has no `FOR UPDATE`, and needs none, as it runs one transaction at a time. */
 export function isSqlite(db: Db): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
 }

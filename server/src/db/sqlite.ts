@@ -62,7 +62,6 @@ export function openSqlite(path: string): Database {
   const events = new EventEmitter();
   return {
     db,
-    hasRowLocks: false,
     signals: {
       send: (name, keys) => events.emit(name, keys),
       listen: (name, listener) => events.on(name, listener),

@@ -49,6 +49,11 @@ export class SqliteLog {
     await copied;
   }
 
+  /** Resolves once the checkpoint that is under way has ended. */
+  async untilCopied(): Promise<void> {
+    await this.copying;
+  }
+
   /** Without waiting for another process's reader, such as a backup, since that wait would block this whole process. */
   async tryToEmpty(): Promise<boolean> {
     const { file } = this;

@@ -12,13 +12,16 @@ export function sqliteUpkeep(
   log: SqliteLog,
 ): Upkeep {
   let retry: NodeJS.Timeout | undefined;
-  const wipeDeleted = (): Promise<void> =>
-    db.connection().execute(async () => {
+  const wipeDeleted = async (): Promise<void> => {
+    // Before the connection is taken, so that other calls go on meanwhile.
+    await log.untilCopied();
+    await db.connection().execute(async () => {
       clearTimeout(retry);
       if (!(await log.tryToEmpty())) {
         retry = setTimeout(() => wipeDeleted().catch(noop), SECOND).unref();
       }
     });
+  };
   return {
     wipeDeleted,
     syncToDisk: () => log.syncToDisk(),

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { isSqlite } from '../db/prepared';
 import type { BoardRow } from '../db/tables/notices';
 import { ApiError } from '../http/errors';
 import type { BoardIdentity } from '../boards/lookUp';
@@ -28,7 +29,7 @@ export function changeFollowing(
       .selectFrom('devices')
       .select('key')
       .where('key', '=', deviceKey)
-      .$if(context.hasRowLocks, query => query.forUpdate())
+      .$if(!isSqlite(trx), query => query.forUpdate())
       .executeTakeFirstOrThrow(() => new ApiError('unknown_device'));
     const followed = await trx
       .selectFrom('subscriptions')

@@ -39,16 +39,15 @@ export function holdsWords(query: string): RawBuilder<SqlBool> {
 
 /** For a query on the boards' `notices`: rules out nearly all that lack the words, and reads none of them. */
 function isCandidate(
-  context: Context,
+  db: Db,
   boardIds: string[],
   query: string,
 ): RawBuilder<SqlBool> {
-  const { db } = context;
   const ids = db
     .selectFrom('noticeSketches')
     .select('noticeId as id')
     .where('boardId', 'in', boardIds)
-    .where(mayHoldWords(context, searchWords(query)))
+    .where(mayHoldWords(db, searchWords(query)))
     .unionAll(
       db
         .selectFrom('notices')
@@ -87,7 +86,7 @@ export async function firstHolding(
   return newest.length === count
     ? newest
     : among(
-        sorted.where(isCandidate(context, boardIds, query)),
+        sorted.where(isCandidate(context.db, boardIds, query)),
         Number.MAX_SAFE_INTEGER,
       );
 }

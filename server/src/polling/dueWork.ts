@@ -2,6 +2,7 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { claimPolls, claimSweeps, renewPollLeases } from '../boards/store';
 import type { Context } from '../context';
 import type { Tables } from '../db/database';
+import { isSqlite } from '../db/prepared';
 import type { BoardRow } from '../db/tables/notices';
 import { sweepBoard } from '../notices/laterPages';
 import { rereadNotice } from '../notices/reread';
@@ -40,12 +41,12 @@ export function duePages(
   context: Context,
   purpose: 'bodies' | 'rereads',
 ): LeasedJobs<{ id: string }> {
-  const { db, clock, hasRowLocks } = context;
+  const { db, clock } = context;
   const demand = { lane: 'background', purpose } as const;
   const unlocked = db
     .selectFrom('notices')
     .select('id')
-    .$if(hasRowLocks, query => query.forUpdate().skipLocked());
+    .$if(!isSqlite(db), query => query.forUpdate().skipLocked());
   const lease = (
     ids: SelectQueryBuilder<Tables, 'notices', { id: string }>,
     leasedUntil: number,

@@ -28,7 +28,7 @@ export function createPushMetrics(
     }),
     forgotten: new Counter({
       name: 'push_forgotten_total',
-      help: 'Pushes acknowledged, or dropped at hand-over',
+      help: 'Pushes acknowledged, repeats included, or dropped at hand-over',
       registers,
     }),
   };

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { mayHoldWords, sketchOf } from '../../src/attachments/sketches';
+import { isSqlite } from '../../src/db/prepared';
 import { followedClass, serverForTest, titlesOf } from '../support/scene';
 
 const syllable = fc
@@ -12,8 +13,8 @@ async function sketchTester() {
   const { context } = await serverForTest();
   return async (text, word) => {
     const { rows } = await sql`
-      select 1 from (select ${sketchOf([text])}${sql.raw(context.hasRowLocks ? '::bytea' : '')} as sketch) as one
-      where ${mayHoldWords(context, [word])}`.execute(context.db);
+      select 1 from (select ${sketchOf([text])}${sql.raw(isSqlite(context.db) ? '' : '::bytea')} as sketch) as one
+      where ${mayHoldWords(context.db, [word])}`.execute(context.db);
     return rows.length === 1;
   };
 }
