@@ -1,21 +1,11 @@
 import { EventEmitter } from 'node:events';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Tables } from './database';
+import { TunedSqliteDialect } from './sqliteDialect';
 import { SqliteLog } from './sqliteLog';
 import { sqliteUpkeep } from './sqliteUpkeep';
-
-/** Kysely would migrate SQLite outside a transaction, where a kill leaves half a migration. */
-class AtomicallyMigratedSqlite extends SqliteDialect {
-  override createAdapter(): SqliteAdapter {
-    return new (class extends SqliteAdapter {
-      override get supportsTransactionalDdl(): boolean {
-        return true;
-      }
-    })();
-  }
-}
 
 export function openSqliteFile(
   path: string,
@@ -52,7 +42,7 @@ export function openSqlite(path: string): Database {
       file.prepare(text === 'begin' ? 'begin immediate' : text),
   });
   const db = new Kysely<Tables>({
-    dialect: new AtomicallyMigratedSqlite({
+    dialect: new TunedSqliteDialect({
       database: {
         prepare: text => statements.memo(text),
         close: () => file.close(),
