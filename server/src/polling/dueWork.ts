@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { claimPolls, claimSweeps, renewPollLeases } from '../boards/store';
 import type { Context } from '../context';
@@ -9,6 +10,9 @@ import { rereadNotice } from '../notices/reread';
 import { asSourceError, ignoreQueued } from '../sites/errors';
 import type { Claim, LeasedJobs } from '../util/leasedJobRunner';
 import type { Poll } from './poller';
+
+// A shorter one names its boards, which spares a pass over all of them.
+const LONG_BACKLOG = 500;
 
 export function duePolls(context: Context, poll: Poll): LeasedJobs<BoardRow> {
   const demand = { lane: 'poll' } as const;
@@ -65,8 +69,13 @@ export function duePages(
   }: Claim): Promise<{ id: string }[]> {
     const now = clock.now();
     const isDue = sql<SqlBool>`"bodyPending" = ${Number(purpose === 'bodies')} and "checkAt" <= ${now} and notices."leasedUntil" <= ${now}`;
-    const anyDue = db.selectFrom('notices').select('boardId').where(isDue);
-    if (!(await anyDue.limit(1).executeTakeFirst())) {
+    const someDue = await db
+      .selectFrom('notices')
+      .select('boardId')
+      .where(isDue)
+      .limit(LONG_BACKLOG)
+      .execute();
+    if (someDue.length === 0) {
       return [];
     }
     const isOnBoard = sql<SqlBool>`"boardId" = boards.id`;
@@ -75,6 +84,9 @@ export function duePages(
       .select('boards.id')
       .where('status', '=', 'ok')
       .where('unfollowedAt', 'is', null)
+      .$if(someDue.length < LONG_BACKLOG, query =>
+        query.where('boards.id', 'in', uniq(someDue.map(row => row.boardId))),
+      )
       .$if(exceptHosts.length > 0, query =>
         query.where('host', 'not in', exceptHosts),
       );

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@notice-board/contract';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { followedClass, pass, requestsFor } from '../support/scene';
 
@@ -157,3 +158,49 @@ test('health says when the followed boards cannot fit the interval', async () =>
     ),
   ]);
 });
+
+test.each([3, 600])(
+  'a correction is found while %i posts of a board that is down are due',
+  async count => {
+    const { server, board, notices, subscription } = await followedClass();
+    const { db } = server.context;
+    const post = board.post({ title: '소풍', body: '참가비 10,000원' });
+    await server.poll();
+    const { boardId } = await subscription();
+    const [stored, notice] = await Promise.all([
+      db
+        .selectFrom('boards')
+        .selectAll()
+        .where('id', '=', boardId)
+        .executeTakeFirst(),
+      db
+        .selectFrom('notices')
+        .selectAll()
+        .where('title', '=', '소풍')
+        .executeTakeFirst(),
+    ]);
+    // Its id and its notices' ages put them first in every index.
+    await db
+      .insertInto('boards')
+      .values({ ...stored, id: '0', boardKey: '0', status: 'unavailable' })
+      .execute();
+    await db
+      .insertInto('notices')
+      .values(
+        range(count).map(id => ({
+          ...notice,
+          id: `0${id}`,
+          boardId: '0',
+          currentPostId: null,
+          freshAt: 0,
+          checkAt: 0,
+        })),
+      )
+      .execute();
+
+    post.body = '참가비 15,000원';
+    server.clock.advance(HOUR);
+    await server.runJob('recheck');
+    expect((await notices())[0].bodyText).toBe('참가비 15,000원');
+  },
+);
