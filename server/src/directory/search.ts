@@ -22,6 +22,8 @@ export interface IndexedSchool {
   school: School;
   /** Its name and short names, letter by letter, with a bar before each syllable: `|ㄱㅛ|ㄷㅗㅇ`. */
   spellings: string[];
+  /** Among equal matches, the shorter name comes first. */
+  order: string;
 }
 
 /** Lower-case letters and digits. A keyboard joins ㄱ and ㅅ into ㄳ, so those are parted again. */
@@ -47,7 +49,12 @@ export function indexSchool(school: School): IndexedSchool {
       uniq([...known, ...known.map(name => name.replace(long, short))]),
     [school.name],
   );
-  return { school, spellings: names.map(spell) };
+  const { name, district } = school;
+  return {
+    school,
+    spellings: names.map(spell),
+    order: String(name.length).padStart(3, '0') + name + district,
+  };
 }
 
 /** A lone consonant stands for any syllable that it opens, and the last syllable may be half typed. */
@@ -75,46 +82,43 @@ export function searchSchools(
   }
   const pattern = patternOf(q);
   const words = q.split(/\s+/).map(word => ({ word, inName: patternOf(word) }));
-  const tiers: ((spelling: string, school: School) => boolean)[] = [
+  const tiers: ((spelling: string) => boolean)[] = [
     spelling => spelling === typed,
     spelling => `${spelling}|`.startsWith(`${typed}|`),
     spelling => `${spelling}|`.includes(`${typed}|`),
     spelling => spelling.search(pattern) === 0,
-    spelling => pattern.test(spelling),
-    (spelling, { district }) =>
+    () => true,
+  ];
+  function tierOf({ school: { district }, spellings }: IndexedSchool): number {
+    if (spellings.some(spelling => pattern.test(spelling))) {
+      return tiers.findIndex(matches => spellings.some(matches));
+    }
+    const hasWords = (spelling: string): boolean =>
       words.every(
         ({ word, inName }) => district.includes(word) || inName.test(spelling),
-      ),
-  ];
+      );
+    return spellings.some(hasWords) ? tiers.length : -1;
+  }
 
   const candidates = index.filter(
     ({ school }) => !type || school.type === type,
   );
   const ranked = candidates
-    .map(({ school, spellings }) => ({
-      school,
-      tier: tiers.findIndex(matches =>
-        spellings.some(spelling => matches(spelling, school)),
-      ),
-    }))
+    .map(entry => ({ entry, tier: tierOf(entry) }))
     .filter(({ tier }) => tier >= 0);
   const found = ranked.length > 0 ? ranked : abbreviatedAs(q, candidates);
-  return sortBy(found, [
-    'tier',
-    ({ school }) => school.name.length,
-    ({ school }) => school.name + school.district,
-  ])
+  return sortBy(found, ['tier', ({ entry }) => entry.order])
     .slice(0, MOST_RESULTS)
-    .map(({ school }) => school);
+    .map(({ entry }) => entry.school);
 }
 
 /** Short forms that no rule gives, such as 전북사대부고, keep some of the name's syllables in order. */
 function abbreviatedAs(
   query: string,
   candidates: IndexedSchool[],
-): { school: School; tier: number }[] {
+): { entry: IndexedSchool; tier: number }[] {
   const scattered = patternOf(query, '.*?');
   return candidates
     .filter(({ spellings }) => spellings[0]?.search(scattered) === 0)
-    .map(({ school }) => ({ school, tier: 0 }));
+    .map(entry => ({ entry, tier: 0 }));
 }
