@@ -10,6 +10,7 @@ import {
   selectIsWaitingInLine,
   selectStudents,
 } from '../src/store/selectors';
+import { settings } from '../src/store/settings';
 import { selectIsAlertWanted, selectIsUnread } from '../src/store/unread';
 import { backend } from '../src/sync/backend';
 import { eraseEverything } from '../src/sync/eraseEverything';
@@ -91,8 +92,18 @@ test('a change that the server accepts but does not keep is reported, and not se
     'The server did not keep this choice.',
   );
   expect(api.calls.filter(({ call }) => call.startsWith('PATCH'))).toHaveLength(
-    1,
+    2,
   );
+});
+
+test('a change that the server loses just after accepting it is sent again, with no complaint', async () => {
+  const call = 'PUT /devices/me/quiet-hours';
+  api.pages[call] = () => delete api.pages[call];
+  const chosen = { enabled: true, start: '22:00', end: '06:30' };
+  store.dispatch(settings.actions.quietTimesChosen(chosen));
+  await syncFamily();
+  expect(api.device.quietHours).toMatchObject(chosen);
+  expect(store.getState().serverCopy.unapplied).toEqual({});
 });
 
 test('a queued call is never offline, and is asked again for as long as a screen wants it', async () => {

@@ -8,6 +8,8 @@ import type { Caller } from './caller';
 import { differences, type Difference } from './differences';
 
 const STAND_IN_MARK = ' *';
+// A server that loses its data just after a change has not ignored it.
+const MOST_ACCEPTANCES = 2;
 
 /** Asking again soon would not help. A row that is gone is found missing by the next comparison. */
 const isRefusal = (call: Call, { offline, status, code }: Failure): boolean =>
@@ -32,6 +34,7 @@ function secondBest(call: Call, { code }: Failure): Call | undefined {
 interface Attempt {
   /** Undefined when the server accepted the call. */
   failure: Failure | undefined;
+  acceptances: number;
   tookSecondBest: boolean;
 }
 
@@ -64,7 +67,7 @@ export class Mending {
 
   private async mend(difference: Difference): Promise<boolean> {
     const before = this.attempts[keyOf(difference)];
-    if (before && !before.failure) {
+    if (before?.acceptances === MOST_ACCEPTANCES) {
       return false;
     }
     const { error: failure } = await this.caller.send(difference.call);
@@ -75,6 +78,7 @@ export class Mending {
     const tookOther = other ? !(await this.caller.send(other)).error : false;
     this.attempts[keyOf(difference)] = {
       failure,
+      acceptances: (before?.acceptances ?? 0) + Number(!failure),
       tookSecondBest: before?.tookSecondBest || tookOther,
     };
     return !failure || tookOther;
@@ -82,7 +86,7 @@ export class Mending {
 
   private refusalOf(difference: Difference): string | undefined {
     const attempt = this.attempts[keyOf(difference)];
-    if (attempt && !attempt.failure) {
+    if (attempt?.acceptances === MOST_ACCEPTANCES) {
       return i18n.t('settings.ignored');
     }
     // An earlier refusal stands while it is tried again, so that its banner does not flicker.
