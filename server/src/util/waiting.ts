@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 const REST = { idleMs: 6, napMs: 4, mostNaps: 10 };
