@@ -88,7 +88,7 @@ test('Call school is disabled with no number', async () => {
   await openNotice({
     students: [{ ...STUDENT, school: { ...STUDENT.school, phone: '' } }],
   });
-  expect(screen.getByLabelText('Call school')).toBeDisabled();
+  expect(await screen.findByLabelText('Call school')).toBeDisabled();
 });
 
 test('bold stays bold, and an attachment opens in the system viewer', async () => {

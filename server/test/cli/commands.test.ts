@@ -6,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { databaseName } from '../../src/cli/databaseName';
 import { startTimers } from '../../src/cli/timers';
 import { connect } from '../../src/db/open';
-import { deploy, eventually } from '../support/deployment';
+import { deploy } from '../support/deployment';
 import { runCommand } from '../support/process';
 import { scratchFolder } from '../support/scratch';
 
@@ -75,7 +75,7 @@ test('serve answers its waiting phones when it stops, keeps metrics off the publ
   ).toBe(500);
   expect((await phone.call('GET', '/metrics')).status).toBe(404);
   const waiting = phone.call('POST', '/push/sync', { wait: 55 });
-  await eventually(() => serve.metric('push_held_requests')).toBe(1);
+  await expect.poll(() => serve.metric('push_held_requests')).toBe(1);
   expect(await serve.stop()).toBe(0);
   expect(await waiting).toEqual({ status: 200, body: { items: [] } });
   expect(JSON.stringify(serve.logs)).toMatch(/unique/i);
@@ -90,9 +90,9 @@ test.skipIf(process.env.TEST_POSTGRES_URL)(
     const { serve, start, database, boards, subscriptions, collectAlerts } =
       await deploy();
     boards[0].post({ title: '백업 전의 글' });
-    await eventually(subscriptions).toMatchObject([
-      { newestNotice: { title: '백업 전의 글' } },
-    ]);
+    await expect
+      .poll(subscriptions)
+      .toMatchObject([{ newestNotice: { title: '백업 전의 글' } }]);
     // Old posts' bodies are still being read, which changes these two.
     const before = (await subscriptions()).map(board =>
       omit(board, ['revision', 'recentNotices']),

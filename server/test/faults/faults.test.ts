@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { deploy, eventually } from '../support/deployment';
+import { deploy } from '../support/deployment';
 import { hasPostgres, startPostgres } from '../support/postgres';
 import { allNotices, titlesOf } from '../support/scene';
 
@@ -24,7 +24,7 @@ async function expectNothingLostOrDoubled(
   { phone, boards, subscriptions, collectAlerts },
   titles,
 ) {
-  await eventually(collectAlerts).toEqual(titles);
+  await expect.poll(collectAlerts).toEqual(titles);
   for (const [index, { boardId }] of (await subscriptions()).entries()) {
     expect(titlesOf(await allNotices(phone, boardId))).toEqual(
       titlesOf(boards[index].posts),
@@ -63,7 +63,7 @@ async function expectKillsToLoseNothing(delays) {
     await delivering;
     serve = await scene.start();
   }
-  await eventually(deliver).toEqual(titles());
+  await expect.poll(deliver).toEqual(titles());
   await expectNothingLostOrDoubled(scene, []);
 }
 
@@ -95,7 +95,7 @@ test.runIf(ON_POSTGRES)(
       (await changedPolls(second)) === 0
     ) {
       post();
-      await eventually(() => scene.collectAlerts(55)).toEqual(titles());
+      await expect.poll(() => scene.collectAlerts(55)).toEqual(titles());
     }
     post();
     await scene.serve.stop('SIGKILL');
@@ -115,9 +115,9 @@ test.runIf(ON_POSTGRES && hasPostgres)(
     postgres.stop();
     expect((await scene.phone.call('GET', '/health')).status).toBe(500);
     post();
-    await eventually(() => scene.serve.logs.map(entry => entry.msg)).toContain(
-      'a pass failed',
-    );
+    await expect
+      .poll(() => scene.serve.logs.map(entry => entry.msg))
+      .toContain('a pass failed');
     postgres.start();
     await expectNothingLostOrDoubled(scene, titles());
   },
@@ -141,9 +141,9 @@ test.runIf(!ON_POSTGRES && HAS_PRLIMIT)(
         limitFileSize(0);
       }
     };
-    await eventually(() => scene.serve.logs.map(entry => entry.msg)).toContain(
-      'polling failed',
-    );
+    await expect
+      .poll(() => scene.serve.logs.map(entry => entry.msg))
+      .toContain('polling failed');
     expect(
       (
         await scene.phone.call('PATCH', `/subscriptions/${id}`, {
@@ -172,7 +172,7 @@ test('hanging and endless sites, under a memory cap, do not stop the healthy boa
   const { post, titles } = poster(scene.boards.slice(faults.length));
   while ((await scene.serve.metric('polls_total{outcome="failed"}')) < 18) {
     post();
-    await eventually(scene.collectAlerts).toEqual(titles());
+    await expect.poll(scene.collectAlerts).toEqual(titles());
     expect(
       await scene.serve.metric('process_resident_memory_bytes'),
     ).toBeLessThan(400e6);

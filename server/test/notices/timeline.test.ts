@@ -83,7 +83,7 @@ test('a search ignores spacing, reads back for what is not stored, and says how 
   const search = () => timeline({ q: '현장체험학습' });
   expect((await search()).complete).toBe(false);
   await expect
-    .poll(() => server.runJobs().then(search), { timeout: 60_000 })
+    .poll(() => server.runJobs().then(search))
     .toMatchObject({ complete: true, searchedSince: addDays(TODAY, -90) });
   expect((await search()).items).toMatchObject([
     { title: '통신 5', matchedLine: '현장체험학습 100%.txt' },

@@ -7,8 +7,6 @@ import { createTestDatabase } from './database';
 import { startServe } from './process';
 import { registerPhone } from './server';
 
-export const eventually = read => expect.poll(read, { timeout: 60_000 });
-
 /** Real `serve` processes on the real clock, polling every second, and a parent who follows some classes. */
 export async function deploy({
   classCount = 1,
@@ -64,9 +62,9 @@ export async function deploy({
     (await phone.call('GET', '/students')).body.items.flatMap(
       student => student.subscriptions,
     );
-  await eventually(subscriptions).toMatchObject(
-    labels.map(() => ({ status: 'ok' })),
-  );
+  await expect
+    .poll(subscriptions)
+    .toMatchObject(labels.map(() => ({ status: 'ok' })));
 
   const alerts = new Map();
   /** Syncs as the app does, showing each id once. Gives the titles of all the alerts so far, sorted. */
