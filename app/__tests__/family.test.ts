@@ -98,7 +98,10 @@ test('a change that the server accepts but does not keep is reported, and not se
 
 test('a change that the server loses just after accepting it is sent again, with no complaint', async () => {
   const call = 'PUT /devices/me/quiet-hours';
-  api.pages[call] = () => delete api.pages[call];
+  api.pages[call] = () => {
+    delete api.pages[call];
+    return {};
+  };
   const chosen = { enabled: true, start: '22:00', end: '06:30' };
   store.dispatch(settings.actions.quietTimesChosen(chosen));
   await syncFamily();
