@@ -3,7 +3,6 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
-  StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -28,11 +27,8 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
-// Keeps a browser's keyboard focus out of a covered screen. `visibility` would restyle all that is in it.
-const COVERED = Platform.select({
-  web: StyleSheet.create({ page: { contentVisibility: 'hidden' } as ViewStyle })
-    .page,
-});
+// Keeps a browser's keyboard focus out of a covered screen.
+const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 /** Apart from the header, so that covering a screen redraws nothing in it. */
 function Page({ children }: { children: ReactNode }): ReactElement {
