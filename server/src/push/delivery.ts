@@ -8,7 +8,7 @@ import {
 import { chunk, partition, sumBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { batched } from '../util/batched';
-import { untilThreadHasRested } from '../util/waiting';
+import { yieldToEventLoop } from '../util/waiting';
 import { ApiError } from '../http/errors';
 import type { DevicePushes } from './devicePushes';
 import { selectDuePushes, type DuePushes } from './duePushes';
@@ -22,7 +22,7 @@ import { LastLooks } from './lastLooks';
 const READING = { maxBatchSize: 100 };
 // Each batch is a commit, and on PostgreSQL that waits for the disk.
 const FORGETTING = { maxBatchSize: 250, restMs: 15 };
-const DEVICES_PER_AUDIT_STEP = 100;
+const DEVICES_PER_AUDIT_STEP = 200;
 const RETRY_AFTER_SECONDS = 30;
 
 export interface Receiver {
@@ -134,7 +134,7 @@ export class Delivery {
             selectDuePushes(pending[index] ?? [], now).due.length > 0,
         ),
       );
-      await untilThreadHasRested();
+      await yieldToEventLoop();
     }
   }
 

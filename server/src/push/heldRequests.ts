@@ -1,11 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
-import { untilThreadHasRested } from '../util/waiting';
 import { isQuiet, type QuietColumns } from './quietHours';
 
 // A phone that changes network leaves its last request behind, and nothing tells us.
 const REQUESTS_PER_DEVICE = 4;
-// Other calls get their turn while a whole province is released at 07:00.
-const RELEASED_PER_STEP = 20;
+// Other calls get their turn while a whole province is released at 07:00. At this pace 100,000 phones take a minute.
+const RELEASE = { perStep: 20, restMs: 10 };
 
 export interface Waiter {
   readonly deviceKey: number;
@@ -87,10 +87,10 @@ export class HeldRequests {
       }
     });
     released.sort((a, b) => a.deviceKey - b.deviceKey);
-    for (const waiters of chunk(released, RELEASED_PER_STEP)) {
+    for (const waiters of chunk(released, RELEASE.perStep)) {
       if (waiters.some(waiter => !waiter.dismissed)) {
         waiters.forEach(this.wake);
-        await untilThreadHasRested();
+        await setTimeout(RELEASE.restMs);
       }
     }
   }

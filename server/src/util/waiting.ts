@@ -1,7 +1,4 @@
-import { performance } from 'node:perf_hooks';
-import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
-
-const REST = { idleMs: 6, napMs: 4, mostNaps: 10 };
+import { setImmediate } from 'node:timers/promises';
 
 /** The work's result, or undefined once the time is up. The work itself goes on. */
 export function within<Result>(
@@ -33,13 +30,4 @@ let lastTurn = Promise.resolve();
 export function yieldToEventLoop(): Promise<void> {
   lastTurn = lastTurn.then(() => setImmediate()).then(() => setImmediate());
   return lastTurn;
-}
-
-/** For long work in steps, which then takes only time that calls leave over. A thread that never idles holds it up for a few naps at most. */
-export async function untilThreadHasRested(): Promise<void> {
-  const idleMs = (): number => performance.eventLoopUtilization().idle;
-  const enough = idleMs() + REST.idleMs;
-  for (let nap = 0; nap < REST.mostNaps && idleMs() < enough; nap++) {
-    await sleep(REST.napMs);
-  }
 }
