@@ -101,7 +101,8 @@ const useStyles = themedStyles(palette => ({
     borderLeftWidth: 5,
     borderColor: palette.fieldBorder,
     backgroundColor: palette.card,
-    boxShadow: SHADOWS.toast,
+    // The ring parts the coloured edge from an indigo hero behind it.
+    boxShadow: `0 0 0 1px ${palette.card}, ${SHADOWS.toast}`,
   },
   content: {
     flex: 1,
