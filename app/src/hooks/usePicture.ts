@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { useAppSelector } from '../store';
 import { selectIsOffline } from '../store/selectors';
-import { awaitPicture } from '../sync/pictures';
+import { awaitPicture, pictureAtHand } from '../sync/pictures';
 import { sizeOfDataUrl } from '../utils/pictureSize';
 import type { Size, Strip } from '../utils/pictureStrips';
 
@@ -41,11 +41,20 @@ async function loadStrip(
   return { uri, width, height: (width * own.height) / own.width };
 }
 
+function stripsAtHand(sources: readonly StripSource[]): Record<string, Strip> {
+  return Object.fromEntries(
+    sources.flatMap(source => {
+      const uri = pictureAtHand(source.url);
+      return uri && isSized(source) ? [[source.url, { ...source, uri }]] : [];
+    }),
+  );
+}
+
 /** Loads a picture from the phone's store or the server, and tries again when the network returns. */
 export function usePicture(sources: readonly StripSource[]): PictureState {
   const noticeId = useContext(PictureOwner);
   const isOffline = useAppSelector(selectIsOffline);
-  const [loaded, setLoaded] = useState<Record<string, Strip>>({});
+  const [loaded, setLoaded] = useState(() => stripsAtHand(sources));
   const [hasFailed, setFailed] = useState(false);
   const [tries, retry] = useReducer((count: number) => count + 1, 0);
   const isWhole = sources.every(({ url }) => loaded[url]);

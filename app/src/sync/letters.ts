@@ -1,5 +1,5 @@
 import type { AttachmentContent, Notice } from '@notice-board/contract';
-import { isEqual, noop, orderBy } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import { BACKEND_CALLS } from '../services/endpoints';
 import { letterShelf } from '../storage/letterShelf';
 import { whenCacheIsCleared } from '../store/otherCaches';
@@ -49,13 +49,11 @@ export async function storedLetter(
   return inMemory.get(name);
 }
 
-/** Brings the newest stored letters into memory, so that opening one waits for no disk. */
+/** Brings the stored letters of the first notices into memory. */
 export async function warmLetters(notices: readonly Notice[]): Promise<void> {
-  const files = orderBy(
-    notices.filter(notice => notice.attachments.length > 0),
-    ['order'],
-    ['desc'],
-  ).flatMap(notice => notice.attachments.map(({ id }) => ({ notice, id })));
+  const files = notices.flatMap(notice =>
+    notice.attachments.map(({ id }) => ({ notice, id })),
+  );
   for (const { notice, id } of files.slice(0, MOST_IN_MEMORY / 2)) {
     await storedLetter(notice, id);
   }

@@ -13,8 +13,10 @@ import { selectIsOffline, selectNotice } from '../store/selectors';
 import type { State } from '../store/state';
 import { selectUnreadQueue } from '../store/unreadQueue';
 import { sharingNextRun } from '../utils/oneAtATime';
-import { fetchLetter, storedLetter, warmLetters } from './letters';
+import { picturesIn } from '../utils/pictureUrls';
+import { fetchLetter, storedLetter } from './letters';
 import { loadPicture } from './pictures';
+import { warmNewest } from './warmNewest';
 
 const MOST_UNREAD = 30;
 /** Less than all of it, or the last pictures of a run would push out the first. */
@@ -52,9 +54,6 @@ function selectWanted(state: State): Notice[] {
   ]);
 }
 
-const picturesIn = (html: string): string[] =>
-  [...html.matchAll(/<img[^>]* src="([^"]+)"/g)].map(([, url = '']) => url);
-
 const isGone = (noticeId: string): boolean =>
   selectNotice(store.getState(), noticeId)?.withdrawn ?? true;
 
@@ -79,10 +78,7 @@ async function storeLetter(
   );
 }
 
-async function run(): Promise<void> {
-  await letterShelf.removeOwners(isGone);
-  await warmLetters(Object.values(store.getState().cache.notices));
-
+async function storeWanted(): Promise<void> {
   const pictures: { notice: Notice; url: string }[] = [];
   for (const notice of selectWanted(store.getState())) {
     const urls = picturesIn(notice.bodyHtml);
@@ -103,6 +99,15 @@ async function run(): Promise<void> {
         0;
     }
   }
+}
+
+async function run(): Promise<void> {
+  const warm = (): Promise<void> =>
+    warmNewest(Object.values(store.getState().cache.notices));
+  await letterShelf.removeOwners(isGone);
+  await warm();
+  await storeWanted();
+  await warm();
 }
 
 /** Stores the letters and pictures of unread and kept notices, and drops those of notices that are gone. */

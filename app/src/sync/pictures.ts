@@ -3,6 +3,7 @@ import { isAxiosError } from 'axios';
 import { noop, retry, Semaphore } from 'es-toolkit';
 import { httpClient } from '../services/http';
 import { letterShelf } from '../storage/letterShelf';
+import { whenCacheIsCleared } from '../store/otherCaches';
 
 // Android allows five calls to a host, and two may be held open.
 const connections = new Semaphore(2);
@@ -12,7 +13,46 @@ const WHILE_QUEUED = {
   shouldRetry: (error: unknown) => isAxiosError(error) && error.status === 429,
 };
 
+// About ten scanned pages.
+const MOST_CHARACTERS_IN_MEMORY = 4_000_000;
+
+export interface OwnedPicture {
+  noticeId: string;
+  url: string;
+}
+
 const downloads = new Map<string, Promise<string>>();
+let inMemory = new Map<string, string>();
+
+whenCacheIsCleared(async () => inMemory.clear());
+
+/** A picture that was brought into memory, in time for a screen's first frame. */
+export const pictureAtHand = (url: string): string | undefined =>
+  inMemory.get(url);
+
+const storedPicture = async (
+  noticeId: string,
+  url: string,
+): Promise<string | void> =>
+  inMemory.get(url) ?? letterShelf.read(noticeId, url).catch(noop);
+
+/** Leaves in memory those of the stored pictures that fit, the first ones first, and no others. */
+export async function warmPictures(
+  pictures: readonly OwnedPicture[],
+): Promise<void> {
+  const warm = new Map<string, string>();
+  let room = MOST_CHARACTERS_IN_MEMORY;
+  for (const { noticeId, url } of pictures) {
+    const length = await letterShelf.lengthOf(noticeId, url);
+    const picture =
+      length && length <= room && (await storedPicture(noticeId, url));
+    if (picture) {
+      warm.set(url, picture);
+      room -= picture.length;
+    }
+  }
+  inMemory = warm;
+}
 
 async function fetchPicture(url: string): Promise<Blob> {
   await connections.acquire();
@@ -55,7 +95,7 @@ export async function loadPicture(
   noticeId: string,
   url: string,
 ): Promise<string> {
-  const stored = await letterShelf.read(noticeId, url).catch(noop);
+  const stored = await storedPicture(noticeId, url);
   if (stored) {
     return stored;
   }

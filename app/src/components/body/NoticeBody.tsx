@@ -21,8 +21,10 @@ const LINES_AT_FIRST = 600;
 /** Draws what is in sight first, and the rest right after. Its width is the nearest `FrameWidth`. */
 export const NoticeBody = memo(function Body({
   html,
+  startsOutOfSight = false,
 }: {
   html: string;
+  startsOutOfSight?: boolean;
 }): ReactElement {
   const width = useContext(FrameWidth);
   const { t } = useTranslation();
@@ -33,10 +35,12 @@ export const NoticeBody = memo(function Body({
   );
   const words = useMemo(() => withoutTags(html), [html]);
   const isWhole = useAfterFirstFrame();
+  const atFirst = startsOutOfSight ? [] : [inSight, glimpse];
+  const portions = isWhole ? [inSight, rest] : atFirst;
   return (
     // An edit must not reuse the sizes that were measured for the old body. A picture's new size is no edit.
     <View key={words} role="article" aria-busy={!isWhole} style={styles.blocks}>
-      {[inSight, isWhole ? rest : glimpse].map(
+      {portions.map(
         (portion, index) =>
           portion !== '' && (
             <RenderHTMLSource

@@ -6,6 +6,7 @@ import { Picture } from '../../components/body/Picture';
 import { AppText } from '../../components/common/AppText';
 import { useTranslation } from '../../i18n';
 import { FoldButton } from '../../components/body/FoldButton';
+import { pagesComeFirst } from '../../utils/pictureUrls';
 import { QrLinks } from './QrLinks';
 
 /** Sixty pages at once would take more memory than a phone has. */
@@ -36,16 +37,12 @@ function Pages({ pages }: Pick<AttachmentContent, 'pages'>): ReactElement {
   );
 }
 
-/** A letter's text, QR links and pages. The pages come first where the text alone could mislead. */
-export function LetterContent({
-  html,
-  pages,
-  pagesLead,
-  links,
-}: AttachmentContent): ReactElement {
+/** A letter's text, QR links and pages. */
+export function LetterContent(letter: AttachmentContent): ReactElement {
+  const { html, pages, links } = letter;
   const { t } = useTranslation();
   const [showsPages, setShowsPages] = useState(false);
-  if (pagesLead || !html) {
+  if (pagesComeFirst(letter)) {
     return (
       <>
         <Pages pages={pages} />
@@ -55,7 +52,7 @@ export function LetterContent({
             <AppText variant="meta" color="secondary">
               {t('detail.letter.textOfPages')}
             </AppText>
-            <NoticeBody html={html} />
+            <NoticeBody html={html} startsOutOfSight />
           </>
         )}
       </>
