@@ -1,4 +1,5 @@
-#!/usr/bin/env node
+#!/usr/bin/env -S node --max-semi-space-size=16
+// With Node 24's larger default, the buffers of polled pages pile up and force full collections.
 import { schoolTypeSchema, type SchoolType } from '@notice-board/contract';
 import { Option, program } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };

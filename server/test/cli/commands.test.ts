@@ -26,6 +26,13 @@ test('wrong settings stop the start, each by name', async () => {
   expect(stderr).toMatch(/PORT[^]*DATABASE_URL[^]*POLL_INTERVAL_SECONDS/);
 });
 
+test('the command gives Node the size of its young generation', async () => {
+  const { stdout } = await runCommand(['--help'], {
+    NODE_OPTIONS: '--import=data:text/javascript,console.log(process.execArgv)',
+  });
+  expect(stdout).toContain('--max-semi-space-size=16');
+});
+
 test('import-schools reports what it did', async () => {
   const folder = scratchFolder();
   const file = join(folder, 'schools.csv');

@@ -17,8 +17,8 @@ export function runCommand(
 ): Promise<{ code: unknown; stdout: string; stderr: string }> {
   return new Promise(resolve => {
     execFile(
-      process.execPath,
-      [COMMAND, ...words],
+      COMMAND,
+      words,
       { env: { ...process.env, ...environment } },
       (error, stdout, stderr) =>
         resolve({ code: error?.code ?? 0, stdout, stderr }),
@@ -31,12 +31,7 @@ export async function startServe(
   environment: Record<string, string>,
   wrapper: string[] = [],
 ) {
-  const [program = '', ...words] = [
-    ...wrapper,
-    process.execPath,
-    COMMAND,
-    'serve',
-  ];
+  const [program = '', ...words] = [...wrapper, COMMAND, 'serve'];
   const filesFolder = mkdtempSync(join(tmpdir(), 'notice-board-files-'));
   const child = spawn(program, words, {
     env: {
