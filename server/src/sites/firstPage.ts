@@ -8,12 +8,53 @@ import type { Page } from './pages/page';
 import { isPassing, whyMissing } from './pages/refusal';
 import type { Platform } from './platform';
 import { parseInTurn, type Visit } from './session';
-import type { FirstPage } from './types';
+import type { FirstPage, ListedPost } from './types';
 
 function offersPage(list: Page, pageNo: number): boolean {
   return linksOf(list).some(
     ({ element }) => textOf(element) === String(pageNo),
   );
+}
+
+/** It keeps bytes, since a parsed page is many times larger and hundreds of polls may be waiting for their posts. */
+function pageReader(
+  visit: Visit,
+  platform: Platform,
+  first: Answer,
+  firstPosts: ListedPost[],
+): FirstPage['readPage'] {
+  const pages = [firstPosts];
+  let latest = first;
+  return async pageNo => {
+    if (pageNo === 1) {
+      return firstPosts;
+    }
+    const previous = latest;
+    try {
+      const answer = await platform.fetchLaterPage(
+        visit,
+        await parseInTurn(first),
+        pageNo,
+      );
+      const page = await parseInTurn(answer);
+      latest = answer;
+      const above = pages.slice(0, pageNo - 1).flat();
+      const listed = readListPage(page, platform, visit.now, above);
+      pages[pageNo - 1] = listed;
+      return listed;
+    } catch (error) {
+      const failure = asSourceError(error);
+      // Some sites answer with an error past their last page.
+      if (
+        ['removed', 'notUnderstood'].includes(failure.reason) &&
+        !isPassing(failure) &&
+        !offersPage(await parseInTurn(previous), pageNo)
+      ) {
+        return [];
+      }
+      throw failure;
+    }
+  };
 }
 
 /** Reads what `fetchList` gave for the locator. */
@@ -33,36 +74,9 @@ export async function readFirstPage(
     throw whyMissing(first, 'list of posts');
   }
   const posts = readListPage(first, platform, visit.now);
-  const pages = [posts];
-  let latest = first;
   return {
     posts,
     fingerprint: fingerprintOf(answer.bytes, platform, posts),
-    async readPage(pageNo) {
-      if (pageNo === 1) {
-        return posts;
-      }
-      const previous = latest;
-      try {
-        latest = await parseInTurn(
-          await platform.fetchLaterPage(visit, first, pageNo),
-        );
-        const above = pages.slice(0, pageNo - 1).flat();
-        const listed = readListPage(latest, platform, visit.now, above);
-        pages[pageNo - 1] = listed;
-        return listed;
-      } catch (error) {
-        const failure = asSourceError(error);
-        // Some sites answer with an error past their last page.
-        if (
-          ['removed', 'notUnderstood'].includes(failure.reason) &&
-          !isPassing(failure) &&
-          !offersPage(previous, pageNo)
-        ) {
-          return [];
-        }
-        throw failure;
-      }
-    },
+    readPage: pageReader(visit, platform, answer, posts),
   };
 }

@@ -1,4 +1,6 @@
+import { queryObjects } from 'node:v8';
 import { addDays } from '@notice-board/contract';
+import { Element } from 'domhandler';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
@@ -204,6 +206,19 @@ test('years carry on from page to page', async () => {
     [`${path}?s_idx=2`]: table([[linkTo(8, ''), '03-02']]),
   }).readList(ORIGIN + path);
   expect(await first.readPage(2)).toMatchObject([{ postedAt: '2025-03-02' }]);
+});
+
+test('a list that can be read further keeps none of its parsed pages', async () => {
+  const [path, linkTo] = LISTS.usm;
+  const menu = '<p>메뉴</p>'.repeat(1000);
+  const before = queryObjects(Element);
+  const first = await readerOf({
+    [path]: menu + table([[linkTo(9, ''), '05-01']]),
+    [`${path}?s_idx=2`]: menu + table([[linkTo(8, ''), '04-01']]),
+  }).readList(ORIGIN + path);
+  await first.readPage(2);
+  expect(queryObjects(Element) - before).toBeLessThan(1000);
+  expect(await first.readPage(2)).toHaveLength(1);
 });
 
 test('a maintenance page is not the end of a list', async () => {
