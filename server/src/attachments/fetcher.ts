@@ -2,7 +2,8 @@ import {
   unreadableReasonSchema,
   type UnreadableReason,
 } from '@notice-board/contract';
-import { changeBoard, locationOf, markNoticeChanged } from '../boards/store';
+import { changeBoard } from '../boards/changeBoard';
+import { locationOf, markNoticeChanged } from '../boards/store';
 import type { Context } from '../context';
 import { UnreadableFile } from '../convert/unreadable';
 import type { AttachmentRow } from '../db/tables/attachments';

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
-import { changeBoard, requestLookUp } from './store';
+import { changeBoard } from './changeBoard';
+import { requestLookUp } from './store';
 
 /** Forgets what the school's menus said, and has its followed boards found and polled now. */
 export async function lookAgainAt(

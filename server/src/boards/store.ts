@@ -107,18 +107,6 @@ export const lockBoards = prepared(
       .$if(!isSqlite(trx), query => query.forUpdate()),
 );
 
-/** Runs a change under the board's lock, unless the board has been purged. */
-export function changeBoard<Result>(
-  context: Context,
-  boardId: string,
-  change: (trx: Db, board: BoardRow) => Promise<Result>,
-): Promise<Result | undefined> {
-  return context.db.transaction().execute(async trx => {
-    const [board] = await lockBoards(trx, { ids: [boardId] });
-    return board && change(trx, board);
-  });
-}
-
 export async function createBoards(
   trx: Db,
   { clock }: Context,

@@ -1,5 +1,6 @@
 import { LIMITS, type SeoulDate } from '@notice-board/contract';
-import { changeBoard, locationOf, recordProgress } from '../boards/store';
+import { changeBoard } from '../boards/changeBoard';
+import { locationOf, recordProgress } from '../boards/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardProgress, BoardRow, NoticeRow } from '../db/tables/notices';

@@ -1,12 +1,8 @@
 import { writeNoticeTexts } from '../attachments/noticeTexts';
 import { requestAttachments } from '../attachments/requests';
 import { storeAttachments } from '../attachments/store';
-import {
-  boardWithId,
-  changeBoard,
-  locationOf,
-  markNoticeChanged,
-} from '../boards/store';
+import { changeBoard } from '../boards/changeBoard';
+import { boardWithId, locationOf, markNoticeChanged } from '../boards/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow, NoticeRow } from '../db/tables/notices';

@@ -1,7 +1,7 @@
 import { DAY } from '@notice-board/contract';
 import { findBoard } from '../boards/lookUp';
+import { changeBoard } from '../boards/changeBoard';
 import {
-  changeBoard,
   locationOf,
   recordFailedLookUp,
   setBoardLocation,

@@ -1,7 +1,8 @@
 import { LIMITS, seoulMidnight } from '@notice-board/contract';
 import { union } from 'es-toolkit';
 import { requestAttachments } from '../attachments/requests';
-import { changeBoard, recordGoodPolls, recordProgress } from '../boards/store';
+import { changeBoard } from '../boards/changeBoard';
+import { recordGoodPolls, recordProgress } from '../boards/store';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { BoardRow } from '../db/tables/notices';

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { DAY } from '@notice-board/contract';
-import { changeBoard, deleteUnfollowedBoard } from '../boards/store';
+import { changeBoard } from '../boards/changeBoard';
+import { deleteUnfollowedBoard } from '../boards/store';
 import type { Context } from '../context';
 import { eraseContent, NO_CONTENT } from '../notices/content';
 import { LOOKED_FOR } from '../notices/schedule';
