@@ -13,7 +13,6 @@ const WHILE_QUEUED = {
   shouldRetry: (error: unknown) => isAxiosError(error) && error.status === 429,
 };
 
-// About ten scanned pages.
 const MOST_CHARACTERS_IN_MEMORY = 4_000_000;
 
 export interface OwnedPicture {

@@ -1,6 +1,6 @@
 import { DAY, DEFAULT_QUIET_HOURS, MINUTE } from '@notice-board/contract';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { isQuiet } from '../../src/push/quietHours';
 import { untilHeld } from '../support/heldRequests';
 import { followedClass } from '../support/scene';
@@ -83,6 +83,19 @@ test('a waiting phone is woken at the end of quiet hours, also after a restart',
   const waiting = sync(phone, { wait: 50 });
   await untilHeld(server.context);
   server.clock.set(MORNING);
+  await server.runJob('release-quiet-pushes');
+  expect(await waiting).toMatchObject([{ body: '밤 소식' }]);
+});
+
+test('a server that is never idle still ends quiet hours', async () => {
+  const { server, phone } = await withHeldPush();
+  const waiting = sync(phone, { wait: 50 });
+  await untilHeld(server.context);
+  server.clock.set(MORNING);
+  let turn;
+  const spin = () => (turn = setImmediate(spin));
+  spin();
+  onTestFinished(() => clearImmediate(turn));
   await server.runJob('release-quiet-pushes');
   expect(await waiting).toMatchObject([{ body: '밤 소식' }]);
 });
